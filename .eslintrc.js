@@ -1,0 +1,66 @@
+const developmentDirectories = ['./dev', './test', './tools', './e2e'];
+
+module.exports = {
+  root: true,
+  extends: ['@react-native', 'plugin:react-native-a11y/basic'],
+  plugins: ['import'],
+  ignorePatterns: ['build/', 'android/', 'ios/', 'test-results/'],
+  settings: {
+    'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
+    'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+    'import/ignore': ['node_modules'],
+  },
+  rules: {
+    'import/no-cycle': ['error', { ignoreExternal: true }],
+    // A hint on every control makes screen readers verbose.
+    'react-native-a11y/has-accessibility-hint': 'off',
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/consistent-type-imports': 'error',
+      },
+    },
+    {
+      files: ['App.tsx', 'src/**'],
+      excludedFiles: ['*.test.ts', '*.test.tsx'],
+      rules: {
+        // Console output reaches the system log, where transcripts must not appear.
+        'no-console': 'error',
+        '@typescript-eslint/explicit-module-boundary-types': 'error',
+        'no-restricted-imports': [
+          'error',
+          {
+            name: 'lucide-react-native',
+            message:
+              'Import lucide-react-native/icons/<name>: Metro does not tree-shake.',
+          },
+        ],
+        'import/no-restricted-paths': [
+          'error',
+          {
+            zones: [
+              { target: ['./src', './App.tsx'], from: developmentDirectories },
+              {
+                target: ['./src/!(native)/**/*', './App.tsx'],
+                from: './src/native',
+              },
+              {
+                target: './src/!(screens|navigation)/**/*',
+                from: './src/screens',
+              },
+              {
+                target: ['./src/audio', './src/storage', './src/services'],
+                from: ['./src/store', './src/components'],
+              },
+            ],
+          },
+        ],
+      },
+    },
+    { files: ['tools/**', 'test/**', 'e2e/**', '*.js'], env: { node: true } },
+    { files: ['dev/**', 'e2e/**'], env: { browser: true } },
+  ],
+};

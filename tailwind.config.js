@@ -1,0 +1,40 @@
+// Each token is a CSS variable, set by src/theme/ThemeRoot.tsx.
+const colorTokens = [
+  'background',
+  'card',
+  'control',
+  'border',
+  'control-border',
+  'text',
+  'text-muted',
+  'primary',
+  'on-primary',
+  'primary-text',
+  'danger',
+  'on-danger',
+  'danger-text',
+  'success-text',
+  'warning-text',
+];
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['./App.tsx', './src/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      black: '#000000',
+      white: '#FFFFFF',
+      ...Object.fromEntries(
+        colorTokens.map(token => [token, `var(--color-${token})`]),
+      ),
+    },
+    extend: {
+      borderRadius: { card: '16px', bubble: '20px' },
+      // 2 pt in the high-contrast palettes, otherwise 0.
+      borderWidth: { outline: 'var(--outline-width)' },
+      maxWidth: { content: '720px' },
+    },
+  },
+};
