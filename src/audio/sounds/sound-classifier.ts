@@ -1,0 +1,42 @@
+import type { Subscribable } from '../../services/events';
+
+export const SOUND_TYPES = [
+  'fire_alarm',
+  'smoke_detector',
+  'carbon_monoxide',
+  'siren',
+  'doorbell',
+  'knock',
+  'baby_cry',
+  'dog_bark',
+  'phone_ring',
+  'timer',
+  'water_running',
+  'car_horn',
+] as const;
+
+export type SoundType = (typeof SOUND_TYPES)[number];
+
+export interface SoundScore {
+  type: SoundType;
+  /** From 0 to 1, calibrated so that 0.7 is a good threshold for every type. */
+  confidence: number;
+}
+
+export interface SoundClassifierEvents {
+  /** The candidates of one analysis window, before any rule is applied. Never empty. */
+  detection(scores: SoundScore[]): void;
+  /** While the model is `failed`, cadence detection continues and loading is retried. */
+  modelStatusChanged(status: 'ready' | 'failed'): void;
+}
+
+export interface SoundClassifier extends Subscribable<SoundClassifierEvents> {
+  /** Classifies the running capture until `stop`. */
+  start(): void;
+  stop(): void;
+  /**
+   * Declares that the phone itself vibrates or plays a notification sound for
+   * the next `durationMs`. That noise yields no detection, but alarms still do.
+   */
+  reportOwnNoise(durationMs: number): void;
+}

@@ -1,0 +1,41 @@
+import type { Subscribable } from './events';
+
+export type PlatformName = 'ios' | 'android';
+
+export interface DeviceInfo {
+  platform: PlatformName;
+  appVersion: string;
+  /** The phone's preferred languages as BCP-47 tags, most preferred first. */
+  getLanguageTags(): string[];
+  uses24HourClock(): boolean;
+}
+
+export interface AppLifecycleEvents {
+  foregroundChanged(isForeground: boolean): void;
+}
+
+export interface AppLifecycle extends Subscribable<AppLifecycleEvents> {
+  isForeground(): boolean;
+}
+
+export interface ScreenLock {
+  setKeepAwake(isEnabled: boolean): void;
+}
+
+export interface TextClipboard {
+  copyText(text: string): void;
+}
+
+export interface ScreenReader {
+  /** Speaks and brailles `message` after pending output. Does nothing without a screen reader. */
+  announceMessage(message: string): void;
+}
+
+/** Both calls resolve when the user cancels the sheet. */
+export interface ShareSheet {
+  shareText(title: string, text: string): Promise<void>;
+  /** Shares `text` as a UTF-8 file. `fileName` has no extension or path separator. */
+  shareTextFile(fileName: string, text: string): Promise<void>;
+  /** Removes the temporary files of earlier shares. */
+  deleteSharedFiles(): Promise<void>;
+}
