@@ -1,0 +1,146 @@
+import { createNanoEvents } from 'nanoevents';
+import type { CancelTimeout, Clock } from '../../services/clock';
+import { convertMsToSamples } from '../audio-format';
+import { computeLevelDbfs } from '../level';
+import type { AudioCapture, CaptureNotice } from './audio-capture';
+import { CaptureMonitor } from './capture-monitor';
+import type {
+  Microphone,
+  MicrophoneConsumer,
+  MicrophoneEvents,
+} from './microphone';
+import { SampleRingBuffer } from './sample-ring-buffer';
+
+const BUFFER_SAMPLE_COUNT = convertMsToSamples(60_000);
+const RESTART_INTERVAL_MS = 5_000;
+
+interface MicrophoneDependencies {
+  capture: AudioCapture;
+  clock: Clock;
+  getCaptureNotice(): CaptureNotice;
+}
+
+export function createMicrophone({
+  capture,
+  clock,
+  getCaptureNotice,
+}: MicrophoneDependencies): Microphone {
+  const emitter = createNanoEvents<MicrophoneEvents>();
+  const buffer = new SampleRingBuffer(BUFFER_SAMPLE_COUNT);
+  const consumers = new Set<MicrophoneConsumer>();
+  const monitor = new CaptureMonitor(clock, status => {
+    scheduleRestart();
+    emitter.emit('statusChanged', status);
+  });
+  let lastOperation: Promise<void> = Promise.resolve();
+  let cancelRestart: CancelTimeout | undefined;
+
+  /** Serializes hardware calls. An operation reads `consumers` when it runs, so the newest request wins. */
+  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
+    const result = lastOperation.then(operation);
+    lastOperation = result.catch(() => {});
+    return result;
+  }
+
+  function isCaptureLost(): boolean {
+    const status = monitor.getStatus();
+    return status === 'failed' || status === 'interrupted';
+  }
+
+  async function startCapture(): Promise<void> {
+    try {
+      if (monitor.getStatus() === 'failed') {
+        // A stalled capture still counts as running, and would ignore the start.
+        await capture.stopCapture();
+      }
+      await capture.startCapture(getCaptureNotice());
+    } catch (error) {
+      monitor.handleStartRejected();
+      throw error;
+    }
+    monitor.handleCaptureStarted();
+  }
+
+  function scheduleRestart(): void {
+    cancelRestart?.();
+    cancelRestart = isCaptureLost()
+      ? clock.setTimeout(restartCapture, RESTART_INTERVAL_MS)
+      : undefined;
+  }
+
+  function restartCapture(): void {
+    enqueueOperation(async () => {
+      if (consumers.size > 0 && isCaptureLost()) {
+        await startCapture();
+      }
+    }).then(scheduleRestart, scheduleRestart);
+  }
+
+  async function startForConsumers(): Promise<void> {
+    const status = monitor.getStatus();
+    if (consumers.size === 0 || status === 'starting' || status === 'running') {
+      return;
+    }
+    if (status === 'stopped') {
+      monitor.setStatus('starting');
+    }
+    await startCapture();
+    if (status === 'failed' && monitor.getStatus() === 'failed') {
+      monitor.setStatus('starting');
+    }
+  }
+
+  async function stopWithoutConsumers(): Promise<void> {
+    if (consumers.size > 0 || monitor.getStatus() === 'stopped') {
+      return;
+    }
+    buffer.eraseSamples();
+    monitor.handleCaptureEnded('stopped');
+    await capture.stopCapture();
+  }
+
+  capture.on('chunk', pcmChunk => {
+    if (monitor.getStatus() === 'stopped') {
+      buffer.skipChunk(pcmChunk);
+      return;
+    }
+    const { samples, startSampleIndex } = pcmChunk;
+    const levelDbfs = computeLevelDbfs(samples);
+    const chunk = { samples, startSampleIndex, levelDbfs };
+    buffer.writeChunk(chunk);
+    monitor.handleChunk(chunk);
+    emitter.emit('chunk', chunk);
+  });
+
+  capture.on('captureEvent', event => {
+    // Queued, so that an event raised during a start is not overwritten by its completion.
+    enqueueOperation(async () => {
+      if (monitor.getStatus() === 'stopped') {
+        return;
+      }
+      if (event === 'interruptionEnded') {
+        monitor.handleInterruptionEnded();
+        restartCapture();
+      } else {
+        monitor.handleCaptureEnded(event);
+      }
+    });
+  });
+
+  return {
+    on: (event, listener) => emitter.on(event, listener),
+    acquireCapture(consumer) {
+      consumers.add(consumer);
+      return enqueueOperation(startForConsumers);
+    },
+    releaseCapture(consumer) {
+      consumers.delete(consumer);
+      // A caller that is shutting down cannot act on a rejected stop.
+      return enqueueOperation(stopWithoutConsumers).catch(() => {});
+    },
+    getStatus: () => monitor.getStatus(),
+    getEndSampleIndex: () => buffer.getEndIndex(),
+    readSamples: (startSampleIndex, endSampleIndex) =>
+      buffer.readSamples(startSampleIndex, endSampleIndex),
+  };
+}
