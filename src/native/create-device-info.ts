@@ -1,0 +1,14 @@
+import { DeviceSupport } from '@saylight/audio-engine';
+import { Platform } from 'react-native';
+import { getLocales, uses24HourClock } from 'react-native-localize';
+
+import type { DeviceInfo } from '../services/device';
+
+export function createDeviceInfo(): DeviceInfo {
+  return {
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    appVersion: DeviceSupport.getAppVersion(),
+    getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+    uses24HourClock,
+  };
+}
