@@ -6,12 +6,14 @@ export interface ComplexSignal {
 }
 
 function reverseIndexBits(values: Float64Array): void {
-  const bitCount = Math.log2(values.length);
-  for (let index = 0; index < values.length; index++) {
-    let reversedIndex = 0;
-    for (let bit = 0; bit < bitCount; bit++) {
-      reversedIndex = (reversedIndex << 1) | ((index >> bit) & 1);
+  let reversedIndex = 0;
+  for (let index = 1; index < values.length; index++) {
+    // Increments reversedIndex, carrying from the highest bit downwards.
+    let bit = values.length >> 1;
+    for (; reversedIndex & bit; bit >>= 1) {
+      reversedIndex ^= bit;
     }
+    reversedIndex ^= bit;
     if (index < reversedIndex) {
       const value = values[index];
       values[index] = values[reversedIndex];

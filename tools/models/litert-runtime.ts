@@ -44,5 +44,10 @@ export function loadLiteRtRuntime(): Promise<LiteRt> {
     return runtimePromise;
   }
   defineWorkerGlobals();
-  return loadLiteRt(`${WASM_DIRECTORY}/`);
+  // Loading always probes for WebGPU, and warns with a stack trace that Node has none.
+  const { warn } = console;
+  console.warn = () => {};
+  return loadLiteRt(`${WASM_DIRECTORY}/`).finally(() => {
+    console.warn = warn;
+  });
 }

@@ -1,0 +1,30 @@
+import path from 'node:path';
+import { WINDOW_SAMPLE_COUNT } from '../../src/audio/embedding/audio-windows';
+import { convertSpeakerModel } from './conversion/convert-speaker-model';
+import { SOUND_MODEL_PATH, SPEAKER_MODEL_PATH } from './model-paths';
+import { SOUND_MODEL_SOURCE, SPEAKER_CHECKPOINT_SOURCE } from './model-sources';
+import { prepareModel } from './prepare-model';
+import type { ModelTarget } from './prepare-model';
+import { runCommand } from './run-command';
+
+const MODEL_TARGETS: ModelTarget[] = [
+  {
+    source: SPEAKER_CHECKPOINT_SOURCE,
+    outputPath: SPEAKER_MODEL_PATH,
+    conversion: {
+      convertSource: checkpoint =>
+        convertSpeakerModel(checkpoint, WINDOW_SAMPLE_COUNT),
+      outputSha256:
+        '1012bc82633276a076f71632e392ad0b005cee4869cd72a6811452c7658d3d55',
+    },
+  },
+  { source: SOUND_MODEL_SOURCE, outputPath: SOUND_MODEL_PATH },
+];
+
+runCommand(async () => {
+  for (const target of MODEL_TARGETS) {
+    if (await prepareModel(target, process.env.MODEL_MIRROR_DIRECTORY)) {
+      console.log(`Wrote ${path.relative('.', target.outputPath)}`);
+    }
+  }
+});
