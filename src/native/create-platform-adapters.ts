@@ -50,7 +50,6 @@ interface PlatformAdapters {
 /** Call it once: the adapters subscribe to native events for the life of the process. */
 export function createPlatformAdapters(): PlatformAdapters {
   const deviceInfo = createDeviceInfo();
-  const appLifecycle = createAppLifecycle();
 
   return {
     sqlDatabase: createSqlDatabase(),
@@ -58,8 +57,8 @@ export function createPlatformAdapters(): PlatformAdapters {
     secretStore: createSecretStore(),
     permissions: createPermissions(deviceInfo.platform),
     deviceInfo,
-    appLifecycle,
-    screenLock: createScreenLock(appLifecycle),
+    appLifecycle: createAppLifecycle(),
+    screenLock: createScreenLock(),
     clipboard: createTextClipboard(),
     screenReader: createScreenReader(),
     shareSheet: createShareSheet(),

@@ -2,15 +2,16 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
+import { AppState } from 'react-native';
 
-import type { AppLifecycle, ScreenLock } from '../services/device';
+import type { ScreenLock } from '../services/device';
 
-export function createScreenLock(appLifecycle: AppLifecycle): ScreenLock {
+export function createScreenLock(): ScreenLock {
   let isKeptAwake = false;
 
   // Android keeps the flag on the activity's window, and a new activity lacks it.
-  appLifecycle.on('foregroundChanged', isForeground => {
-    if (isForeground && isKeptAwake) {
+  AppState.addEventListener('change', state => {
+    if (state === 'active' && isKeptAwake) {
       activateKeepAwake();
     }
   });

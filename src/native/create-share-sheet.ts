@@ -3,6 +3,9 @@ import Share from 'react-native-share';
 
 import type { ShareSheet } from '../services/device';
 
+// A file name holds 255 bytes, and a code point takes up to four.
+const MAX_FILE_NAME_CODE_POINT_COUNT = 60;
+
 export function createShareSheet(): ShareSheet {
   return {
     async shareText(title, text) {
@@ -15,8 +18,11 @@ export function createShareSheet(): ShareSheet {
     },
 
     async shareTextFile(fileName, text) {
+      const baseName = [...fileName]
+        .slice(0, MAX_FILE_NAME_CODE_POINT_COUNT)
+        .join('');
       // The library never deletes the file that it writes for a data URL.
-      const url = await DeviceSupport.writeSharedFile(`${fileName}.txt`, text);
+      const url = await DeviceSupport.writeSharedFile(`${baseName}.txt`, text);
       await Share.open({
         title: fileName,
         subject: fileName,
