@@ -41,7 +41,7 @@ function hasSameLanguageAndScript(
 }
 
 /** Whether two tags name the same language, script and region, however they are spelled. */
-export function isSameLocale(firstTag: string, secondTag: string): boolean {
+function isSameLocale(firstTag: string, secondTag: string): boolean {
   const first = parseTag(firstTag);
   const second = parseTag(secondTag);
   return (
