@@ -1,0 +1,160 @@
+import { CADENCES, TIMING_TOLERANCE, type Cadence } from './alarm-cadences';
+import { BIN_WIDTH_HZ } from './frame-spectrum';
+import {
+  countFramesAfterOnset,
+  findPulseGroup,
+  readLevelsDb,
+  type PulseGroup,
+} from './pulse-group';
+import {
+  averageSpectra,
+  computeProminenceDb,
+  FRAME_MS,
+  FRAMES_PER_CHUNK,
+  type Spectrogram,
+} from './spectrogram';
+import { findOnsetBins } from './tone-onsets';
+
+/** Error of the two measured group starts together. */
+const START_ERROR_MS = 240;
+/** A frame of the pause is active if it is within this range of the pulse level. */
+const PAUSE_ACTIVITY_RANGE_DB = 4;
+const REVERBERATION_FRAME_COUNT = 300 / FRAME_MS;
+
+/** Vibration motors run at 130 to 250 Hz. */
+const MOTOR_BIN = 3;
+/** The harmonics of a motor are too close to each other to be this prominent. */
+const MIN_ISOLATED_PROMINENCE_DB = 15;
+
+export interface CadenceMatch {
+  name: Cadence['name'];
+  pitchHz: number;
+}
+
+interface Candidate {
+  cadence: Cadence;
+  bin: number;
+  onsetFrameIndex: number;
+}
+
+type MatchedGroup = Candidate & PulseGroup;
+
+function computeMaxCycleMs({ cycleMs }: Cadence): number {
+  return cycleMs * (1 + TIMING_TOLERANCE) + START_ERROR_MS;
+}
+
+function isOneCycleApart(earlier: MatchedGroup, later: MatchedGroup): boolean {
+  const { cycleMs } = later.cadence;
+  const intervalMs =
+    (later.startFrameIndex - earlier.startFrameIndex) * FRAME_MS;
+  return (
+    earlier.cadence === later.cadence &&
+    Math.abs(earlier.bin - later.bin) <= 1 &&
+    Math.abs(intervalMs - cycleMs) <= computeMaxCycleMs(later.cadence) - cycleMs
+  );
+}
+
+/** Detects a standard alarm: two pulse groups of one pitch that are one cycle apart. */
+export class CadenceDetector {
+  private candidates: Candidate[] = [];
+  private groups: MatchedGroup[] = [];
+  private ownNoiseEndFrameIndex = -Infinity;
+
+  constructor(private readonly spectrogram: Spectrogram) {}
+
+  /** Call it once after each chunk is added to the spectrogram. */
+  detectCadence(hasOwnNoise: boolean): CadenceMatch | undefined {
+    const { endFrameIndex } = this.spectrogram;
+    if (hasOwnNoise) {
+      this.ownNoiseEndFrameIndex = endFrameIndex;
+    }
+    const onsetFrameIndex = endFrameIndex - FRAMES_PER_CHUNK;
+    for (const bin of findOnsetBins(this.spectrogram)) {
+      this.candidates.push(
+        ...CADENCES.map(cadence => ({ cadence, bin, onsetFrameIndex })),
+      );
+    }
+
+    const newGroups = this.takeCompleteCandidates().flatMap(
+      candidate => this.matchGroup(candidate) ?? [],
+    );
+    const confirmedGroup = newGroups.find(group =>
+      this.groups.some(
+        earlier =>
+          isOneCycleApart(earlier, group) && this.isPauseQuiet(earlier, group),
+      ),
+    );
+    this.groups = [...this.groups, ...newGroups].filter(
+      group =>
+        (endFrameIndex - group.endFrameIndex) * FRAME_MS <
+        2 * computeMaxCycleMs(group.cadence),
+    );
+    return (
+      confirmedGroup && {
+        name: confirmedGroup.cadence.name,
+        pitchHz: confirmedGroup.bin * BIN_WIDTH_HZ,
+      }
+    );
+  }
+
+  /** Removes and returns the candidates whose frames have all arrived. */
+  private takeCompleteCandidates(): Candidate[] {
+    const complete: Candidate[] = [];
+    const pending: Candidate[] = [];
+    for (const candidate of this.candidates) {
+      const frameCount =
+        this.spectrogram.endFrameIndex - candidate.onsetFrameIndex;
+      const isComplete = frameCount >= countFramesAfterOnset(candidate.cadence);
+      (isComplete ? complete : pending).push(candidate);
+    }
+    this.candidates = pending;
+    return complete;
+  }
+
+  private matchGroup(candidate: Candidate): MatchedGroup | undefined {
+    const { cadence, bin, onsetFrameIndex } = candidate;
+    const group = findPulseGroup(
+      this.spectrogram,
+      cadence,
+      bin,
+      onsetFrameIndex,
+    );
+    const matchedGroup = group && { ...candidate, ...group };
+    return matchedGroup && !this.isOwnVibration(matchedGroup)
+      ? matchedGroup
+      : undefined;
+  }
+
+  /** The phone may vibrate in the cadence of an alarm, with harmonics in the range of alarm pitches. */
+  private isOwnVibration(group: MatchedGroup): boolean {
+    const { spectrogram } = this;
+    const { cadence, bin, onsetFrameIndex, startFrameIndex, endFrameIndex } =
+      group;
+    if (
+      this.ownNoiseEndFrameIndex < startFrameIndex ||
+      !findPulseGroup(spectrogram, cadence, MOTOR_BIN, onsetFrameIndex)
+    ) {
+      return false;
+    }
+    const meanSpectrum = averageSpectra(
+      spectrogram.getFrameSpectra(startFrameIndex, endFrameIndex),
+    );
+    return computeProminenceDb(meanSpectrum, bin) < MIN_ISOLATED_PROMINENCE_DB;
+  }
+
+  private isPauseQuiet(earlier: MatchedGroup, later: MatchedGroup): boolean {
+    const levelsDb = readLevelsDb(
+      this.spectrogram,
+      later.bin,
+      earlier.endFrameIndex + REVERBERATION_FRAME_COUNT,
+      later.startFrameIndex,
+    );
+    const activeLevelDb =
+      Math.max(earlier.pulseLevelDb, later.pulseLevelDb) -
+      PAUSE_ACTIVITY_RANGE_DB;
+    const activeLevelsDb = levelsDb.filter(levelDb => levelDb > activeLevelDb);
+    return (
+      activeLevelsDb.length <= later.cadence.maxPauseActivity * levelsDb.length
+    );
+  }
+}

@@ -1,0 +1,37 @@
+import { BIN_WIDTH_HZ } from './frame-spectrum';
+import { computeProminenceDb, type Spectrogram } from './spectrogram';
+
+/** 400 Hz to 4 kHz, and one bin beyond each end. */
+const FIRST_BIN = Math.round(400 / BIN_WIDTH_HZ) - 1;
+const LAST_BIN = Math.round(4000 / BIN_WIDTH_HZ) + 1;
+
+/** 7 dB. */
+const MIN_RISE_POWER_RATIO = 5;
+const MIN_PROMINENCE_DB = 4;
+/** Bounds the work that one chunk causes. */
+const MAX_ONSET_COUNT = 3;
+
+/** Bins of the strongest spectral peaks that rose in the newest chunk. */
+export function findOnsetBins(spectrogram: Spectrogram): number[] {
+  const spectra = spectrogram.getNewestChunkSpectra(4);
+  if (spectra.length < 4) {
+    return [];
+  }
+  // The third chunk is left out, because it may hold the first milliseconds of the tone.
+  const [first, second, , newest] = spectra;
+  const bins: number[] = [];
+  for (let bin = FIRST_BIN; bin <= LAST_BIN; bin++) {
+    const power = newest[bin];
+    if (
+      power > (MIN_RISE_POWER_RATIO * (first[bin] + second[bin])) / 2 &&
+      power > newest[bin - 1] &&
+      power >= newest[bin + 1] &&
+      computeProminenceDb(newest, bin) >= MIN_PROMINENCE_DB
+    ) {
+      bins.push(bin);
+    }
+  }
+  return bins
+    .sort((firstBin, secondBin) => newest[secondBin] - newest[firstBin])
+    .slice(0, MAX_ONSET_COUNT);
+}
