@@ -89,7 +89,10 @@ function isResetWhilePending(transition: Transition): boolean {
     }
   }
   if (kind === 'partial' && isAfterPause) {
-    return alignPrefix(previousTokens, tokens).retainedRatio <= 0.5;
+    return (
+      tokens.length < previousTokens.length ||
+      alignPrefix(previousTokens, tokens).retainedRatio <= 0.5
+    );
   }
   // Without a pause, only a shorter text can be a reset.
   if (

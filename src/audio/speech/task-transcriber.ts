@@ -18,6 +18,8 @@ const NOISY_PAUSE_MS = 3_000;
 const QUIET_SAMPLE_COUNT = convertMsToSamples(500);
 /** A word can continue for this long after its first partial. */
 const WORD_TAIL_SAMPLE_COUNT = convertMsToSamples(300);
+/** A pause can begin this long before the result that precedes it arrives. */
+const RESULT_LAG_SAMPLE_COUNT = convertMsToSamples(1_000);
 const MAX_UTTERANCE_SAMPLE_COUNT = convertMsToSamples(15_000);
 /** The last tokens of a running monologue stay pending, because they are still revised. */
 const HELD_TOKEN_COUNT = 3;
@@ -78,6 +80,9 @@ export class TaskTranscriber {
 
   handleResult(result: RecognitionResult): void {
     const { platform, voiceActivity } = this.options;
+    if (result.kind === 'partial') {
+      this.commitAfterPause();
+    }
     this.segmenter.acceptResult(result, {
       isAfterPause: this.getIdleMs() >= PAUSE_MS[platform],
       hasNewVoice:
@@ -99,11 +104,19 @@ export class TaskTranscriber {
 
   /** Emits the pending text if the speaker has paused. */
   commitAfterPause(): void {
+    const { platform, microphone, voiceActivity } = this.options;
     const idleMs = this.getIdleMs();
+    if (!this.arrival || idleMs < PAUSE_MS[platform]) {
+      return;
+    }
+    // The next speaker may have begun already, so the gap need not be the newest audio.
+    const idleRange = {
+      startIndex: this.lastChangeIndex - RESULT_LAG_SAMPLE_COUNT,
+      endIndex: microphone.getEndSampleIndex(),
+    };
     if (
-      this.arrival &&
-      idleMs >= PAUSE_MS[this.options.platform] &&
-      (idleMs >= NOISY_PAUSE_MS || this.isRoomQuiet())
+      idleMs >= NOISY_PAUSE_MS ||
+      voiceActivity.hasGap(idleRange, QUIET_SAMPLE_COUNT)
     ) {
       this.commitText();
     }

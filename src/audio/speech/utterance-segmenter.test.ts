@@ -54,6 +54,7 @@ const CASES = {
     ['keeps a word repeated across an unmarked reset', ['no', 2_000, 'no', 'no thanks'], ['no', 'no thanks']],
     ['strips cumulative text after metadata', ['hello', 'utterance:Hello', 500, 'Hello how', 'utterance:Hello how are you'], ['Hello', 'how are you']],
     ['drops a resent utterance', ['hello', 'utterance:Hello', 'utterance:Hello'], ['Hello']],
+    ['splits cumulative text at a short pause between speakers', ['how are you', 800, 'how are you fine'], ['how are you', 'fine']],
   ],
   android: [
     ...COMMON_CASES,
@@ -66,6 +67,37 @@ describe.each(['ios', 'android'])('on %s', platform => {
   it.each(CASES[platform])('%s', async (_name, script, expectedTexts) => {
     expect(await transcribeScript(platform, script)).toEqual(expectedTexts);
   });
+});
+
+it('keeps both sides of a reset in a room that is never quiet', async () => {
+  const { speakPartials, playSpeech, stopAndGetTexts } = await startRecognizer(
+    'ios',
+  );
+
+  speakPartials('take two');
+  playSpeech(2_000);
+  speakPartials('take', 'take care');
+
+  expect(await stopAndGetTexts()).toEqual(['take two', 'take care']);
+});
+
+it('splits at a pause that began before a lagging partial', async () => {
+  const {
+    platformRecognizer,
+    speakPartials,
+    playSpeech,
+    clock,
+    stopAndGetTexts,
+  } = await startRecognizer('ios');
+  speakPartials('how', 'how are');
+  playSpeech(300);
+  clock.advanceMs(800);
+  platformRecognizer.emitPartial('how are you');
+
+  playSpeech(1_100);
+  platformRecognizer.emitPartial('how are you fine');
+
+  expect(await stopAndGetTexts()).toEqual(['how are you', 'fine']);
 });
 
 describe.each([
@@ -87,7 +119,7 @@ describe.each([
   });
   const utterance = fc.record({
     words: fc.array(word, { minLength: 1, maxLength: 70, size: 'medium' }),
-    pauseMs: fc.constantFrom(1_500, 2_000, 3_500, 6_000),
+    pauseMs: fc.constantFrom(800, 1_500, 2_000, 3_500, 6_000),
   });
 
   it('loses and duplicates no word', async () => {

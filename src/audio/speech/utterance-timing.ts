@@ -2,6 +2,7 @@ import { convertMsToSamples } from '../audio-format';
 import type { SampleRange, VoiceActivity } from './voice-activity';
 
 // All durations are in samples. The lags, from a word to its result, are estimates.
+const MIN_LAG = convertMsToSamples(200);
 const TYPICAL_LAG = convertMsToSamples(300);
 const MAX_LAG = convertMsToSamples(1_500);
 const MIN_TOKEN_DURATION = convertMsToSamples(150);
@@ -54,7 +55,7 @@ function validateReportedRange({
   return isEndValid ? { startIndex, endIndex } : {};
 }
 
-/** Position in `chunks` of the last one that starts before `sampleIndex`, or 0. */
+/** Index in `chunks` of the last one that starts before `sampleIndex`, or 0. */
 function findChunkBefore(chunks: SampleRange[], sampleIndex: number): number {
   const count = chunks.filter(chunk => chunk.startIndex < sampleIndex).length;
   return Math.max(0, count - 1);
@@ -62,7 +63,7 @@ function findChunkBefore(chunks: SampleRange[], sampleIndex: number): number {
 
 /** Follows the voice backward from the first result to the pause before it. */
 function findVoiceStart(chunks: SampleRange[], arrival: TextArrival): number {
-  let index = findChunkBefore(chunks, arrival.firstIndex - TYPICAL_LAG);
+  let index = findChunkBefore(chunks, arrival.firstIndex - MIN_LAG);
   const latestStartIndex =
     chunks[index].endIndex - (arrival.firstTokenCount - 1) * MIN_TOKEN_DURATION;
   while (
@@ -77,7 +78,7 @@ function findVoiceStart(chunks: SampleRange[], arrival: TextArrival): number {
 
 /** Follows the last word to its end. A voice after a gap may be the next speaker's. */
 function findVoiceEnd(chunks: SampleRange[], arrival: TextArrival): number {
-  let index = findChunkBefore(chunks, arrival.lastIndex - TYPICAL_LAG);
+  let index = findChunkBefore(chunks, arrival.lastIndex - MIN_LAG);
   while (
     chunks[index + 1]?.startIndex === chunks[index].endIndex &&
     chunks[index].endIndex < arrival.lastIndex + TYPICAL_LAG

@@ -63,6 +63,19 @@ export class VoiceActivity {
     return this.findVoicedChunks(startIndex).length > 0;
   }
 
+  /** Whether `range` holds `minSampleCount` consecutive samples without a voice, other than before its first voice. */
+  hasGap(range: SampleRange, minSampleCount: number): boolean {
+    const chunks = this.findVoicedChunks(range.startIndex);
+    let gapStartIndex = chunks[0]?.startIndex ?? range.startIndex;
+    for (const chunk of chunks) {
+      if (chunk.startIndex - gapStartIndex >= minSampleCount) {
+        return true;
+      }
+      gapStartIndex = chunk.endIndex;
+    }
+    return range.endIndex - gapStartIndex >= minSampleCount;
+  }
+
   private getChunksAfter(startIndex: number): ChunkLevel[] {
     return this.history.filter(({ endIndex }) => endIndex > startIndex);
   }
