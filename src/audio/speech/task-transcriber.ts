@@ -20,6 +20,8 @@ const QUIET_SAMPLE_COUNT = convertMsToSamples(500);
 const WORD_TAIL_SAMPLE_COUNT = convertMsToSamples(300);
 /** A pause can begin this long before the result that precedes it arrives. */
 const RESULT_LAG_SAMPLE_COUNT = convertMsToSamples(1_000);
+/** Silence earlier than this before the first partial precedes the utterance, and is no pause. */
+const LEAD_IN_SAMPLE_COUNT = convertMsToSamples(700);
 const MAX_UTTERANCE_SAMPLE_COUNT = convertMsToSamples(15_000);
 /** The last tokens of a running monologue stay pending, because they are still revised. */
 const HELD_TOKEN_COUNT = 3;
@@ -111,7 +113,10 @@ export class TaskTranscriber {
     }
     // The next speaker may have begun already, so the gap need not be the newest audio.
     const idleRange = {
-      startIndex: this.lastChangeIndex - RESULT_LAG_SAMPLE_COUNT,
+      startIndex: Math.max(
+        this.arrival.firstIndex - LEAD_IN_SAMPLE_COUNT,
+        this.lastChangeIndex - RESULT_LAG_SAMPLE_COUNT,
+      ),
       endIndex: microphone.getEndSampleIndex(),
     };
     if (

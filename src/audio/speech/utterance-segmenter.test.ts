@@ -82,16 +82,12 @@ it('keeps both sides of a reset in a room that is never quiet', async () => {
 });
 
 it('splits at a pause that began before a lagging partial', async () => {
-  const {
-    platformRecognizer,
-    speakPartials,
-    playSpeech,
-    clock,
-    stopAndGetTexts,
-  } = await startRecognizer('ios');
-  speakPartials('how', 'how are');
-  playSpeech(300);
-  clock.advanceMs(800);
+  const { platformRecognizer, playSpeech, clock, stopAndGetTexts } =
+    await startRecognizer('ios');
+  playSpeech(900);
+  clock.advanceMs(200);
+  platformRecognizer.emitPartial('how');
+  clock.advanceMs(600);
   platformRecognizer.emitPartial('how are you');
 
   playSpeech(1_100);

@@ -63,11 +63,10 @@ export class VoiceActivity {
     return this.findVoicedChunks(startIndex).length > 0;
   }
 
-  /** Whether `range` holds `minSampleCount` consecutive samples without a voice, other than before its first voice. */
+  /** Whether `range` holds `minSampleCount` consecutive samples without a voice. */
   hasGap(range: SampleRange, minSampleCount: number): boolean {
-    const chunks = this.findVoicedChunks(range.startIndex);
-    let gapStartIndex = chunks[0]?.startIndex ?? range.startIndex;
-    for (const chunk of chunks) {
+    let gapStartIndex = range.startIndex;
+    for (const chunk of this.findVoicedChunks(range.startIndex)) {
       if (chunk.startIndex - gapStartIndex >= minSampleCount) {
         return true;
       }
