@@ -1,9 +1,12 @@
 <resources>
-
-    <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <!-- The system's launch screen draws the launcher icon on this color. -->
+        <item name="android:windowBackground">@color/background</item>
+        <item name="android:windowSplashScreenBackground">@color/background</item>
+        <!-- The text cursor and selection handles. -->
+        <item name="colorAccent">@color/primary</item>
+        <!-- Inputs draw their own outline, and AppCompat's underline can crash React Native. -->
+        <item name="android:editTextBackground">@android:color/transparent</item>
+        <item name="editTextBackground">@android:color/transparent</item>
     </style>
-
 </resources>
