@@ -30,10 +30,11 @@ module.exports = {
         // Console output reaches the system log, where transcripts must not appear.
         'no-console': 'error',
         '@typescript-eslint/explicit-module-boundary-types': 'error',
-        'no-restricted-imports': [
+        '@typescript-eslint/no-restricted-imports': [
           'error',
           {
             name: 'lucide-react-native',
+            allowTypeImports: true,
             message:
               'Import lucide-react-native/icons/<name>: Metro does not tree-shake.',
           },

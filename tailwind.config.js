@@ -32,8 +32,6 @@ module.exports = {
     },
     extend: {
       borderRadius: { card: '16px', bubble: '20px' },
-      // 2 pt in the high-contrast palettes, otherwise 0.
-      borderWidth: { outline: 'var(--outline-width)' },
       maxWidth: { content: '720px' },
     },
   },

@@ -1,3 +1,6 @@
+// React Native provides this global but declares no type for it.
+declare const performance: { now(): number };
+
 export type CancelTimeout = () => void;
 
 export interface Clock {

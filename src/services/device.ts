@@ -1,4 +1,4 @@
-import type { Subscribable } from './events';
+import type { Subscribable, Unsubscribe } from './events';
 
 export type PlatformName = 'ios' | 'android';
 
@@ -38,4 +38,18 @@ export interface ShareSheet {
   shareTextFile(fileName: string, text: string): Promise<void>;
   /** Removes the temporary files of earlier shares. */
   deleteSharedFiles(): Promise<void>;
+}
+
+export interface TextScaleEvents {
+  scaleChanged(scale: number): void;
+}
+
+/** The system text size, as a multiple of its default. */
+export interface TextScale extends Subscribable<TextScaleEvents> {
+  getScale(): number;
+}
+
+export interface BackButton {
+  /** Until it is removed, the newest handler alone receives Android's back action. */
+  addHandler(handler: () => void): Unsubscribe;
 }

@@ -1,9 +1,11 @@
-import type { Emitter, EventsMap } from 'nanoevents';
+import type { EventsMap } from 'nanoevents';
 
 export type Unsubscribe = () => void;
 
 /** The subscribing half of an event emitter. */
-export type Subscribable<Events extends EventsMap> = Pick<
-  Emitter<Events>,
-  'on'
->;
+export interface Subscribable<Events extends EventsMap> {
+  on<Name extends keyof Events>(
+    event: Name,
+    listener: Events[Name],
+  ): Unsubscribe;
+}

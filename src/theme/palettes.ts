@@ -1,0 +1,147 @@
+export const COLOR_TOKENS = [
+  'background',
+  'card',
+  'control',
+  'border',
+  'controlBorder',
+  'text',
+  'textMuted',
+  'primary',
+  'onPrimary',
+  'primaryText',
+  'danger',
+  'onDanger',
+  'dangerText',
+  'successText',
+  'warningText',
+] as const;
+
+export type ColorToken = (typeof COLOR_TOKENS)[number];
+
+export interface Palette extends Record<ColorToken, string> {
+  /** Index 0 is the user. */
+  speakers: string[];
+  isDark: boolean;
+  /** Border width of cards and controls. */
+  outlineWidth: number;
+}
+
+export const PALETTE_NAMES = [
+  'light',
+  'dark',
+  'lightHighContrast',
+  'darkHighContrast',
+] as const;
+
+export type PaletteName = (typeof PALETTE_NAMES)[number];
+
+export const PALETTES: Record<PaletteName, Palette> = {
+  light: {
+    background: '#F2F2F7',
+    card: '#FFFFFF',
+    control: '#E5E5EA',
+    border: '#D1D1D6',
+    controlBorder: '#76767C',
+    text: '#111114',
+    textMuted: '#55555B',
+    primary: '#0060DF',
+    onPrimary: '#FFFFFF',
+    primaryText: '#0052C2',
+    danger: '#C9231A',
+    onDanger: '#FFFFFF',
+    dangerText: '#B3190F',
+    successText: '#146B2E',
+    warningText: '#8A4A00',
+    speakers: [
+      '#0052C2',
+      '#9A4300',
+      '#0B6B4F',
+      '#6B35C4',
+      '#B01868',
+      '#5E5A00',
+    ],
+    isDark: false,
+    outlineWidth: 0,
+  },
+  dark: {
+    background: '#1C1C1E',
+    card: '#2C2C2E',
+    control: '#3A3A3C',
+    border: '#3F3F43',
+    controlBorder: '#98989F',
+    text: '#FFFFFF',
+    textMuted: '#B8B8BF',
+    primary: '#0A6CF0',
+    onPrimary: '#FFFFFF',
+    primaryText: '#7DB8FF',
+    danger: '#D92D22',
+    onDanger: '#FFFFFF',
+    dangerText: '#FF9189',
+    successText: '#5FDB84',
+    warningText: '#FFB84D',
+    speakers: [
+      '#7DB8FF',
+      '#FFB066',
+      '#5FDBB0',
+      '#C6A8FF',
+      '#FF9CCB',
+      '#E6DC5C',
+    ],
+    isDark: true,
+    outlineWidth: 0,
+  },
+  lightHighContrast: {
+    background: '#FFFFFF',
+    card: '#FFFFFF',
+    control: '#F0F0F0',
+    border: '#000000',
+    controlBorder: '#000000',
+    text: '#000000',
+    textMuted: '#262626',
+    primary: '#00308F',
+    onPrimary: '#FFFFFF',
+    primaryText: '#00308F',
+    danger: '#960000',
+    onDanger: '#FFFFFF',
+    dangerText: '#960000',
+    successText: '#004F1A',
+    warningText: '#663300',
+    speakers: [
+      '#00308F',
+      '#752F00',
+      '#004F3A',
+      '#4B1A9E',
+      '#8A004B',
+      '#454200',
+    ],
+    isDark: false,
+    outlineWidth: 2,
+  },
+  darkHighContrast: {
+    background: '#000000',
+    card: '#000000',
+    control: '#1A1A1A',
+    border: '#FFFFFF',
+    controlBorder: '#FFFFFF',
+    text: '#FFFFFF',
+    textMuted: '#E6E6E6',
+    primary: '#FFE600',
+    onPrimary: '#000000',
+    primaryText: '#FFE600',
+    danger: '#FF9C94',
+    onDanger: '#000000',
+    dangerText: '#FF9C94',
+    successText: '#6BFF95',
+    warningText: '#FFC266',
+    speakers: [
+      '#FFE600',
+      '#FFB066',
+      '#5FFFC8',
+      '#D2BAFF',
+      '#FFA6D5',
+      '#8CD9FF',
+    ],
+    isDark: true,
+    outlineWidth: 2,
+  },
+};
