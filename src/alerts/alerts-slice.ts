@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const alertsReducer = createSlice({
+  name: 'alerts',
+  initialState: {},
+  reducers: {},
+}).reducer;

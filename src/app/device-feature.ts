@@ -1,0 +1,24 @@
+import { applyDeviceLocale } from '../i18n';
+import type { Feature } from '../store/types';
+import { foregroundChanged, textScaleChanged } from './app-slice';
+
+/** Mirrors the phone's language, text size and foreground state. */
+export const deviceFeature: Feature = {
+  registerListeners({ dispatch, context }) {
+    context.textScale.on('scaleChanged', scale =>
+      dispatch(textScaleChanged(scale)),
+    );
+    context.appLifecycle.on('foregroundChanged', isForeground => {
+      if (isForeground) {
+        applyDeviceLocale(context.deviceInfo);
+      }
+      dispatch(foregroundChanged(isForeground));
+    });
+  },
+
+  async loadSettings(dispatch, _getState, context) {
+    applyDeviceLocale(context.deviceInfo);
+    dispatch(textScaleChanged(context.textScale.getScale()));
+    dispatch(foregroundChanged(context.appLifecycle.isForeground()));
+  },
+};

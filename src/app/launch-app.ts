@@ -1,0 +1,36 @@
+import { openDatabase } from '../storage/database';
+import type { AppThunk } from '../store/types';
+import { launchFinished } from './app-slice';
+import { FEATURES } from './features';
+
+function runLoaders(
+  stage: 'loadSettings' | 'loadRecords',
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    for (const { [stage]: loader } of FEATURES) {
+      if (loader !== undefined) {
+        await dispatch(loader);
+      }
+    }
+  };
+}
+
+/** Loads everything that the first frame needs. Dispatch it again to retry a failed launch. */
+export function launchApp(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { database }) => {
+    try {
+      await dispatch(runLoaders('loadSettings'));
+    } catch {
+      dispatch(launchFinished('settingsFailed'));
+      return;
+    }
+    try {
+      await openDatabase(database);
+      await dispatch(runLoaders('loadRecords'));
+    } catch {
+      dispatch(launchFinished('databaseFailed'));
+      return;
+    }
+    dispatch(launchFinished('ready'));
+  };
+}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const boostReducer = createSlice({
+  name: 'boost',
+  initialState: {},
+  reducers: {},
+}).reducer;

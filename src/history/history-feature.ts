@@ -1,0 +1,3 @@
+import type { Feature } from '../store/types';
+
+export const historyFeature: Feature = {};

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const historyReducer = createSlice({
+  name: 'history',
+  initialState: {},
+  reducers: {},
+}).reducer;

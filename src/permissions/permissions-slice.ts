@@ -1,0 +1,45 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PermissionName, PermissionStatus } from '../services/permissions';
+import type { RootState } from '../store/types';
+
+type PermissionsState = Record<PermissionName, PermissionStatus>;
+
+interface PermissionResult {
+  name: PermissionName;
+  status: PermissionStatus;
+}
+
+const initialState: PermissionsState = {
+  microphone: 'requestable',
+  speechRecognition: 'requestable',
+  notifications: 'requestable',
+};
+
+const permissionsSlice = createSlice({
+  name: 'permissions',
+  initialState,
+  reducers: {
+    permissionRead(state, { payload }: PayloadAction<PermissionResult>) {
+      const { name, status } = payload;
+      // Android reads every denied permission as requestable, so a known denial stands.
+      if (status !== 'requestable' || state[name] === 'granted') {
+        state[name] = status;
+      }
+    },
+    permissionAnswered(state, { payload }: PayloadAction<PermissionResult>) {
+      state[payload.name] =
+        payload.status === 'granted' ? 'granted' : 'blocked';
+    },
+  },
+});
+
+export const permissionsReducer = permissionsSlice.reducer;
+export const { permissionRead, permissionAnswered } = permissionsSlice.actions;
+
+/** False for a permission that the user has not been asked for yet. */
+export function selectIsPermissionDenied(
+  state: RootState,
+  name: PermissionName,
+): boolean {
+  return state.permissions[name] === 'blocked';
+}

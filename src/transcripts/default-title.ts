@@ -1,0 +1,21 @@
+import type { Segment } from '../storage/transcript-records';
+import { truncateGraphemes } from '../text/graphemes';
+
+const DEFAULT_TITLE_LENGTH = 48;
+const OPENING_SEGMENT_COUNT = 8;
+const MIN_INFORMATIVE_LENGTH = 24;
+
+/** Quotes the first sentence that is longer than a greeting, cut at a word boundary. */
+export function createDefaultTitle(segments: Segment[]): string {
+  const texts = segments
+    .slice(0, OPENING_SEGMENT_COUNT)
+    .map(segment => segment.text);
+  const source =
+    texts.find(text => text.length >= MIN_INFORMATIVE_LENGTH) ??
+    texts.join(' ');
+  const truncated = truncateGraphemes(source, DEFAULT_TITLE_LENGTH);
+  if (truncated === source) {
+    return source;
+  }
+  return `${truncated.replace(/[,.;:]?\s\S{0,20}$/, '')}…`;
+}
