@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  type Metrics,
+} from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { AppShell } from './src/navigation/AppShell';
+import type { Services } from './src/services/services';
+import { ServicesContext } from './src/services/services-context';
+import type { AppStore } from './src/store/create-store';
+import { useAppSelector } from './src/store/hooks';
+import { ThemeRoot } from './src/theme/ThemeRoot';
+
+interface AppProps {
+  store: AppStore;
+  services: Services;
+  initialMetrics?: Metrics | null;
+}
+
+/** Draws nothing until the stored theme is known, so the launch screen leads straight to it. */
+function LaunchedApp(): ReactElement | null {
+  const isLaunching = useAppSelector(
+    state => state.app.launchStatus === 'launching',
+  );
+  return isLaunching ? null : (
+    <ThemeRoot>
+      <AppShell />
+    </ThemeRoot>
+  );
+}
+
+export function App({
+  store,
+  services,
+  initialMetrics = initialWindowMetrics,
+}: AppProps): ReactElement {
+  return (
+    <Provider store={store}>
+      <ServicesContext value={services}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialMetrics}>
+            <LaunchedApp />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ServicesContext>
+    </Provider>
+  );
+}

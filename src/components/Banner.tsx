@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../theme/theme-context';
+import { AppText } from './AppText';
+import { Icon, type IconComponent } from './Icon';
+import { useViewport } from './use-viewport';
+
+const TONE_COLORS = {
+  info: 'primaryText',
+  success: 'successText',
+  warning: 'warningText',
+  danger: 'dangerText',
+} as const;
+
+interface BannerProps {
+  tone: keyof typeof TONE_COLORS;
+  icon: IconComponent;
+  title: string;
+  body?: string;
+}
+
+/** A notice in the flow of a screen. `children` are compact buttons, which wrap when they do not fit. */
+export function Banner({
+  tone,
+  icon,
+  title,
+  body,
+  children,
+}: PropsWithChildren<BannerProps>): ReactElement {
+  const { palette } = useTheme();
+  const { isCramped } = useViewport();
+  const color = TONE_COLORS[tone];
+  return (
+    <View
+      role="alert"
+      className="min-h-14 flex-row flex-wrap items-center justify-end gap-2 rounded-card border-2 bg-card px-3 py-2"
+      style={{ borderColor: palette[color] }}
+    >
+      <View className="grow basis-44 flex-row items-center gap-3">
+        {!isCramped && <Icon icon={icon} color={color} size={28} />}
+        <View className="flex-1">
+          <AppText variant="label">{title}</AppText>
+          {body !== undefined && (
+            <AppText variant="secondary" color="textMuted">
+              {body}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Text } from 'react-native';
+import type { TextRange } from '../text/text-matches';
+import { useTheme } from '../theme/theme-context';
+import { FONT_FAMILIES } from '../theme/typography';
+
+interface HighlightedTextProps {
+  text: string;
+  /** In any order; they may overlap. */
+  ranges: TextRange[];
+  /** Swaps the highlight's colors, for text on the accent color. */
+  isOnPrimary?: boolean;
+}
+
+/** The content of an `AppText`, with `ranges` in bold on the accent color. */
+export function HighlightedText({
+  text,
+  ranges,
+  isOnPrimary = false,
+}: HighlightedTextProps): ReactElement {
+  const { primary, onPrimary } = useTheme().palette;
+  const highlightStyle = {
+    backgroundColor: isOnPrimary ? onPrimary : primary,
+    color: isOnPrimary ? primary : onPrimary,
+    fontFamily: FONT_FAMILIES.bold,
+  };
+
+  const parts: ReactNode[] = [];
+  let index = 0;
+  const sortedRanges = [...ranges].sort((a, b) => a.start - b.start);
+  for (const { start, end } of sortedRanges) {
+    if (end > index) {
+      const highlightStart = Math.max(start, index);
+      parts.push(
+        text.slice(index, highlightStart),
+        <Text key={end} testID="highlight" style={highlightStyle}>
+          {text.slice(highlightStart, end)}
+        </Text>,
+      );
+      index = end;
+    }
+  }
+  return (
+    <>
+      {parts}
+      {text.slice(index)}
+    </>
+  );
+}

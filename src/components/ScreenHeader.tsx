@@ -1,0 +1,66 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ColorToken } from '../theme/palettes';
+import { useTheme } from '../theme/theme-context';
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+interface StatusLineProps {
+  text: string;
+  color: ColorToken;
+}
+
+export function StatusLine({ text, color }: StatusLineProps): ReactElement {
+  const { palette } = useTheme();
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <View
+        className="h-2.5 w-2.5 rounded-full"
+        style={{ backgroundColor: palette[color] }}
+      />
+      <AppText variant="status" color={color} className="shrink">
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+interface ScreenHeaderProps {
+  title: string;
+  /** A `StatusLine` under the title. */
+  status?: ReactElement;
+  /** Shows a Back button, on screens above the tabs. */
+  onBack?(): void;
+}
+
+/** `children` go at the right, and wrap below the title when they do not fit. */
+export function ScreenHeader({
+  title,
+  status,
+  onBack,
+  children,
+}: PropsWithChildren<ScreenHeaderProps>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-[72px] w-full max-w-content flex-row flex-wrap content-center items-center gap-x-3 gap-y-1 self-center px-4 py-2">
+      {onBack && (
+        <Button
+          label={t('common.back')}
+          icon={ChevronLeft}
+          variant="card"
+          isCompact
+          onPress={onBack}
+        />
+      )}
+      <View className="max-w-full grow">
+        <AppText role="heading" variant={onBack ? 'heading' : 'title'}>
+          {title}
+        </AppText>
+        {status}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import type { ColorToken } from '../theme/palettes';
+import { useTheme } from '../theme/theme-context';
+import { useOutline } from '../theme/use-outline';
+import { AppText } from './AppText';
+import { Icon, type IconComponent } from './Icon';
+import { ScrollContent } from './ScrollContent';
+import { useViewport } from './use-viewport';
+
+interface StateMessageProps {
+  icon: IconComponent;
+  iconColor?: ColorToken;
+  title: string;
+  body?: string;
+}
+
+/** A full-screen empty, error or denied state. `children` are its buttons. */
+export function StateMessage({
+  icon,
+  iconColor = 'primaryText',
+  title,
+  body,
+  children,
+}: PropsWithChildren<StateMessageProps>): ReactElement {
+  const outline = useOutline();
+  const { isShort, isCramped } = useViewport();
+  return (
+    <ScrollContent>
+      <View className="w-full max-w-md grow justify-center gap-3 self-center py-4">
+        {!isShort && !isCramped && (
+          <View
+            className="mb-3 h-28 w-28 items-center justify-center self-center rounded-full bg-control"
+            style={outline}
+          >
+            <Icon icon={icon} color={iconColor} size={52} />
+          </View>
+        )}
+        <AppText role="heading" variant="headline" className="text-center">
+          {title}
+        </AppText>
+        {body !== undefined && (
+          <AppText color="textMuted" className="text-center">
+            {body}
+          </AppText>
+        )}
+        <View className="mt-3 gap-3">{children}</View>
+      </View>
+    </ScrollContent>
+  );
+}
+
+export function LoadingState(): ReactElement {
+  const { t } = useTranslation();
+  const { palette } = useTheme();
+  return (
+    <View className="grow items-center justify-center p-8">
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        size="large"
+        color={palette.primaryText}
+      />
+    </View>
+  );
+}

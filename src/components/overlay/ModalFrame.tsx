@@ -1,0 +1,50 @@
+import { clsx } from 'clsx';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOutline } from '../../theme/use-outline';
+
+interface ModalFrameProps {
+  title: string;
+  position: 'center' | 'bottom';
+  onClose(): void;
+}
+
+/** The scrim and the panel of a dialog or sheet, kept clear of the keyboard and the system bars. */
+export function ModalFrame({
+  title,
+  position,
+  onClose,
+  children,
+}: PropsWithChildren<ModalFrameProps>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const outline = useOutline();
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <View className="absolute inset-0 bg-black opacity-60" />
+      <View
+        className={clsx(
+          'm-2 flex-1',
+          position === 'center' ? 'justify-center' : 'justify-end',
+        )}
+        style={{
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        }}
+      >
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          className="w-full max-w-lg shrink self-center overflow-hidden rounded-[28px] bg-background"
+          style={outline}
+        >
+          {children}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

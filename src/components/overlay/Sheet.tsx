@@ -1,0 +1,44 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ModalFrame } from './ModalFrame';
+import { Overlay } from './Overlay';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+}
+
+/** A scrolling panel at the bottom edge, shown while mounted. */
+export function Sheet({
+  title,
+  onClose,
+  children,
+}: PropsWithChildren<SheetProps>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Overlay onClose={onClose}>
+      <ModalFrame title={title} position="bottom" onClose={onClose}>
+        <View className="flex-row flex-wrap items-center justify-end gap-2 p-3 pl-5">
+          <AppText role="heading" variant="heading" className="grow basis-36">
+            {title}
+          </AppText>
+          <Button
+            label={t('common.close')}
+            variant="secondary"
+            isCompact
+            onPress={onClose}
+          />
+        </View>
+        <ScrollView
+          contentContainerClassName="gap-4 px-3 pb-3"
+          keyboardShouldPersistTaps="handled"
+        >
+          {children}
+        </ScrollView>
+      </ModalFrame>
+    </Overlay>
+  );
+}

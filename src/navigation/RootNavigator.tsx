@@ -1,0 +1,70 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useViewport } from '../components/use-viewport';
+import { CalibrationScreen } from '../screens/calibration/CalibrationScreen';
+import { KeywordsScreen } from '../screens/keywords/KeywordsScreen';
+import { LicensesScreen } from '../screens/licenses/LicensesScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { SessionDetailScreen } from '../screens/session-detail/SessionDetailScreen';
+import { useAppSelector } from '../store/hooks';
+import { useTheme } from '../theme/theme-context';
+import type { RootRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+function useNavigationTheme(): Theme {
+  const { isDark, background } = useTheme().palette;
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background },
+    }),
+    [isDark, background],
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const theme = useNavigationTheme();
+  const { bottom } = useSafeAreaInsets();
+  const { isShort } = useViewport();
+  const isOnboardingDone = useAppSelector(
+    state => state.preferences.onboardingDone,
+  );
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          // The bottom tab bar extends under the home indicator and pads itself.
+          contentStyle: {
+            paddingBottom: route.name === 'Tabs' && !isShort ? 0 : bottom,
+          },
+        })}
+      >
+        {isOnboardingDone ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen
+              name="SessionDetail"
+              component={SessionDetailScreen}
+            />
+            <Stack.Screen name="Calibration" component={CalibrationScreen} />
+            <Stack.Screen name="Keywords" component={KeywordsScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

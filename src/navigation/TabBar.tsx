@@ -1,0 +1,91 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { clsx } from 'clsx';
+import Bell from 'lucide-react-native/icons/bell';
+import Captions from 'lucide-react-native/icons/captions';
+import Headphones from 'lucide-react-native/icons/headphones';
+import History from 'lucide-react-native/icons/history';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Icon, type IconComponent } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { useViewport } from '../components/use-viewport';
+import { useTheme } from '../theme/theme-context';
+import type { TabRoutes } from './routes';
+
+const TAB_ICONS: Record<keyof TabRoutes, IconComponent> = {
+  Listen: Captions,
+  Boost: Headphones,
+  Alerts: Bell,
+  History,
+  Settings,
+};
+
+const LABEL_SIZE_PT = 14;
+/** Window width that five labels need per point of their size. */
+const WIDTH_PER_LABEL_PT = 22.5;
+
+/** A bar at the bottom, or a rail at the left on a phone in landscape. */
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { textScale } = useTheme();
+  const { width, isShort } = useViewport();
+  const maxLabelSizePt = isShort ? LABEL_SIZE_PT : width / WIDTH_PER_LABEL_PT;
+  const labelSizePt = Math.floor(
+    Math.min(LABEL_SIZE_PT * Math.max(1, textScale), maxLabelSizePt),
+  );
+
+  return (
+    <View
+      role="tablist"
+      className={clsx(
+        'border-border bg-card',
+        isShort ? 'w-20 justify-center border-r' : 'flex-row border-t',
+      )}
+      style={!isShort && { paddingBottom: insets.bottom }}
+    >
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes;
+        const isSelected = index === state.index;
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            label={t(`common.tabs.${name}`)}
+            aria-selected={isSelected}
+            className={clsx(
+              'flex-1 items-center justify-center',
+              !isShort && 'gap-0.5 py-1.5',
+            )}
+            onPress={() => navigation.navigate(name)}
+          >
+            <View
+              className={clsx(
+                'h-8 w-14 items-center justify-center rounded-full',
+                isSelected ? 'bg-primary' : 'bg-card',
+              )}
+            >
+              <Icon
+                icon={TAB_ICONS[name]}
+                color={isSelected ? 'onPrimary' : 'textMuted'}
+              />
+            </View>
+            <AppText
+              weight="semibold"
+              sizePt={labelSizePt}
+              color={isSelected ? 'primaryText' : 'textMuted'}
+            >
+              {t(`common.tabs.${name}`)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabRoutes = {
+  Listen: undefined;
+  Boost: undefined;
+  Alerts: undefined;
+  History: undefined;
+  Settings: undefined;
+};
+
+export type RootRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** `segmentId` is the search match to open at; `query` is highlighted. */
+  SessionDetail: { sessionId: string; segmentId?: string; query?: string };
+  Calibration: undefined;
+  Keywords: undefined;
+  Licenses: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}

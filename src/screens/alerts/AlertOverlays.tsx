@@ -1,0 +1,3 @@
+export function AlertOverlays(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScreenFlash(): null {
+  return null;
+}

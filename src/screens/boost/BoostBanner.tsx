@@ -1,0 +1,3 @@
+export function BoostBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SaveDecisionDialog(): null {
+  return null;
+}
