@@ -1,0 +1,35 @@
+import { createNanoEvents } from 'nanoevents';
+import type {
+  SoundClassifier,
+  SoundClassifierEvents,
+  SoundScore,
+} from '../../src/audio/sounds/sound-classifier';
+
+/** Emits the detections that it is told to, and only between `start` and `stop`. */
+export class FakeSoundClassifier implements SoundClassifier {
+  isRunning = false;
+  readonly ownNoiseDurationsMs: number[] = [];
+
+  private readonly emitter = createNanoEvents<SoundClassifierEvents>();
+
+  on: SoundClassifier['on'] = (event, listener) =>
+    this.emitter.on(event, listener);
+
+  start(): void {
+    this.isRunning = true;
+  }
+
+  stop(): void {
+    this.isRunning = false;
+  }
+
+  reportOwnNoise(durationMs: number): void {
+    this.ownNoiseDurationsMs.push(durationMs);
+  }
+
+  emitDetection(...scores: SoundScore[]): void {
+    if (this.isRunning) {
+      this.emitter.emit('detection', scores);
+    }
+  }
+}

@@ -1,0 +1,5 @@
+import type { PanelProps } from './controls';
+
+export function BoostControls(_props: PanelProps): null {
+  return null;
+}

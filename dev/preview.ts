@@ -1,0 +1,14 @@
+import type { AppStore } from '../src/store/create-store';
+import type { ConversationPlayer } from './conversation/conversation-player';
+import type { FakeServices } from './fakes/fake-services';
+
+export interface Preview {
+  store: AppStore;
+  services: FakeServices;
+  conversation: ConversationPlayer;
+}
+
+declare global {
+  /** Lets the browser console and the end-to-end tests script the fakes. */
+  var preview: Preview;
+}

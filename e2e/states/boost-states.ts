@@ -1,0 +1,3 @@
+import type { ScreenStates } from './screen-state';
+
+export const boostStates: ScreenStates = {};

@@ -1,0 +1,51 @@
+import type { Page } from '@playwright/test';
+import { de } from '../../src/i18n/locales/de';
+import { en } from '../../src/i18n/locales/en';
+import { openApp, type PreviewParameters, type Texts } from '../support/app';
+import { alertsStates } from './alerts-states';
+import { boostStates } from './boost-states';
+import { historyStates } from './history-states';
+import { listenStates } from './listen-states';
+import type { ScreenState, ScreenStates } from './screen-state';
+import { settingsStates } from './settings-states';
+
+export const SCREEN_STATES: ScreenStates = {
+  ...listenStates,
+  ...boostStates,
+  ...alertsStates,
+  ...historyStates,
+  ...settingsStates,
+};
+
+export interface Variant extends PreviewParameters {
+  width: number;
+  height: number;
+}
+
+const PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 640 };
+
+export const VARIANTS: Record<string, Variant> = {
+  light: { ...PHONE, theme: 'light' },
+  dark: { ...PHONE, theme: 'dark' },
+  'small-german': {
+    ...SMALL_PHONE,
+    theme: 'lightHighContrast',
+    locale: 'de-DE',
+    fontSize: 'XXL',
+  },
+  'large-text': { ...SMALL_PHONE, theme: 'darkHighContrast', textScale: '2' },
+  landscape: { width: 844, height: 390, theme: 'dark' },
+  tablet: { width: 1180, height: 820, theme: 'light' },
+};
+
+export async function openState(
+  page: Page,
+  { scenario, platform = 'android', navigate }: ScreenState,
+  { width, height, ...parameters }: Variant,
+): Promise<void> {
+  await page.setViewportSize({ width, height });
+  await openApp(page, { ...parameters, scenario, platform });
+  await navigate?.(page, parameters.locale === 'de-DE' ? (de as Texts) : en);
+  await page.evaluate(() => document.fonts.ready);
+}
