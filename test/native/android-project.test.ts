@@ -1,0 +1,161 @@
+import { existsSync } from 'node:fs';
+import { dependencies } from '../../package.json';
+import { listFiles, readAndroidXml, readText } from './project-files';
+
+const APP_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+const RELEASE_MANIFEST = 'android/app/src/release/AndroidManifest.xml';
+const ENGINE_MANIFEST =
+  'modules/audio-engine/android/src/main/AndroidManifest.xml';
+
+// Declared in the manifest inside Notifee's core archive.
+const NOTIFEE_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_NOTIFICATION_POLICY',
+  'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+  'FOREGROUND_SERVICE',
+  'INTERNET',
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
+  'SCHEDULE_EXACT_ALARM',
+  'VIBRATE',
+  'WAKE_LOCK',
+];
+
+function listPermissions(manifestPath, mergeRule?) {
+  return (readAndroidXml(manifestPath).manifest['uses-permission'] ?? [])
+    .filter(permission => permission.node === mergeRule)
+    .map(permission => permission.name.replace('android.permission.', ''));
+}
+
+function listReleasePermissions() {
+  const libraryManifests = Object.keys(dependencies)
+    .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter(manifestPath => existsSync(manifestPath));
+  const declared = [
+    APP_MANIFEST,
+    RELEASE_MANIFEST,
+    ...libraryManifests,
+  ].flatMap(manifestPath => listPermissions(manifestPath));
+  const removed = listPermissions(RELEASE_MANIFEST, 'remove');
+  return [...new Set([...declared, ...NOTIFEE_PERMISSIONS])]
+    .filter(permission => !removed.includes(permission))
+    .sort();
+}
+
+describe('the Android release', () => {
+  it('has only the permissions that the app uses, and no INTERNET', () => {
+    expect(listReleasePermissions()).toEqual([
+      'ACCESS_NOTIFICATION_POLICY',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MICROPHONE',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'RECORD_AUDIO',
+      'VIBRATE',
+      'WAKE_LOCK',
+    ]);
+  });
+
+  it('is never signed with the debug key', () => {
+    const [, releaseBlock] = readText('android/app/build.gradle')
+      .split('buildTypes')[1]
+      .split('release {');
+
+    expect(releaseBlock).toContain('signingConfigs.findByName("release")');
+    expect(releaseBlock).not.toContain('signingConfigs.debug');
+  });
+
+  it('aligns the audio library to 16 KB pages', () => {
+    expect(readText('modules/audio-engine/android/build.gradle')).toContain(
+      '-DANDROID_SUPPORT_FLEXIBLE_PAGE_SIZES=ON',
+    );
+  });
+});
+
+describe('Android backups', () => {
+  it('are turned off in the manifest', () => {
+    expect(readAndroidXml(APP_MANIFEST).manifest.application).toMatchObject({
+      allowBackup: 'false',
+      dataExtractionRules: '@xml/data_extraction_rules',
+    });
+  });
+
+  it.each(['cloud-backup', 'device-transfer'])(
+    'exclude every storage domain from %s',
+    section => {
+      const rules = readAndroidXml(
+        'android/app/src/main/res/xml/data_extraction_rules.xml',
+      )['data-extraction-rules'][section];
+
+      expect(rules).toEqual({
+        exclude: [
+          'root',
+          'file',
+          'database',
+          'sharedpref',
+          'external',
+          'device_root',
+          'device_file',
+          'device_database',
+          'device_sharedpref',
+        ].map(domain => ({ domain, path: '.' })),
+      });
+    },
+  );
+});
+
+describe('the Android capture service', () => {
+  const { service } = readAndroidXml(ENGINE_MANIFEST).manifest.application;
+
+  it('is a private microphone service', () => {
+    expect(service).toMatchObject({
+      foregroundServiceType: 'microphone',
+      exported: 'false',
+    });
+  });
+
+  it('survives a swipe from the recent apps', () => {
+    expect(service.stopWithTask).toBe('false');
+  });
+
+  it('starts the headless task that JavaScript registers', () => {
+    const [, taskKey] = readText(
+      'modules/audio-engine/android/src/main/java/app/saylight/engine/BackgroundExecution.kt',
+    ).match(/HEADLESS_TASK_KEY = "(\w+)"/);
+
+    expect(
+      readText('modules/audio-engine/src/register-capture-task.ts'),
+    ).toContain(`'${taskKey}'`);
+  });
+});
+
+describe('the Android project', () => {
+  it('can see the recognition service', () => {
+    expect(
+      readAndroidXml(ENGINE_MANIFEST).manifest.queries.intent.action.name,
+    ).toBe('android.speech.RecognitionService');
+  });
+
+  it('requires Android 13', () => {
+    expect(readText('android/build.gradle')).toContain('minSdkVersion = 33');
+  });
+
+  it('locks no orientation', () => {
+    expect(
+      readAndroidXml(APP_MANIFEST).manifest.application.activity,
+    ).not.toHaveProperty('screenOrientation');
+  });
+
+  it('has a file for every drawable, mipmap and xml reference', () => {
+    const xmlPaths = listFiles('android/app/src', /\.xml$/);
+    const references = xmlPaths.flatMap(
+      xmlPath => readText(xmlPath).match(/@(drawable|mipmap|xml)\/\w+/g) ?? [],
+    );
+    const resources = xmlPaths.map(xmlPath =>
+      xmlPath.replace(/.*\/res\/([a-z]+)[^/]*\/(\w+)\.xml/, '@$1/$2'),
+    );
+
+    expect(references).not.toHaveLength(0);
+    expect(resources).toEqual(expect.arrayContaining(references));
+  });
+});
