@@ -1,5 +1,5 @@
 import type { Segment } from '../storage/transcript-records';
-import { truncateGraphemes } from '../text/graphemes';
+import { shortenText } from '../text/excerpts';
 
 const DEFAULT_TITLE_LENGTH = 48;
 const OPENING_SEGMENT_COUNT = 8;
@@ -13,9 +13,5 @@ export function createDefaultTitle(segments: Segment[]): string {
   const source =
     texts.find(text => text.length >= MIN_INFORMATIVE_LENGTH) ??
     texts.join(' ');
-  const truncated = truncateGraphemes(source, DEFAULT_TITLE_LENGTH);
-  if (truncated === source) {
-    return source;
-  }
-  return `${truncated.replace(/[,.;:]?\s\S{0,20}$/, '')}…`;
+  return shortenText(source, DEFAULT_TITLE_LENGTH);
 }

@@ -1,6 +1,9 @@
 import uuid from 'react-native-uuid';
 import { t } from '../i18n';
-import { describeSpeaker } from '../speakers/speaker-assignment';
+import {
+  describeSpeaker,
+  MAX_SPEAKER_COUNT,
+} from '../speakers/speaker-assignment';
 import type { Speaker, Transcript } from '../storage/transcript-records';
 import { PALETTES } from '../theme/palettes';
 
@@ -31,4 +34,16 @@ export function findOrCreateSpeaker(
       isUser,
     }
   );
+}
+
+/** The speakers that a correction can add: the user if absent, and the next numbered one within the limit. */
+export function createUnusedSpeakers(transcript: Transcript): Speaker[] {
+  // Color index 0 is the user or the sixth speaker, so it comes last.
+  const unusedSpeakers = Array.from({ length: MAX_SPEAKER_COUNT }, (_, index) =>
+    findOrCreateSpeaker(transcript, (index + 1) % MAX_SPEAKER_COUNT),
+  ).filter(speaker => !transcript.speakers.includes(speaker));
+  return [
+    ...unusedSpeakers.filter(({ isUser }) => isUser),
+    ...unusedSpeakers.filter(({ isUser }) => !isUser).slice(0, 1),
+  ];
 }

@@ -243,3 +243,14 @@ export function selectSpeaker(
   const transcript = selectTranscript(state, sessionId);
   return transcript === undefined ? null : findSpeaker(transcript, speakerId);
 }
+
+export function selectSegment(
+  state: RootState,
+  sessionId: string,
+  segmentId: string,
+): Segment | undefined {
+  const entries = selectTranscript(state, sessionId)?.entries ?? [];
+  const entry =
+    entries[findLastEntryIndex(entries, ({ id }) => id === segmentId)];
+  return entry?.kind === 'segment' ? entry : undefined;
+}
