@@ -1,11 +1,21 @@
+import { createBoostEngine } from '../../src/audio/boost/create-boost-engine';
 import type { Microphone } from '../../src/audio/microphone/microphone';
+import type { BoostServices } from '../../src/boost/boost-services';
 import type { FakeAudioCapture } from './fake-audio-capture';
+import { FakeBoostOutput } from './fake-boost-output';
 
-export type FakeBoostServices = object;
+export interface FakeBoostServices extends BoostServices {
+  boostOutput: FakeBoostOutput;
+}
 
+/** The real engine, on a fake output. */
 export function createFakeBoostServices(
-  _audioCapture: FakeAudioCapture,
-  _microphone: Microphone,
+  audioCapture: FakeAudioCapture,
+  microphone: Microphone,
 ): FakeBoostServices {
-  return {};
+  const boostOutput = new FakeBoostOutput(audioCapture);
+  return {
+    boostOutput,
+    boostEngine: createBoostEngine({ output: boostOutput, microphone }),
+  };
 }

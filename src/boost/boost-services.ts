@@ -1,1 +1,5 @@
-export type BoostServices = object;
+import type { BoostEngine } from '../audio/boost/boost-engine';
+
+export interface BoostServices {
+  boostEngine: BoostEngine;
+}
