@@ -1,0 +1,58 @@
+import { parseArgs } from 'node:util';
+
+import type { BoostParameters } from '../../src/audio/boost/boost-output';
+
+const USAGE =
+  'Usage: npm run -s replay:boost -- --gain-db N --balance B [--noise-reduction] IN.wav OUT.wav';
+
+export interface ReplayOptions extends BoostParameters {
+  inputPath: string;
+  outputPath: string;
+}
+
+function parseNumber(name: string, text: string | undefined): number {
+  if (!text?.trim() || !Number.isFinite(Number(text))) {
+    throw new Error(
+      `--${name} is ${text ?? 'missing'}, expected a number.\n${USAGE}`,
+    );
+  }
+  return Number(text);
+}
+
+/** `parseArgs` accepts a value with a leading dash only in the form `--name=value`. */
+function joinNumericOptions(commandArguments: string[]): string[] {
+  const joinedArguments: string[] = [];
+  for (const argument of commandArguments) {
+    const isValue = ['--gain-db', '--balance'].includes(
+      joinedArguments.at(-1) ?? '',
+    );
+    joinedArguments.push(
+      isValue ? `${joinedArguments.pop()}=${argument}` : argument,
+    );
+  }
+  return joinedArguments;
+}
+
+export function parseReplayOptions(commandArguments: string[]): ReplayOptions {
+  const { values, positionals } = parseArgs({
+    args: joinNumericOptions(commandArguments),
+    allowPositionals: true,
+    options: {
+      'gain-db': { type: 'string' },
+      balance: { type: 'string' },
+      'noise-reduction': { type: 'boolean' },
+    },
+  });
+  if (positionals.length !== 2) {
+    throw new Error(
+      `Received ${positionals.length} paths, expected 2.\n${USAGE}`,
+    );
+  }
+  return {
+    gainDb: parseNumber('gain-db', values['gain-db']),
+    balance: parseNumber('balance', values.balance),
+    noiseReduction: values['noise-reduction'] ?? false,
+    inputPath: positionals[0],
+    outputPath: positionals[1],
+  };
+}

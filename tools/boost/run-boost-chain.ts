@@ -1,0 +1,22 @@
+import type { BoostParameters } from '../../src/audio/boost/boost-output';
+import { buildTool } from './cmake-build';
+import { pipeFloats } from './float-pipe';
+
+/** Runs mono `samples` through the C++ core and returns interleaved stereo samples. */
+export function runBoostChain(
+  samples: Float32Array,
+  sampleRateHz: number,
+  { gainDb, balance, noiseReduction }: BoostParameters,
+): Float32Array {
+  const programArguments = [
+    sampleRateHz,
+    gainDb,
+    balance,
+    Number(noiseReduction),
+  ];
+  return pipeFloats(
+    buildTool('replay_boost'),
+    programArguments.map(String),
+    samples,
+  );
+}

@@ -1,0 +1,22 @@
+import { spawnSync } from 'node:child_process';
+import path from 'node:path';
+
+import { buildTarget, configureBuild } from './cmake-build';
+
+const SANITIZERS_BY_VARIANT = { asan: 'address,undefined', tsan: 'thread' };
+
+for (const [variant, sanitizers] of Object.entries(SANITIZERS_BY_VARIANT)) {
+  console.log(`C++ tests with -fsanitize=${sanitizers}`);
+  const directory = configureBuild(variant, [
+    `-DSAYLIGHT_TEST_SANITIZERS=${sanitizers}`,
+  ]);
+  buildTarget(directory, 'audio_core_tests');
+  const { status } = spawnSync(
+    path.join(directory, 'tests/audio_core_tests'),
+    ['--gtest_brief=1', ...process.argv.slice(2)],
+    { stdio: 'inherit' },
+  );
+  if (status !== 0) {
+    process.exitCode = 1;
+  }
+}
