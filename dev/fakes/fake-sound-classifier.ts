@@ -32,4 +32,10 @@ export class FakeSoundClassifier implements SoundClassifier {
       this.emitter.emit('detection', scores);
     }
   }
+
+  emitModelStatus(status: 'ready' | 'failed'): void {
+    if (this.isRunning) {
+      this.emitter.emit('modelStatusChanged', status);
+    }
+  }
 }
