@@ -1,4 +1,5 @@
 import { isCaptureLost } from '../audio/microphone/capture-status';
+import { selectRecognitionLanguage } from '../languages/languages-slice';
 import type { Feature, FeatureApi, RootState } from '../store/types';
 import { sessionStarted } from '../transcripts/transcripts-slice';
 import {
@@ -78,9 +79,22 @@ export const captionsFeature: Feature = {
       predicate: (_action, { preferences }, previousState) =>
         preferences.language !== previousState.preferences.language ||
         preferences.keywords !== previousState.preferences.keywords,
+      effect: () => dispatch(reconfigureRecognition()),
+    });
+
+    // A finished download or another language removes the reason for the message.
+    startListening({
+      predicate: (_action, state, previousState) => {
+        const language = selectRecognitionLanguage(state);
+        const previous = selectRecognitionLanguage(previousState);
+        return (
+          language.tag !== previous.tag || language.status !== previous.status
+        );
+      },
       effect: () => {
-        dispatch(problemDismissed());
-        dispatch(reconfigureRecognition());
+        if (selectRecognitionLanguage(getState()).status === 'installed') {
+          dispatch(problemDismissed());
+        }
       },
     });
 

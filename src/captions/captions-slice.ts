@@ -91,7 +91,7 @@ const captionsSlice = createSlice({
       state.partialText = text;
       state.canRestartRecognizer ||= text !== '';
     },
-    finalReceived(state) {
+    finalReceived(state, _action: PayloadAction<string>) {
       state.partialText = '';
       state.canRestartRecognizer = true;
     },

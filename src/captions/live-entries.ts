@@ -51,7 +51,7 @@ export function addFinalResult(result: FinalResult): AppThunk<Segment | null> {
       isTyped: false,
     });
     dispatch(entryAdded({ sessionId: transcript.session.id, entry }));
-    dispatch(finalReceived());
+    dispatch(finalReceived(result.text));
     return entry;
   };
 }

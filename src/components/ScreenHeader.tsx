@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,6 +34,8 @@ interface ScreenHeaderProps {
   status?: ReactElement;
   /** Shows a Back button, on screens above the tabs. */
   onBack?(): void;
+  /** Spans a wide window, instead of aligning with `ScrollContent`. */
+  isFullWidth?: boolean;
 }
 
 /** `children` go at the right, and wrap below the title when they do not fit. */
@@ -40,11 +43,17 @@ export function ScreenHeader({
   title,
   status,
   onBack,
+  isFullWidth = false,
   children,
 }: PropsWithChildren<ScreenHeaderProps>): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="min-h-[72px] w-full max-w-content flex-row flex-wrap content-center items-center gap-x-3 gap-y-1 self-center px-4 py-2">
+    <View
+      className={clsx(
+        'min-h-[72px] w-full flex-row flex-wrap content-center items-center gap-x-3 gap-y-1 self-center px-4 py-2',
+        !isFullWidth && 'max-w-content',
+      )}
+    >
       {onBack && (
         <Button
           label={t('common.back')}

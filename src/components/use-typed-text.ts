@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseTypedText } from '../text/typed-text';
 
-interface TypedText {
+export interface TypedText {
   value: string;
   setValue(value: string): void;
   /** The message to show beside the field. */
@@ -18,19 +18,22 @@ export function useTypedText(
 ): TypedText {
   const { t } = useTranslation();
   const [value, setValue] = useState(initialValue);
-  const [rejectedValue, setRejectedValue] = useState<string | null>(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const result = parseTypedText(value, maxLength);
-  const isErrorShown = result.error === 'tooLong' || value === rejectedValue;
+  const isErrorShown = result.error === 'tooLong' || isSubmitted;
 
   return {
     value,
-    setValue,
+    setValue(newValue) {
+      setValue(newValue);
+      setIsSubmitted(false);
+    },
     error:
       result.error !== null && isErrorShown
         ? t(`common.textError.${result.error}`, { maxLength })
         : null,
     submitValue() {
-      setRejectedValue(result.error === null ? null : value);
+      setIsSubmitted(true);
       return result.error === null ? result.text : null;
     },
   };

@@ -35,7 +35,7 @@ export function chooseLanguage(tag: string): AppThunk {
 /** Asks Android to download the language. The system does the download, not the app. */
 export function downloadLanguage(tag: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { speechRecognizer }) => {
-    dispatch(downloadRequested());
+    dispatch(downloadRequested(tag));
     try {
       await speechRecognizer.requestLanguageDownload(tag);
     } catch {

@@ -11,6 +11,7 @@ interface LanguagesState {
   loadStatus: 'loading' | 'loaded' | 'failed';
   languages: RecognitionLanguage[];
   deviceLanguageTags: string[];
+  requestedDownloadTag: string | null;
   /** The language whose download the system refused. */
   failedDownloadTag: string | null;
 }
@@ -19,6 +20,7 @@ const initialState: LanguagesState = {
   loadStatus: 'loading',
   languages: [],
   deviceLanguageTags: [],
+  requestedDownloadTag: null,
   failedDownloadTag: null,
 };
 
@@ -36,10 +38,12 @@ const languagesSlice = createSlice({
     languagesLoadFailed(state) {
       state.loadStatus = 'failed';
     },
-    downloadRequested(state) {
+    downloadRequested(state, { payload }: PayloadAction<string>) {
+      state.requestedDownloadTag = payload;
       state.failedDownloadTag = null;
     },
     downloadFailed(state, { payload }: PayloadAction<string>) {
+      state.requestedDownloadTag = null;
       state.failedDownloadTag = payload;
     },
   },
@@ -65,9 +69,12 @@ export const selectRecognitionLanguage = createSelector(
   ],
   (languages, chosenTag, deviceTag = 'en-US'): RecognitionLanguage => {
     const tag = chosenTag ?? deviceTag;
+    // An installed region of the phone's language works at once; its own region may not.
+    const installed = languages.filter(({ status }) => status === 'installed');
     const match =
       chosenTag === null
-        ? findBestLanguage([tag], languages)
+        ? findBestLanguage([tag], installed) ??
+          findBestLanguage([tag], languages)
         : languages.find(language => language.tag === tag);
     return (
       match ?? {
@@ -79,3 +86,13 @@ export const selectRecognitionLanguage = createSelector(
     );
   },
 );
+
+/** Includes a requested download that the system does not list as started yet. */
+export function selectIsDownloadPending(state: RootState): boolean {
+  return selectLanguages(state).some(
+    ({ tag, status }) =>
+      status === 'downloading' ||
+      (status === 'notInstalled' &&
+        tag === state.languages.requestedDownloadTag),
+  );
+}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlayHost } from '../components/overlay/OverlayHost';
 import { AlertOverlays } from '../screens/alerts/AlertOverlays';
@@ -18,20 +18,22 @@ export function AppShell(): ReactElement {
   return (
     <>
       <OverlayHost>
-        <View
-          className="flex-1"
-          style={{
-            paddingTop: insets.top,
-            paddingLeft: insets.left,
-            paddingRight: insets.right,
-          }}
-        >
-          <AppBanners />
-          <RenderErrorBoundary>
-            {isReady ? <RootNavigator /> : <RecoveryScreen />}
-            <SaveDecisionDialog />
-          </RenderErrorBoundary>
-        </View>
+        <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <View
+            className="flex-1"
+            style={{
+              paddingTop: insets.top,
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+            }}
+          >
+            <AppBanners />
+            <RenderErrorBoundary>
+              {isReady ? <RootNavigator /> : <RecoveryScreen />}
+              <SaveDecisionDialog />
+            </RenderErrorBoundary>
+          </View>
+        </KeyboardAvoidingView>
         <AlertOverlays />
       </OverlayHost>
       <ScreenFlash />

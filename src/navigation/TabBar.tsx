@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconComponent } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
+import { useIsKeyboardVisible } from '../components/use-is-keyboard-visible';
 import { useViewport } from '../components/use-viewport';
 import { useTheme } from '../theme/theme-context';
 import type { TabRoutes } from './routes';
@@ -32,10 +33,15 @@ export function TabBar({
   state,
   navigation,
   insets,
-}: BottomTabBarProps): ReactElement {
+}: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
   const { textScale } = useTheme();
   const { width, isShort } = useViewport();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  if (isKeyboardVisible) {
+    return null;
+  }
+
   const maxLabelSizePt = isShort ? LABEL_SIZE_PT : width / WIDTH_PER_LABEL_PT;
   const labelSizePt = Math.floor(
     Math.min(LABEL_SIZE_PT * Math.max(1, textScale), maxLabelSizePt),

@@ -1,3 +1,21 @@
 import type { Translation } from '../../translation';
 
-export const languages: Translation<'languages'> = {};
+export const languages: Translation<'languages'> = {
+  title: 'Sprache der Untertitel',
+  shortTitle: 'Sprache',
+  chipLabel: 'Sprache der Untertitel: {{language}}',
+  search: 'Sprache suchen',
+  recent: 'Zuletzt verwendet',
+  installed: 'Auf diesem Telefon',
+  notInstalled: 'Nicht installiert',
+  download: 'Zum Laden tippen',
+  downloading: 'Wird geladen …',
+  downloadFailed: 'Das Laden hat nicht begonnen. Tippen Sie erneut.',
+  showSteps: 'Für die Anleitung tippen',
+  stepsTitle: '{{language}} installieren',
+  steps:
+    '1. Öffnen Sie Einstellungen, Allgemein, Tastatur.\n2. Fügen Sie unter Tastaturen diese Sprache hinzu.\n3. Aktivieren Sie die Diktierfunktion und bleiben Sie während des Ladens im WLAN.\n4. Wählen Sie die Sprache danach hier aus.',
+  noMatch: 'Keine Sprache passt. Versuchen Sie eine andere Schreibweise.',
+  none: 'Dieses Telefon erkennt Sprache nicht offline. Ein Update des Systems kann das ändern.',
+  loadFailed: 'Die Sprachen des Telefons konnten nicht gelesen werden.',
+};

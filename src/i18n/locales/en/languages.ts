@@ -1,1 +1,19 @@
-export const languages = {} as const;
+export const languages = {
+  title: 'Caption language',
+  shortTitle: 'Language',
+  chipLabel: 'Caption language: {{language}}',
+  search: 'Search languages',
+  recent: 'Recently used',
+  installed: 'On this phone',
+  notInstalled: 'Not installed',
+  download: 'Tap to download',
+  downloading: 'Downloading…',
+  downloadFailed: 'The download didn’t start. Tap to try again.',
+  showSteps: 'Tap to see how to install it',
+  stepsTitle: 'Install {{language}}',
+  steps:
+    '1. Open Settings, then General, then Keyboard.\n2. Under Keyboards, add this language.\n3. Turn on Enable Dictation, and stay on Wi-Fi while it downloads.\n4. Come back here and choose it.',
+  noMatch: 'No language matches. Try another spelling.',
+  none: 'This phone has no offline speech recognition. A system update may add it.',
+  loadFailed: 'The phone’s languages couldn’t be read.',
+} as const;

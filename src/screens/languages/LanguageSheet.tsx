@@ -1,0 +1,110 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/overlay/Sheet';
+import { Section } from '../../components/Section';
+import { LoadingState } from '../../components/StateMessage';
+import { TextField } from '../../components/TextField';
+import { useInterval } from '../../components/use-interval';
+import { groupLanguages } from '../../languages/language-groups';
+import { refreshLanguages } from '../../languages/language-thunks';
+import {
+  selectIsDownloadPending,
+  selectRecognitionLanguage,
+} from '../../languages/languages-slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { LanguageRow } from './LanguageRow';
+
+/** Android 13 reports a download's progress only through the language list. */
+const REFRESH_INTERVAL_MS = 2_000;
+
+interface LanguageSheetProps {
+  onClose(): void;
+}
+
+function LanguageList({ onClose }: LanguageSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const languages = useAppSelector(state => state.languages.languages);
+  const recentTags = useAppSelector(state => state.preferences.recentLanguages);
+  const currentTag = useAppSelector(selectRecognitionLanguage).tag;
+  const groups = groupLanguages(languages, [currentTag, ...recentTags], query);
+
+  return (
+    <>
+      <TextField
+        label={t('languages.search')}
+        isLabelHidden
+        placeholder={t('languages.search')}
+        value={query}
+        onChangeText={setQuery}
+        autoCorrect={false}
+        returnKeyType="search"
+      />
+      {groups.length === 0 && (
+        <AppText color="textMuted" className="p-2">
+          {t('languages.noMatch')}
+        </AppText>
+      )}
+      {groups.map(group => (
+        <Section key={group.name} title={t(`languages.${group.name}`)}>
+          {group.languages.map(language => (
+            <LanguageRow
+              key={language.tag}
+              language={language}
+              onChosen={onClose}
+            />
+          ))}
+        </Section>
+      ))}
+    </>
+  );
+}
+
+function EmptyLanguageList(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const loadStatus = useAppSelector(state => state.languages.loadStatus);
+  if (loadStatus === 'loading') {
+    return <LoadingState />;
+  }
+  return (
+    <>
+      <AppText color="textMuted" className="px-2">
+        {t(loadStatus === 'failed' ? 'languages.loadFailed' : 'languages.none')}
+      </AppText>
+      <Button
+        label={t('common.tryAgain')}
+        onPress={() => dispatch(refreshLanguages())}
+      />
+    </>
+  );
+}
+
+export function LanguageSheet({ onClose }: LanguageSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const hasLanguages = useAppSelector(
+    state => state.languages.languages.length > 0,
+  );
+  const isDownloadPending = useAppSelector(selectIsDownloadPending);
+
+  useEffect(() => {
+    dispatch(refreshLanguages());
+  }, [dispatch]);
+  useInterval(
+    () => dispatch(refreshLanguages()),
+    isDownloadPending ? REFRESH_INTERVAL_MS : null,
+  );
+
+  return (
+    <Sheet title={t('languages.title')} onClose={onClose}>
+      {hasLanguages ? (
+        <LanguageList onClose={onClose} />
+      ) : (
+        <EmptyLanguageList />
+      )}
+    </Sheet>
+  );
+}
