@@ -52,6 +52,7 @@ async function servePreview() {
   });
   await Metro.runServer(config, {
     host: 'localhost',
+    watch: true,
     unstable_extraMiddleware: [previewMiddleware],
   });
   console.log(`Saylight preview: ${origin} (building…)`);
