@@ -1,3 +1,90 @@
-import type { Scenarios } from './scenario';
+import {
+  STORED_BOOST_SETTINGS,
+  type BoostSettings,
+} from '../../src/boost/boost-settings';
+import { startBoost } from '../../src/boost/boost-thunks';
+import { FAKE_ROUTES } from '../fakes/fake-boost-output';
+import type { FakeServices } from '../fakes/fake-services';
+import type { Preview } from '../preview';
+import type { Scenario, Scenarios } from './scenario';
 
-export const boostScenarios: Scenarios = {};
+function connectWiredHeadphones({ boostOutput }: FakeServices): void {
+  boostOutput.changeRoute(FAKE_ROUTES.wiredHeadphones);
+}
+
+async function startWithSpeech({ store, services }: Preview): Promise<void> {
+  services.audioCapture.setInput('speech');
+  // The store reads the route after the launch, which this call waits for.
+  await services.boostEngine.getRoute();
+  await store.dispatch(startBoost());
+}
+
+/** Boost was on with wired headphones, until `endBoost`. */
+function createStoppedScenario(
+  endBoost: (services: FakeServices) => void,
+): Scenario {
+  return {
+    beforeLaunch: connectWiredHeadphones,
+    async afterLaunch(preview) {
+      await startWithSpeech(preview);
+      endBoost(preview.services);
+    },
+  };
+}
+
+const BLUETOOTH_SETTINGS: BoostSettings = {
+  gainDb: 24,
+  balance: -0.4,
+  noiseReduction: true,
+  confirmedDevices: [FAKE_ROUTES.bluetoothA2dp, FAKE_ROUTES.bluetoothLe],
+};
+
+export const boostScenarios: Scenarios = {
+  'boost-off': { beforeLaunch: connectWiredHeadphones },
+  'boost-on': {
+    beforeLaunch: connectWiredHeadphones,
+    afterLaunch: startWithSpeech,
+  },
+  'boost-starting': {
+    beforeLaunch: connectWiredHeadphones,
+    afterLaunch(preview) {
+      preview.services.audioCapture.startCapture = () => new Promise(() => {});
+      startWithSpeech(preview);
+    },
+  },
+  'boost-new-device': {
+    beforeLaunch: ({ boostOutput }) =>
+      boostOutput.changeRoute(FAKE_ROUTES.bluetoothA2dp),
+  },
+  'boost-bluetooth': {
+    async beforeLaunch({ boostOutput, keyValueStore }) {
+      boostOutput.changeRoute(FAKE_ROUTES.bluetoothA2dp);
+      await keyValueStore.setItem(
+        STORED_BOOST_SETTINGS.key,
+        JSON.stringify(BLUETOOTH_SETTINGS),
+      );
+    },
+    afterLaunch: startWithSpeech,
+  },
+  'boost-disconnected': createStoppedScenario(({ boostOutput }) =>
+    boostOutput.changeRoute(FAKE_ROUTES.speaker),
+  ),
+  'boost-interrupted': createStoppedScenario(({ audioCapture }) =>
+    audioCapture.interruptCapture(),
+  ),
+  'boost-failed': createStoppedScenario(({ audioCapture }) =>
+    audioCapture.failCapture(),
+  ),
+  'boost-start-failed': {
+    beforeLaunch(services) {
+      connectWiredHeadphones(services);
+      services.boostOutput.shouldFailToOpen = true;
+    },
+    afterLaunch: startWithSpeech,
+  },
+  'boost-microphone-denied': {
+    beforeLaunch({ permissions }) {
+      permissions.statuses.microphone = 'blocked';
+    },
+  },
+};

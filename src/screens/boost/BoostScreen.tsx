@@ -1,6 +1,112 @@
+import { clsx } from 'clsx';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Power from 'lucide-react-native/icons/power';
 import type { ReactElement } from 'react';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isBluetoothRoute } from '../../audio/boost/route-rules';
+import { selectRouteClass } from '../../boost/boost-selectors';
+import { toggleBoost } from '../../boost/boost-thunks';
+import { PermissionDenied } from '../../components/PermissionDenied';
+import { RoundButton } from '../../components/RoundButton';
+import { ScreenHeader, StatusLine } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useViewport } from '../../components/use-viewport';
+import { selectIsPermissionDenied } from '../../permissions/permissions-slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { DeviceConfirmationDialog } from './DeviceConfirmationDialog';
+import { DevicesButton } from './DevicesButton';
+import { LevelMeter } from './LevelMeter';
+import { Note } from './Note';
+import { SoundControls } from './SoundControls';
+
+const SWITCH_DIAMETER_PT = 132;
+
+const ROUTE_COLORS = {
+  headphones: 'successText',
+  unconfirmed: 'primaryText',
+  notHeadphones: 'warningText',
+} as const;
+
+function BoostSwitch(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(state => state.boost.status);
+  const routeClass = useAppSelector(selectRouteClass);
+  return (
+    <RoundButton
+      role="switch"
+      label={t('boost.title')}
+      text={t(`boost.status.${status}`)}
+      aria-checked={status !== 'off'}
+      icon={Power}
+      diameterPt={SWITCH_DIAMETER_PT}
+      isHighlighted={status !== 'off'}
+      isPulsing={status === 'on'}
+      disabled={routeClass === 'notHeadphones'}
+      onPress={() => dispatch(toggleBoost())}
+    />
+  );
+}
+
+function RouteNote(): ReactElement | null {
+  const { t } = useTranslation();
+  const kind = useAppSelector(state => state.boost.route.kind);
+  if (kind === 'other') {
+    return <Note icon={Headphones} text={t('boost.headphonesNote')} />;
+  }
+  return isBluetoothRoute(kind) ? (
+    <Note icon={Bluetooth} text={t('boost.bluetoothNote')} />
+  ) : null;
+}
+
+function BoostPanel(): ReactElement {
+  const { isShort, isCramped } = useViewport();
+  const hasColumns = isShort && !isCramped;
+  return (
+    <ScrollContent>
+      <View className={clsx('gap-3', hasColumns && 'flex-row')}>
+        <View className={clsx('gap-3', hasColumns && 'w-64')}>
+          <BoostSwitch />
+          <LevelMeter />
+        </View>
+        <View className={clsx('gap-3', hasColumns && 'flex-1')}>
+          <SoundControls />
+          <View className="px-1">
+            <RouteNote />
+          </View>
+        </View>
+      </View>
+    </ScrollContent>
+  );
+}
 
 export function BoostScreen(): ReactElement {
-  return <ScreenHeader title="Boost" />;
+  const { t } = useTranslation();
+  const routeClass = useAppSelector(selectRouteClass);
+  const isDenied = useAppSelector(state =>
+    selectIsPermissionDenied(state, 'microphone'),
+  );
+  const status = isDenied ? (
+    <StatusLine text={t('common.microphoneOff')} color="dangerText" />
+  ) : (
+    <StatusLine
+      text={t(`boost.route.${routeClass}`)}
+      color={ROUTE_COLORS[routeClass]}
+    />
+  );
+  return (
+    <View className="flex-1">
+      <ScreenHeader title={t('boost.title')} status={status}>
+        <DevicesButton />
+      </ScreenHeader>
+      {isDenied ? (
+        <PermissionDenied body={t('boost.microphoneDenied')} />
+      ) : (
+        <BoostPanel />
+      )}
+      <DeviceConfirmationDialog />
+    </View>
+  );
 }

@@ -1,0 +1,12 @@
+const HIGH_GAIN_DB = 20;
+const BALANCE_SNAP_DISTANCE = 0.15;
+
+/** Whether `gainDb` calls for the hearing-safety note. */
+export function isHighGain(gainDb: number): boolean {
+  return gainDb >= HIGH_GAIN_DB;
+}
+
+/** For drags only, so that the step buttons can still leave the center. */
+export function snapBalance(balance: number): number {
+  return Math.abs(balance) < BALANCE_SNAP_DISTANCE ? 0 : balance;
+}
