@@ -30,7 +30,7 @@ export class FakeBoostOutput implements BoostOutput {
   parameters: BoostParameters | null = null;
   isGateOpen = false;
   shouldFailToOpen = false;
-  /** Awaited between a call's effect and its result, to simulate the native module's latency. */
+  /** Awaited before each reply, to simulate the native module's latency. */
   waitForReply = async (): Promise<void> => {};
 
   private readonly emitter = createNanoEvents<BoostOutputEvents>();
@@ -55,9 +55,8 @@ export class FakeBoostOutput implements BoostOutput {
   on: BoostOutput['on'] = (event, listener) => this.emitter.on(event, listener);
 
   async getRoute(): Promise<AudioRoute> {
-    const { route } = this;
     await this.waitForReply();
-    return route;
+    return this.route;
   }
 
   async openGate(deviceId: string): Promise<void> {

@@ -2,7 +2,7 @@ import {
   STORED_BOOST_SETTINGS,
   type BoostSettings,
 } from '../../src/boost/boost-settings';
-import { startBoost } from '../../src/boost/boost-thunks';
+import { refreshRoute, startBoost } from '../../src/boost/boost-thunks';
 import { FAKE_ROUTES } from '../fakes/fake-boost-output';
 import type { FakeServices } from '../fakes/fake-services';
 import type { Preview } from '../preview';
@@ -14,8 +14,7 @@ function connectWiredHeadphones({ boostOutput }: FakeServices): void {
 
 async function startWithSpeech({ store, services }: Preview): Promise<void> {
   services.audioCapture.setInput('speech');
-  // The store reads the route after the launch, which this call waits for.
-  await services.boostEngine.getRoute();
+  await store.dispatch(refreshRoute());
   await store.dispatch(startBoost());
 }
 

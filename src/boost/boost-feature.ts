@@ -10,7 +10,7 @@ import {
   boostStopped,
   routeChanged,
 } from './boost-slice';
-import { stopBoost } from './boost-thunks';
+import { refreshRoute, stopBoost } from './boost-thunks';
 
 function forwardEngineEvents({
   dispatch,
@@ -25,9 +25,7 @@ function forwardEngineEvents({
   startListening({
     predicate: action =>
       launchFinished.match(action) || isReturnToForeground(action),
-    effect: async () => {
-      dispatch(routeChanged(await boostEngine.getRoute()));
-    },
+    effect: () => dispatch(refreshRoute()),
   });
 }
 

@@ -6,9 +6,16 @@ import {
   boostStopped,
   confirmationRequested,
   deviceConfirmed,
+  routeChanged,
 } from './boost-slice';
 
 type AsyncThunk = AppThunk<Promise<void>>;
+
+export function refreshRoute(): AsyncThunk {
+  return async (dispatch, _getState, { boostEngine }) => {
+    dispatch(routeChanged(await boostEngine.getRoute()));
+  };
+}
 
 /** Starts on headphones, asks about an unconfirmed device, and does nothing on any other route. */
 export function startBoost(): AsyncThunk {

@@ -34,19 +34,25 @@ function BoostSwitch(): ReactElement {
   const dispatch = useAppDispatch();
   const status = useAppSelector(state => state.boost.status);
   const routeClass = useAppSelector(selectRouteClass);
+  const isDisabled = routeClass === 'notHeadphones';
   return (
-    <RoundButton
-      role="switch"
-      label={t('boost.title')}
-      text={t(`boost.status.${status}`)}
-      aria-checked={status !== 'off'}
-      icon={Power}
-      diameterPt={SWITCH_DIAMETER_PT}
-      isHighlighted={status !== 'off'}
-      isPulsing={status === 'on'}
-      disabled={routeClass === 'notHeadphones'}
-      onPress={() => dispatch(toggleBoost())}
-    />
+    <View className="self-center">
+      {status === 'off' && !isDisabled && (
+        <View className="absolute inset-5 rounded-full border-4 border-primary" />
+      )}
+      <RoundButton
+        role="switch"
+        label={t('boost.title')}
+        text={t(`boost.status.${status}`)}
+        aria-checked={status !== 'off'}
+        icon={Power}
+        diameterPt={SWITCH_DIAMETER_PT}
+        isHighlighted={status !== 'off'}
+        isPulsing={status === 'on'}
+        disabled={isDisabled}
+        onPress={() => dispatch(toggleBoost())}
+      />
+    </View>
   );
 }
 

@@ -56,7 +56,8 @@ export function LevelMeter(): ReactElement {
         <Svg width="100%" height={HEIGHT_PT}>
           <Path
             d={createSegmentPath(segmentCount)}
-            stroke={palette.border}
+            stroke={palette.controlBorder}
+            strokeOpacity={0.35}
             strokeWidth={UNLIT_SEGMENT_WIDTH_PT}
             strokeLinecap="round"
           />

@@ -38,7 +38,7 @@ export const boost: Translation<'boost'> = {
     'Erlauben Sie ihn in den Einstellungen Ihres Telefons, um Boost zu nutzen.',
   confirmation: {
     title: 'Tragen Sie dieses Gerät?',
-    body: 'Ihr Telefon erkennt nicht, ob es Kopfhörer, Hörgeräte, eine Box oder ein Auto ist. Über eine Box würde Boost laut pfeifen.',
+    body: 'Über eine Box oder im Auto würde Boost laut pfeifen.',
     confirm: 'Ja, starten',
     decline: 'Nein, es ist eine Box',
   },

@@ -35,7 +35,7 @@ export const boost = {
   microphoneDenied: 'Turn it on in your phone’s settings to use Boost.',
   confirmation: {
     title: 'Do you wear this device?',
-    body: 'Your phone can’t tell headphones or hearing aids from a speaker or a car. On a speaker, Boost would cause loud feedback.',
+    body: 'On a speaker or in a car, Boost would cause loud feedback.',
     confirm: 'Yes, turn on',
     decline: 'No, it’s a speaker',
   },

@@ -1,0 +1,247 @@
+import { FakeAudioCapture } from '../../../dev/fakes/fake-audio-capture';
+import { FAKE_ROUTES } from '../../../dev/fakes/fake-boost-output';
+import { createFakeBoostServices } from '../../../dev/fakes/fake-boost-services';
+import { FakeClock } from '../../../dev/fakes/fake-clock';
+import { createMicrophone } from '../microphone/create-microphone';
+
+const REPLY_DELAY_MS = 10;
+const WIRED_TARGET = {
+  deviceId: FAKE_ROUTES.wiredHeadphones.deviceId,
+  isConfirmed: false,
+};
+
+function createHarness(route = FAKE_ROUTES.wiredHeadphones) {
+  const clock = new FakeClock();
+  const capture = new FakeAudioCapture(clock);
+  const microphone = createMicrophone({
+    capture,
+    clock,
+    getCaptureNotice: () => ({ channelName: '', title: '', body: '' }),
+  });
+  const { boostEngine: engine, boostOutput: output } = createFakeBoostServices(
+    capture,
+    microphone,
+  );
+  output.changeRoute(route);
+  const events: string[] = [];
+  engine.on('started', () => events.push('started'));
+  engine.on('stopped', reason => events.push(reason));
+
+  /** Leaves `openGate` executed, with its reply still pending. */
+  async function startUntilGateOpens() {
+    output.waitForReply = () =>
+      new Promise(resolve => clock.setTimeout(resolve, REPLY_DELAY_MS));
+    engine.start(WIRED_TARGET);
+    await clock.advanceMsAsync(REPLY_DELAY_MS);
+    expect(output.isGateOpen).toBe(true);
+  }
+
+  async function expectReleased() {
+    await clock.advanceMsAsync(1_000);
+    expect(output.isGateOpen).toBe(false);
+    expect(capture.isCapturing).toBe(false);
+  }
+
+  return {
+    clock,
+    capture,
+    microphone,
+    engine,
+    output,
+    events,
+    startUntilGateOpens,
+    expectReleased,
+  };
+}
+
+describe('start', () => {
+  it('opens the gate on headphones', async () => {
+    const { engine, output, events } = createHarness();
+
+    await engine.start(WIRED_TARGET);
+
+    expect(output.isGateOpen).toBe(true);
+    expect(events).toEqual(['started']);
+  });
+
+  it.each([
+    ['the speaker, even if confirmed', FAKE_ROUTES.speaker, true],
+    ['an unconfirmed A2DP device', FAKE_ROUTES.bluetoothA2dp, false],
+  ])(
+    'refuses %s without using the microphone',
+    async (_name, route, isConfirmed) => {
+      const { engine, capture, events } = createHarness(route);
+
+      await engine.start({ deviceId: route.deviceId, isConfirmed });
+
+      expect(events).toEqual(['disconnected']);
+      expect(capture.startCount).toBe(0);
+    },
+  );
+
+  it('does not apply a confirmation to another device', async () => {
+    const { engine, events } = createHarness(FAKE_ROUTES.bluetoothA2dp);
+
+    await engine.start({ deviceId: 'another device', isConfirmed: true });
+
+    expect(events).toEqual(['disconnected']);
+  });
+
+  it('starts once when called twice', async () => {
+    const { engine, events } = createHarness();
+
+    await Promise.all([engine.start(WIRED_TARGET), engine.start(WIRED_TARGET)]);
+
+    expect(events).toEqual(['started']);
+  });
+
+  it('unregisters from a capture that fails to start', async () => {
+    const { engine, capture, clock, events } = createHarness();
+    capture.shouldFailToStart = true;
+
+    await engine.start(WIRED_TARGET);
+    capture.shouldFailToStart = false;
+    await clock.advanceMsAsync(60_000);
+
+    expect(events).toEqual(['startFailed']);
+    expect(capture.startCount).toBe(0);
+  });
+
+  it('releases the microphone when the gate fails to open', async () => {
+    const { engine, output, events, expectReleased } = createHarness();
+    output.shouldFailToOpen = true;
+
+    await engine.start(WIRED_TARGET);
+
+    expect(events).toEqual(['startFailed']);
+    await expectReleased();
+  });
+
+  it('fails on a shared capture that delivers only zeros', async () => {
+    const { engine, capture, microphone, clock, events } = createHarness();
+    capture.setInput('zeros');
+    await microphone.acquireCapture('alerts');
+    await clock.advanceMsAsync(11_000);
+
+    await engine.start(WIRED_TARGET);
+
+    expect(events).toEqual(['startFailed']);
+  });
+});
+
+describe('while the gate is opening', () => {
+  it('a stop cancels the start', async () => {
+    const { engine, events, startUntilGateOpens, expectReleased } =
+      createHarness();
+    await startUntilGateOpens();
+
+    engine.stop();
+
+    await expectReleased();
+    expect(events).toEqual([]);
+  });
+
+  it('unplugging and replugging cancels the start', async () => {
+    const { output, events, startUntilGateOpens, expectReleased } =
+      createHarness();
+    await startUntilGateOpens();
+
+    output.changeRoute(FAKE_ROUTES.speaker);
+    output.changeRoute(FAKE_ROUTES.wiredHeadphones);
+
+    await expectReleased();
+    expect(events).toEqual(['disconnected']);
+  });
+
+  it('a cancelled start does not end the next one', async () => {
+    const { engine, output, clock, events, startUntilGateOpens } =
+      createHarness();
+    await startUntilGateOpens();
+
+    engine.stop();
+    engine.start(WIRED_TARGET);
+    await clock.advanceMsAsync(1_000);
+
+    expect(output.isGateOpen).toBe(true);
+    expect(events).toEqual(['started']);
+  });
+});
+
+describe('while on', () => {
+  type Harness = ReturnType<typeof createHarness>;
+
+  it.each<[string, string, (harness: Harness) => void]>([
+    [
+      'unplugging',
+      'disconnected',
+      ({ output }) => output.changeRoute(FAKE_ROUTES.speaker),
+    ],
+    [
+      'other headphones',
+      'disconnected',
+      ({ output }) => output.changeRoute(FAKE_ROUTES.hearingAid),
+    ],
+    ['a call', 'interrupted', ({ capture }) => capture.interruptCapture()],
+    [
+      'lost audio focus',
+      'interrupted',
+      ({ output }) => output.closeGateNatively('interrupted'),
+    ],
+    [
+      'digital silence',
+      'interrupted',
+      ({ capture }) => capture.setInput('zeros'),
+    ],
+    ['a capture error', 'failed', ({ capture }) => capture.failCapture()],
+    ['a stalled capture', 'failed', ({ capture }) => capture.setInput('none')],
+  ])('%s stops it once, as %s', async (_name, reason, causeStop) => {
+    const harness = createHarness();
+    await harness.engine.start(WIRED_TARGET);
+
+    causeStop(harness);
+    await harness.clock.advanceMsAsync(11_000);
+
+    expect(harness.events).toEqual(['started', reason]);
+    await harness.expectReleased();
+  });
+
+  it('emits the level only until it stops', async () => {
+    const { engine, microphone, clock } = createHarness();
+    const levelsDbfs: number[] = [];
+    engine.on('level', levelDbfs => levelsDbfs.push(levelDbfs));
+    await microphone.acquireCapture('alerts');
+    await engine.start(WIRED_TARGET);
+
+    await clock.advanceMsAsync(100);
+    await engine.stop();
+    await clock.advanceMsAsync(1_000);
+
+    expect(levelsDbfs).toEqual([expect.closeTo(-60, 0)]);
+  });
+});
+
+it.each([
+  [31, 30],
+  [Infinity, 30],
+  [-1, 0],
+  [NaN, 0],
+  [12.4, 12],
+])('setGain(%d) applies %d dB', (gainDb, expectedGainDb) => {
+  const { engine, output } = createHarness();
+
+  engine.setGain(gainDb);
+
+  expect(output.parameters?.gainDb).toBe(expectedGainDb);
+});
+
+it.each([
+  [1.5, 1],
+  [-1.5, -1],
+  [NaN, 0],
+])('setBalance(%d) applies %d', (balance, expectedBalance) => {
+  const { engine, output } = createHarness();
+
+  engine.setBalance(balance);
+
+  expect(output.parameters?.balance).toBe(expectedBalance);
+});
