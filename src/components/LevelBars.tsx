@@ -35,7 +35,7 @@ interface LevelBarsProps {
 export function LevelBars({ color, heightPt }: LevelBarsProps): ReactElement {
   const { palette } = useTheme();
   const level = useInputLevel();
-  const barWidth = Math.round(heightPt / 8);
+  const barWidth = Math.round(Math.max(3, heightPt / 12));
   const barStyle = {
     width: barWidth,
     height: heightPt,

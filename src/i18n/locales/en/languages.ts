@@ -12,7 +12,7 @@ export const languages = {
   showSteps: 'Tap to see how to install it',
   stepsTitle: 'Install {{language}}',
   steps:
-    '1. Open Settings, then General, then Keyboard.\n2. Under Keyboards, add this language.\n3. Turn on Enable Dictation, and stay on Wi-Fi while it downloads.\n4. Come back here and choose it.',
+    '1. Open Settings, then General, then Keyboard.\n\n2. Under Keyboards, add this language.\n\n3. Turn on Enable Dictation, and stay on Wi-Fi while it downloads.\n\n4. Come back here and choose it.',
   noMatch: 'No language matches. Try another spelling.',
   none: 'This phone has no offline speech recognition. A system update may add it.',
   loadFailed: 'The phone’s languages couldn’t be read.',

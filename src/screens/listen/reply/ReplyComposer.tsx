@@ -75,7 +75,7 @@ export function ReplyComposer({
     <View className="gap-2 border-t border-border py-2">
       {!hasDraft && !isKeyboardVisible && <PhraseList onShow={onShow} />}
       <View className="flex-row flex-wrap items-start gap-2 px-4">
-        <View className="grow-[10] basis-48">
+        <View className="grow-[100] basis-36">
           <TextField
             label={t('listen.reply.fieldLabel')}
             isLabelHidden

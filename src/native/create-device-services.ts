@@ -1,0 +1,72 @@
+import { createBoostEngine } from '../audio/boost/create-boost-engine';
+import { createSpeakerEmbedder } from '../audio/embedding/create-speaker-embedder';
+import { createMicrophone } from '../audio/microphone/create-microphone';
+import { createSoundClassifier } from '../audio/sounds/create-sound-classifier';
+import { createSpeechRecognizer } from '../audio/speech/create-speech-recognizer';
+import { getCaptureNotice } from '../i18n/capture-notice';
+import { systemClock as clock } from '../services/clock';
+import type { Services } from '../services/services';
+import { createAlertServices } from './create-alert-services';
+import { createAppLifecycle } from './create-app-lifecycle';
+import { createAudioCapture } from './create-audio-capture';
+import { createBackButton } from './create-back-button';
+import { createBoostOutput } from './create-boost-output';
+import { createDeviceInfo } from './create-device-info';
+import { createKeyValueStore } from './create-key-value-store';
+import { createModelRunner } from './create-model-runner';
+import { createPermissions } from './create-permissions';
+import { createPlatformRecognizer } from './create-platform-recognizer';
+import { createScreenLock } from './create-screen-lock';
+import { createScreenReader } from './create-screen-reader';
+import { createSecretStore } from './create-secret-store';
+import { createShareSheet } from './create-share-sheet';
+import { createSqlDatabase } from './create-sql-database';
+import { createTextClipboard } from './create-text-clipboard';
+import { createTextScale } from './create-text-scale';
+
+/** Call it once: the services subscribe to native events for the life of the process. */
+export function createDeviceServices(): Services {
+  const deviceInfo = createDeviceInfo();
+  const appLifecycle = createAppLifecycle();
+  const microphone = createMicrophone({
+    capture: createAudioCapture(),
+    clock,
+    getCaptureNotice,
+  });
+
+  return {
+    clock,
+
+    database: createSqlDatabase(),
+    keyValueStore: createKeyValueStore(),
+    secretStore: createSecretStore(),
+
+    microphone,
+    speechRecognizer: createSpeechRecognizer({
+      platformRecognizer: createPlatformRecognizer(),
+      microphone,
+      clock,
+      platform: deviceInfo.platform,
+    }),
+    speakerEmbedder: createSpeakerEmbedder(
+      createModelRunner('speaker-embedder.tflite'),
+    ),
+    soundClassifier: createSoundClassifier({
+      microphone,
+      runner: createModelRunner('sound-classifier.tflite'),
+      clock,
+    }),
+    boostEngine: createBoostEngine({ output: createBoostOutput(), microphone }),
+
+    appLifecycle,
+    backButton: createBackButton(),
+    clipboard: createTextClipboard(),
+    deviceInfo,
+    permissions: createPermissions(deviceInfo.platform),
+    screenLock: createScreenLock(appLifecycle),
+    screenReader: createScreenReader(),
+    shareSheet: createShareSheet(),
+    textScale: createTextScale(),
+    ...createAlertServices(),
+  };
+}
