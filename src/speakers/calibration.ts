@@ -2,9 +2,9 @@ import { convertMsToSamples } from '../audio/audio-format';
 import type { Embedding } from '../audio/embedding/speaker-embedder';
 import {
   computeCosineSimilarity,
-  computeDotProduct,
   computeMeanVector,
 } from '../audio/embedding/vector-math';
+import { computeLevelDbfs } from '../audio/level';
 
 /** Recordings per voice profile. */
 export const CALIBRATION_SAMPLE_COUNT = 3;
@@ -27,9 +27,9 @@ export function checkCalibrationSample(
   if (audio.length < convertMsToSamples(MIN_CALIBRATION_DURATION_MS)) {
     return 'tooShort';
   }
-  const levelDbfs =
-    10 * Math.log10(computeDotProduct(audio, audio) / audio.length);
-  return levelDbfs > MIN_CALIBRATION_LEVEL_DBFS ? 'accepted' : 'tooQuiet';
+  return computeLevelDbfs(audio) > MIN_CALIBRATION_LEVEL_DBFS
+    ? 'accepted'
+    : 'tooQuiet';
 }
 
 export function computeVoiceProfile(

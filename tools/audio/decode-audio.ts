@@ -3,8 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { WaveFile } from 'wavefile';
 import { SAMPLE_RATE_HZ } from '../../src/audio/audio-format';
-
-const INT16_FULL_SCALE = 32_768;
+import { INT16_FULL_SCALE } from '../../src/audio/level';
 
 /** Returns null unless the file is 16-bit mono at `SAMPLE_RATE_HZ`. */
 function readCaptureFormatWav(filePath: string): Float32Array | null {

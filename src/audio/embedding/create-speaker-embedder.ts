@@ -1,6 +1,7 @@
+import { convertSamplesToMs } from '../audio-format';
 import type { ModelRunner } from '../model-runner';
 import type { SpeakerEmbedder } from './speaker-embedder';
-import { projectEmbedding } from './speaker-projection';
+import { poolWindowEmbeddings, projectEmbedding } from './speaker-projection';
 import projection from './speaker-projection.generated.json';
 import { computeWindowEmbeddings } from './window-embeddings';
 
@@ -8,10 +9,16 @@ import { computeWindowEmbeddings } from './window-embeddings';
 export function createSpeakerEmbedder(runner: ModelRunner): SpeakerEmbedder {
   return {
     async computeEmbedding(audio) {
-      return projectEmbedding(
+      const embedding = projectEmbedding(
         projection,
-        await computeWindowEmbeddings(runner, audio),
+        poolWindowEmbeddings(await computeWindowEmbeddings(runner, audio)),
+        convertSamplesToMs(audio.length),
       );
+      // One NaN would corrupt a speaker's running mean for the rest of the session.
+      if (!embedding.every(Number.isFinite)) {
+        throw new Error('The speaker model returned a non-finite value.');
+      }
+      return embedding;
     },
   };
 }
