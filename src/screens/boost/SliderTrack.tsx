@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { useOutline } from '../../theme/use-outline';
@@ -50,11 +51,13 @@ export function SliderTrack({
       />
       <View className="absolute inset-x-4 h-14 justify-center">
         <View
-          className="absolute h-2.5 rounded-full bg-primary"
+          className={clsx(
+            'absolute h-2.5 rounded-full bg-primary',
+            minimum === 0 && '-ml-4',
+          )}
           style={{
             left: convertToPercent(Math.min(value, 0) - minimum),
             right: convertToPercent(maximum - Math.max(value, 0)),
-            marginLeft: minimum === 0 ? -THUMB_DIAMETER_PT / 2 : 0,
           }}
         />
         <View
