@@ -66,7 +66,7 @@ export const boost: Translation<'boost'> = {
     },
     startFailed: {
       title: 'Boost startet nicht',
-      body: 'Beenden Sie Anrufe und Aufnahmen, und versuchen Sie es erneut.',
+      body: 'Beenden Sie Anrufe und versuchen Sie es erneut.',
     },
   },
 };

@@ -62,8 +62,8 @@ export const boost = {
       body: 'The sound stopped working.',
     },
     startFailed: {
-      title: 'Boost couldn’t start',
-      body: 'End any call or recording, then try again.',
+      title: 'Boost can’t start',
+      body: 'End any call, then try again.',
     },
   },
 } as const;
