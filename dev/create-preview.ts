@@ -8,6 +8,7 @@ import {
 import { systemClock } from '../src/services/clock';
 import { readSettings } from '../src/storage/stored-settings';
 import { createStore } from '../src/store/create-store';
+import { startCalibrationReader } from './conversation/calibration-reader';
 import { ConversationPlayer } from './conversation/conversation-player';
 import { createFakeServices, type FakeServices } from './fakes/fake-services';
 import { seedPreferences } from './fakes/seed-data';
@@ -82,6 +83,7 @@ export async function createPreview(
   const store = createStore(services);
   await store.dispatch(launchApp());
   const preview = { store, services, conversation };
+  startCalibrationReader(preview);
   await scenario?.afterLaunch?.(preview);
   return preview;
 }

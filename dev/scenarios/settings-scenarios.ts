@@ -1,3 +1,91 @@
-import type { Scenarios } from './scenario';
+import { recordingProgressed } from '../../src/calibration/calibration-slice';
+import { seedPreferences } from '../fakes/seed-data';
+import type { Scenario, Scenarios } from './scenario';
 
-export const settingsScenarios: Scenarios = {};
+const HELD_CAPTURED_MS = 2_700;
+
+const onboarding: Scenario = {
+  async beforeLaunch(services) {
+    await seedPreferences(services, { onboardingDone: false });
+    services.permissions.statuses = {
+      microphone: 'requestable',
+      speechRecognition:
+        services.deviceInfo.platform === 'ios' ? 'requestable' : 'granted',
+      notifications: 'requestable',
+    };
+  },
+};
+
+/** The calibration scenarios take effect in Settings, under "Your voice". */
+export const settingsScenarios: Scenarios = {
+  onboarding,
+  'onboarding-denied': {
+    async beforeLaunch(services) {
+      await onboarding.beforeLaunch?.(services);
+      services.permissions.namesToDeny = [
+        'microphone',
+        'speechRecognition',
+        'notifications',
+      ];
+    },
+  },
+
+  'calibration-denied': {
+    beforeLaunch({ permissions }) {
+      permissions.statuses.microphone = 'blocked';
+    },
+  },
+  'calibration-too-quiet': {
+    beforeLaunch({ audioCapture }) {
+      // The input stays `quietRoom`.
+      audioCapture.setInput = () => {};
+    },
+  },
+  'calibration-weak': {
+    beforeLaunch({ speakerEmbedder }) {
+      speakerEmbedder.microphoneVoices = [1, 2, 3];
+    },
+  },
+  'calibration-model-failed': {
+    beforeLaunch({ speakerEmbedder }) {
+      speakerEmbedder.shouldFail = true;
+    },
+  },
+  'calibration-microphone-unavailable': {
+    beforeLaunch({ audioCapture }) {
+      audioCapture.shouldFailToStart = true;
+    },
+  },
+  /** A recording that never advances, because no capture starts. */
+  'calibration-held': {
+    afterLaunch({ store, services }) {
+      services.microphone.acquireCapture = async () => {
+        store.dispatch(recordingProgressed(HELD_CAPTURED_MS));
+      };
+    },
+  },
+
+  'deletion-failed': {
+    afterLaunch({ services }) {
+      services.secretStore.deleteSecret = () =>
+        Promise.reject(
+          new Error('deleteSecret failed: the keychain is locked'),
+        );
+    },
+  },
+  'deletion-pending': {
+    afterLaunch({ services }) {
+      services.secretStore.deleteSecret = () => new Promise(() => {});
+    },
+  },
+  'database-failed': {
+    beforeLaunch({ database }) {
+      database.shouldFailToOpen = true;
+    },
+  },
+  'settings-failed': {
+    beforeLaunch({ keyValueStore }) {
+      keyValueStore.shouldFailToRead = true;
+    },
+  },
+};

@@ -1,10 +1,16 @@
-import { PERMISSION_NAMES, type PermissionName } from '../services/permissions';
+import {
+  PERMISSION_NAMES,
+  type PermissionName,
+  type Permissions,
+  type PermissionStatus,
+} from '../services/permissions';
 import type { AppThunk } from '../store/types';
 import { permissionAnswered, permissionRead } from './permissions-slice';
 
+/** Never rejects: a permission that cannot be read keeps its last known status. */
 export function refreshPermissions(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { permissions }) => {
-    await Promise.all(
+    await Promise.allSettled(
       PERMISSION_NAMES.map(async name => {
         const status = await permissions.getStatus(name);
         dispatch(permissionRead({ name, status }));
@@ -13,15 +19,28 @@ export function refreshPermissions(): AppThunk<Promise<void>> {
   };
 }
 
-/** Shows the system prompt if it is still possible, and resolves to whether access is granted. */
+async function requestIfPossible(
+  permissions: Permissions,
+  name: PermissionName,
+): Promise<PermissionStatus> {
+  const status = await permissions.getStatus(name);
+  return status === 'requestable'
+    ? permissions.requestPermission(name)
+    : status;
+}
+
+/**
+ * Shows the system prompt if it is still possible, and resolves to whether
+ * access is granted. A failed request counts as a denial, which offers the
+ * system settings.
+ */
 export function ensurePermission(
   name: PermissionName,
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { permissions }) => {
-    let status = await permissions.getStatus(name);
-    if (status === 'requestable') {
-      status = await permissions.requestPermission(name);
-    }
+    const status = await requestIfPossible(permissions, name).catch(
+      (): PermissionStatus => 'blocked',
+    );
     dispatch(permissionAnswered({ name, status }));
     return status === 'granted';
   };

@@ -38,3 +38,10 @@ export function selectCaptionSizePt(state: RootState): number {
     Math.round(SYSTEM_BODY_SIZE_PT * state.app.textScale),
   );
 }
+
+/** Whether the system's text size overrides the chosen caption size. */
+export function selectIsSystemSizeLarger(state: RootState): boolean {
+  return (
+    selectCaptionSizePt(state) > CAPTION_SIZES_PT[state.preferences.fontSize]
+  );
+}

@@ -47,11 +47,11 @@ export async function readVoiceProfile({
   return { ...metadata, embedding: embeddingSchema.parse(JSON.parse(secret)) };
 }
 
+/** The embedding is written last, so that a failure of either write leaves the previous one in use. */
 export async function writeVoiceProfile(
   { database, secretStore }: VoiceProfileStorage,
   { id, createdAt, sampleCount, quality, embedding }: VoiceProfile,
 ): Promise<void> {
-  await secretStore.writeSecret(JSON.stringify(embedding));
   await database.executeBatch([
     { sql: 'DELETE FROM voice_profiles' },
     {
@@ -60,6 +60,7 @@ export async function writeVoiceProfile(
       parameters: [id, createdAt, sampleCount, quality],
     },
   ]);
+  await secretStore.writeSecret(JSON.stringify(embedding));
 }
 
 export async function eraseVoiceProfile({

@@ -1,6 +1,66 @@
-import type { ReactElement } from 'react';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { launchApp } from '../../app/launch-app';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { StateMessage } from '../../components/StateMessage';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { DeletionDialog } from '../settings/components/DeletionDialog';
+import { BottomInset } from './BottomInset';
 
+/** Shown when storage cannot be read at launch. Unreadable settings never cost the conversations. */
 export function RecoveryScreen(): ReactElement {
-  return <ScreenHeader title="Recovery" />;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const scope = useAppSelector(state =>
+    state.app.launchStatus === 'settingsFailed' ? 'settings' : 'allData',
+  );
+  const [retryStatus, setRetryStatus] = useState<'idle' | 'pending' | 'failed'>(
+    'idle',
+  );
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  async function retryLaunch(): Promise<void> {
+    setRetryStatus('pending');
+    await dispatch(launchApp());
+    // A successful launch unmounts this screen.
+    setRetryStatus('failed');
+  }
+
+  return (
+    <BottomInset>
+      <StateMessage
+        icon={HardDrive}
+        iconColor="warningText"
+        title={t(`settings.recovery.${scope}.title`)}
+        body={t(`settings.recovery.${scope}.body`)}
+      >
+        {retryStatus === 'failed' && (
+          <AppText
+            role="alert"
+            variant="label"
+            color="dangerText"
+            className="text-center"
+          >
+            {t('settings.recovery.retryFailed')}
+          </AppText>
+        )}
+        <Button
+          label={t('common.tryAgain')}
+          disabled={retryStatus === 'pending'}
+          onPress={retryLaunch}
+        />
+        <Button
+          label={t(`settings.recovery.${scope}.erase`)}
+          variant="secondary"
+          disabled={retryStatus === 'pending'}
+          onPress={() => setIsDeleting(true)}
+        />
+      </StateMessage>
+      {isDeleting && (
+        <DeletionDialog scope={scope} onClose={() => setIsDeleting(false)} />
+      )}
+    </BottomInset>
+  );
 }

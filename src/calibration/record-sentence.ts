@@ -1,0 +1,92 @@
+import type { ListenerEffectAPI } from '@reduxjs/toolkit';
+import { isCaptureLost } from '../audio/microphone/capture-status';
+import type { MicrophoneStatus } from '../audio/microphone/microphone';
+import { pauseCaptions } from '../captions/caption-thunks';
+import { checkCalibrationSample } from '../speakers/calibration';
+import type { AppDispatch, RootState, StoreContext } from '../store/types';
+import {
+  recordingFinished,
+  recordingProgressed,
+  recordingStarted,
+  sentenceFailed,
+  type CalibrationProblem,
+} from './calibration-slice';
+import { acceptSentence } from './calibration-thunks';
+import { SentenceDetector } from './sentence-detector';
+
+type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, StoreContext>;
+
+function getCaptureProblem(status: MicrophoneStatus): CalibrationProblem {
+  return status === 'interrupted' ? 'interrupted' : 'microphoneUnavailable';
+}
+
+/** Resolves to the audio of the next spoken sentence, or to the reason why there is none. */
+async function captureSentence({
+  dispatch,
+  pause,
+  extra: { microphone },
+}: ListenerApi): Promise<Float32Array | CalibrationProblem> {
+  const detector = new SentenceDetector();
+  const unsubscribers: (() => void)[] = [];
+  const result = new Promise<Float32Array | CalibrationProblem>(resolve => {
+    unsubscribers.push(
+      microphone.on('chunk', chunk => {
+        const progress = detector.addChunk(chunk);
+        if (progress.status === 'pending') {
+          dispatch(recordingProgressed(progress.capturedMs));
+        } else if (progress.status === 'ended') {
+          const { startIndex, endIndex } = progress.range;
+          resolve(microphone.readSamples(startIndex, endIndex));
+        } else {
+          resolve('tooQuiet');
+        }
+      }),
+      microphone.on('statusChanged', status => {
+        if (isCaptureLost(status)) {
+          resolve(getCaptureProblem(status));
+        }
+      }),
+    );
+  });
+  try {
+    return await pause(result);
+  } finally {
+    unsubscribers.forEach(unsubscribe => unsubscribe());
+  }
+}
+
+/** Records and embeds one sentence. When the listener is cancelled, the current `pause` throws. */
+export async function recordSentence(api: ListenerApi): Promise<void> {
+  const { dispatch, pause } = api;
+  const { microphone, speakerEmbedder } = api.extra;
+
+  await pause(dispatch(pauseCaptions()));
+  // The status reports a rejected start, and a shared capture that delivers no sound.
+  await pause(microphone.acquireCapture('calibration').catch(() => {}));
+  if (isCaptureLost(microphone.getStatus())) {
+    dispatch(sentenceFailed(getCaptureProblem(microphone.getStatus())));
+    return;
+  }
+
+  dispatch(recordingStarted());
+  const audio = await captureSentence(api);
+  if (typeof audio === 'string') {
+    dispatch(sentenceFailed(audio));
+    return;
+  }
+  if (checkCalibrationSample(audio) !== 'accepted') {
+    dispatch(sentenceFailed('tooQuiet'));
+    return;
+  }
+
+  dispatch(recordingFinished());
+  await pause(microphone.releaseCapture('calibration'));
+  const embedding = await pause(
+    speakerEmbedder.computeEmbedding(audio).catch(() => null),
+  );
+  if (embedding === null) {
+    dispatch(sentenceFailed('modelFailed'));
+    return;
+  }
+  dispatch(acceptSentence(embedding));
+}

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  deleteAllData,
+  relaunchApp,
+  resetSettings,
+} from '../../../app/delete-all-data';
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/overlay/Dialog';
+import { LoadingState } from '../../../components/StateMessage';
+import { useAppDispatch } from '../../../store/hooks';
+
+const DELETIONS = { allData: deleteAllData, settings: resetSettings };
+
+interface DeletionDialogProps {
+  scope: keyof typeof DELETIONS;
+  onClose(): void;
+}
+
+/** Confirms a deletion, blocks the app while it runs and reports a failure. Success relaunches the app, which unmounts it. */
+export function DeletionDialog({
+  scope,
+  onClose,
+}: DeletionDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [status, setStatus] = useState<'confirming' | 'pending' | 'failed'>(
+    'confirming',
+  );
+
+  function startDeletion(): void {
+    setStatus('pending');
+    dispatch(DELETIONS[scope]()).catch(() => setStatus('failed'));
+  }
+
+  function abandonDeletion(): void {
+    onClose();
+    dispatch(relaunchApp());
+  }
+
+  switch (status) {
+    case 'confirming':
+      return (
+        <Dialog
+          title={t(`settings.deletion.${scope}.title`)}
+          body={t(`settings.deletion.${scope}.body`)}
+          onClose={onClose}
+        >
+          <Button
+            label={t(`settings.deletion.${scope}.confirm`)}
+            variant="danger"
+            onPress={startDeletion}
+          />
+          <Button
+            label={t('common.cancel')}
+            variant="secondary"
+            onPress={onClose}
+          />
+        </Dialog>
+      );
+    case 'pending':
+      return (
+        <Dialog title={t('settings.deletion.pending')} onClose={() => {}}>
+          <LoadingState />
+        </Dialog>
+      );
+    case 'failed':
+      return (
+        <Dialog
+          title={t('settings.deletion.failedTitle')}
+          body={t('settings.deletion.failedBody')}
+          onClose={abandonDeletion}
+        >
+          <Button label={t('common.tryAgain')} onPress={startDeletion} />
+          <Button
+            label={t('common.close')}
+            variant="secondary"
+            onPress={abandonDeletion}
+          />
+        </Dialog>
+      );
+  }
+}
