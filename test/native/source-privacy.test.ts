@@ -10,7 +10,7 @@ const nativePaths = ['android', 'ios', 'modules/audio-engine']
 
 describe('the TypeScript source', () => {
   it('is found by this test', () => {
-    expect(scriptPaths).toContain('src/native/create-platform-adapters.ts');
+    expect(scriptPaths).toContain('src/native/create-device-services.ts');
   });
 
   it('uses no network API', () => {
