@@ -70,6 +70,8 @@ export class FakeNotifier implements Notifier {
   /** Ignores the app's calls, as if its process had ended. Schedules still fire. */
   isProcessEnded = false;
   blockedChannelIds: ChannelId[] = [];
+  /** The channels whose Do Not Disturb override the user has turned off. */
+  bypassRefusedChannelIds: ChannelId[] = [];
   /** Every notification that was shown, oldest first. */
   readonly history: LocalNotification[] = [];
   /** The notifications that are showing now, by ID. */
@@ -92,7 +94,9 @@ export class FakeNotifier implements Notifier {
       this.channels = channels.map(({ id, shouldBypassDoNotDisturb }) => ({
         id,
         canBypassDoNotDisturb:
-          shouldBypassDoNotDisturb && this.doNotDisturb.isPolicyAccessGranted,
+          shouldBypassDoNotDisturb &&
+          this.doNotDisturb.isPolicyAccessGranted &&
+          !this.bypassRefusedChannelIds.includes(id),
       }));
     });
   }

@@ -1,5 +1,129 @@
-import type { PanelProps } from './controls';
+import { useEffect, useState, type ReactElement } from 'react';
+import { SOUND_TYPES } from '../../src/audio/sounds/sound-classifier';
+import { checkDelivery } from '../../src/alerts/delivery-check';
+import { startRepeatingTask } from '../../src/alerts/repeating-task';
+import { Checkbox, ControlGroup, type PanelProps } from './controls';
 
-export function AlertControls(_props: PanelProps): null {
-  return null;
+const CONFIDENCES = [0.94, 0.75, 0.6];
+const REFRESH_INTERVAL_MS = 500;
+
+function SoundControls({ preview }: PanelProps): ReactElement {
+  const [confidence, setConfidence] = useState(CONFIDENCES[0]);
+  return (
+    <ControlGroup title="Trigger a sound (alerts must be on)">
+      <label>
+        Confidence
+        <select onChange={({ target }) => setConfidence(Number(target.value))}>
+          {CONFIDENCES.map(value => (
+            <option key={value}>{value}</option>
+          ))}
+        </select>
+      </label>
+      {SOUND_TYPES.map(type => (
+        <button
+          key={type}
+          onClick={() =>
+            preview.services.soundClassifier.emitDetection({ type, confidence })
+          }
+        >
+          {type}
+        </button>
+      ))}
+    </ControlGroup>
+  );
+}
+
+function CaptureControls({ preview }: PanelProps): ReactElement {
+  const { audioCapture, soundClassifier } = preview.services;
+  return (
+    <ControlGroup title="Capture">
+      <Checkbox
+        label="Interrupt with a call"
+        onChange={isChecked =>
+          isChecked
+            ? audioCapture.interruptCapture()
+            : audioCapture.endInterruption()
+        }
+      />
+      <Checkbox
+        label="Deliver zeros"
+        onChange={isChecked =>
+          audioCapture.setInput(isChecked ? 'zeros' : 'quietRoom')
+        }
+      />
+      <Checkbox
+        label="Fail the capture"
+        initialValue={audioCapture.shouldFailToStart}
+        onChange={isChecked => {
+          audioCapture.shouldFailToStart = isChecked;
+          if (isChecked) {
+            audioCapture.failCapture();
+          }
+        }}
+      />
+      <Checkbox
+        label="Fail the sound model"
+        onChange={isChecked =>
+          soundClassifier.emitModelStatus(isChecked ? 'failed' : 'ready')
+        }
+      />
+    </ControlGroup>
+  );
+}
+
+function NotificationControls({ preview }: PanelProps): ReactElement {
+  const { notifier, doNotDisturb, haptics } = preview.services;
+  const [summary, setSummary] = useState('');
+  useEffect(
+    () =>
+      startRepeatingTask(preview.services.clock, REFRESH_INTERVAL_MS, () =>
+        setSummary(
+          `Notifications: ${notifier.history.length}. Vibrations: ${haptics.playedPatterns.length}.`,
+        ),
+      ),
+    [preview, notifier, haptics],
+  );
+
+  return (
+    <ControlGroup title="Notifications">
+      <p>{summary}</p>
+      <Checkbox
+        label="Block the alarm channel"
+        initialValue={notifier.blockedChannelIds.length > 0}
+        onChange={isChecked => {
+          notifier.blockedChannelIds = isChecked ? ['alarm'] : [];
+          preview.store.dispatch(checkDelivery());
+        }}
+      />
+      <Checkbox
+        label="Do Not Disturb"
+        initialValue={doNotDisturb.isActive}
+        onChange={isChecked => {
+          doNotDisturb.isActive = isChecked;
+          preview.store.dispatch(checkDelivery());
+        }}
+      />
+      <Checkbox
+        label="Do Not Disturb access"
+        initialValue={doNotDisturb.isPolicyAccessGranted}
+        onChange={isChecked => {
+          doNotDisturb.isPolicyAccessGranted = isChecked;
+          preview.store.dispatch(checkDelivery());
+        }}
+      />
+      <button onClick={() => notifier.pressAcknowledgeActions()}>
+        Acknowledge from the notification
+      </button>
+    </ControlGroup>
+  );
+}
+
+export function AlertControls({ preview }: PanelProps): ReactElement {
+  return (
+    <>
+      <SoundControls preview={preview} />
+      <CaptureControls preview={preview} />
+      <NotificationControls preview={preview} />
+    </>
+  );
 }

@@ -1,3 +1,107 @@
-import type { Scenarios } from './scenario';
+import { STORED_ALERT_SETTINGS } from '../../src/alerts/alert-settings';
+import type {
+  SoundScore,
+  SoundType,
+} from '../../src/audio/sounds/sound-classifier';
+import { openDatabase } from '../../src/storage/database';
+import { insertDetection } from '../../src/storage/detection-repository';
+import type { FakeServices } from '../fakes/fake-services';
+import { seedPreferences } from '../fakes/seed-data';
+import type { Preview } from '../preview';
+import type { Scenario, Scenarios } from './scenario';
 
-export const alertsScenarios: Scenarios = {};
+const MINUTE_MS = 60_000;
+
+/** Oldest first. */
+const SAMPLE_DETECTIONS: (SoundScore & { ageMinutes: number })[] = [
+  { type: 'carbon_monoxide', confidence: 0.95, ageMinutes: 4_400 },
+  { type: 'dog_bark', confidence: 0.81, ageMinutes: 3_010 },
+  { type: 'phone_ring', confidence: 0.88, ageMinutes: 1_700 },
+  { type: 'siren', confidence: 0.76, ageMinutes: 1_520 },
+  { type: 'baby_cry', confidence: 0.9, ageMinutes: 310 },
+  { type: 'timer', confidence: 0.84, ageMinutes: 95 },
+  { type: 'knock', confidence: 0.73, ageMinutes: 13 },
+  { type: 'doorbell', confidence: 0.94, ageMinutes: 12 },
+];
+
+async function seedAlertsOn(services: FakeServices): Promise<void> {
+  const { keyValueStore, database, clock } = services;
+  await seedPreferences(services, { alertsEnabled: true });
+  await keyValueStore.setItem(
+    STORED_ALERT_SETTINGS.key,
+    JSON.stringify({ hasSeenSafetyNotice: true }),
+  );
+  await openDatabase(database);
+  for (const { ageMinutes, ...score } of SAMPLE_DETECTIONS) {
+    const epochMs = clock.getEpochMs() - ageMinutes * MINUTE_MS;
+    await insertDetection(database, {
+      ...score,
+      id: `sample-${score.type}`,
+      detectedAt: new Date(epochMs).toISOString(),
+    });
+  }
+}
+
+/** Alerts are on, and the log has entries. */
+function createAlertsOnScenario(scenario: Scenario = {}): Scenario {
+  return {
+    ...scenario,
+    async beforeLaunch(services) {
+      await seedAlertsOn(services);
+      await scenario.beforeLaunch?.(services);
+    },
+  };
+}
+
+function createDetectionScenario(...types: SoundType[]): Scenario {
+  return createAlertsOnScenario({
+    afterLaunch: ({ services }: Preview) =>
+      services.soundClassifier.emitDetection(
+        ...types.map(type => ({ type, confidence: 0.94 })),
+      ),
+  });
+}
+
+export const alertsScenarios: Scenarios = {
+  'alerts-on': createAlertsOnScenario(),
+  'alerts-doorbell': createDetectionScenario('doorbell'),
+  'alerts-smoke': createDetectionScenario('smoke_detector'),
+  'alerts-two-alarms': createDetectionScenario('carbon_monoxide', 'fire_alarm'),
+  'alerts-interrupted': createAlertsOnScenario({
+    afterLaunch: ({ services }) => services.audioCapture.interruptCapture(),
+  }),
+  'alerts-capture-failed': createAlertsOnScenario({
+    beforeLaunch({ audioCapture }) {
+      audioCapture.shouldFailToStart = true;
+    },
+  }),
+  'alerts-model-failed': createAlertsOnScenario({
+    afterLaunch: ({ services }) =>
+      services.soundClassifier.emitModelStatus('failed'),
+  }),
+  'alerts-microphone-revoked': createAlertsOnScenario({
+    beforeLaunch({ permissions }) {
+      permissions.statuses.microphone = 'blocked';
+    },
+  }),
+  'alerts-notifications-denied': createAlertsOnScenario({
+    beforeLaunch({ permissions }) {
+      permissions.statuses.notifications = 'blocked';
+    },
+  }),
+  'alerts-channel-blocked': createAlertsOnScenario({
+    beforeLaunch({ notifier }) {
+      notifier.blockedChannelIds = ['alarm'];
+    },
+  }),
+  'alerts-no-bypass': createAlertsOnScenario({
+    beforeLaunch({ doNotDisturb }) {
+      doNotDisturb.isPolicyAccessGranted = false;
+    },
+  }),
+  'alerts-do-not-disturb': createAlertsOnScenario({
+    beforeLaunch({ doNotDisturb }) {
+      doNotDisturb.isActive = true;
+    },
+  }),
+};

@@ -1,7 +1,12 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { combineReducers } from '@reduxjs/toolkit';
+import { activeAlertsReducer } from './active-alerts-slice';
+import { alertSettingsReducer } from './alert-settings-slice';
+import { detectionLogReducer } from './detection-log-slice';
+import { monitoringReducer } from './monitoring-slice';
 
-export const alertsReducer = createSlice({
-  name: 'alerts',
-  initialState: {},
-  reducers: {},
-}).reducer;
+export const alertsReducer = combineReducers({
+  settings: alertSettingsReducer,
+  monitoring: monitoringReducer,
+  active: activeAlertsReducer,
+  log: detectionLogReducer,
+});

@@ -30,8 +30,8 @@ export const SOUND_CATEGORIES: Record<SoundType, SoundCategory> = {
 };
 
 // Pulses start at least 500 ms apart, because iOS has only a fixed 400 ms pulse in the background.
-const SHORT_MS = 250;
-const LONG_MS = 1_000;
+const SHORT_PULSE_MS = 250;
+export const LONG_PULSE_MS = 1_000;
 const PAUSE_MS = 300;
 /** Notifee rejects a duration of 0. */
 const FIRST_PAUSE_MS = 10;
@@ -43,16 +43,21 @@ function createPattern(...pulsesMs: number[]): VibrationPattern {
   ]);
 }
 
-export const BRIEF_PATTERN = createPattern(SHORT_MS);
+export const BRIEF_PATTERN = createPattern(SHORT_PULSE_MS);
 
 export const VIBRATION_PATTERNS: Record<AlertCategory, VibrationPattern> = {
-  alarm: createPattern(LONG_MS, LONG_MS, LONG_MS),
-  siren: createPattern(LONG_MS, LONG_MS),
-  door: createPattern(SHORT_MS, SHORT_MS),
-  baby: createPattern(SHORT_MS, SHORT_MS, LONG_MS),
-  ringing: createPattern(SHORT_MS, SHORT_MS, SHORT_MS, SHORT_MS),
-  other: createPattern(LONG_MS),
-  status: createPattern(LONG_MS, SHORT_MS),
+  alarm: createPattern(LONG_PULSE_MS, LONG_PULSE_MS, LONG_PULSE_MS),
+  siren: createPattern(LONG_PULSE_MS, LONG_PULSE_MS),
+  door: createPattern(SHORT_PULSE_MS, SHORT_PULSE_MS),
+  baby: createPattern(SHORT_PULSE_MS, SHORT_PULSE_MS, LONG_PULSE_MS),
+  ringing: createPattern(
+    SHORT_PULSE_MS,
+    SHORT_PULSE_MS,
+    SHORT_PULSE_MS,
+    SHORT_PULSE_MS,
+  ),
+  other: createPattern(LONG_PULSE_MS),
+  status: createPattern(LONG_PULSE_MS, SHORT_PULSE_MS),
 };
 
 export function getPatternDurationMs(pattern: VibrationPattern): number {

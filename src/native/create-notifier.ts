@@ -20,7 +20,7 @@ import type {
   Notifier,
   NotifierEvents,
 } from '../alerts/alert-services';
-import { SerialQueue } from '../store/serial-queue';
+import { createSerialQueue } from './serial-queue';
 
 /** Names both the action and the iOS category that contains it. */
 const ACKNOWLEDGE_ID = 'acknowledge';
@@ -93,7 +93,7 @@ function createTrigger(schedule: NotificationSchedule): TimestampTrigger {
 export function createNotifier(): Notifier {
   const emitter = createNanoEvents<NotifierEvents>();
   // Notifee runs calls on a thread pool, where a cancellation could overtake its notification.
-  const queue = new SerialQueue();
+  const enqueueOperation = createSerialQueue();
   let acknowledgeLabel = '';
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
@@ -103,7 +103,7 @@ export function createNotifier(): Notifier {
       detail.pressAction?.id === ACKNOWLEDGE_ID;
     if (isAcknowledgement && id !== undefined) {
       emitter.emit('acknowledged', id);
-      await queue.runTask(() => notifee.cancelNotification(id));
+      await enqueueOperation(() => notifee.cancelNotification(id));
     }
   }
   notifee.onForegroundEvent(handleEvent);
@@ -113,7 +113,7 @@ export function createNotifier(): Notifier {
     on: (event, listener) => emitter.on(event, listener),
     configureNotifications(channels, label) {
       acknowledgeLabel = label;
-      return queue.runTask(async () => {
+      return enqueueOperation(async () => {
         await notifee.createChannels(channels.map(convertChannel));
         await notifee.setNotificationCategories([
           {
@@ -124,22 +124,22 @@ export function createNotifier(): Notifier {
       });
     },
     showNotification: notification =>
-      queue.runTask(async () => {
+      enqueueOperation(async () => {
         await notifee.displayNotification(
           convertNotification(notification, acknowledgeLabel),
         );
       }),
     scheduleNotification: (notification, schedule) =>
-      queue.runTask(async () => {
+      enqueueOperation(async () => {
         await notifee.createTriggerNotification(
           convertNotification(notification, acknowledgeLabel),
           createTrigger(schedule),
         );
       }),
     cancelNotifications: ids =>
-      queue.runTask(() => notifee.cancelAllNotifications(ids)),
+      enqueueOperation(() => notifee.cancelAllNotifications(ids)),
     async getChannelStatuses() {
-      const channels = await queue.runTask(() => notifee.getChannels());
+      const channels = await enqueueOperation(() => notifee.getChannels());
       return channels.map(({ id, blocked, bypassDnd }) => ({
         id,
         isBlocked: blocked,

@@ -1,3 +1,83 @@
-export function AlertBanners(): null {
-  return null;
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  bannerDismissed,
+  type SoundAlert,
+} from '../../alerts/active-alerts-slice';
+import { selectWarning } from '../../alerts/alert-selectors';
+import { getAlertBody, getAlertTitle } from '../../alerts/alert-texts';
+import { warningAcknowledged } from '../../alerts/monitoring-slice';
+import { isEmergencyType } from '../../alerts/sound-rules';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { SOUND_ICONS } from '../../components/sound-icons';
+import { useServices } from '../../services/services-context';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { ProblemBanner } from './components/ProblemBanner';
+
+/** Counted in the foreground only, so a banner raised in the background is still seen. */
+const BANNER_DURATION_MS = 30_000;
+
+function SoundBanner({ alert }: { alert: SoundAlert }): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const dispatch = useAppDispatch();
+  const isForeground = useAppSelector(state => state.app.isForeground);
+  const { id, type } = alert;
+
+  useEffect(
+    () =>
+      isForeground
+        ? clock.setTimeout(
+            () => dispatch(bannerDismissed(id)),
+            BANNER_DURATION_MS,
+          )
+        : undefined,
+    [clock, dispatch, id, isForeground],
+  );
+
+  return (
+    <Banner
+      tone={isEmergencyType(type) ? 'danger' : 'info'}
+      icon={SOUND_ICONS[type]}
+      title={getAlertTitle(alert)}
+      body={getAlertBody(alert)}
+    >
+      <Button
+        label={t('alerts.ok')}
+        variant="secondary"
+        isCompact
+        onPress={() => dispatch(bannerDismissed(id))}
+      />
+    </Banner>
+  );
+}
+
+export function AlertBanners(): ReactElement | null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const warning = useAppSelector(selectWarning);
+  const banners = useAppSelector(state => state.alerts.active.banners);
+  if (warning === null && banners.length === 0) {
+    return null;
+  }
+  return (
+    <View className="gap-2 pt-2">
+      {warning !== null && (
+        <ProblemBanner problem={warning}>
+          <Button
+            label={t('alerts.acknowledge')}
+            variant="secondary"
+            isCompact
+            className="grow"
+            onPress={() => dispatch(warningAcknowledged())}
+          />
+        </ProblemBanner>
+      )}
+      {banners.map(alert => (
+        <SoundBanner key={alert.id} alert={alert} />
+      ))}
+    </View>
+  );
 }

@@ -1,6 +1,121 @@
-import type { ReactElement } from 'react';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { useFocusEffect } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { selectDetections } from '../../alerts/alert-selectors';
+import { disableAlerts } from '../../alerts/alert-thunks';
+import { checkDelivery } from '../../alerts/delivery-check';
+import { Button } from '../../components/Button';
+import { PermissionDenied } from '../../components/PermissionDenied';
+import { ScreenHeader, StatusLine } from '../../components/ScreenHeader';
+import { selectIsPermissionDenied } from '../../permissions/permissions-slice';
+import type { Detection } from '../../storage/detection-repository';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { AlertsStatus } from './components/AlertsStatus';
+import { DetectionRow } from './components/DetectionRow';
+import { DetectionSheet } from './components/DetectionSheet';
+import { SafetyNotice } from './components/SafetyNotice';
+import { LogHeader } from './sections/LogHeader';
+import { MasterSection } from './sections/MasterSection';
+import { ProblemsSection } from './sections/ProblemsSection';
+import { RulesSection } from './sections/RulesSection';
+import { useLogShortcut } from './use-log-shortcut';
+
+function MicrophoneDenied(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isEnabled = useAppSelector(state => state.preferences.alertsEnabled);
+  return (
+    <>
+      <ScreenHeader
+        title={t('common.tabs.Alerts')}
+        status={
+          <StatusLine text={t('common.microphoneOff')} color="dangerText" />
+        }
+      >
+        {isEnabled && (
+          <Button
+            label={t('alerts.master.turnOff')}
+            variant="card"
+            isCompact
+            onPress={() => dispatch(disableAlerts())}
+          />
+        )}
+      </ScreenHeader>
+      <PermissionDenied body={t('alerts.master.deniedBody')} />
+    </>
+  );
+}
+
+function RulesAndLog(): ReactElement {
+  const { t } = useTranslation();
+  const isEnabled = useAppSelector(state => state.preferences.alertsEnabled);
+  const detections = useAppSelector(selectDetections);
+  const [openDetection, setOpenDetection] = useState<Detection | null>(null);
+  const shortcut = useLogShortcut();
+  const { isLogVisible } = shortcut;
+
+  return (
+    <>
+      <ScreenHeader title={t('common.tabs.Alerts')} status={<AlertsStatus />}>
+        <Button
+          label={t(
+            isLogVisible ? 'alerts.log.showRules' : 'alerts.log.showLog',
+          )}
+          icon={isLogVisible ? ArrowUp : ArrowDown}
+          variant="card"
+          isCompact
+          onPress={shortcut.toggleSection}
+        />
+      </ScreenHeader>
+      <FlashList
+        ref={shortcut.listRef}
+        data={detections}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <DetectionRow detection={item} onOpen={setOpenDetection} />
+        )}
+        // It would hold the first log entry in position, and move the controls above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={shortcut.handleScroll}
+        ListHeaderComponent={
+          <View className="w-full max-w-content self-center px-4">
+            <View
+              className="gap-5 pb-4"
+              onLayout={shortcut.handleControlsLayout}
+            >
+              <MasterSection />
+              {isEnabled && <ProblemsSection />}
+              <RulesSection />
+            </View>
+            <LogHeader />
+          </View>
+        }
+      />
+      {openDetection !== null && (
+        <DetectionSheet
+          detection={openDetection}
+          onClose={() => setOpenDetection(null)}
+        />
+      )}
+      <SafetyNotice />
+    </>
+  );
+}
 
 export function AlertsScreen(): ReactElement {
-  return <ScreenHeader title="Alerts" />;
+  const dispatch = useAppDispatch();
+  const isMicrophoneDenied = useAppSelector(state =>
+    selectIsPermissionDenied(state, 'microphone'),
+  );
+  // Android's quick settings change Do Not Disturb while the app stays in the foreground.
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(checkDelivery());
+    }, [dispatch]),
+  );
+  return isMicrophoneDenied ? <MicrophoneDenied /> : <RulesAndLog />;
 }

@@ -1,0 +1,113 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { SoundAlert } from '../../../alerts/active-alerts-slice';
+import { getAlertBody, getAlertTitle } from '../../../alerts/alert-texts';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { SOUND_ICONS } from '../../../components/sound-icons';
+import { Touchable } from '../../../components/Touchable';
+import { useViewport } from '../../../components/use-viewport';
+
+const MAX_SYMBOL_DIAMETER_PT = 260;
+const TITLE_SIZE_PT = 42;
+
+interface AlarmScreenProps {
+  alarm: SoundAlert;
+  /** Count of the unacknowledged alarms behind this one. */
+  remainingCount: number;
+  onAcknowledge(): void;
+}
+
+function AlarmSymbol({ type }: Pick<SoundAlert, 'type'>): ReactElement {
+  const { height, isShort, isCramped } = useViewport();
+  const heightRatio = isShort ? 0.5 : isCramped ? 0.22 : 0.31;
+  const diameterPt = Math.min(MAX_SYMBOL_DIAMETER_PT, height * heightRatio);
+  return (
+    <View
+      className="items-center justify-center"
+      style={{ width: diameterPt, height: diameterPt }}
+    >
+      <View className="absolute inset-0 rounded-full bg-on-danger opacity-15" />
+      <View className="h-3/4 w-3/4 items-center justify-center rounded-full bg-on-danger">
+        <Icon
+          icon={SOUND_ICONS[type]}
+          color="danger"
+          size={Math.round(diameterPt * 0.44)}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function AlarmScreen({
+  alarm,
+  remainingCount,
+  onAcknowledge,
+}: AlarmScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { isShort } = useViewport();
+  const title = getAlertTitle(alarm);
+  return (
+    <View
+      role="alertdialog"
+      aria-modal
+      aria-label={title}
+      className="flex-1 bg-danger"
+      style={{
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      <ScrollView
+        focusable
+        contentContainerClassName={clsx(
+          'grow items-center justify-center gap-7 p-4',
+          isShort && 'flex-row',
+        )}
+      >
+        <AlarmSymbol type={alarm.type} />
+        <View className="shrink gap-2">
+          <AppText
+            role="heading"
+            weight="bold"
+            color="onDanger"
+            sizePt={TITLE_SIZE_PT}
+            className="text-center"
+          >
+            {title}
+          </AppText>
+          <AppText
+            variant="heading"
+            weight="regular"
+            color="onDanger"
+            className="text-center"
+          >
+            {getAlertBody(alarm)}
+          </AppText>
+          {remainingCount > 0 && (
+            <AppText variant="heading" color="onDanger" className="text-center">
+              {t('alerts.alarm.remaining', { count: remainingCount })}
+            </AppText>
+          )}
+        </View>
+      </ScrollView>
+      <View className="w-full max-w-lg self-center px-6 pb-5 pt-2">
+        <Touchable
+          label={t('alerts.acknowledge')}
+          onPress={onAcknowledge}
+          className="items-center justify-center rounded-[36px] bg-on-danger px-4 py-5"
+        >
+          <AppText variant="headline" color="danger" className="text-center">
+            {t('alerts.acknowledge')}
+          </AppText>
+        </Touchable>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatPercentage } from '../../../alerts/alert-texts';
+import { detectionDeleted } from '../../../alerts/detection-log-slice';
+import { getSoundLabel } from '../../../alerts/sound-labels';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/overlay/Sheet';
+import { Section } from '../../../components/Section';
+import { formatDate } from '../../../i18n/format';
+import type { Detection } from '../../../storage/detection-repository';
+import { useAppDispatch } from '../../../store/hooks';
+
+interface DetailRowProps {
+  label: string;
+  value: string;
+}
+
+function DetailRow({ label, value }: DetailRowProps): ReactElement {
+  return (
+    <View accessible className="flex-row flex-wrap justify-between gap-x-4 p-4">
+      <AppText color="textMuted">{label}</AppText>
+      <AppText variant="label" className="shrink">
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+interface DetectionSheetProps {
+  detection: Detection;
+  onClose(): void;
+}
+
+export function DetectionSheet({
+  detection: { id, type, confidence, detectedAt },
+  onClose,
+}: DetectionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const epochMs = Date.parse(detectedAt);
+
+  function deleteEntry(): void {
+    onClose();
+    dispatch(detectionDeleted(id));
+  }
+
+  return (
+    <Sheet title={getSoundLabel(type)} onClose={onClose}>
+      <Section>
+        <DetailRow
+          label={t('alerts.log.date')}
+          value={formatDate(epochMs, 'fullDate')}
+        />
+        <DetailRow
+          label={t('alerts.log.time')}
+          value={formatDate(epochMs, 'timeWithSeconds')}
+        />
+        <DetailRow
+          label={t('alerts.log.confidence')}
+          value={formatPercentage(confidence)}
+        />
+      </Section>
+      <Button
+        label={t('common.delete')}
+        icon={Trash}
+        variant="danger"
+        onPress={deleteEntry}
+      />
+    </Sheet>
+  );
+}

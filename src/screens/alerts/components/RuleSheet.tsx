@@ -1,0 +1,115 @@
+import { clsx } from 'clsx';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  getSensitivity,
+  MIN_CONFIDENCES,
+  SENSITIVITIES,
+} from '../../../alerts/alert-settings';
+import { ruleChanged } from '../../../alerts/alert-settings-slice';
+import { testAlert } from '../../../alerts/alert-thunks';
+import { getSoundLabel } from '../../../alerts/sound-labels';
+import {
+  getPulses,
+  LONG_PULSE_MS,
+  SOUND_CATEGORIES,
+  VIBRATION_PATTERNS,
+} from '../../../alerts/vibration-patterns';
+import type { SoundType } from '../../../audio/sounds/sound-classifier';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/overlay/Sheet';
+import { Section } from '../../../components/Section';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+
+/** Draws the pattern as dots and dashes, and says it in words. */
+function VibrationDiagram({ type }: { type: SoundType }): ReactElement {
+  const { t } = useTranslation();
+  const pulseNames = getPulses(VIBRATION_PATTERNS[SOUND_CATEGORIES[type]]).map(
+    ({ durationMs }) =>
+      durationMs === LONG_PULSE_MS ? 'longPulse' : 'shortPulse',
+  );
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-3">
+      <View className="flex-row gap-2">
+        {pulseNames.map((name, index) => (
+          <View
+            key={index}
+            className={clsx(
+              'h-4 rounded-full bg-primary-text',
+              name === 'longPulse' ? 'w-12' : 'w-4',
+            )}
+          />
+        ))}
+      </View>
+      <AppText variant="secondary" color="textMuted" className="shrink">
+        {pulseNames.map(name => t(`alerts.rule.${name}`)).join(', ')}
+      </AppText>
+    </View>
+  );
+}
+
+interface RuleSheetProps {
+  type: SoundType;
+  onClose(): void;
+}
+
+export function RuleSheet({ type, onClose }: RuleSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const rule = useAppSelector(state => state.alerts.settings.rules[type]);
+  const sensitivity = getSensitivity(rule);
+
+  function startTest(): void {
+    // The sheet would cover the test's banner.
+    onClose();
+    dispatch(testAlert(type));
+  }
+
+  return (
+    <Sheet title={getSoundLabel(type)} onClose={onClose}>
+      <Section title={t('alerts.sensitivity.label')}>
+        <View className="gap-3 p-3">
+          <SegmentedControl
+            label={t('alerts.sensitivity.label')}
+            options={SENSITIVITIES.map(value => ({
+              value,
+              label: t(`alerts.sensitivity.${value}`),
+            }))}
+            selectedValue={sensitivity}
+            onChange={value =>
+              dispatch(
+                ruleChanged({
+                  type,
+                  changes: { minConfidence: MIN_CONFIDENCES[value] },
+                }),
+              )
+            }
+          />
+          <AppText
+            variant="secondary"
+            color="textMuted"
+            className="min-h-10 px-1"
+          >
+            {t(`alerts.sensitivity.descriptions.${sensitivity}`)}
+          </AppText>
+        </View>
+      </Section>
+      <Section title={t('alerts.rule.vibration')}>
+        <View className="p-4">
+          {rule.vibrate ? (
+            <VibrationDiagram type={type} />
+          ) : (
+            <AppText variant="secondary" color="textMuted">
+              {t('alerts.rule.vibrationOff')}
+            </AppText>
+          )}
+        </View>
+      </Section>
+      <Button label={t('alerts.test.button')} icon={Play} onPress={startTest} />
+    </Sheet>
+  );
+}
