@@ -18,7 +18,7 @@ module.exports = {
   testEnvironment: './test/setup/environment.js',
   testTimeout: 60_000,
   globalSetup: './test/setup/compile-native-styles.js',
-  resolver: 'react-native-worklets/jest/resolver.js',
+  resolver: 'react-native-reanimated/jest/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     './test/setup/register-native-styles.js',

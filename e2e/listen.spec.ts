@@ -1,0 +1,190 @@
+import type { Page } from '@playwright/test';
+import {
+  emitFinal,
+  emitPartial,
+  getButton,
+  openApp,
+  startListening,
+} from './support/app';
+import { expect, test } from './support/fixtures';
+
+function readStoredTexts(page: Page) {
+  return page.evaluate(() =>
+    preview.services.database.execute(
+      `SELECT text FROM segments JOIN sessions ON sessions.id = session_id
+        WHERE status = 'saved' ORDER BY segments.rowid`,
+    ),
+  );
+}
+
+async function emitNumberedFinals(page: Page, first: number, last: number) {
+  for (let number = first; number <= last; number += 1) {
+    await emitFinal(page, `Sentence ${number}`, number % 2);
+  }
+}
+
+test('stores what was said between Start and Stop', async ({ page }) => {
+  await openApp(page, { scenario: 'ready' });
+  await startListening(page);
+
+  await emitPartial(page, 'Hello there');
+  await getButton(page, 'Stop').click();
+
+  await expect(page.getByText('Saved to History')).toBeVisible();
+  await expect
+    .poll(() => readStoredTexts(page))
+    .toEqual([{ text: 'Hello there' }]);
+});
+
+test('plays a three-person conversation in the preview', async ({ page }) => {
+  await openApp(page, { scenario: 'calibrated', conversation: 'on' });
+
+  await startListening(page);
+
+  await expect(page.getByTestId('partial-text')).toHaveCSS(
+    'font-family',
+    /Italic/,
+  );
+  await expect(page.getByTestId('speaker-label')).toHaveText([
+    'Speaker 2',
+    'You',
+    'Speaker 3',
+  ]);
+});
+
+test('renders captions at 46 pt for XXL', async ({ page }) => {
+  await openApp(page, { scenario: 'listen-silent' });
+  await emitFinal(page, 'Hello there');
+
+  await getButton(page, 'Larger').click();
+  await getButton(page, 'Larger').click();
+
+  await expect(page.getByText('Hello there')).toHaveCSS('font-size', '46px');
+});
+
+test('shows the permission message and a settings button when the microphone is denied', async ({
+  page,
+}) => {
+  await openApp(page, { scenario: 'microphone-prompt-denied' });
+
+  await getButton(page, 'Start').click();
+  await expect(page.getByText('Microphone access is off')).toBeVisible();
+  await getButton(page, 'Open settings').click();
+
+  expect(
+    await page.evaluate(() => preview.services.permissions.openSettingsCount),
+  ).toBe(1);
+});
+
+test('captions in airplane mode', async ({ page, context }) => {
+  await openApp(page, { scenario: 'ready' });
+  await page.evaluate(() =>
+    Promise.all([...document.fonts].map(font => font.load())),
+  );
+  await context.setOffline(true);
+
+  await startListening(page);
+  await emitFinal(page, 'Hello there');
+
+  await expect(page.getByText('Hello there')).toBeVisible();
+});
+
+test('renames a speaker with a long press', async ({ page }) => {
+  await openApp(page, { scenario: 'listen-silent' });
+  await emitFinal(page, 'Hello there');
+
+  await page.getByText('Speaker 1').click({ delay: 1_500 });
+  await page.getByRole('textbox').fill('  Mom ');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByTestId('speaker-label')).toHaveText('Mom');
+});
+
+test('discards a conversation on request when auto-save is off', async ({
+  page,
+}) => {
+  await openApp(page, { scenario: 'listen-save-or-discard' });
+
+  await getButton(page, 'Discard').click();
+
+  await expect(page.getByText('See what people say')).toBeVisible();
+  expect(await readStoredTexts(page)).toEqual([]);
+});
+
+test('resumes after a pause', async ({ page }) => {
+  await openApp(page, { scenario: 'listen-paused' });
+  await expect(page.getByText('Listening paused')).toBeVisible();
+
+  await getButton(page, 'Resume').click();
+
+  await expect(page.getByText(/^Listening · /)).toBeVisible();
+});
+
+test.describe('with fifty segments', () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, { scenario: 'listen-silent' });
+    await emitNumberedFinals(page, 1, 50);
+    await expect(page.getByText('Sentence 50')).toBeInViewport();
+  });
+
+  async function scrollUpToSegment(page: Page, text: string) {
+    await page.mouse.move(200, 300);
+    await expect(async () => {
+      await page.mouse.wheel(0, -450);
+      await expect(page.getByText(text)).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [0] });
+    await expect(getButton(page, 'Jump to latest')).toBeVisible();
+  }
+
+  test('renders only the rows near the viewport', async ({ page }) => {
+    expect(await page.getByTestId('caption-bubble').count()).toBeLessThan(25);
+  });
+
+  test('follows a partial result that grows', async ({ page }) => {
+    await emitPartial(
+      page,
+      'These words fill several lines of the bubble until it grows',
+    );
+
+    await expect(page.getByTestId('partial-text')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('keeps segment 10 in position when five more arrive', async ({
+    page,
+  }) => {
+    await scrollUpToSegment(page, 'Sentence 10');
+    const segment = page.getByText('Sentence 10');
+    await segment.hover();
+    const expectedBox = await segment.boundingBox();
+
+    await emitNumberedFinals(page, 51, 55);
+    await page.waitForTimeout(500);
+
+    expect(await segment.boundingBox()).toEqual(expectedBox);
+  });
+
+  test('jumps to the latest segment', async ({ page }) => {
+    await scrollUpToSegment(page, 'Sentence 10');
+
+    await getButton(page, 'Jump to latest').click();
+
+    await expect(page.getByText('Sentence 50')).toBeInViewport();
+    await expect(page.getByRole('switch', { name: 'Pin' })).toBeChecked();
+  });
+});
+
+for (const [device, viewport] of Object.entries({
+  'phone in landscape': { width: 844, height: 390 },
+  tablet: { width: 1180, height: 820 },
+})) {
+  test(`gives captions most of the screen on a ${device}`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+    await openApp(page, { scenario: 'listen-conversation' });
+
+    const box = (await page.getByTestId('caption-list').boundingBox())!;
+
+    expect(
+      (box.width * box.height) / (viewport.width * viewport.height),
+    ).toBeGreaterThan(0.68);
+  });
+}
