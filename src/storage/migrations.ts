@@ -3,17 +3,18 @@ import type { SqlDatabase } from '../services/sql-database';
 /** Entry N upgrades `user_version` N to N + 1. Never edit a released entry; append one. */
 const MIGRATIONS: string[][] = [
   [
+    // search_document is large and last, so reading the other columns skips its overflow pages.
     `CREATE TABLE sessions (
       id TEXT PRIMARY KEY,
       title TEXT NOT NULL,
-      search_title TEXT NOT NULL,
       started_at TEXT NOT NULL,
       ended_at TEXT,
       language TEXT NOT NULL,
       status TEXT NOT NULL,
-      has_voice_profile INTEGER NOT NULL
+      has_voice_profile INTEGER NOT NULL,
+      search_document BLOB NOT NULL DEFAULT x''
     )`,
-    'CREATE INDEX sessions_by_start ON sessions (status, started_at, id)',
+    'CREATE INDEX sessions_by_start ON sessions (status, started_at)',
     `CREATE TABLE speakers (
       id TEXT PRIMARY KEY,
       session_id TEXT NOT NULL,

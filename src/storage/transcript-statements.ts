@@ -28,13 +28,27 @@ function createSessionUpsert(session: Session): SqlStatement {
   return createUpsert('sessions', {
     id: session.id,
     title: session.title,
-    search_title: normalizeForSearch(session.title),
     started_at: session.startedAt,
     ended_at: session.endedAt,
     language: session.language,
     status: session.status,
     has_voice_profile: Number(session.hasVoiceProfile),
   });
+}
+
+/**
+ * Joins the title and the segments with line breaks, which no normalized query
+ * contains. Scanning one value per session takes under half the time of one
+ * row per segment, and `instr` is faster on bytes than on text.
+ */
+function createSearchDocumentUpdate({ id, title }: Session): SqlStatement {
+  return {
+    sql: `UPDATE sessions SET search_document = CAST(?1 || char(10) || (
+        SELECT coalesce(group_concat(search_text, char(10)), '')
+        FROM segments WHERE session_id = ?2
+      ) AS BLOB) WHERE id = ?2`,
+    parameters: [normalizeForSearch(title), id],
+  };
 }
 
 function createSpeakerUpsert(
@@ -93,6 +107,9 @@ export function createTranscriptStatements(
   const removedSpeakers = storedSpeakers.filter(
     ({ id }) => !speakers.some(speaker => speaker.id === id),
   );
+  const isSearchDocumentOutdated =
+    session.status === 'saved' &&
+    (session !== stored?.session || entries !== stored.entries);
   return [
     ...(session === stored?.session ? [] : [createSessionUpsert(session)]),
     ...removedSpeakers.map(({ id }) => ({
@@ -105,5 +122,6 @@ export function createTranscriptStatements(
     ...findChangedRecords(stored?.entries ?? [], entries).map(entry =>
       createEntryUpsert(session.id, entry),
     ),
+    ...(isSearchDocumentOutdated ? [createSearchDocumentUpdate(session)] : []),
   ];
 }

@@ -1,5 +1,8 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+/** The longest emoji has 15 code units. Without a bound, one letter could carry any number of accents. */
+const MAX_CODE_UNITS_PER_CHARACTER = 16;
+
 /** Keeps at most `maxLength` user-perceived characters, so no emoji is cut in half. */
 export function truncateGraphemes(text: string, maxLength: number): string {
   let result = '';
@@ -14,6 +17,10 @@ export function truncateGraphemes(text: string, maxLength: number): string {
   return result;
 }
 
+/** Whether `text` has more than `maxLength` user-perceived characters. */
 export function exceedsGraphemeCount(text: string, maxLength: number): boolean {
-  return truncateGraphemes(text, maxLength) !== text;
+  return (
+    text.length > maxLength * MAX_CODE_UNITS_PER_CHARACTER ||
+    truncateGraphemes(text, maxLength) !== text
+  );
 }

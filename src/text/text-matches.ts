@@ -1,5 +1,5 @@
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
-import { foldText, normalizeForSearch } from './search-text';
+import { foldText, normalizeForSearch, WHITE_SPACE } from './search-text';
 
 /** A half-open range of UTF-16 indexes. */
 export interface TextRange {
@@ -14,6 +14,8 @@ interface FoldedText {
 }
 
 const WORD_CHARACTER = /[\p{L}\p{N}\p{M}]/u;
+// The name Don is in "Don's", but not in "don't".
+const NEGATION_SUFFIX = /^'t\b/;
 // Korean has spaces, but attaches particles to names.
 const UNSPACED_SCRIPT =
   /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}]/u;
@@ -22,7 +24,7 @@ function foldWithSourceRanges(original: string): FoldedText {
   let text = '';
   const sourceRanges: TextRange[] = [];
   for (const { segment, index } of graphemeSegments(original)) {
-    const folded = foldText(segment).replace(/\s+/g, ' ');
+    const folded = foldText(segment).replace(WHITE_SPACE, ' ');
     if (folded === ' ' && text.endsWith(' ')) {
       continue;
     }
@@ -39,6 +41,9 @@ function isSpacedWordCharacter(character: string): boolean {
 }
 
 function isWordBoundary(text: string, index: number): boolean {
+  if (NEGATION_SUFFIX.test(text.slice(index, index + 3))) {
+    return false;
+  }
   return (
     !isSpacedWordCharacter(text.charAt(index - 1)) ||
     !isSpacedWordCharacter(text.charAt(index))

@@ -5,7 +5,7 @@ export type TypedTextResult =
   | { error: null; text: string }
   | { error: 'empty' | 'tooLong' };
 
-const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{Cc}]/u;
+const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{M}]/u;
 
 /** The rule for every name, title and message that the user types. */
 export function parseTypedText(

@@ -1,7 +1,22 @@
-import type { Segment, TranscriptEntry } from '../storage/transcript-records';
+import { original } from '@reduxjs/toolkit';
+import type {
+  Segment,
+  Transcript,
+  TranscriptEntry,
+} from '../storage/transcript-records';
+import { normalizeForSearch } from '../text/search-text';
 
 export function isSegment(entry: TranscriptEntry): entry is Segment {
   return entry.kind === 'segment';
+}
+
+export function isBookmarked(entry: TranscriptEntry): boolean {
+  return isSegment(entry) && entry.isBookmarked;
+}
+
+/** The entries before the current action. Reading through the draft would create a proxy for each of thousands. */
+export function getStoredEntries(draft: Transcript): TranscriptEntry[] {
+  return original(draft.entries) ?? draft.entries;
 }
 
 /** Searches from the end, where live changes occur. Returns -1 if no entry matches. */
@@ -18,4 +33,20 @@ export function findLastEntryIndex(
 
 export function getEntryEndMs(entry: TranscriptEntry): number {
   return isSegment(entry) ? entry.endMs : entry.startMs;
+}
+
+/** The indexes of the segments that a History search for `query` matches. None for a blank query. */
+export function findMatchingIndexes(
+  entries: readonly TranscriptEntry[],
+  query: string,
+): number[] {
+  const searchText = normalizeForSearch(query);
+  if (searchText === '') {
+    return [];
+  }
+  return entries.flatMap((entry, index) =>
+    isSegment(entry) && normalizeForSearch(entry.text).includes(searchText)
+      ? [index]
+      : [],
+  );
 }

@@ -1,5 +1,5 @@
 import type { Speaker, Transcript } from '../storage/transcript-records';
-import { isSegment } from './entries';
+import { getStoredEntries, isSegment } from './entries';
 
 /** Maps a merged speaker's color index to its target's, for the segments that follow. */
 export type SpeakerMerges = Record<number, number>;
@@ -34,12 +34,17 @@ export function reassignSegments(
 
   const movedIds = new Set(segmentIds);
   const usedSpeakerIds = new Set<string | null>();
-  for (const segment of transcript.entries.filter(isSegment)) {
-    if (movedIds.has(segment.id)) {
-      segment.speakerId = (existingSpeaker ?? speaker)?.id ?? null;
+  const speakerId = (existingSpeaker ?? speaker)?.id ?? null;
+  getStoredEntries(transcript).forEach((entry, index) => {
+    if (!isSegment(entry)) {
+      return;
     }
-    usedSpeakerIds.add(segment.speakerId);
-  }
+    const isMoved = movedIds.has(entry.id);
+    if (isMoved) {
+      transcript.entries[index] = { ...entry, speakerId };
+    }
+    usedSpeakerIds.add(isMoved ? speakerId : entry.speakerId);
+  });
   transcript.speakers = transcript.speakers.filter(({ id }) =>
     usedSpeakerIds.has(id),
   );

@@ -1,4 +1,4 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type {
   Segment,
   Session,
@@ -8,7 +8,12 @@ import type {
 } from '../storage/transcript-records';
 import type { RootState } from '../store/types';
 import { createDefaultTitle } from './default-title';
-import { findLastEntryIndex, getEntryEndMs, isSegment } from './entries';
+import {
+  findLastEntryIndex,
+  getEntryEndMs,
+  getStoredEntries,
+  isSegment,
+} from './entries';
 import { reassignSegments, type OpenTranscript } from './speaker-corrections';
 import { getColorIndex } from './speakers';
 
@@ -27,11 +32,6 @@ function updateTranscript<Fields = unknown>(
       update(transcript, payload);
     }
   };
-}
-
-/** Reading through the draft would create a proxy for each of thousands of entries. */
-function getStoredEntries(transcript: Transcript): TranscriptEntry[] {
-  return original(transcript.entries) ?? transcript.entries;
 }
 
 function updateSegment<Fields>(

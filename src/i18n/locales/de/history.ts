@@ -1,3 +1,65 @@
 import type { Translation } from '../../translation';
 
-export const history: Translation<'history'> = {};
+export const history: Translation<'history'> = {
+  untitled: 'Gespräch',
+  today: 'Heute',
+  yesterday: 'Gestern',
+  duration: {
+    seconds: '{{seconds}}\u00a0Sek.',
+    minutes: '{{minutes}}\u00a0Min.',
+    hours: '{{hours}}\u00a0Std.',
+  },
+  speakerCount_one: '{{count}}\u00a0Person',
+  speakerCount_other: '{{count}}\u00a0Personen',
+  empty: {
+    title: 'Noch keine Gespräche gespeichert. Starten Sie unter „Mitlesen“.',
+    action: 'Zum Mitlesen',
+  },
+  loadFailed: {
+    title: 'Ihre Gespräche ließen sich nicht laden',
+    body: 'Es wurde nichts gelöscht.',
+  },
+  search: {
+    label: 'Gespräche durchsuchen',
+    placeholder: 'Suchen',
+    clear: 'Leeren',
+    clearLabel: 'Suchfeld leeren',
+    noResults: 'Nichts gefunden',
+    noResultsBody:
+      'Kein Gespräch enthält „{{query}}“. Versuchen Sie ein kürzeres Wort oder eine andere Schreibweise.',
+    showAll: 'Alle anzeigen',
+    matchPosition: 'Treffer {{position}} von {{total}}',
+    next: 'Weiter',
+    nextLabel: 'Weiter zum nächsten Treffer',
+  },
+  detail: {
+    title: 'Mitschrift',
+    missing: 'Dieses Gespräch gibt es nicht mehr',
+    loadFailed: 'Das Gespräch ließ sich nicht öffnen',
+    backToHistory: 'Zurück zum Verlauf',
+    renameSpeaker: '{{label}} umbenennen',
+  },
+  bookmarks: {
+    action: 'Markiert',
+    only: 'Nur markierte Beiträge',
+    empty: 'Noch nichts markiert',
+    emptyBody: 'Tippen Sie auf einen Beitrag und dann auf „Markieren“.',
+    showAll: 'Alles anzeigen',
+  },
+  rename: {
+    action: 'Titel',
+    title: 'Titel ändern',
+    field: 'Titel',
+  },
+  share: {
+    action: 'Teilen',
+    typedReply: 'Getippte Antwort',
+    failed: 'Teilen hat nicht geklappt',
+    failedBody:
+      'Prüfen Sie, ob Ihr Telefon freien Speicher hat, und versuchen Sie es erneut.',
+  },
+  delete: {
+    title: 'Dieses Gespräch löschen?',
+    body: '„{{title}}“ wird von diesem Telefon entfernt. Das lässt sich nicht rückgängig machen.',
+  },
+};

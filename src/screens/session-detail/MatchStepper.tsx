@@ -1,0 +1,48 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { useViewport } from '../../components/use-viewport';
+
+interface MatchStepperProps {
+  matchCount: number;
+  onMatchSelect(matchIndex: number): void;
+}
+
+/** Steps through the search matches of a transcript. After the last comes the first. */
+export function MatchStepper({
+  matchCount,
+  onMatchSelect,
+}: MatchStepperProps): ReactElement {
+  const { t } = useTranslation();
+  const { isCramped } = useViewport();
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  // A text correction can remove a match.
+  const matchIndex = Math.min(selectedIndex, matchCount - 1);
+
+  function selectNextMatch(): void {
+    const nextIndex = (matchIndex + 1) % matchCount;
+    setSelectedIndex(nextIndex);
+    onMatchSelect(nextIndex);
+  }
+
+  return (
+    <View className="flex-row items-center gap-3 border-t border-border px-4 pt-2">
+      <AppText variant="status" aria-live="polite" className="flex-1">
+        {t('history.search.matchPosition', {
+          position: matchIndex + 1,
+          total: matchCount,
+        })}
+      </AppText>
+      <Button
+        label={t('history.search.nextLabel')}
+        text={t('history.search.next')}
+        icon={isCramped ? undefined : ArrowDown}
+        isCompact
+        onPress={selectNextMatch}
+      />
+    </View>
+  );
+}
