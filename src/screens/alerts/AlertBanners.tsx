@@ -7,7 +7,6 @@ import {
 } from '../../alerts/active-alerts-slice';
 import { selectWarning } from '../../alerts/alert-selectors';
 import { getAlertBody, getAlertTitle } from '../../alerts/alert-texts';
-import { warningAcknowledged } from '../../alerts/monitoring-slice';
 import { isEmergencyType } from '../../alerts/sound-rules';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -55,8 +54,6 @@ function SoundBanner({ alert }: { alert: SoundAlert }): ReactElement {
 }
 
 export function AlertBanners(): ReactElement | null {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const warning = useAppSelector(selectWarning);
   const banners = useAppSelector(state => state.alerts.active.banners);
   if (warning === null && banners.length === 0) {
@@ -65,15 +62,7 @@ export function AlertBanners(): ReactElement | null {
   return (
     <View className="gap-2 pt-2">
       {warning !== null && (
-        <ProblemBanner problem={warning}>
-          <Button
-            label={t('alerts.acknowledge')}
-            variant="secondary"
-            isCompact
-            className="grow"
-            onPress={() => dispatch(warningAcknowledged())}
-          />
-        </ProblemBanner>
+        <ProblemBanner problem={warning} isAcknowledged={false} />
       )}
       {banners.map(alert => (
         <SoundBanner key={alert.id} alert={alert} />

@@ -1,7 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +12,7 @@ import { ScreenHeader, StatusLine } from '../../components/ScreenHeader';
 import { selectIsPermissionDenied } from '../../permissions/permissions-slice';
 import type { Detection } from '../../storage/detection-repository';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { AlertsStatus } from './components/AlertsStatus';
+import { AlertsHeader } from './components/AlertsHeader';
 import { DetectionRow } from './components/DetectionRow';
 import { DetectionSheet } from './components/DetectionSheet';
 import { SafetyNotice } from './components/SafetyNotice';
@@ -51,26 +49,17 @@ function MicrophoneDenied(): ReactElement {
 }
 
 function RulesAndLog(): ReactElement {
-  const { t } = useTranslation();
   const isEnabled = useAppSelector(state => state.preferences.alertsEnabled);
   const detections = useAppSelector(selectDetections);
   const [openDetection, setOpenDetection] = useState<Detection | null>(null);
   const shortcut = useLogShortcut();
-  const { isLogVisible } = shortcut;
 
   return (
     <>
-      <ScreenHeader title={t('common.tabs.Alerts')} status={<AlertsStatus />}>
-        <Button
-          label={t(
-            isLogVisible ? 'alerts.log.showRules' : 'alerts.log.showLog',
-          )}
-          icon={isLogVisible ? ArrowUp : ArrowDown}
-          variant="card"
-          isCompact
-          onPress={shortcut.toggleSection}
-        />
-      </ScreenHeader>
+      <AlertsHeader
+        isLogVisible={shortcut.isLogVisible}
+        onToggleSection={shortcut.toggleSection}
+      />
       <FlashList
         ref={shortcut.listRef}
         data={detections}

@@ -18,7 +18,7 @@ export const alerts: Translation<'alerts'> = {
   acknowledge: 'Gesehen',
   ok: 'OK',
   percentage: '{{percent}}\u00a0%',
-  confidence: '{{percentage}} sicher',
+  confidence: '{{percentage}}\u00a0sicher',
   heardAt: '{{time}} · {{confidence}}',
   status: {
     off: 'Aus',
@@ -34,7 +34,7 @@ export const alerts: Translation<'alerts'> = {
   },
   master: {
     label: 'Geräusche erkennen',
-    description: 'Auch bei gesperrtem Handy',
+    description: 'Auch gesperrt',
     lastSound: 'Zuletzt: {{sound}}, {{time}}',
     turnOff: 'Ausschalten',
     deniedBody:
@@ -63,7 +63,7 @@ export const alerts: Translation<'alerts'> = {
     high: 'Hoch',
     descriptions: {
       low: 'Weniger Fehlalarme, aber Leises kann überhört werden.',
-      normal: 'Passt für die meisten Wohnungen.',
+      normal: 'Passt meistens: erkennt Deutliches, mit wenigen Fehlalarmen.',
       high: 'Erkennt auch Leises, mit mehr Fehlalarmen.',
     },
   },

@@ -16,7 +16,7 @@ export const alerts = {
   acknowledge: 'I’ve seen this',
   ok: 'OK',
   percentage: '{{percent}}%',
-  confidence: '{{percentage}} sure',
+  confidence: '{{percentage}}\u00a0sure',
   heardAt: '{{time}} · {{confidence}}',
   status: {
     off: 'Off',
@@ -32,7 +32,7 @@ export const alerts = {
   },
   master: {
     label: 'Listen for sounds',
-    description: 'Even when the phone is locked',
+    description: 'Even when locked',
     lastSound: 'Last: {{sound}}, {{time}}',
     turnOff: 'Turn off',
     deniedBody: 'Turn it on in your phone’s settings to get sound alerts.',
@@ -56,7 +56,8 @@ export const alerts = {
     high: 'High',
     descriptions: {
       low: 'Fewer false alerts, but faint sounds may be missed.',
-      normal: 'Right for most homes.',
+      normal:
+        'Right for most homes: catches clear sounds, with few false alerts.',
       high: 'Catches fainter sounds, with more false alerts.',
     },
   },

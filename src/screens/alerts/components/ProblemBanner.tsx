@@ -1,44 +1,70 @@
 import EarOff from 'lucide-react-native/icons/ear-off';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { restorePermission } from '../../../alerts/alert-thunks';
 import { acquireCapture } from '../../../alerts/monitoring';
-import type { MonitoringProblem } from '../../../alerts/monitoring-slice';
+import {
+  warningAcknowledged,
+  type MonitoringProblem,
+} from '../../../alerts/monitoring-slice';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { useViewport } from '../../../components/use-viewport';
 import { useAppDispatch } from '../../../store/hooks';
+import { BannerActions } from './BannerActions';
 
-/** States why sounds go undetected, with the remedy if the app has one. `children` are further buttons. */
+const REMEDIES = {
+  failed: { labelKey: 'common.tryAgain', thunk: acquireCapture() },
+  denied: {
+    labelKey: 'alerts.delivery.allow',
+    thunk: restorePermission('microphone'),
+  },
+} as const;
+
+interface ProblemBannerProps {
+  problem: MonitoringProblem;
+  isAcknowledged: boolean;
+}
+
+/** States why sounds go undetected, with the remedy if the app has one. */
 export function ProblemBanner({
   problem,
-  children,
-}: PropsWithChildren<{ problem: MonitoringProblem }>): ReactElement {
+  isAcknowledged,
+}: ProblemBannerProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  // Above a screen, large text would push the buttons out of view.
+  const isBodyHidden = useViewport().isCramped && !isAcknowledged;
+  const remedy =
+    problem === 'failed' || problem === 'denied' ? REMEDIES[problem] : null;
   return (
     <Banner
       tone="danger"
       icon={EarOff}
       title={t(`alerts.problems.${problem}.title`)}
-      body={t(`alerts.problems.${problem}.body`)}
+      body={isBodyHidden ? undefined : t(`alerts.problems.${problem}.body`)}
     >
-      {problem === 'failed' && (
-        <Button
-          label={t('common.tryAgain')}
-          isCompact
-          className="grow"
-          onPress={() => dispatch(acquireCapture())}
-        />
+      {(remedy !== null || !isAcknowledged) && (
+        <BannerActions>
+          {remedy !== null && (
+            <Button
+              label={t(remedy.labelKey)}
+              isCompact
+              className="shrink grow"
+              onPress={() => dispatch(remedy.thunk)}
+            />
+          )}
+          {!isAcknowledged && (
+            <Button
+              label={t('alerts.acknowledge')}
+              variant="secondary"
+              isCompact
+              className="shrink grow"
+              onPress={() => dispatch(warningAcknowledged())}
+            />
+          )}
+        </BannerActions>
       )}
-      {problem === 'denied' && (
-        <Button
-          label={t('alerts.delivery.allow')}
-          isCompact
-          className="grow"
-          onPress={() => dispatch(restorePermission('microphone'))}
-        />
-      )}
-      {children}
     </Banner>
   );
 }

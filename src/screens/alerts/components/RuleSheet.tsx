@@ -89,11 +89,7 @@ export function RuleSheet({ type, onClose }: RuleSheetProps): ReactElement {
               )
             }
           />
-          <AppText
-            variant="secondary"
-            color="textMuted"
-            className="min-h-10 px-1"
-          >
+          <AppText variant="secondary" color="textMuted" className="px-1">
             {t(`alerts.sensitivity.descriptions.${sensitivity}`)}
           </AppText>
         </View>

@@ -8,6 +8,7 @@ import type { DeliveryProblem } from '../../../alerts/monitoring-slice';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { BannerActions } from '../components/BannerActions';
 import { ProblemBanner } from '../components/ProblemBanner';
 
 function NotificationsOffBanner(): ReactElement {
@@ -20,13 +21,15 @@ function NotificationsOffBanner(): ReactElement {
       title={t('alerts.delivery.notificationsOff.title')}
       body={t('alerts.delivery.notificationsOff.body')}
     >
-      <Button
-        label={t('alerts.delivery.allowNotifications')}
-        variant="secondary"
-        isCompact
-        className="grow"
-        onPress={() => dispatch(restorePermission('notifications'))}
-      />
+      <BannerActions>
+        <Button
+          label={t('alerts.delivery.allowNotifications')}
+          variant="secondary"
+          isCompact
+          className="shrink grow"
+          onPress={() => dispatch(restorePermission('notifications'))}
+        />
+      </BannerActions>
     </Banner>
   );
 }
@@ -48,13 +51,15 @@ function DeliveryBanner({
       title={t(`alerts.delivery.${kind}.title`)}
       body={t(`alerts.delivery.${kind}.body`, { channel })}
     >
-      <Button
-        label={t('common.openSettings')}
-        variant="secondary"
-        isCompact
-        className="grow"
-        onPress={() => dispatch(openDeliverySettings(problem))}
-      />
+      <BannerActions>
+        <Button
+          label={t('common.openSettings')}
+          variant="secondary"
+          isCompact
+          className="shrink grow"
+          onPress={() => dispatch(openDeliverySettings(problem))}
+        />
+      </BannerActions>
     </Banner>
   );
 }
@@ -74,7 +79,7 @@ export function ProblemsSection(): ReactElement {
   return (
     <>
       {acknowledgedProblem !== null && (
-        <ProblemBanner problem={acknowledgedProblem} />
+        <ProblemBanner problem={acknowledgedProblem} isAcknowledged />
       )}
       {canNotify ? (
         deliveryProblems.map((problem, index) => (
