@@ -99,6 +99,7 @@ export function AlarmScreen({
       </ScrollView>
       <View className="w-full max-w-lg self-center px-6 pb-5 pt-2">
         <Touchable
+          role="button"
           label={t('alerts.acknowledge')}
           onPress={onAcknowledge}
           className="items-center justify-center rounded-[36px] bg-on-danger px-4 py-5"

@@ -41,6 +41,7 @@ export function AlertsHeader({
       }
     >
       <Touchable
+        role="button"
         label={label}
         onPress={onToggleSection}
         className={clsx(
