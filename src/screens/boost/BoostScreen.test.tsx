@@ -4,6 +4,9 @@ import { FAKE_ROUTES } from '../../../dev/fakes/fake-boost-output';
 import { renderTestApp } from '../../../test/render-test-app';
 import { gainChanged } from '../../boost/boost-slice';
 
+// The tab navigator updates its state from a timer, which would fire outside act.
+jest.useFakeTimers();
+
 async function renderBoostTab() {
   const app = await renderTestApp({
     beforeLaunch: ({ boostOutput }) =>
