@@ -55,14 +55,16 @@ async function captureSentence({
   }
 }
 
-/** Records and embeds one sentence. When the listener is cancelled, the current `pause` throws. */
+/** Records and embeds one sentence. Cancelling the listener ends it at the next `await`. */
 export async function recordSentence(api: ListenerApi): Promise<void> {
-  const { dispatch, pause } = api;
+  const { dispatch, throwIfCancelled } = api;
   const { microphone, speakerEmbedder } = api.extra;
 
-  await pause(dispatch(pauseCaptions()));
+  await dispatch(pauseCaptions());
+  throwIfCancelled();
   // The status reports a rejected start, and a shared capture that delivers no sound.
-  await pause(microphone.acquireCapture('calibration').catch(() => {}));
+  await microphone.acquireCapture('calibration').catch(() => {});
+  throwIfCancelled();
   if (isCaptureLost(microphone.getStatus())) {
     dispatch(sentenceFailed(getCaptureProblem(microphone.getStatus())));
     return;
@@ -70,6 +72,7 @@ export async function recordSentence(api: ListenerApi): Promise<void> {
 
   dispatch(recordingStarted());
   const audio = await captureSentence(api);
+  throwIfCancelled();
   if (typeof audio === 'string') {
     dispatch(sentenceFailed(audio));
     return;
@@ -80,10 +83,11 @@ export async function recordSentence(api: ListenerApi): Promise<void> {
   }
 
   dispatch(recordingFinished());
-  await pause(microphone.releaseCapture('calibration'));
-  const embedding = await pause(
-    speakerEmbedder.computeEmbedding(audio).catch(() => null),
-  );
+  await microphone.releaseCapture('calibration');
+  const embedding = await speakerEmbedder
+    .computeEmbedding(audio)
+    .catch(() => null);
+  throwIfCancelled();
   if (embedding === null) {
     dispatch(sentenceFailed('modelFailed'));
     return;
