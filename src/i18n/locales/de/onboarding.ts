@@ -18,7 +18,7 @@ export const onboarding: Translation<'onboarding'> = {
       body: 'Ihr Telefon vibriert, wenn es klingelt, ein Alarm ertönt oder ein Baby weint.',
     },
     microphone: {
-      title: 'Saylight hört für Sie zu',
+      title: 'Saylight hört zu',
       body: 'Dafür braucht Saylight das Mikrofon. Erlauben Sie den Zugriff, wenn Ihr Telefon fragt.',
     },
     speechRecognition: {
@@ -31,7 +31,7 @@ export const onboarding: Translation<'onboarding'> = {
     },
     voice: {
       title: 'Saylight lernt Ihre Stimme',
-      body: 'Lesen Sie drei kurze Sätze vor, dann werden Ihre eigenen Worte markiert. Das geht auch später unter „Optionen“.',
+      body: 'Lesen Sie drei kurze Sätze vor, dann werden Ihre eigenen Worte markiert.',
     },
   },
   granted: 'Erlaubt',

@@ -34,8 +34,8 @@ export const settings: Translation<'settings'> = {
     statement:
       'Saylight erkennt Sprache und Geräusche auf Ihrem Telefon. Ton wird nie gespeichert oder gesendet. Gespräche verlassen das Telefon nur, wenn Sie sie teilen. Es gibt kein Konto, und der Entwickler sammelt keine Daten.',
     autoSave: 'Gespräche speichern',
-    autoSaveOn: 'Automatisch im Verlauf',
-    autoSaveOff: 'Saylight fragt jedes Mal',
+    autoSaveOn: 'Immer, im Verlauf',
+    autoSaveOff: 'Nur nach Rückfrage',
   },
   deletion: {
     allData: {

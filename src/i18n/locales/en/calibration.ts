@@ -27,7 +27,7 @@ export const calibration = {
       'In the evening we sit in the garden, drink a cup of tea and talk about the day.',
   },
   instruction: {
-    first: 'Tap Record, then read this aloud',
+    first: 'Tap Record and read aloud',
     next: 'Well done. Tap Record for the next sentence',
     reading: 'Read this aloud in your normal voice',
   },

@@ -29,7 +29,7 @@ export const onboarding = {
     },
     voice: {
       title: 'Teach Saylight your voice',
-      body: 'Read three short sentences, and your own words are marked “You”. You can also do this later in Settings.',
+      body: 'Read three short sentences, and your own words are marked “You”.',
     },
   },
   granted: 'Allowed',

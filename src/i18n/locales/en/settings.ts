@@ -30,9 +30,9 @@ export const settings = {
     heading: 'Everything stays on this phone',
     statement:
       'Saylight recognizes speech and sounds on your phone, and never saves or sends audio. Conversations leave this phone only when you share them. There is no account, and the developer collects no data.',
-    autoSave: 'Auto-save conversations',
-    autoSaveOn: 'Saved to History when you stop',
-    autoSaveOff: 'Saylight asks each time you stop',
+    autoSave: 'Auto-save',
+    autoSaveOn: 'Saves to History',
+    autoSaveOff: 'Asks each time',
   },
   deletion: {
     allData: {

@@ -81,7 +81,7 @@ export function SentenceRecorder({
       <ScrollContent>
         <View className="grow justify-center gap-4">
           <Guidance />
-          <Card className="px-4 py-5">
+          <Card className={isCompact ? 'p-4' : 'px-7 py-6'}>
             <AppText
               variant={isCompact ? 'headline' : 'title'}
               className="text-center"

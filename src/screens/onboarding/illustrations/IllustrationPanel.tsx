@@ -10,6 +10,7 @@ import { useOutline } from '../../../theme/use-outline';
 
 const CANVAS_SIZE_PT = { width: 340, height: 320 };
 const MAX_SCALE = 1.2;
+const TINT_ALPHA_HEX = '26';
 
 /** A tinted panel that takes the free space. `children` are laid out at one size and scaled to fit it. */
 export function IllustrationPanel({
@@ -25,7 +26,7 @@ export function IllustrationPanel({
     <View
       aria-hidden
       className="max-h-[420px] min-h-40 flex-1 items-center justify-center overflow-hidden rounded-[32px]"
-      style={outline}
+      style={[outline, { backgroundColor: palette.primary + TINT_ALPHA_HEX }]}
       onLayout={({ nativeEvent: { layout } }) =>
         setScale(
           Math.min(
@@ -36,7 +37,6 @@ export function IllustrationPanel({
         )
       }
     >
-      <View className="absolute inset-0 bg-primary opacity-15" />
       <View
         className="absolute justify-center gap-3 p-5"
         style={{ ...CANVAS_SIZE_PT, transform: [{ scale }] }}

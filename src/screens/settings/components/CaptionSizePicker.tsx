@@ -21,16 +21,18 @@ export function CaptionSizePicker(): ReactElement {
   const sizePt = useAppSelector(selectCaptionSizePt);
   const isSystemSizeLarger = useAppSelector(selectIsSystemSizeLarger);
   return (
-    <View className="gap-3 p-4">
+    <View className="gap-3 p-3">
       <SegmentedControl
         label={t('settings.captions.size')}
         options={OPTIONS}
         selectedValue={selectedSize}
         onChange={fontSize => dispatch(preferencesChanged({ fontSize }))}
       />
-      <AppText sizePt={sizePt}>{t('settings.captions.preview')}</AppText>
+      <AppText sizePt={sizePt} className="px-1">
+        {t('settings.captions.preview')}
+      </AppText>
       {isSystemSizeLarger && (
-        <AppText variant="secondary" color="textMuted">
+        <AppText variant="secondary" color="textMuted" className="px-1">
           {t('settings.captions.systemSizeNote')}
         </AppText>
       )}
