@@ -1,6 +1,11 @@
 import { existsSync } from 'node:fs';
 import { dependencies } from '../../package.json';
-import { listFiles, readAndroidXml, readText } from './project-files';
+import {
+  findFilesContaining,
+  listFiles,
+  readAndroidXml,
+  readText,
+} from './project-files';
 
 const APP_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const RELEASE_MANIFEST = 'android/app/src/release/AndroidManifest.xml';
@@ -126,6 +131,32 @@ describe('the Android capture service', () => {
     expect(
       readText('modules/audio-engine/src/register-capture-task.ts'),
     ).toContain(`'${taskKey}'`);
+  });
+});
+
+describe('the Android keyboard', () => {
+  it('does not pan the window', () => {
+    expect(
+      readAndroidXml(APP_MANIFEST).manifest.application.activity,
+    ).toMatchObject({ windowSoftInputMode: 'adjustResize' });
+  });
+
+  it('gets no native padding in addition to KeyboardAvoidingView', () => {
+    const kotlinPaths = listFiles('android/app/src', /\.kt$/);
+
+    expect(kotlinPaths).not.toHaveLength(0);
+    expect(findFilesContaining(kotlinPaths, /WindowInsets/)).toEqual([]);
+  });
+});
+
+describe('the Android recognizer', () => {
+  // Destroying one recognizer disconnects every other one.
+  it('is created only by RecognizerConnection', () => {
+    const kotlinPaths = listFiles('modules/audio-engine/android/src', /\.kt$/);
+
+    expect(
+      findFilesContaining(kotlinPaths, /createOnDeviceSpeechRecognizer\(/),
+    ).toEqual([expect.stringMatching(/\/RecognizerConnection\.kt$/)]);
   });
 });
 
