@@ -18,6 +18,7 @@ function resolveRequest(context, moduleName, platform) {
 }
 
 module.exports = mergeConfig(getDefaultConfig(projectRoot), {
+  reporter: { update() {} },
   resolver: { platforms: ['web'], resolveRequest },
   serializer: { getModulesRunBeforeMainModule: () => [] },
   transformer: {

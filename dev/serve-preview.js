@@ -6,7 +6,6 @@ const Metro = require('metro');
 const postcss = require('postcss');
 const serveStatic = require('serve-static');
 const tailwindcss = require('tailwindcss');
-const metroConfig = require('./metro.config');
 
 const { values: options } = parseArgs({
   options: {
@@ -46,13 +45,12 @@ const previewMiddleware = connect()
   .use(serveStatic(resolvePath('dev/public')));
 
 async function servePreview() {
-  const config = Metro.mergeConfig(metroConfig, {
-    server: { port: Number(options.port) },
-    reporter: { update() {} },
+  const config = await Metro.loadConfig({
+    config: resolvePath('dev/metro.config.js'),
+    port: options.port,
   });
   await Metro.runServer(config, {
     host: 'localhost',
-    watch: true,
     unstable_extraMiddleware: [previewMiddleware],
   });
   console.log(`Saylight preview: ${origin} (building…)`);
