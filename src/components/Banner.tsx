@@ -39,9 +39,9 @@ export function Banner({
       <View className="grow basis-44 flex-row items-center gap-3">
         {!isCramped && <Icon icon={icon} color={color} size={28} />}
         <View className="flex-1">
-          <AppText variant="label">{title}</AppText>
+          <AppText variant="compactLabel">{title}</AppText>
           {body !== undefined && (
-            <AppText variant="secondary" color="textMuted">
+            <AppText variant="status" weight="regular" color="textMuted">
               {body}
             </AppText>
           )}

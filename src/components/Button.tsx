@@ -47,7 +47,7 @@ export function Button({
     >
       {icon && <Icon icon={icon} color={color} />}
       <AppText
-        variant={isCompact ? 'label' : 'heading'}
+        variant={isCompact ? 'compactLabel' : 'heading'}
         color={color}
         className="shrink text-center"
       >

@@ -11,9 +11,9 @@ import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconComponent } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
+import { useBarLabelSizePt } from '../components/use-bar-label-size';
 import { useIsKeyboardVisible } from '../components/use-is-keyboard-visible';
 import { useViewport } from '../components/use-viewport';
-import { useTheme } from '../theme/theme-context';
 import type { TabRoutes } from './routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconComponent> = {
@@ -24,10 +24,6 @@ const TAB_ICONS: Record<keyof TabRoutes, IconComponent> = {
   Settings,
 };
 
-const LABEL_SIZE_PT = 14;
-/** Window width that five labels need per point of their size. */
-const WIDTH_PER_LABEL_PT = 22.5;
-
 /** A bar at the bottom, or a rail at the left on a phone in landscape. */
 export function TabBar({
   state,
@@ -35,17 +31,12 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
-  const { textScale } = useTheme();
-  const { width, isShort } = useViewport();
+  const labelSizePt = useBarLabelSizePt();
+  const { isShort } = useViewport();
   const isKeyboardVisible = useIsKeyboardVisible();
   if (isKeyboardVisible) {
     return null;
   }
-
-  const maxLabelSizePt = isShort ? LABEL_SIZE_PT : width / WIDTH_PER_LABEL_PT;
-  const labelSizePt = Math.floor(
-    Math.min(LABEL_SIZE_PT * Math.max(1, textScale), maxLabelSizePt),
-  );
 
   return (
     <View

@@ -16,6 +16,8 @@ export const TEXT_VARIANTS = {
   headline: { size: 24, weight: 'bold', maxScale: 1.35 },
   heading: { size: 20, weight: 'bold', maxScale: 1.6 },
   label: { size: 18, weight: 'semibold', maxScale: 2 },
+  /** A label that shares its space with captions or other controls. */
+  compactLabel: { size: 18, weight: 'semibold', maxScale: 1.4 },
   body: { size: 18, weight: 'regular', maxScale: 2 },
   secondary: { size: 16, weight: 'regular', maxScale: 2 },
   status: { size: 16, weight: 'semibold', maxScale: 1.4 },

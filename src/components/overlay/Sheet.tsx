@@ -22,7 +22,7 @@ export function Sheet({
     <Overlay onClose={onClose}>
       <ModalFrame title={title} position="bottom" onClose={onClose}>
         <View className="flex-row flex-wrap items-center justify-end gap-2 p-3 pl-5">
-          <AppText role="heading" variant="heading" className="grow basis-36">
+          <AppText role="heading" variant="heading" className="grow basis-32">
             {title}
           </AppText>
           <Button

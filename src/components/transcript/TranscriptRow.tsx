@@ -94,7 +94,7 @@ function SoundTagRow({ type }: Pick<SoundTag, 'type'>): ReactElement {
       className="flex-row items-center justify-center gap-1.5"
     >
       <Icon icon={SOUND_ICONS[type]} color={color} size={20} />
-      <AppText variant="label" color={color} className="shrink">
+      <AppText variant="compactLabel" color={color} className="shrink">
         {sound}
       </AppText>
     </View>

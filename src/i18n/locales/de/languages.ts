@@ -4,7 +4,7 @@ export const languages: Translation<'languages'> = {
   title: 'Sprache der Untertitel',
   shortTitle: 'Sprache',
   chipLabel: 'Sprache der Untertitel: {{language}}',
-  search: 'Sprache suchen',
+  search: 'Suchen',
   recent: 'Zuletzt verwendet',
   installed: 'Auf diesem Telefon',
   notInstalled: 'Nicht installiert',

@@ -2,7 +2,7 @@ export const languages = {
   title: 'Caption language',
   shortTitle: 'Language',
   chipLabel: 'Caption language: {{language}}',
-  search: 'Search languages',
+  search: 'Search',
   recent: 'Recently used',
   installed: 'On this phone',
   notInstalled: 'Not installed',

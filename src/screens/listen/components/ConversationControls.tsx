@@ -23,7 +23,7 @@ export function ConversationControls({
   if (isShort) {
     return (
       <ScrollView
-        className="w-44 shrink-0 grow-0"
+        className="w-40 shrink-0 grow-0"
         contentContainerClassName="grow justify-end gap-2 py-2 pr-3"
       >
         <View className="grow pt-2">

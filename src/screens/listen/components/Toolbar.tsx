@@ -11,6 +11,7 @@ import { clearScreen } from '../../../captions/live-entries';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconComponent } from '../../../components/Icon';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
+import { useBarLabelSizePt } from '../../../components/use-bar-label-size';
 import { FONT_SIZES } from '../../../preferences/preferences';
 import { preferencesChanged } from '../../../preferences/preferences-slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -28,6 +29,7 @@ function ToolbarButton({
   ...touchableProps
 }: ToolbarButtonProps): ReactElement {
   const { palette } = useTheme();
+  const labelSizePt = useBarLabelSizePt();
   const color = isSelected ? 'primaryText' : 'text';
   const restingBorder =
     palette.outlineWidth > 0 ? 'border-border' : 'border-card';
@@ -48,7 +50,7 @@ function ToolbarButton({
           <Icon icon={symbol} color={color} isFilled={isSelected} />
         )}
       </View>
-      <AppText variant="toolbar" color={color}>
+      <AppText weight="semibold" sizePt={labelSizePt} color={color}>
         {touchableProps.label}
       </AppText>
     </Touchable>
