@@ -98,7 +98,11 @@ test('a sound shows as a tag between live captions', async ({ page }) => {
 
   await emitFinal(page, 'Are you expecting anyone');
   await emitSounds(page, 'doorbell');
-  await emitFinal(page, 'I will get it');
+  // Entries are ordered by their start, so the 500 ms reply must start after the sound.
+  await page.waitForTimeout(1_000);
+  await page.evaluate(() =>
+    preview.services.speechRecognizer.emitFinal('I will get it', 1, 500),
+  );
 
   const getTop = async (locator: Locator) =>
     (await locator.boundingBox())?.y ?? NaN;
