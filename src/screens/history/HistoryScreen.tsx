@@ -27,7 +27,11 @@ function EmptyHistory(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <StateMessage icon={History} title={t('history.empty.title')}>
+    <StateMessage
+      icon={History}
+      title={t('history.empty.title')}
+      body={t('history.empty.body')}
+    >
       <Button
         label={t('history.empty.action')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Listen' })}

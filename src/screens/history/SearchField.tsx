@@ -24,12 +24,7 @@ export function SearchField(): ReactElement {
 
   return (
     <View className="w-full max-w-content gap-1 self-center px-4 pb-3">
-      <View
-        className={clsx(
-          'flex-row items-center rounded-[32px] border-2 bg-card',
-          isTooLong ? 'border-danger-text' : 'border-control-border',
-        )}
-      >
+      <View className="justify-center">
         <TextInput
           role="searchbox"
           aria-label={t('history.search.label')}
@@ -43,7 +38,11 @@ export function SearchField(): ReactElement {
           disableFullscreenUI
           keyboardAppearance={palette.isDark ? 'dark' : 'light'}
           returnKeyType="search"
-          className="min-h-14 min-w-0 flex-1 rounded-[32px] py-2 pl-12 pr-2"
+          className={clsx(
+            'min-h-14 rounded-[32px] border-2 bg-card py-2 pl-12',
+            query === '' ? 'pr-4' : 'pr-24',
+            isTooLong ? 'border-danger-text' : 'border-control-border',
+          )}
           style={{ color, fontFamily, fontSize }}
         />
         <View className="pointer-events-none absolute left-4">
@@ -52,7 +51,7 @@ export function SearchField(): ReactElement {
         {query !== '' && (
           <Touchable
             label={t('history.search.clearLabel')}
-            className="justify-center pl-2 pr-5"
+            className="absolute right-0 justify-center pl-2 pr-5"
             onPress={() => dispatch(queryChanged(''))}
           >
             <AppText variant="status" color="primaryText">

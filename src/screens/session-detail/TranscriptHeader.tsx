@@ -27,7 +27,7 @@ function SpeakerChips({
   const outline = useOutline();
   const [speakerId, setSpeakerId] = useState<string | null>(null);
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-1.5">
       {speakers.map(speaker => (
         <Touchable
           key={speaker.id}
@@ -36,7 +36,7 @@ function SpeakerChips({
           style={outline}
           onPress={() => setSpeakerId(speaker.id)}
         >
-          <SpeakerAvatar speaker={speaker} sizePt={32} />
+          <SpeakerAvatar speaker={speaker} sizePt={28} />
           <AppText variant="status" className="shrink">
             {speaker.label}
           </AppText>

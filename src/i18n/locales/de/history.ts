@@ -12,7 +12,8 @@ export const history: Translation<'history'> = {
   speakerCount_one: '{{count}}\u00a0Person',
   speakerCount_other: '{{count}}\u00a0Personen',
   empty: {
-    title: 'Noch keine Gespräche gespeichert. Starten Sie unter „Mitlesen“.',
+    title: 'Später nachlesen',
+    body: 'Noch keine Gespräche gespeichert. Beginnen Sie eines unter „Mitlesen“.',
     action: 'Zum Mitlesen',
   },
   loadFailed: {

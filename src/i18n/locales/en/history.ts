@@ -10,7 +10,8 @@ export const history = {
   speakerCount_one: '{{count}}\u00a0speaker',
   speakerCount_other: '{{count}}\u00a0speakers',
   empty: {
-    title: 'No saved conversations yet. Start listening on the Listen tab.',
+    title: 'Read it again later',
+    body: 'No saved conversations yet. Start listening on the Listen tab.',
     action: 'Go to Listen',
   },
   loadFailed: {
