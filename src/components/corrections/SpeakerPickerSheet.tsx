@@ -37,6 +37,7 @@ export function SpeakerPickerSheet({
       <Section>
         {options.map(({ speaker, label = speaker.label }) => (
           <Touchable
+            role="button"
             key={speaker.color}
             label={label}
             className={ROW_CLASS_NAME}

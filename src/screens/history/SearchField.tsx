@@ -50,6 +50,7 @@ export function SearchField(): ReactElement {
         </View>
         {query !== '' && (
           <Touchable
+            role="button"
             label={t('history.search.clearLabel')}
             className="absolute right-0 justify-center pl-2 pr-5"
             onPress={() => dispatch(queryChanged(''))}

@@ -29,7 +29,7 @@ export function MatchStepper({
   }
 
   return (
-    <View className="flex-row items-center gap-3 border-t border-border px-4 pt-2">
+    <View className="flex-row items-center gap-3 border-t border-border px-4 py-2">
       <AppText variant="status" aria-live="polite" className="flex-1">
         {t('history.search.matchPosition', {
           position: matchIndex + 1,

@@ -9,8 +9,12 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconComponent } from '../../components/Icon';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
+import { useViewport } from '../../components/use-viewport';
 import type { ColorToken } from '../../theme/palettes';
 import { useOutline } from '../../theme/use-outline';
+
+/** The largest size at which four labels fit on one line of a 320 pt screen. */
+const CRAMPED_LABEL_SIZE_PT = 15;
 
 interface ActionButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconComponent;
@@ -25,6 +29,7 @@ function ActionButton({
   ...touchableProps
 }: ActionButtonProps): ReactElement {
   const outline = useOutline();
+  const { isCramped } = useViewport();
   const contentColor = isSelected ? 'onPrimary' : color;
   return (
     <Touchable
@@ -36,7 +41,11 @@ function ActionButton({
       {...touchableProps}
     >
       <Icon icon={icon} color={contentColor} isFilled={isSelected} />
-      <AppText variant="toolbar" color={contentColor}>
+      <AppText
+        variant="toolbar"
+        sizePt={isCramped ? CRAMPED_LABEL_SIZE_PT : undefined}
+        color={contentColor}
+      >
         {touchableProps.label}
       </AppText>
     </Touchable>

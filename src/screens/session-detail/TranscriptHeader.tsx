@@ -30,6 +30,7 @@ function SpeakerChips({
     <View className="flex-row flex-wrap gap-1.5">
       {speakers.map(speaker => (
         <Touchable
+          role="button"
           key={speaker.id}
           label={t('history.detail.renameSpeaker', { label: speaker.label })}
           className="max-w-full flex-row items-center gap-2 rounded-[28px] bg-control py-1 pl-3 pr-4"

@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { StateMessage } from '../../components/StateMessage';
 import { useViewport } from '../../components/use-viewport';
 import { shareTranscript } from '../../history/share-transcript';
+import { formatDate } from '../../i18n/format';
 import type { Transcript } from '../../storage/transcript-records';
 import { useAppDispatch } from '../../store/hooks';
 import { isBookmarked } from '../../transcripts/entries';
@@ -67,7 +68,10 @@ export function TranscriptView({
 
   return (
     <View className="flex-1">
-      <ScreenHeader title={t('history.detail.title')} onBack={onBack}>
+      <ScreenHeader
+        title={formatDate(Date.parse(session.startedAt), 'shortDate')}
+        onBack={onBack}
+      >
         {isShort && toolbar}
       </ScreenHeader>
       {hasNoBookmarks ? (
@@ -99,7 +103,7 @@ export function TranscriptView({
       )}
       <UndoCorrectionBanner sessionId={session.id} />
       {!isShort && (
-        <View className="w-full max-w-content self-center px-4 py-2">
+        <View className="w-full max-w-content self-center border-t border-border px-4 py-2">
           {toolbar}
         </View>
       )}
