@@ -98,6 +98,18 @@ it('stops running captions', async () => {
   expect(audioCapture.isCapturing).toBe(false);
 });
 
+it('stops sound alerts, and stores nothing about them afterwards', async () => {
+  const app = await launchTestApp({ preferences: { alertsEnabled: true } });
+  await app.clock.advanceMsAsync(1_000);
+  expect(app.audioCapture.isCapturing).toBe(true);
+
+  await app.store.dispatch(deleteAllData());
+  await app.clock.advanceMsAsync(WRITE_RETRY_INTERVAL_MS);
+
+  expect(app.audioCapture.isCapturing).toBe(false);
+  expect(app.storage.items).toEqual({});
+});
+
 it('stops a calibration recording', async () => {
   const app = await openCalibration();
   await startReading(app, 1_000);

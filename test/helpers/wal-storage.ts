@@ -19,6 +19,8 @@ export function createWalStorage(): FakeStorage {
   );
   // That file system has no shared memory, so WAL mode needs an exclusive lock.
   connection.exec('PRAGMA locking_mode = EXCLUSIVE');
+  // The phone's default; this build's is 8192.
+  connection.exec('PRAGMA page_size = 4096');
   return { connection, items: {} };
 }
 

@@ -5,12 +5,20 @@ import {
   type ReactElement,
 } from 'react';
 import { View } from 'react-native';
+import { interpolateColor } from 'react-native-reanimated';
+import type { Palette } from '../../../theme/palettes';
 import { ThemeContext, useTheme } from '../../../theme/theme-context';
 import { useOutline } from '../../../theme/use-outline';
 
 const CANVAS_SIZE_PT = { width: 340, height: 320 };
 const MAX_SCALE = 1.2;
-const TINT_ALPHA_HEX = '26';
+
+function getTintColor({ background, primary, isDark }: Palette): string {
+  const primaryShare = isDark ? 0.26 : 0.15;
+  return interpolateColor(primaryShare, [0, 1], [background, primary], 'RGB', {
+    gamma: 1,
+  });
+}
 
 /** A tinted panel that takes the free space. `children` are laid out at one size and scaled to fit it. */
 export function IllustrationPanel({
@@ -26,7 +34,7 @@ export function IllustrationPanel({
     <View
       aria-hidden
       className="max-h-[420px] min-h-40 flex-1 items-center justify-center overflow-hidden rounded-[32px]"
-      style={[outline, { backgroundColor: palette.primary + TINT_ALPHA_HEX }]}
+      style={[outline, { backgroundColor: getTintColor(palette) }]}
       onLayout={({ nativeEvent: { layout } }) =>
         setScale(
           Math.min(

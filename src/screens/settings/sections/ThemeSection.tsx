@@ -50,7 +50,7 @@ export function ThemeSection(): ReactElement {
               />
               <AppText
                 variant={isRowLayout ? 'toolbar' : 'label'}
-                className={isRowLayout ? 'px-1 text-center' : 'flex-1'}
+                className={isRowLayout ? 'max-w-24 px-1 text-center' : 'flex-1'}
               >
                 {label}
               </AppText>
