@@ -3,7 +3,7 @@ import type { FeatureApi } from '../store/types';
 import { playVibration, postNotification } from './alert-outputs';
 import { selectWarning } from './alert-selectors';
 import { runBestEffort } from './best-effort';
-import { listenForChange } from './listen-for-change';
+import { listenForChange } from '../store/listen-for-change';
 import { monitoringStarted, warningAcknowledged } from './monitoring-slice';
 import {
   createWarningNotification,

@@ -9,7 +9,7 @@ import { alertFired } from './alert-delivery';
 import { selectMonitoringMode } from './alert-selectors';
 import { DetectionFilter } from './detection-filter';
 import { detectionLogged } from './detection-log-slice';
-import { listenForChange } from './listen-for-change';
+import { listenForChange } from '../store/listen-for-change';
 import {
   captureStatusChanged,
   microphoneDenied,

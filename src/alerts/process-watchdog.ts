@@ -3,7 +3,7 @@ import type { FeatureApi, RootState } from '../store/types';
 import { selectMonitoringMode } from './alert-selectors';
 import type { NotificationSchedule } from './alert-services';
 import { runBestEffort } from './best-effort';
-import { listenForChange } from './listen-for-change';
+import { listenForChange } from '../store/listen-for-change';
 import { createWatchdogNotification } from './notifications';
 import { startRepeatingTask } from './repeating-task';
 

@@ -1,6 +1,7 @@
 import { isReturnToForeground, launchFinished } from '../app/app-slice';
 import { t } from '../i18n';
 import { readSettings } from '../storage/stored-settings';
+import { listenForChange } from '../store/listen-for-change';
 import { persistSettings } from '../store/persist-settings';
 import type { Feature, FeatureApi } from '../store/types';
 import { STORED_BOOST_SETTINGS } from './boost-settings';
@@ -29,24 +30,20 @@ function forwardEngineEvents({
   });
 }
 
-function applyStateToEngine({
-  getState,
-  startListening,
-  context: { boostEngine },
-}: FeatureApi): void {
-  startListening({
-    predicate: (_action, { boost }, previousState) =>
-      boost.settings !== previousState.boost.settings,
-    effect: () => {
-      const { gainDb, balance, noiseReduction } = getState().boost.settings;
+function applyStateToEngine(api: FeatureApi): void {
+  const { boostEngine } = api.context;
+  listenForChange(
+    api,
+    state => state.boost.settings,
+    ({ gainDb, balance, noiseReduction }) => {
       boostEngine.setGain(gainDb);
       boostEngine.setBalance(balance);
       boostEngine.setNoiseReduction(noiseReduction);
     },
-  });
+  );
 
   // Whichever action turns the status off, the engine never plays while the screen says "Off".
-  startListening({
+  api.startListening({
     predicate: (_action, { boost }, previousState) =>
       boost.status === 'off' && previousState.boost.status !== 'off',
     effect: () => boostEngine.stop(),
@@ -55,7 +52,7 @@ function applyStateToEngine({
 
 export const boostFeature: Feature = {
   registerListeners(api) {
-    const { dispatch, getState, startListening, context } = api;
+    const { dispatch, startListening, context } = api;
     forwardEngineEvents(api);
     applyStateToEngine(api);
     persistSettings(
@@ -73,18 +70,17 @@ export const boostFeature: Feature = {
       },
     });
 
-    startListening({
-      predicate: (_action, { boost }, previousState) =>
-        boost.stopReason !== previousState.boost.stopReason,
-      effect: () => {
-        const { stopReason } = getState().boost;
+    listenForChange(
+      api,
+      state => state.boost.stopReason,
+      stopReason => {
         if (stopReason !== null) {
           const title = t(`boost.stopped.${stopReason}.title`);
           const body = t(`boost.stopped.${stopReason}.body`);
           context.screenReader.announceMessage(`${title}. ${body}`);
         }
       },
-    });
+    );
   },
 
   async loadSettings(dispatch, _getState, { keyValueStore }) {

@@ -1,5 +1,6 @@
 import { isCaptureLost } from '../audio/microphone/capture-status';
 import { selectRecognitionLanguage } from '../languages/languages-slice';
+import { listenForChange } from '../store/listen-for-change';
 import type { Feature, FeatureApi, RootState } from '../store/types';
 import { sessionStarted } from '../transcripts/transcripts-slice';
 import {
@@ -53,10 +54,48 @@ function selectShouldKeepAwake({ captions, preferences }: RootState): boolean {
   return preferences.keepAwake && captions.status === 'listening';
 }
 
+function selectInstalledLanguageTag(state: RootState): string | null {
+  const { tag, status } = selectRecognitionLanguage(state);
+  return status === 'installed' ? tag : null;
+}
+
+/** Keeps a running session consistent with the settings that it started from. */
+function followSettings(api: FeatureApi): void {
+  const { dispatch } = api;
+  const reconfigure = () => dispatch(reconfigureRecognition());
+  listenForChange(api, state => state.preferences.language, reconfigure);
+  listenForChange(api, state => state.preferences.keywords, reconfigure);
+
+  // Speakers are numbered by the profile at the session's start, so a new profile ends the session.
+  listenForChange(
+    api,
+    state => state.calibration.voiceProfile,
+    () => dispatch(stopCaptions()),
+  );
+
+  // A finished download or another language removes the reason for the message.
+  listenForChange(api, selectInstalledLanguageTag, tag => {
+    if (tag !== null) {
+      dispatch(problemDismissed());
+    }
+  });
+}
+
 export const captionsFeature: Feature = {
   registerListeners(api) {
-    const { dispatch, getState, startListening, context } = api;
+    const { dispatch, startListening, context } = api;
     forwardRecognizerEvents(api);
+    followSettings(api);
+
+    context.microphone.on('statusChanged', status => {
+      if (isCaptureLost(status)) {
+        dispatch(pauseCaptions());
+      }
+    });
+
+    listenForChange(api, selectShouldKeepAwake, isEnabled =>
+      context.screenLock.setKeepAwake(isEnabled),
+    );
 
     startListening({
       actionCreator: captionLabelled,
@@ -67,49 +106,6 @@ export const captionsFeature: Feature = {
           );
         }
       },
-    });
-
-    context.microphone.on('statusChanged', status => {
-      if (isCaptureLost(status)) {
-        dispatch(pauseCaptions());
-      }
-    });
-
-    startListening({
-      predicate: (_action, { preferences }, previousState) =>
-        preferences.language !== previousState.preferences.language ||
-        preferences.keywords !== previousState.preferences.keywords,
-      effect: () => dispatch(reconfigureRecognition()),
-    });
-
-    // A finished download or another language removes the reason for the message.
-    startListening({
-      predicate: (_action, state, previousState) => {
-        const language = selectRecognitionLanguage(state);
-        const previous = selectRecognitionLanguage(previousState);
-        return (
-          language.tag !== previous.tag || language.status !== previous.status
-        );
-      },
-      effect: () => {
-        if (selectRecognitionLanguage(getState()).status === 'installed') {
-          dispatch(problemDismissed());
-        }
-      },
-    });
-
-    // Speakers are numbered by the profile at the session's start, so a new profile ends the session.
-    startListening({
-      predicate: (_action, { calibration }, previousState) =>
-        calibration.voiceProfile !== previousState.calibration.voiceProfile,
-      effect: () => dispatch(stopCaptions()),
-    });
-
-    startListening({
-      predicate: (_action, state, previousState) =>
-        selectShouldKeepAwake(state) !== selectShouldKeepAwake(previousState),
-      effect: () =>
-        context.screenLock.setKeepAwake(selectShouldKeepAwake(getState())),
     });
   },
 

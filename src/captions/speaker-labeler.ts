@@ -2,7 +2,7 @@ import { convertSamplesToMs } from '../audio/audio-format';
 import type { Embedding } from '../audio/embedding/speaker-embedder';
 import { SpeakerTracker } from '../speakers/speaker-assignment';
 import type { Speaker } from '../storage/transcript-records';
-import { SerialQueue } from '../store/serial-queue';
+import { SerialQueue } from '../services/serial-queue';
 import type { FeatureApi } from '../store/types';
 import { findOrCreateSpeaker } from '../transcripts/speakers';
 import {

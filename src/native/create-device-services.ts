@@ -27,7 +27,6 @@ import { createTextScale } from './create-text-scale';
 /** Call it once: the services subscribe to native events for the life of the process. */
 export function createDeviceServices(): Services {
   const deviceInfo = createDeviceInfo();
-  const appLifecycle = createAppLifecycle();
   const microphone = createMicrophone({
     capture: createAudioCapture(),
     clock,
@@ -58,12 +57,12 @@ export function createDeviceServices(): Services {
     }),
     boostEngine: createBoostEngine({ output: createBoostOutput(), microphone }),
 
-    appLifecycle,
+    appLifecycle: createAppLifecycle(),
     backButton: createBackButton(),
     clipboard: createTextClipboard(),
     deviceInfo,
     permissions: createPermissions(deviceInfo.platform),
-    screenLock: createScreenLock(appLifecycle),
+    screenLock: createScreenLock(),
     screenReader: createScreenReader(),
     shareSheet: createShareSheet(),
     textScale: createTextScale(),

@@ -3,12 +3,12 @@ import type { TfliteModel } from 'react-native-fast-tflite';
 import { loadTensorflowModel } from 'react-native-fast-tflite';
 
 import type { ModelRunner } from '../audio/model-runner';
-import { createSerialQueue } from './serial-queue';
+import { SerialQueue } from '../services/serial-queue';
 
 /** Runs `fileName` from `assets/models` on the CPU: iOS denies the GPU to background apps. */
 export function createModelRunner(fileName: string): ModelRunner {
   // The interpreter has no lock.
-  const enqueueOperation = createSerialQueue();
+  const queue = new SerialQueue();
   let loadedModel: TfliteModel | undefined;
 
   async function getModel(): Promise<TfliteModel> {
@@ -22,11 +22,11 @@ export function createModelRunner(fileName: string): ModelRunner {
 
   return {
     async loadModel() {
-      await enqueueOperation(getModel);
+      await queue.runTask(getModel);
     },
 
     runModel: input =>
-      enqueueOperation(async () => {
+      queue.runTask(async () => {
         const model = await getModel();
         const expectedLength = model.inputs[0].shape.reduce(
           (product, size) => product * size,

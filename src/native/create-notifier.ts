@@ -20,7 +20,7 @@ import type {
   Notifier,
   NotifierEvents,
 } from '../alerts/alert-services';
-import { createSerialQueue } from './serial-queue';
+import { SerialQueue } from '../services/serial-queue';
 
 /** Names both the action and the iOS category that contains it. */
 const ACKNOWLEDGE_ID = 'acknowledge';
@@ -93,7 +93,7 @@ function createTrigger(schedule: NotificationSchedule): TimestampTrigger {
 export function createNotifier(): Notifier {
   const emitter = createNanoEvents<NotifierEvents>();
   // Notifee runs calls on a thread pool, where a cancellation could overtake its notification.
-  const enqueueOperation = createSerialQueue();
+  const queue = new SerialQueue();
   let acknowledgeLabel = '';
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
@@ -103,7 +103,7 @@ export function createNotifier(): Notifier {
       detail.pressAction?.id === ACKNOWLEDGE_ID;
     if (isAcknowledgement && id !== undefined) {
       emitter.emit('acknowledged', id);
-      await enqueueOperation(() => notifee.cancelNotification(id));
+      await queue.runTask(() => notifee.cancelNotification(id));
     }
   }
   notifee.onForegroundEvent(handleEvent);
@@ -113,7 +113,7 @@ export function createNotifier(): Notifier {
     on: (event, listener) => emitter.on(event, listener),
     configureNotifications(channels, label) {
       acknowledgeLabel = label;
-      return enqueueOperation(async () => {
+      return queue.runTask(async () => {
         await notifee.createChannels(channels.map(convertChannel));
         await notifee.setNotificationCategories([
           {
@@ -124,22 +124,22 @@ export function createNotifier(): Notifier {
       });
     },
     showNotification: notification =>
-      enqueueOperation(async () => {
+      queue.runTask(async () => {
         await notifee.displayNotification(
           convertNotification(notification, acknowledgeLabel),
         );
       }),
     scheduleNotification: (notification, schedule) =>
-      enqueueOperation(async () => {
+      queue.runTask(async () => {
         await notifee.createTriggerNotification(
           convertNotification(notification, acknowledgeLabel),
           createTrigger(schedule),
         );
       }),
     cancelNotifications: ids =>
-      enqueueOperation(() => notifee.cancelAllNotifications(ids)),
+      queue.runTask(() => notifee.cancelAllNotifications(ids)),
     async getChannelStatuses() {
-      const channels = await enqueueOperation(() => notifee.getChannels());
+      const channels = await queue.runTask(() => notifee.getChannels());
       return channels.map(({ id, blocked, bypassDnd }) => ({
         id,
         isBlocked: blocked,

@@ -2,7 +2,7 @@ import type { NitroSQLiteConnection } from 'react-native-nitro-sqlite';
 import { NitroSQLite } from 'react-native-nitro-sqlite';
 
 import type { SqlDatabase } from '../services/sql-database';
-import { createSerialQueue } from './serial-queue';
+import { SerialQueue } from '../services/serial-queue';
 
 const DATABASE_NAME = 'saylight.sqlite';
 const FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
@@ -20,7 +20,7 @@ function deleteFileIfPresent(fileName: string): void {
 
 export function createSqlDatabase(): SqlDatabase {
   // The library queues statements, but `close` throws while one is pending.
-  const enqueueOperation = createSerialQueue();
+  const queue = new SerialQueue();
   let connection: NitroSQLiteConnection | null = null;
 
   function getConnection(): NitroSQLiteConnection {
@@ -32,7 +32,7 @@ export function createSqlDatabase(): SqlDatabase {
 
   return {
     open: () =>
-      enqueueOperation(async () => {
+      queue.runTask(async () => {
         if (connection === null) {
           connection = NitroSQLite.open({ name: DATABASE_NAME });
           // Android gives SQLite no writable directory for temporary files.
@@ -41,13 +41,13 @@ export function createSqlDatabase(): SqlDatabase {
       }),
 
     execute: (sql, parameters) =>
-      enqueueOperation(async () => {
+      queue.runTask(async () => {
         const { rows } = await getConnection().executeAsync(sql, parameters);
         return rows._array;
       }),
 
     executeBatch: statements =>
-      enqueueOperation(async () => {
+      queue.runTask(async () => {
         // The library rejects an empty batch.
         if (statements.length > 0) {
           await getConnection().executeBatchAsync(
@@ -61,7 +61,7 @@ export function createSqlDatabase(): SqlDatabase {
       }),
 
     deleteFiles: () =>
-      enqueueOperation(async () => {
+      queue.runTask(async () => {
         connection?.close();
         connection = null;
         for (const suffix of FILE_SUFFIXES) {

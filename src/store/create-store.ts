@@ -8,7 +8,7 @@ import { FEATURES } from '../app/features';
 import type { Services } from '../services/services';
 import { WriteQueue } from '../storage/write-queue';
 import { rootReducer } from './root-reducer';
-import { SerialQueue } from './serial-queue';
+import { SerialQueue } from '../services/serial-queue';
 import type { AppDispatch, RootState, StoreContext } from './types';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };

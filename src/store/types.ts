@@ -7,7 +7,7 @@ import type {
 import type { Services } from '../services/services';
 import type { WriteQueue } from '../storage/write-queue';
 import type { RootState } from './root-reducer';
-import type { SerialQueue } from './serial-queue';
+import type { SerialQueue } from '../services/serial-queue';
 
 export type { RootState };
 

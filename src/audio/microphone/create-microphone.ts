@@ -1,5 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
 import type { CancelTimeout, Clock } from '../../services/clock';
+import { SerialQueue } from '../../services/serial-queue';
 import { convertMsToSamples } from '../audio-format';
 import { computeLevelDbfs } from '../level';
 import type { AudioCapture, CaptureNotice } from './audio-capture';
@@ -32,17 +33,11 @@ export function createMicrophone({
     scheduleRestart();
     emitter.emit('statusChanged', status);
   });
-  let lastOperation: Promise<void> = Promise.resolve();
+  // Serializes hardware calls. A task reads `consumers` when it runs, so the newest request wins.
+  const queue = new SerialQueue();
   let cancelRestart: CancelTimeout | undefined;
 
-  /** Serializes hardware calls. An operation reads `consumers` when it runs, so the newest request wins. */
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
-  }
-
-  function isCaptureLost(): boolean {
+  function needsRestart(): boolean {
     const status = monitor.getStatus();
     return status === 'failed' || status === 'interrupted';
   }
@@ -63,17 +58,19 @@ export function createMicrophone({
 
   function scheduleRestart(): void {
     cancelRestart?.();
-    cancelRestart = isCaptureLost()
+    cancelRestart = needsRestart()
       ? clock.setTimeout(restartCapture, RESTART_INTERVAL_MS)
       : undefined;
   }
 
   function restartCapture(): void {
-    enqueueOperation(async () => {
-      if (consumers.size > 0 && isCaptureLost()) {
-        await startCapture();
-      }
-    }).then(scheduleRestart, scheduleRestart);
+    queue
+      .runTask(async () => {
+        if (consumers.size > 0 && needsRestart()) {
+          await startCapture();
+        }
+      })
+      .then(scheduleRestart, scheduleRestart);
   }
 
   async function startForConsumers(): Promise<void> {
@@ -114,7 +111,7 @@ export function createMicrophone({
 
   capture.on('captureEvent', event => {
     // Queued, so that an event raised during a start is not overwritten by its completion.
-    enqueueOperation(async () => {
+    queue.runTask(async () => {
       if (monitor.getStatus() === 'stopped') {
         return;
       }
@@ -131,12 +128,12 @@ export function createMicrophone({
     on: (event, listener) => emitter.on(event, listener),
     acquireCapture(consumer) {
       consumers.add(consumer);
-      return enqueueOperation(startForConsumers);
+      return queue.runTask(startForConsumers);
     },
     releaseCapture(consumer) {
       consumers.delete(consumer);
       // A caller that is shutting down cannot act on a rejected stop.
-      return enqueueOperation(stopWithoutConsumers).catch(() => {});
+      return queue.runTask(stopWithoutConsumers).catch(() => {});
     },
     getStatus: () => monitor.getStatus(),
     getEndSampleIndex: () => buffer.getEndIndex(),

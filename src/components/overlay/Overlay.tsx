@@ -4,6 +4,7 @@ import {
   useLayoutEffect,
   type PropsWithChildren,
 } from 'react';
+import { Keyboard } from 'react-native';
 import { useBackHandler } from '../use-back-handler';
 import { OverlayContext, type OverlayLayer } from './OverlayHost';
 
@@ -26,6 +27,10 @@ export function Overlay({
   const id = useId();
   const registry = useContext(OverlayContext);
   useBackHandler(onClose);
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
   useLayoutEffect(
     () => registry?.setOverlay(id, { layer, content: children }),
     [registry, id, layer, children],

@@ -8,7 +8,10 @@ import { useAppSelector } from '../../../store/hooks';
 
 /** The only component that subscribes to the partial text. */
 export function PartialBubble(): ReactElement | null {
-  const text = useAppSelector(state => state.captions.partialText);
+  // Android queues the view updates of a paused activity and replays them all at unlock.
+  const text = useAppSelector(state =>
+    state.app.isForeground ? state.captions.partialText : '',
+  );
   const sizePt = useAppSelector(selectCaptionSizePt);
   const findKeywords = useAppSelector(selectKeywordMatcher);
   if (text === '') {

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { addTypedReply } from '../../../captions/live-entries';
 import { useTypedText } from '../../../components/use-typed-text';
 import { useAppDispatch } from '../../../store/hooks';
@@ -21,7 +20,6 @@ export function Reply({ isOpen, onClose }: ReplyProps): ReactElement {
   const [shownText, setShownText] = useState<string | null>(null);
 
   function showReply(text: string): void {
-    Keyboard.dismiss();
     dispatch(addTypedReply(text));
     setShownText(text);
     onClose();

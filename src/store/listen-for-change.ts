@@ -1,4 +1,4 @@
-import type { FeatureApi, RootState } from '../store/types';
+import type { FeatureApi, RootState } from './types';
 
 /** Calls `effect` with the selected value whenever that value changes. */
 export function listenForChange<Value>(
