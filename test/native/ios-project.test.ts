@@ -34,9 +34,11 @@ describe('Info.plist', () => {
     key.endsWith('UsageDescription'),
   );
 
-  it('asks only for the microphone and speech recognition', () => {
+  it('describes exactly the protected resources that its code links', () => {
     expect(usageKeys).toEqual([
       'NSMicrophoneUsageDescription',
+      // Never requested, but react-native-share links the Photos framework.
+      'NSPhotoLibraryUsageDescription',
       'NSSpeechRecognitionUsageDescription',
     ]);
   });
@@ -108,7 +110,8 @@ describe('the Xcode project', () => {
     );
 
     expect(buildSettings).toMatchObject({
-      PRODUCT_BUNDLE_IDENTIFIER: 'app.saylight',
+      PRODUCT_BUNDLE_IDENTIFIER:
+        '$(SAYLIGHT_BUNDLE_IDENTIFIER:default=app.saylight)',
       MARKETING_VERSION: version,
       CODE_SIGN_ENTITLEMENTS: 'Saylight/Saylight.entitlements',
     });
