@@ -14,13 +14,19 @@ export async function openDatabase(database: SqlDatabase): Promise<void> {
   await migrateDatabase(database);
 }
 
+export async function truncateWriteAheadLog(
+  database: SqlDatabase,
+): Promise<void> {
+  await database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+}
+
 /** Runs deleting `statements`, then empties the write-ahead log, which still holds the old pages. */
 export async function eraseRows(
   database: SqlDatabase,
   statements: SqlStatement[],
 ): Promise<void> {
   await database.executeBatch(statements);
-  await database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+  await truncateWriteAheadLog(database);
 }
 
 /** Returns the rows that match `schema`. The others are skipped and stay on disk. */

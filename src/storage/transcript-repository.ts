@@ -1,5 +1,5 @@
 import type { SqlDatabase } from '../services/sql-database';
-import { eraseRows, parseValidRows } from './database';
+import { eraseRows, parseValidRows, truncateWriteAheadLog } from './database';
 import {
   segmentSchema,
   sessionSchema,
@@ -69,7 +69,7 @@ export async function countStoredSegments(
   return Number(row.segmentCount);
 }
 
-export function eraseTranscript(
+export async function eraseTranscript(
   database: SqlDatabase,
   sessionId: string,
 ): Promise<void> {
@@ -79,8 +79,11 @@ export function eraseTranscript(
     'DELETE FROM sound_tags WHERE session_id = ?',
     'DELETE FROM sessions WHERE id = ?',
   ];
-  return eraseRows(
+  await eraseRows(
     database,
     statements.map(sql => ({ sql, parameters: [sessionId] })),
   );
+  // secure_delete misses the copies of rows that page rebalancing leaves in live pages.
+  await database.execute('VACUUM');
+  await truncateWriteAheadLog(database);
 }
