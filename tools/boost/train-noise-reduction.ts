@@ -14,7 +14,7 @@ import { SEGMENT_FRAME_COUNT, TrainingClip } from './training/training-clip';
 import { formatWeightsHeader } from './training/weights-header';
 
 const SEED = 20_270_110;
-const ROUND_COUNT = 70;
+const ROUND_COUNT = 76;
 const CLIPS_PER_ROUND = 96;
 const CLIPS_PER_BATCH = 16;
 const SAMPLES_PER_FRAME = 64;

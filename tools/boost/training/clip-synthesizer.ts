@@ -29,6 +29,15 @@ export class ClipSynthesizer {
   createClip(): Clip {
     const { random } = this;
     const speech = this.createSpeech();
+    // Alarms count as speech: a listener who wears earbuds must still hear them.
+    if (random.drawFloat() < 0.2) {
+      const startIndex = random.drawIndex(CLIP_SAMPLE_COUNT);
+      addAtLevel(
+        speech.subarray(startIndex),
+        this.createAlarm(),
+        SPEECH_LEVEL_DB + random.drawFloat(-8, 10),
+      );
+    }
     const isBabble = random.drawFloat() < 0.4;
     const noise = isBabble ? this.createBabble() : this.createNoise();
     if (random.drawFloat() < 0.4) {
@@ -65,6 +74,32 @@ export class ClipSynthesizer {
     }
     applyRandomEqualizer(speech, 5, random);
     return speech;
+  }
+
+  /** A burst of beeps, half of them in the range of smoke alarms. */
+  private createAlarm(): Float32Array {
+    const { random } = this;
+    const frequencyHz =
+      random.drawFloat() < 0.5
+        ? random.drawFloat(2700, 4200)
+        : random.drawFloat(500, 5000);
+    const angleStep = (2 * Math.PI * frequencyHz) / SAMPLE_RATE_HZ;
+    const harmonicGain =
+      frequencyHz < SAMPLE_RATE_HZ / 4 ? random.drawFloat() ** 3 : 0;
+    const onCount = random.drawFloat(0.06, 0.7) * SAMPLE_RATE_HZ;
+    const periodCount = onCount + random.drawFloat(0.05, 0.7) * SAMPLE_RATE_HZ;
+    const alarm = new Float32Array(
+      Math.round(random.drawFloat(1.5, 4) * SAMPLE_RATE_HZ),
+    );
+    for (let index = 0; index < alarm.length; index++) {
+      if (index % periodCount < onCount) {
+        alarm[index] =
+          Math.sin(angleStep * index) +
+          harmonicGain * Math.sin(2 * angleStep * index);
+      }
+    }
+    applyRandomReverb(alarm, random.drawFloat(-20, 5), random);
+    return alarm;
   }
 
   /** Returns noise at 0 dB RMS. */
