@@ -5,8 +5,10 @@ export interface Cadence {
   /** Duration of each pulse, and of each gap inside a group. */
   pulseMs: number;
   cycleMs: number;
-  /** Count of pulse periods before and after a group that must be free of pulses. */
-  quietPeriodCount: number;
+  /** Time before and after a group that must be free of pulses, in pulse durations. */
+  quietSegmentCount: number;
+  /** Highest level range within a pulse, as a share of the gap depth. A chime or a short beep exceeds it. */
+  maxRippleShare: number;
   /** Lowest level difference between a gap and the pulses beside it. Reverberation fills short gaps. */
   minGapDepthDb: number;
   /** Highest share of the pause that may be as loud as the pulses. */
@@ -19,7 +21,8 @@ const T3: Cadence = {
   pulseCount: 3,
   pulseMs: 500,
   cycleMs: 4000,
-  quietPeriodCount: 1,
+  quietSegmentCount: 1,
+  maxRippleShare: 0.65,
   minGapDepthDb: 5,
   maxPauseActivity: 0.4,
 };
@@ -30,8 +33,10 @@ const T4: Cadence = {
   pulseCount: 4,
   pulseMs: 100,
   cycleMs: 5700,
-  quietPeriodCount: 3,
-  minGapDepthDb: 3,
+  quietSegmentCount: 6,
+  // Reverberation shapes a pulse of 100 ms in any way.
+  maxRippleShare: Infinity,
+  minGapDepthDb: 1.5,
   maxPauseActivity: 0.06,
 };
 

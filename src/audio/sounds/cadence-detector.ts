@@ -1,9 +1,9 @@
 import { CADENCES, TIMING_TOLERANCE, type Cadence } from './alarm-cadences';
+import { Envelope } from './envelope';
 import { BIN_WIDTH_HZ } from './frame-spectrum';
 import {
   countFramesAfterOnset,
   findPulseGroup,
-  readLevelsDb,
   type PulseGroup,
 } from './pulse-group';
 import {
@@ -21,10 +21,13 @@ const START_ERROR_MS = 240;
 const PAUSE_ACTIVITY_RANGE_DB = 4;
 const REVERBERATION_FRAME_COUNT = 300 / FRAME_MS;
 
+/** Syllables and knocks can have the rhythm of an alarm, but they do not hold one pitch. */
+const MIN_PROMINENCE_DB = 10;
+
 /** Vibration motors run at 130 to 250 Hz. */
 const MOTOR_BIN = 3;
 /** The harmonics of a motor are too close to each other to be this prominent. */
-const MIN_ISOLATED_PROMINENCE_DB = 15;
+const MIN_PROMINENCE_IN_VIBRATION_DB = 18;
 
 export interface CadenceMatch {
   name: Cadence['name'];
@@ -119,31 +122,56 @@ export class CadenceDetector {
       bin,
       onsetFrameIndex,
     );
-    const matchedGroup = group && { ...candidate, ...group };
-    return matchedGroup && !this.isOwnVibration(matchedGroup)
+    if (!group) {
+      return undefined;
+    }
+    const matchedGroup = { ...candidate, ...group };
+    const minProminenceDb = this.isOwnVibrationInStep(matchedGroup)
+      ? MIN_PROMINENCE_IN_VIBRATION_DB
+      : MIN_PROMINENCE_DB;
+    return this.measureProminenceDb(matchedGroup) >= minProminenceDb
       ? matchedGroup
       : undefined;
   }
 
   /** The phone may vibrate in the cadence of an alarm, with harmonics in the range of alarm pitches. */
-  private isOwnVibration(group: MatchedGroup): boolean {
-    const { spectrogram } = this;
-    const { cadence, bin, onsetFrameIndex, startFrameIndex, endFrameIndex } =
-      group;
-    if (
-      this.ownNoiseEndFrameIndex < startFrameIndex ||
-      !findPulseGroup(spectrogram, cadence, MOTOR_BIN, onsetFrameIndex)
-    ) {
-      return false;
-    }
-    const meanSpectrum = averageSpectra(
-      spectrogram.getFrameSpectra(startFrameIndex, endFrameIndex),
+  private isOwnVibrationInStep(group: MatchedGroup): boolean {
+    return (
+      this.ownNoiseEndFrameIndex >= group.startFrameIndex &&
+      findPulseGroup(
+        this.spectrogram,
+        group.cadence,
+        MOTOR_BIN,
+        group.onsetFrameIndex,
+      ) !== undefined
     );
-    return computeProminenceDb(meanSpectrum, bin) < MIN_ISOLATED_PROMINENCE_DB;
+  }
+
+  /** Prominence of the group's pitch in the pulse where it is lowest. */
+  private measureProminenceDb({
+    cadence,
+    bin,
+    startFrameIndex,
+    endFrameIndex,
+  }: MatchedGroup): number {
+    const pulseFrameCount =
+      (endFrameIndex - startFrameIndex) / (2 * cadence.pulseCount - 1);
+    const prominencesDb = Array.from(
+      { length: cadence.pulseCount },
+      (_, pulse) => {
+        const start = startFrameIndex + 2 * pulse * pulseFrameCount;
+        const spectra = this.spectrogram.getFrameSpectra(
+          Math.round(start),
+          Math.round(start + pulseFrameCount),
+        );
+        return computeProminenceDb(averageSpectra(spectra), bin);
+      },
+    );
+    return Math.min(...prominencesDb);
   }
 
   private isPauseQuiet(earlier: MatchedGroup, later: MatchedGroup): boolean {
-    const levelsDb = readLevelsDb(
+    const { levelsDb } = new Envelope(
       this.spectrogram,
       later.bin,
       earlier.endFrameIndex + REVERBERATION_FRAME_COUNT,

@@ -73,7 +73,7 @@ export function createSoundClassifier({
     });
 
     async function classifyWindow(window: AnalysisWindow): Promise<void> {
-      const { modelInput, toneFeatures, endSampleIndex } = window;
+      const { modelInput, signalFeatures, endSampleIndex } = window;
       const hasOwnNoise =
         endSampleIndex - WINDOW_SAMPLE_COUNT < ownNoiseEndSampleIndex;
       const classScores = await model.runModel(modelInput);
@@ -82,7 +82,10 @@ export function createSoundClassifier({
       }
       const isAlarmSounding = endSampleIndex < alarmEndSampleIndex;
       const candidates = scorer
-        .scoreWindow({ classScores, toneFeatures, endSampleIndex }, hasOwnNoise)
+        .scoreWindow(
+          { classScores, signalFeatures, endSampleIndex },
+          hasOwnNoise,
+        )
         .filter(({ confidence }) => confidence >= MIN_CANDIDATE_CONFIDENCE)
         .filter(
           ({ type }) => !isAlarmSounding || !BEEPING_TYPES.includes(type),

@@ -1,10 +1,12 @@
 import { CHUNK_SAMPLE_COUNT } from '../audio-format';
 import { ACTIVE_HOP_CHUNK_COUNT } from './inference-scheduler';
+import { RHYTHM_FEATURE_COUNT } from './rhythm-features';
 import { TONE_FEATURE_COUNT } from './tone-features';
 
 export const MODEL_CLASS_COUNT = 521;
 
-const WINDOW_FEATURE_COUNT = MODEL_CLASS_COUNT + TONE_FEATURE_COUNT;
+const WINDOW_FEATURE_COUNT =
+  MODEL_CLASS_COUNT + TONE_FEATURE_COUNT + RHYTHM_FEATURE_COUNT;
 /** The features of the newest window, then their moving average. */
 export const HEAD_FEATURE_COUNT = 2 * WINDOW_FEATURE_COUNT;
 
@@ -16,7 +18,7 @@ const MIN_CONTEXT_VALUE = 0.03;
 
 export interface WindowObservation {
   classScores: Float32Array;
-  toneFeatures: number[];
+  signalFeatures: number[];
   endSampleIndex: number;
 }
 
@@ -32,7 +34,7 @@ export class HeadFeatureTracker {
 
   computeFeatures({
     classScores,
-    toneFeatures,
+    signalFeatures,
     endSampleIndex,
   }: WindowObservation): Float32Array {
     const features = new Float32Array(HEAD_FEATURE_COUNT);
@@ -41,7 +43,7 @@ export class HeadFeatureTracker {
         features[index] = compressScore(classScores[index]);
       }
     }
-    features.set(toneFeatures, MODEL_CLASS_COUNT);
+    features.set(signalFeatures, MODEL_CLASS_COUNT);
 
     const hopCount =
       (endSampleIndex - this.previousEndSampleIndex) / HOP_SAMPLE_COUNT;

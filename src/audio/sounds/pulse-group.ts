@@ -1,60 +1,29 @@
 import { TIMING_TOLERANCE, type Cadence } from './alarm-cadences';
-import {
-  convertPowerToDb,
-  FRAME_MS,
-  FRAMES_PER_CHUNK,
-  sumPowers,
-  type Spectrogram,
-} from './spectrogram';
+import { Envelope } from './envelope';
+import { computeMean } from './feature-math';
+import { FRAME_MS, FRAMES_PER_CHUNK, type Spectrogram } from './spectrogram';
 
 const TEMPO_SCALES = [-1, -0.5, 0, 0.5, 1].map(
   step => 1 + step * TIMING_TOLERANCE,
 );
 /** An onset is known to one chunk, and reverberation delays the peak that follows it. */
 const START_SEARCH_FRAME_COUNT = FRAMES_PER_CHUNK + 1;
-/** The measured part of a pulse or gap, as a share of its duration. The margins absorb timing errors. */
-const MEASURED_START = 0.25;
-const MEASURED_END = 0.9;
-/** Lowest level difference between every pulse and the periods around the group. */
-const MIN_CONTRAST_DB = 6;
+/** Share at each end of a segment that is not measured, which absorbs timing errors. */
+const SEGMENT_MARGIN = 0.2;
+/** Lowest level difference between the group and the time before it. */
+const MIN_CONTRAST_DB = 7;
+const MAX_PULSE_SPREAD_DB = 12;
 
 export interface PulseGroup {
   startFrameIndex: number;
   endFrameIndex: number;
-  /** Mean level of the weakest pulse. */
   pulseLevelDb: number;
 }
 
-/** The level of one pitch over time. */
-class Envelope {
-  private readonly cumulativeLevelsDb = [0];
-
-  constructor(levelsDb: number[], private readonly startFrameIndex: number) {
-    levelsDb.forEach((levelDb, index) => {
-      this.cumulativeLevelsDb.push(this.cumulativeLevelsDb[index] + levelDb);
-    });
-  }
-
-  /** Mean level of the measured part of a pulse or gap. */
-  measureSegmentDb(startFrameIndex: number, frameCount: number): number {
-    const offset = startFrameIndex - this.startFrameIndex;
-    const start = Math.round(offset + MEASURED_START * frameCount);
-    const end = Math.round(offset + MEASURED_END * frameCount);
-    const sums = this.cumulativeLevelsDb;
-    return (sums[end] - sums[start]) / (end - start);
-  }
-}
-
-/** Levels of `bin` and its two neighbors, which cover a pitch that wavers. */
-export function readLevelsDb(
-  spectrogram: Spectrogram,
-  bin: number,
-  startFrameIndex: number,
-  endFrameIndex: number,
-): number[] {
-  return spectrogram
-    .getFrameSpectra(startFrameIndex, endFrameIndex)
-    .map(spectrum => convertPowerToDb(sumPowers(spectrum, bin - 1, bin + 2)));
+/** A hypothesis about a group. Its segments count from 0: even ones are pulses, odd ones are gaps. */
+interface Alignment {
+  startFrameIndex: number;
+  segmentFrameCount: number;
 }
 
 function countFrames(cadence: Cadence, segmentCount: number): number {
@@ -65,51 +34,126 @@ function countFrames(cadence: Cadence, segmentCount: number): number {
 
 /** Count of frames after an onset that `findPulseGroup` reads. */
 export function countFramesAfterOnset(cadence: Cadence): number {
-  const periodCount = cadence.pulseCount + cadence.quietPeriodCount;
-  return countFrames(cadence, 2 * periodCount - 1);
+  return countFrames(
+    cadence,
+    2 * cadence.pulseCount + cadence.quietSegmentCount,
+  );
 }
 
-/** Returns the level of the weakest pulse if the group starts at `startFrameIndex`. */
-function matchPulses(
+function measureSegmentDb(
+  envelope: Envelope,
+  { startFrameIndex, segmentFrameCount }: Alignment,
+  segment: number,
+): number {
+  return envelope.computeMeanDb(
+    startFrameIndex + (segment + SEGMENT_MARGIN) * segmentFrameCount,
+    startFrameIndex + (segment + 1 - SEGMENT_MARGIN) * segmentFrameCount,
+  );
+}
+
+function measureSegmentsDb(
+  envelope: Envelope,
+  alignment: Alignment,
+  startSegment: number,
+  segmentCount: number,
+): number[] {
+  const levelsDb: number[] = [];
+  for (let index = 0; index < segmentCount; index++) {
+    levelsDb.push(measureSegmentDb(envelope, alignment, startSegment + index));
+  }
+  return levelsDb;
+}
+
+/** Smallest level difference between a gap and a pulse beside it. */
+function computeGapDepthDb(segmentLevelsDb: number[]): number {
+  let depthDb = Infinity;
+  for (let gap = 1; gap < segmentLevelsDb.length; gap += 2) {
+    const pulseDb = Math.min(
+      segmentLevelsDb[gap - 1],
+      segmentLevelsDb[gap + 1],
+    );
+    depthDb = Math.min(depthDb, pulseDb - segmentLevelsDb[gap]);
+  }
+  return depthDb;
+}
+
+/** The alignment with the deepest gaps, if they are deep enough. */
+function findBestAlignment(
   envelope: Envelope,
   cadence: Cadence,
-  startFrameIndex: number,
-  pulseFrameCount: number,
-): number | undefined {
-  const measureDb = (period: number): number =>
-    envelope.measureSegmentDb(
-      startFrameIndex + 2 * period * pulseFrameCount,
-      pulseFrameCount,
-    );
-
-  let previousPulseDb = measureDb(0);
-  let weakestPulseDb = previousPulseDb;
-  let loudestGapDb = -Infinity;
-  for (let period = 1; period < cadence.pulseCount; period++) {
-    const gapDb = measureDb(period - 0.5);
-    const pulseDb = measureDb(period);
-    if (Math.min(previousPulseDb, pulseDb) - gapDb < cadence.minGapDepthDb) {
-      return undefined;
-    }
-    previousPulseDb = pulseDb;
-    weakestPulseDb = Math.min(weakestPulseDb, pulseDb);
-    loudestGapDb = Math.max(loudestGapDb, gapDb);
-  }
-
-  // A period that is nearer to the pulses than to the gaps holds one pulse too many.
-  const maxQuietDb = Math.min(
-    weakestPulseDb - MIN_CONTRAST_DB,
-    (weakestPulseDb + loudestGapDb) / 2,
-  );
-  for (let period = 0; period < cadence.quietPeriodCount; period++) {
-    if (
-      measureDb(-1 - period) > maxQuietDb ||
-      measureDb(cadence.pulseCount + period) > maxQuietDb
+  onsetFrameIndex: number,
+): Alignment | undefined {
+  const nominalFrameCount = cadence.pulseMs / FRAME_MS;
+  const offsetStep = Math.ceil(nominalFrameCount / 10);
+  let bestAlignment: Alignment | undefined;
+  let bestDepthDb = cadence.minGapDepthDb;
+  for (const tempoScale of TEMPO_SCALES) {
+    for (
+      let offset = -START_SEARCH_FRAME_COUNT;
+      offset <= START_SEARCH_FRAME_COUNT;
+      offset += offsetStep
     ) {
-      return undefined;
+      const alignment = {
+        startFrameIndex: onsetFrameIndex + offset,
+        segmentFrameCount: tempoScale * nominalFrameCount,
+      };
+      const depthDb = computeGapDepthDb(
+        measureSegmentsDb(envelope, alignment, 0, 2 * cadence.pulseCount - 1),
+      );
+      if (depthDb >= bestDepthDb) {
+        bestDepthDb = depthDb;
+        bestAlignment = alignment;
+      }
     }
   }
-  return weakestPulseDb;
+  return bestAlignment;
+}
+
+function computeSpread(values: number[]): number {
+  return Math.max(...values) - Math.min(...values);
+}
+
+/** Mean level range of the three thirds of a pulse. */
+function measurePulseRippleDb(
+  envelope: Envelope,
+  { startFrameIndex, segmentFrameCount }: Alignment,
+  pulseCount: number,
+): number {
+  const thirds = { startFrameIndex, segmentFrameCount: segmentFrameCount / 3 };
+  return computeMean(
+    Array.from({ length: pulseCount }, (_, pulse) =>
+      computeSpread(measureSegmentsDb(envelope, thirds, 6 * pulse, 3)),
+    ),
+  );
+}
+
+/** Returns the mean pulse level if the aligned pulses are equal and steady, and no other pulse is near them. */
+function verifyPulses(
+  envelope: Envelope,
+  alignment: Alignment,
+  { pulseCount, quietSegmentCount, maxRippleShare }: Cadence,
+): number | undefined {
+  const measureDb = (startSegment: number, segmentCount: number): number[] =>
+    measureSegmentsDb(envelope, alignment, startSegment, segmentCount);
+  const groupLevelsDb = measureDb(0, 2 * pulseCount - 1);
+  const pulseLevelsDb = groupLevelsDb.filter((_, index) => index % 2 === 0);
+  const gapLevelsDb = groupLevelsDb.filter((_, index) => index % 2 === 1);
+  const pulseDb = computeMean(pulseLevelsDb);
+  const depthDb = pulseDb - computeMean(gapLevelsDb);
+  const beforeDb = Math.max(
+    ...measureDb(-1 - quietSegmentCount, quietSegmentCount),
+  );
+  const afterDb = Math.max(...measureDb(2 * pulseCount, quietSegmentCount));
+
+  const minDropDb = 0.6 * depthDb;
+  const isIsolated =
+    pulseDb - beforeDb >= Math.max(MIN_CONTRAST_DB, minDropDb) &&
+    pulseDb - afterDb >= minDropDb;
+  const isEqual = computeSpread(pulseLevelsDb) <= MAX_PULSE_SPREAD_DB;
+  const isSteady =
+    measurePulseRippleDb(envelope, alignment, pulseCount) <=
+    maxRippleShare * depthDb;
+  return isIsolated && isEqual && isSteady ? pulseDb : undefined;
 }
 
 /** Searches for one group of `cadence` in `bin` that starts near `onsetFrameIndex`. */
@@ -119,38 +163,27 @@ export function findPulseGroup(
   bin: number,
   onsetFrameIndex: number,
 ): PulseGroup | undefined {
-  const firstFrameIndex =
-    onsetFrameIndex - countFrames(cadence, 2 * cadence.quietPeriodCount);
+  const startFrameIndex =
+    onsetFrameIndex - countFrames(cadence, cadence.quietSegmentCount + 1);
   const endFrameIndex = onsetFrameIndex + countFramesAfterOnset(cadence);
   const envelope = new Envelope(
-    readLevelsDb(spectrogram, bin, firstFrameIndex, endFrameIndex),
-    firstFrameIndex,
+    spectrogram,
+    bin,
+    startFrameIndex,
+    endFrameIndex,
   );
+  const segmentCount = 2 * cadence.pulseCount - 1;
 
-  const offsetStep = Math.ceil(cadence.pulseMs / FRAME_MS / 8);
-  for (const tempoScale of TEMPO_SCALES) {
-    const pulseFrameCount = (tempoScale * cadence.pulseMs) / FRAME_MS;
-    for (
-      let offset = -START_SEARCH_FRAME_COUNT;
-      offset <= START_SEARCH_FRAME_COUNT;
-      offset += offsetStep
-    ) {
-      const startFrameIndex = onsetFrameIndex + offset;
-      const pulseLevelDb = matchPulses(
-        envelope,
-        cadence,
-        startFrameIndex,
-        pulseFrameCount,
-      );
-      if (pulseLevelDb !== undefined) {
-        const frameCount = (2 * cadence.pulseCount - 1) * pulseFrameCount;
-        return {
-          startFrameIndex,
-          endFrameIndex: Math.round(startFrameIndex + frameCount),
-          pulseLevelDb,
-        };
-      }
-    }
+  const alignment = findBestAlignment(envelope, cadence, onsetFrameIndex);
+  const pulseLevelDb = alignment && verifyPulses(envelope, alignment, cadence);
+  if (!alignment || pulseLevelDb === undefined) {
+    return undefined;
   }
-  return undefined;
+  return {
+    startFrameIndex: alignment.startFrameIndex,
+    endFrameIndex: Math.round(
+      alignment.startFrameIndex + segmentCount * alignment.segmentFrameCount,
+    ),
+    pulseLevelDb,
+  };
 }

@@ -11,10 +11,11 @@ const CAPACITY_FRAME_COUNT = CAPACITY_CHUNK_COUNT * FRAMES_PER_CHUNK;
 
 /** The power of 16-bit quantization noise in one bin. */
 const POWER_FLOOR = 32;
-const FLOOR_SPECTRUM = new Float32Array(BIN_COUNT).fill(POWER_FLOOR);
 
 /** Power of each bin. */
 export type Spectrum = Float32Array;
+
+export const SILENCE: Spectrum = new Float32Array(BIN_COUNT);
 
 export function convertPowerToDb(power: number): number {
   return 10 * Math.log10(power + POWER_FLOOR);
@@ -89,7 +90,7 @@ export class Spectrogram {
     const oldestFrameIndex = this.endFrameIndex - frameSpectra.length;
     const spectra: Spectrum[] = [];
     for (let index = startFrameIndex; index < endFrameIndex; index++) {
-      spectra.push(frameSpectra[index - oldestFrameIndex] ?? FLOOR_SPECTRUM);
+      spectra.push(frameSpectra[index - oldestFrameIndex] ?? SILENCE);
     }
     return spectra;
   }

@@ -1,4 +1,14 @@
+import {
+  clampToUnit,
+  computeFraction,
+  computeMean,
+  findPeakBin,
+  FULL_SCALE_DB,
+  scaleDb,
+} from './feature-math';
 import { BIN_COUNT } from './frame-spectrum';
+import { WINDOW_CHUNK_COUNT } from './model-input';
+import { describeEnvelope, ENVELOPE_FEATURE_COUNT } from './rhythm-features';
 import {
   averageSpectra,
   computeProminenceDb,
@@ -14,44 +24,28 @@ const FIRST_BIN = BAND_EDGE_BINS[0];
 const END_BIN = BAND_EDGE_BINS[BAND_COUNT];
 
 const MIN_TONE_PROMINENCE_DB = 12;
-/** Level differences are divided by this and limited to the range from 0 to 1. */
-const FULL_SCALE_DB = 30;
 const NO_TONE = -1;
 
-export const TONE_FEATURE_COUNT = 3 * BAND_COUNT + 14;
+/** Spacings in bins of the harmonics of a cry or a horn: from 310 to 690 Hz. */
+const HARMONIC_SPACINGS = [5, 6, 7, 8, 9, 10, 11];
+const HARMONIC_END_BIN = 56;
 
-function scaleDb(differenceDb: number): number {
-  return Math.min(1, Math.max(0, differenceDb / FULL_SCALE_DB));
-}
+/** 6 s. A fire bell rings without a pause; a telephone pauses after 2 s at most. */
+export const SUSTAIN_CHUNK_COUNT = 60;
+const SUSTAIN_STEP_CHUNK_COUNTS = [15, 30, 45];
 
-function findPeakBin(
-  spectrum: Spectrum,
-  startBin: number,
-  endBin: number,
-): number {
-  let peakBin = startBin;
-  let peakPower = 0;
-  for (let bin = startBin; bin < endBin; bin++) {
-    if (spectrum[bin] > peakPower) {
-      peakPower = spectrum[bin];
-      peakBin = bin;
-    }
-  }
-  return peakBin;
-}
+export const TONE_FEATURE_COUNT =
+  3 * BAND_COUNT +
+  4 +
+  ENVELOPE_FEATURE_COUNT +
+  HARMONIC_SPACINGS.length +
+  SUSTAIN_STEP_CHUNK_COUNTS.length;
 
 function findToneBin(spectrum: Spectrum): number {
   const bin = findPeakBin(spectrum, FIRST_BIN, END_BIN);
   return computeProminenceDb(spectrum, bin) >= MIN_TONE_PROMINENCE_DB
     ? bin
     : NO_TONE;
-}
-
-function computeFraction(
-  values: number[],
-  isCounted: (value: number) => boolean,
-): number {
-  return values.filter(isCounted).length / values.length;
 }
 
 /** For each band: how often it holds the frame's tone, its peak's prominence, and its share of the power. */
@@ -85,42 +79,71 @@ function describePitchSteps(toneBins: number[]): number[] {
   ];
 }
 
-/** Duty cycle, depth, attacks, releases and slow decay of a level sequence. */
-function describeEnvelope(levelsDb: number[]): number[] {
-  const peakDb = Math.max(...levelsDb);
-  const meanDb = levelsDb.reduce((sum, level) => sum + level) / levelsDb.length;
-  const stepsDb = levelsDb
-    .slice(2)
-    .map((levelDb, index) => levelDb - levelsDb[index]);
-  return [
-    computeFraction(levelsDb, levelDb => levelDb > peakDb - 6),
-    scaleDb(peakDb - meanDb),
-    Math.sqrt(computeFraction(stepsDb, stepDb => stepDb > 9)),
-    Math.sqrt(computeFraction(stepsDb, stepDb => stepDb < -9)),
-    computeFraction(stepsDb, stepDb => stepDb < 0 && stepDb > -2.5),
-  ];
+/** Level of each bin above the bins two away from it, limited so that one tone does not dominate. */
+function computeRippleDb(spectrum: Spectrum): number[] {
+  const levelsDb = Array.from(
+    spectrum.subarray(0, HARMONIC_END_BIN + 2),
+    convertPowerToDb,
+  );
+  const rippleDb: number[] = [];
+  for (let bin = FIRST_BIN; bin < HARMONIC_END_BIN; bin++) {
+    const differenceDb =
+      levelsDb[bin] - (levelsDb[bin - 2] + levelsDb[bin + 2]) / 2;
+    rippleDb.push(Math.max(-8, Math.min(8, differenceDb)));
+  }
+  return rippleDb;
+}
+
+/** For each spacing: how strongly the spectral ripple repeats at it. */
+function describeHarmonics(chunkSpectra: Spectrum[]): number[] {
+  const ripplesDb = chunkSpectra.map(computeRippleDb);
+  return HARMONIC_SPACINGS.map(spacing => {
+    const correlations = ripplesDb.map(rippleDb => {
+      let sum = 0;
+      for (let index = spacing; index < rippleDb.length; index++) {
+        sum += rippleDb[index] * rippleDb[index - spacing];
+      }
+      return Math.max(0, sum / rippleDb.length);
+    });
+    return Math.sqrt(clampToUnit(computeMean(correlations) / 20));
+  });
+}
+
+/** Whether the tone has sounded without a pause for 1.5, 3 and 4.5 s. */
+function describeSustain(levelsDb: number[], prominenceDb: number): number[] {
+  const minLevelDb = Math.max(...levelsDb) - 10;
+  const chunkCount = [-Infinity, ...levelsDb]
+    .reverse()
+    .findIndex(levelDb => levelDb < minLevelDb);
+  return SUSTAIN_STEP_CHUNK_COUNTS.map(
+    stepCount =>
+      clampToUnit((chunkCount - stepCount) / 5) * scaleDb(2 * prominenceDb),
+  );
 }
 
 /**
- * Describes pitch and rhythm, which YAMNet's scores do not expose, with values
- * from 0 to 1 that do not depend on the input level.
+ * Describes the pitches of a window, which YAMNet's scores do not expose, with
+ * values from 0 to 1. `recentChunkSpectra` ends with the chunks of the window.
  */
 export function computeToneFeatures(
   frameSpectra: Spectrum[],
-  chunkSpectra: Spectrum[],
+  recentChunkSpectra: Spectrum[],
 ): number[] {
+  const chunkSpectra = recentChunkSpectra.slice(-WINDOW_CHUNK_COUNT);
   const meanSpectrum = averageSpectra(chunkSpectra);
   const peakBin = findPeakBin(meanSpectrum, FIRST_BIN, END_BIN);
   const toneBins = frameSpectra.map(findToneBin);
-  const computeEnvelope = (startBin: number, endBin: number): number[] =>
-    frameSpectra.map(spectrum =>
-      convertPowerToDb(sumPowers(spectrum, startBin, endBin)),
-    );
+  const measurePeakDb = (spectrum: Spectrum): number =>
+    convertPowerToDb(sumPowers(spectrum, peakBin - 1, peakBin + 2));
   return [
     ...describeBands(meanSpectrum, toneBins),
     ...describePitchSteps(toneBins),
     computeFraction(toneBins, bin => Math.abs(bin - peakBin) <= 1),
-    ...describeEnvelope(computeEnvelope(peakBin - 1, peakBin + 2)),
-    ...describeEnvelope(computeEnvelope(1, BIN_COUNT)),
+    ...describeEnvelope(frameSpectra.map(measurePeakDb)),
+    ...describeHarmonics(chunkSpectra),
+    ...describeSustain(
+      recentChunkSpectra.map(measurePeakDb),
+      computeProminenceDb(meanSpectrum, peakBin),
+    ),
   ];
 }

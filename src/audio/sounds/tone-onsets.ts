@@ -1,5 +1,5 @@
 import { BIN_WIDTH_HZ } from './frame-spectrum';
-import { computeProminenceDb, type Spectrogram } from './spectrogram';
+import { computeProminenceDb, SILENCE, type Spectrogram } from './spectrogram';
 
 /** 400 Hz to 4 kHz, and one bin beyond each end. */
 const FIRST_BIN = Math.round(400 / BIN_WIDTH_HZ) - 1;
@@ -7,18 +7,16 @@ const LAST_BIN = Math.round(4000 / BIN_WIDTH_HZ) + 1;
 
 /** 7 dB. */
 const MIN_RISE_POWER_RATIO = 5;
-const MIN_PROMINENCE_DB = 4;
+const MIN_PROMINENCE_DB = 7;
 /** Bounds the work that one chunk causes. */
 const MAX_ONSET_COUNT = 3;
 
-/** Bins of the strongest spectral peaks that rose in the newest chunk. */
+/** Bins of the most prominent spectral peaks that rose in the newest chunk. */
 export function findOnsetBins(spectrogram: Spectrogram): number[] {
-  const spectra = spectrogram.getNewestChunkSpectra(4);
-  if (spectra.length < 4) {
-    return [];
-  }
-  // The third chunk is left out, because it may hold the first milliseconds of the tone.
-  const [first, second, , newest] = spectra;
+  // The previous chunk is left out, because it may hold the first milliseconds of the tone.
+  const [newest, , second = SILENCE, first = SILENCE] = spectrogram
+    .getNewestChunkSpectra(4)
+    .reverse();
   const bins: number[] = [];
   for (let bin = FIRST_BIN; bin <= LAST_BIN; bin++) {
     const power = newest[bin];
@@ -32,6 +30,10 @@ export function findOnsetBins(spectrogram: Spectrogram): number[] {
     }
   }
   return bins
-    .sort((firstBin, secondBin) => newest[secondBin] - newest[firstBin])
+    .sort(
+      (firstBin, secondBin) =>
+        computeProminenceDb(newest, secondBin) -
+        computeProminenceDb(newest, firstBin),
+    )
     .slice(0, MAX_ONSET_COUNT);
 }

@@ -5,12 +5,13 @@ import {
   WINDOW_CHUNK_COUNT,
   WINDOW_SAMPLE_COUNT,
 } from './model-input';
+import { computeRhythmFeatures } from './rhythm-features';
 import { FRAMES_PER_CHUNK, Spectrogram } from './spectrogram';
-import { computeToneFeatures } from './tone-features';
+import { computeToneFeatures, SUSTAIN_CHUNK_COUNT } from './tone-features';
 
 export interface AnalysisWindow {
   modelInput: Float32Array;
-  toneFeatures: number[];
+  signalFeatures: number[];
   endSampleIndex: number;
 }
 
@@ -45,15 +46,17 @@ export class WindowExtractor {
       endSampleIndex - WINDOW_SAMPLE_COUNT,
       endSampleIndex,
     );
+    const frameSpectra = spectrogram.getFrameSpectra(
+      spectrogram.endFrameIndex - WINDOW_CHUNK_COUNT * FRAMES_PER_CHUNK,
+      spectrogram.endFrameIndex,
+    );
+    const chunkSpectra = spectrogram.getNewestChunkSpectra(SUSTAIN_CHUNK_COUNT);
     return {
       modelInput: createModelInput(samples, this.chunkLevelsDbfs),
-      toneFeatures: computeToneFeatures(
-        spectrogram.getFrameSpectra(
-          spectrogram.endFrameIndex - WINDOW_CHUNK_COUNT * FRAMES_PER_CHUNK,
-          spectrogram.endFrameIndex,
-        ),
-        spectrogram.getNewestChunkSpectra(WINDOW_CHUNK_COUNT),
-      ),
+      signalFeatures: [
+        ...computeToneFeatures(frameSpectra, chunkSpectra),
+        ...computeRhythmFeatures(frameSpectra),
+      ],
       endSampleIndex,
     };
   }

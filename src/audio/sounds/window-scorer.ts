@@ -1,3 +1,4 @@
+import { applyClassFloor } from './class-floors';
 import { HeadFeatureTracker, type WindowObservation } from './head-features';
 import type { SoundScore, SoundType } from './sound-classifier';
 import { computeSoundScores, type HeadParameters } from './sound-head';
@@ -29,7 +30,7 @@ export class WindowScorer {
     const scores = computeSoundScores(
       this.head,
       this.featureTracker.computeFeatures(observation),
-    );
+    ).map(score => applyClassFloor(score, observation.classScores));
     return hasOwnNoise ? this.selectSustainedAlarms(scores) : scores;
   }
 

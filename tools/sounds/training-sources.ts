@@ -1,0 +1,147 @@
+import type { SoundType } from '../../src/audio/sounds/sound-classifier';
+import { readManifest } from '../audio/manifest';
+import type { SeededRandom } from '../audio/seeded-random';
+import { decodeAudioCached } from './disk-cache';
+import { FOLD_COUNT, readRecordings } from './recordings';
+import * as bells from './synthesis/bells';
+import { synthesizeKnocks } from './synthesis/knocks';
+import { applyLowPass, synthesizeNoise } from './synthesis/signals';
+import * as sounders from './synthesis/sounders';
+
+/** A sound from which training scenes are rendered. */
+export interface TrainingSource {
+  /** Unique. It seeds the scenes, so that a new source changes no other scene. */
+  name: string;
+  createAudio(random: SeededRandom): Float32Array;
+  type?: SoundType;
+  /** Types for which the sound is neither a positive nor a negative example. */
+  ambiguousTypes: SoundType[];
+  fold: number;
+  /** True for a row of the sound manifest, which is also rendered without augmentation. */
+  isRecording: boolean;
+  augmentedSceneCount: number;
+}
+
+/** Types with few recordings get more scenes from each. */
+const AUGMENTED_SCENE_COUNTS: Partial<Record<SoundType, number>> = {
+  doorbell: 30,
+  phone_ring: 30,
+  smoke_detector: 12,
+  timer: 6,
+  knock: 14,
+  dog_bark: 6,
+  water_running: 6,
+  car_horn: 4,
+  siren: 3,
+};
+
+const AMBIGUOUS_TYPES: Partial<Record<SoundType, SoundType[]>> = {
+  fire_alarm: ['smoke_detector', 'siren'],
+  smoke_detector: ['fire_alarm'],
+};
+
+const SPEECH_SOURCE_COUNT = 200;
+
+function synthesizeColoredNoise(random: SeededRandom): Float32Array {
+  const feedback = random.drawItem([0, 0.5, 0.8, 0.95, 0.99]);
+  return applyLowPass(synthesizeNoise(3000, random), feedback);
+}
+
+interface Synthesizer {
+  synthesize(random: SeededRandom): Float32Array;
+  count: number;
+  type?: SoundType;
+  ambiguousTypes?: SoundType[];
+}
+
+const SYNTHESIZERS: Synthesizer[] = [
+  { synthesize: bells.synthesizeDoorbell, count: 260, type: 'doorbell' },
+  { synthesize: bells.synthesizeTelephoneBell, count: 100, type: 'phone_ring' },
+  {
+    synthesize: sounders.synthesizeTelephoneTrill,
+    count: 120,
+    type: 'phone_ring',
+  },
+  {
+    synthesize: bells.synthesizeFireBell,
+    count: 80,
+    type: 'fire_alarm',
+    ambiguousTypes: ['smoke_detector', 'phone_ring', 'timer'],
+  },
+  { synthesize: sounders.synthesizeFireHorn, count: 90, type: 'fire_alarm' },
+  { synthesize: sounders.synthesizeFireSweep, count: 90, type: 'fire_alarm' },
+  {
+    synthesize: sounders.synthesizeSmokeDetector,
+    count: 150,
+    type: 'smoke_detector',
+  },
+  { synthesize: sounders.synthesizeTimerBeeps, count: 180, type: 'timer' },
+  { synthesize: sounders.synthesizeCarbonMonoxideAlarm, count: 180 },
+  {
+    synthesize: sounders.synthesizeLowFrequencyAlarm,
+    count: 50,
+    ambiguousTypes: ['fire_alarm'],
+  },
+  { synthesize: synthesizeKnocks, count: 120, type: 'knock' },
+  { synthesize: sounders.synthesizeChirp, count: 80 },
+  { synthesize: sounders.synthesizeVibration, count: 100 },
+  {
+    synthesize: bells.synthesizeNotification,
+    count: 100,
+    ambiguousTypes: ['timer', 'phone_ring'],
+  },
+  { synthesize: bells.synthesizeTune, count: 50 },
+  { synthesize: synthesizeColoredNoise, count: 50 },
+];
+
+function listRecordedSources(): TrainingSource[] {
+  return readRecordings('train').map(({ name, path, type, fold }) => ({
+    name,
+    createAudio: () => decodeAudioCached(path),
+    type,
+    ambiguousTypes: (type && AMBIGUOUS_TYPES[type]) ?? [],
+    fold,
+    isRecording: true,
+    augmentedSceneCount:
+      (type && AUGMENTED_SCENE_COUNTS[type]) ?? (type ? 2 : 1),
+  }));
+}
+
+/** Speech is the most common sound in a home, and the sound manifest has little of it. */
+function listSpeechSources(): TrainingSource[] {
+  const rows = readManifest('speech', 'train');
+  return Array.from({ length: SPEECH_SOURCE_COUNT }, (_, index) => {
+    const row = rows[Math.floor((index * rows.length) / SPEECH_SOURCE_COUNT)];
+    return {
+      name: `speech/${index}`,
+      createAudio: () => decodeAudioCached(row.path),
+      ambiguousTypes: [],
+      fold: index % FOLD_COUNT,
+      isRecording: false,
+      augmentedSceneCount: 1,
+    };
+  });
+}
+
+function listSynthesizedSources(): TrainingSource[] {
+  return SYNTHESIZERS.flatMap(({ synthesize, count, type, ambiguousTypes }) =>
+    Array.from({ length: count }, (_, index) => ({
+      name: `${synthesize.name}/${index}`,
+      createAudio: synthesize,
+      type,
+      ambiguousTypes: ambiguousTypes ?? (type && AMBIGUOUS_TYPES[type]) ?? [],
+      fold: index % FOLD_COUNT,
+      isRecording: false,
+      augmentedSceneCount: 1,
+    })),
+  );
+}
+
+/** Only rows of the `train` splits and synthesized audio. */
+export function listTrainingSources(): TrainingSource[] {
+  return [
+    ...listSynthesizedSources(),
+    ...listRecordedSources(),
+    ...listSpeechSources(),
+  ];
+}
