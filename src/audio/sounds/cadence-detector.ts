@@ -26,8 +26,10 @@ const MIN_PROMINENCE_DB = 10;
 
 /** Vibration motors run at 130 to 250 Hz. */
 const MOTOR_BIN = 3;
-/** The harmonics of a motor are too close to each other to be this prominent. */
-const MIN_PROMINENCE_IN_VIBRATION_DB = 18;
+/** The harmonics of the phone's vibration fill the bins around an alarm's pitch. */
+const MIN_PROMINENCE_IN_OWN_NOISE_DB = 6;
+/** Applies while the phone vibrates in the cadence itself. No harmonic of a motor is this prominent. */
+const MIN_PROMINENCE_IN_STEP_DB = 22;
 
 export interface CadenceMatch {
   name: Cadence['name'];
@@ -126,25 +128,26 @@ export class CadenceDetector {
       return undefined;
     }
     const matchedGroup = { ...candidate, ...group };
-    const minProminenceDb = this.isOwnVibrationInStep(matchedGroup)
-      ? MIN_PROMINENCE_IN_VIBRATION_DB
-      : MIN_PROMINENCE_DB;
-    return this.measureProminenceDb(matchedGroup) >= minProminenceDb
+    return this.measureProminenceDb(matchedGroup) >=
+      this.selectMinProminenceDb(matchedGroup)
       ? matchedGroup
       : undefined;
   }
 
-  /** The phone may vibrate in the cadence of an alarm, with harmonics in the range of alarm pitches. */
-  private isOwnVibrationInStep(group: MatchedGroup): boolean {
-    return (
-      this.ownNoiseEndFrameIndex >= group.startFrameIndex &&
-      findPulseGroup(
-        this.spectrogram,
-        group.cadence,
-        MOTOR_BIN,
-        group.onsetFrameIndex,
-      ) !== undefined
-    );
+  private selectMinProminenceDb({
+    cadence,
+    onsetFrameIndex,
+    startFrameIndex,
+  }: MatchedGroup): number {
+    if (this.ownNoiseEndFrameIndex < startFrameIndex) {
+      return MIN_PROMINENCE_DB;
+    }
+    const isMotorInStep =
+      findPulseGroup(this.spectrogram, cadence, MOTOR_BIN, onsetFrameIndex) !==
+      undefined;
+    return isMotorInStep
+      ? MIN_PROMINENCE_IN_STEP_DB
+      : MIN_PROMINENCE_IN_OWN_NOISE_DB;
   }
 
   /** Prominence of the group's pitch in the pulse where it is lowest. */

@@ -1,41 +1,58 @@
-import type { SoundScore, SoundType } from './sound-classifier';
+import type { WindowObservation } from './head-features';
+import type { SoundType } from './sound-classifier';
+import { isLongPiezoTone } from './tone-features';
 
 interface ClassFloor {
+  type: SoundType;
   classIndexes: number[];
   /** The YAMNet score that counts as a confidence of 0.7. Hardly any negative training recording reaches it. */
   thresholdScore: number;
+  /** Timers, chirps and carbon monoxide alarms score like smoke detectors, but their beeps are shorter or of another pitch. */
+  needsLongTone?: boolean;
 }
 
-/**
- * The head knows few real doorbells, no real fire alarm and no toddler, so for
- * these types a high score of YAMNet's own classes is enough.
- */
-const CLASS_FLOORS: Partial<Record<SoundType, ClassFloor>> = {
-  // "Doorbell" and "Ding-dong".
-  doorbell: { classIndexes: [349, 350], thresholdScore: 0.16 },
+/** The head has seen few real recordings of each type, so a high score of YAMNet's own classes is enough too. */
+const CLASS_FLOORS: ClassFloor[] = [
+  // "Smoke detector, smoke alarm".
+  {
+    type: 'smoke_detector',
+    classIndexes: [393],
+    thresholdScore: 0.1,
+    needsLongTone: true,
+  },
   // "Fire alarm".
-  fire_alarm: { classIndexes: [394], thresholdScore: 0.45 },
+  {
+    type: 'fire_alarm',
+    classIndexes: [394],
+    thresholdScore: 0.1,
+    needsLongTone: true,
+  },
+  { type: 'fire_alarm', classIndexes: [394], thresholdScore: 0.45 },
+  // "Doorbell" and "Ding-dong".
+  { type: 'doorbell', classIndexes: [349, 350], thresholdScore: 0.16 },
+  // "Knock".
+  { type: 'knock', classIndexes: [353], thresholdScore: 0.82 },
   // "Crying, sobbing" and "Baby cry, infant cry".
-  baby_cry: { classIndexes: [19, 20], thresholdScore: 0.75 },
-};
+  { type: 'baby_cry', classIndexes: [19, 20], thresholdScore: 0.75 },
+  // "Bark".
+  { type: 'dog_bark', classIndexes: [70], thresholdScore: 0.75 },
+];
 
 const THRESHOLD_ODDS = 0.7 / 0.3;
 
-/** Raises `score` to the confidence that YAMNet's own classes give. */
-export function applyClassFloor(
-  score: SoundScore,
-  classScores: Float32Array,
-): SoundScore {
-  const floor = CLASS_FLOORS[score.type];
-  if (!floor) {
-    return score;
-  }
-  const classScore = Math.max(
-    ...floor.classIndexes.map(index => classScores[index]),
-  );
-  const odds = THRESHOLD_ODDS * (classScore / floor.thresholdScore) ** 2;
-  return {
-    ...score,
-    confidence: Math.max(score.confidence, odds / (1 + odds)),
-  };
+/** The confidence in `type` that YAMNet's own classes give, or 0. */
+export function computeClassFloor(
+  type: SoundType,
+  { classScores, signalFeatures }: WindowObservation,
+  isTimerLikely: boolean,
+): number {
+  const hasLongTone = !isTimerLikely && isLongPiezoTone(signalFeatures);
+  const confidences = CLASS_FLOORS.filter(
+    floor => floor.type === type && (hasLongTone || !floor.needsLongTone),
+  ).map(({ classIndexes, thresholdScore }) => {
+    const score = Math.max(...classIndexes.map(index => classScores[index]));
+    const odds = THRESHOLD_ODDS * (score / thresholdScore) ** 2;
+    return odds / (1 + odds);
+  });
+  return Math.max(0, ...confidences);
 }

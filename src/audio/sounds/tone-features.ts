@@ -34,12 +34,22 @@ const HARMONIC_END_BIN = 56;
 export const SUSTAIN_CHUNK_COUNT = 60;
 const SUSTAIN_STEP_CHUNK_COUNTS = [15, 30, 45];
 
+const PEAK_ENVELOPE_INDEX = 3 * BAND_COUNT + 4;
+
 export const TONE_FEATURE_COUNT =
-  3 * BAND_COUNT +
-  4 +
+  PEAK_ENVELOPE_INDEX +
   ENVELOPE_FEATURE_COUNT +
   HARMONIC_SPACINGS.length +
   SUSTAIN_STEP_CHUNK_COUNTS.length;
+
+const PIEZO_BANDS = [6, 7];
+/** The feature value of a band that is 6 dB below the total level. */
+const MIN_PIEZO_POWER_SHARE = 0.6;
+/** The four beeps of T4 fill 40% of a window. */
+const LONG_DUTY_CYCLE = 0.45;
+const MIN_DUTY_CYCLE = 0.25;
+/** The feature value of two attacks. */
+const MAX_ATTACK_RATE = 0.3;
 
 function findToneBin(spectrum: Spectrum): number {
   const bin = findPeakBin(spectrum, FIRST_BIN, END_BIN);
@@ -146,4 +156,16 @@ export function computeToneFeatures(
       computeProminenceDb(meanSpectrum, peakBin),
     ),
   ];
+}
+
+/** Whether `features` describe a beep between 2.3 and 3.6 kHz that lasts at least 250 ms. */
+export function isLongPiezoTone(features: number[]): boolean {
+  const [dutyCycle, , attackRate] = features.slice(PEAK_ENVELOPE_INDEX);
+  const isLong =
+    dutyCycle >= LONG_DUTY_CYCLE ||
+    (dutyCycle >= MIN_DUTY_CYCLE && attackRate <= MAX_ATTACK_RATE);
+  return (
+    isLong &&
+    PIEZO_BANDS.some(band => features[3 * band + 2] >= MIN_PIEZO_POWER_SHARE)
+  );
 }

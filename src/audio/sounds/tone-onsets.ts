@@ -7,7 +7,7 @@ const LAST_BIN = Math.round(4000 / BIN_WIDTH_HZ) + 1;
 
 /** 7 dB. */
 const MIN_RISE_POWER_RATIO = 5;
-const MIN_PROMINENCE_DB = 7;
+const MIN_PROMINENCE_DB = 5;
 /** Bounds the work that one chunk causes. */
 const MAX_ONSET_COUNT = 3;
 

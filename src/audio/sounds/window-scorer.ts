@@ -1,5 +1,5 @@
-import { applyClassFloor } from './class-floors';
 import { HeadFeatureTracker, type WindowObservation } from './head-features';
+import { ScoreAdjuster } from './score-adjuster';
 import type { SoundScore, SoundType } from './sound-classifier';
 import { computeSoundScores, type HeadParameters } from './sound-head';
 
@@ -13,6 +13,7 @@ const SUSTAINED_WINDOW_COUNT = 4;
 /** Scores consecutive windows, and discounts the phone's own noise. */
 export class WindowScorer {
   private featureTracker = new HeadFeatureTracker();
+  private readonly adjuster = new ScoreAdjuster();
   /** Scores of the newest windows, as long as all of them contain own noise. */
   private ownNoiseScores: SoundScore[][] = [];
 
@@ -27,10 +28,11 @@ export class WindowScorer {
       this.featureTracker = new HeadFeatureTracker();
       this.ownNoiseScores = [];
     }
-    const scores = computeSoundScores(
+    const headScores = computeSoundScores(
       this.head,
       this.featureTracker.computeFeatures(observation),
-    ).map(score => applyClassFloor(score, observation.classScores));
+    );
+    const scores = this.adjuster.adjustScores(headScores, observation);
     return hasOwnNoise ? this.selectSustainedAlarms(scores) : scores;
   }
 
