@@ -1,17 +1,17 @@
 import { AudioEngine } from '@saylight/audio-engine';
-import { toByteArray } from 'base64-js';
 import { createNanoEvents } from 'nanoevents';
 
 import type {
   AudioCapture,
   AudioCaptureEvents,
 } from '../audio/microphone/audio-capture';
+import { decodeSamples } from '../audio/microphone/decode-samples';
 
 export function createAudioCapture(): AudioCapture {
   const emitter = createNanoEvents<AudioCaptureEvents>();
 
   AudioEngine.onChunk(({ samplesBase64, startSampleIndex }) => {
-    const samples = new Int16Array(toByteArray(samplesBase64).buffer);
+    const samples = decodeSamples(samplesBase64);
     emitter.emit('chunk', { samples, startSampleIndex });
   });
   AudioEngine.onCaptureEvent(({ type }) => emitter.emit('captureEvent', type));
