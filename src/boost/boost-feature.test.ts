@@ -305,3 +305,13 @@ describe('settings', () => {
     expect(await app.keyValueStore.getItem('boost')).toBeNull();
   });
 });
+
+it('reads the route again when a start finds that it changed without an event', async () => {
+  const { store, boostOutput, settlePromises } = await launchOnRoute();
+  boostOutput.route = speaker;
+
+  await store.dispatch(startBoost());
+  await settlePromises();
+
+  expect(store.getState().boost.route).toEqual(speaker);
+});

@@ -25,7 +25,9 @@ function forwardEngineEvents({
   // A suspended app misses route events, and Android's output switcher raises none.
   startListening({
     predicate: action =>
-      launchFinished.match(action) || isReturnToForeground(action),
+      launchFinished.match(action) ||
+      isReturnToForeground(action) ||
+      (boostStopped.match(action) && action.payload === 'disconnected'),
     effect: () => dispatch(refreshRoute()),
   });
 }

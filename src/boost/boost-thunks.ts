@@ -30,12 +30,8 @@ export function startBoost(): AsyncThunk {
     }
 
     dispatch(boostRequested());
-    try {
-      if (!(await dispatch(ensurePermission('microphone')))) {
-        dispatch(boostStopped(null));
-      }
-    } catch {
-      dispatch(boostStopped('startFailed'));
+    if (!(await dispatch(ensurePermission('microphone')))) {
+      dispatch(boostStopped(null));
     }
     // A stop or a route change during the permission prompt also cancels the start.
     if (getState().boost.status === 'starting') {
