@@ -8,7 +8,7 @@ import {
   bannerRaised,
   type SoundAlert,
 } from './active-alerts-slice';
-import { flashScreen, playVibration, postNotification } from './alert-outputs';
+import { flashScreen, notifyUser } from './alert-outputs';
 import { runBestEffort } from './best-effort';
 import { monitoringStopped } from './monitoring-slice';
 import {
@@ -38,12 +38,12 @@ class AlertDelivery {
     }
     if (!this.isAlarm(alert)) {
       dispatch(bannerRaised(alert));
-      this.notifyUser(alert, false);
+      this.postAlert(alert, false);
       return;
     }
     dispatch(alarmRaised(alert));
     if (alert.isTest) {
-      this.notifyUser(alert, true);
+      this.postAlert(alert, true);
     } else if (!this.alarmRepetitions.has(alert.type)) {
       this.repeatAlarm(alert.type);
     }
@@ -90,29 +90,17 @@ class AlertDelivery {
         const { alarms } = getState().alerts.active;
         const alarm = alarms.find(({ type }) => type === alarmType);
         if (alarm !== undefined) {
-          this.notifyUser(alarm, true);
+          this.postAlert(alarm, true);
         }
       },
     );
     this.alarmRepetitions.set(alarmType, cancelRepetition);
   }
 
-  private notifyUser(alert: SoundAlert, isAlarm: boolean): void {
-    const { context, getState } = this.api;
-    const { rules } = getState().alerts.settings;
-    const notification = createAlertNotification(
-      alert,
-      rules[alert.type],
-      isAlarm,
-    );
-    // A new vibration would replace that of an unacknowledged alarm.
-    const isAlarmVibrating = [...this.alarmRepetitions.keys()].some(
-      type => rules[type].vibrate,
-    );
-    if (isAlarm || !isAlarmVibrating) {
-      playVibration(context, notification);
-    }
-    postNotification(context, notification);
+  private postAlert(alert: SoundAlert, isAlarm: boolean): void {
+    const { dispatch, getState } = this.api;
+    const rule = getState().alerts.settings.rules[alert.type];
+    dispatch(notifyUser(createAlertNotification(alert, rule, isAlarm)));
   }
 }
 

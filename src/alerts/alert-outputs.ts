@@ -1,5 +1,6 @@
 import type { AppThunk, StoreContext } from '../store/types';
 import { flashEnded, flashStarted } from './active-alerts-slice';
+import { selectIsAlarmVibrating } from './alert-selectors';
 import type { LocalNotification } from './alert-services';
 import { runBestEffort } from './best-effort';
 import { VIBRATION_PATTERNS } from './vibration-patterns';
@@ -12,7 +13,7 @@ export const FLASH_PHASE_MS = 300;
 export const FLASH_DURATION_MS = 6 * FLASH_PHASE_MS;
 
 /** Shows `notification`, and announces it to a screen reader. */
-export function postNotification(
+function postNotification(
   { notifier, screenReader, soundClassifier }: StoreContext,
   notification: LocalNotification,
 ): void {
@@ -28,7 +29,7 @@ export function postNotification(
  * Plays the pattern of the notification's channel. Unlike the channel's own
  * vibration, it needs no notification permission and works in silent mode.
  */
-export function playVibration(
+function playVibration(
   { haptics }: StoreContext,
   { channelId, isTimeSensitive }: LocalNotification,
 ): void {
@@ -37,6 +38,19 @@ export function playVibration(
       haptics.playPattern(VIBRATION_PATTERNS[channelId], isTimeSensitive),
     );
   }
+}
+
+/** Vibrates and posts `notification`. Only an alarm may replace the vibration of an alarm. */
+export function notifyUser(notification: LocalNotification): AppThunk {
+  return (_dispatch, getState, context) => {
+    if (
+      notification.channelId === 'alarm' ||
+      !selectIsAlarmVibrating(getState())
+    ) {
+      playVibration(context, notification);
+    }
+    postNotification(context, notification);
+  };
 }
 
 /** Simultaneous alerts share one flash. The red alarm screen never flashes. */

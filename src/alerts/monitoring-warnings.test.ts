@@ -119,3 +119,13 @@ it('removes the model warning when the model loads', async () => {
 
   expect(app.notifier.displayed.size).toBe(0);
 });
+
+it('does not cut the vibration of an alarm short', async () => {
+  const app = await launchWithAlerts();
+  app.emitSound('fire_alarm');
+
+  app.audioCapture.interruptCapture();
+  await app.settlePromises();
+
+  expect(app.haptics.playedPatterns).toEqual([VIBRATION_PATTERNS.alarm]);
+});

@@ -1,6 +1,6 @@
 import type { CancelTimeout } from '../services/clock';
 import type { FeatureApi } from '../store/types';
-import { playVibration, postNotification } from './alert-outputs';
+import { notifyUser } from './alert-outputs';
 import { selectWarning } from './alert-selectors';
 import { runBestEffort } from './best-effort';
 import { listenForChange } from '../store/listen-for-change';
@@ -41,11 +41,7 @@ export function registerWarnings(api: FeatureApi): void {
     cancelRepetition = startRepeatingTask(
       clock,
       WARNING_REPEAT_INTERVAL_MS,
-      () => {
-        const notification = createWarningNotification(problem);
-        playVibration(context, notification);
-        postNotification(context, notification);
-      },
+      () => dispatch(notifyUser(createWarningNotification(problem))),
     );
   });
 

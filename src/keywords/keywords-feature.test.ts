@@ -67,3 +67,14 @@ it('does not vibrate when the user says the word', async () => {
 
   expect(app.haptics.briefVibrationCount).toBe(0);
 });
+
+it('does not cut the vibration of an alarm short', async () => {
+  const app = await startCaptioning({
+    preferences: { ...preferences, alertsEnabled: true },
+  });
+  app.soundClassifier.emitDetection({ type: 'fire_alarm', confidence: 0.9 });
+
+  await app.speakText('Ann, get out');
+
+  expect(app.haptics.briefVibrationCount).toBe(0);
+});

@@ -1,3 +1,4 @@
+import { selectIsAlarmVibrating } from '../alerts/alert-selectors';
 import { selectLiveTranscript } from '../captions/caption-selectors';
 import {
   captionLabelled,
@@ -20,10 +21,16 @@ export const keywordsFeature: Feature = {
       selectLiveTranscript(getState())?.session.hasVoiceProfile === true;
     let hasVibratedForUtterance = false;
 
+    function vibratePhone(): void {
+      if (!selectIsAlarmVibrating(getState())) {
+        haptics.vibrateBriefly();
+      }
+    }
+
     function vibrateOnce(): void {
       if (!hasVibratedForUtterance) {
         hasVibratedForUtterance = true;
-        haptics.vibrateBriefly();
+        vibratePhone();
       }
     }
 
@@ -57,7 +64,7 @@ export const keywordsFeature: Feature = {
       effect: ({ payload: { text, speaker } }) => {
         const isOtherSpeaker = canIdentifyUser() && !speaker?.isUser;
         if (isOtherSpeaker && findKeywords(text).length > 0) {
-          haptics.vibrateBriefly();
+          vibratePhone();
         }
       },
     });
