@@ -6,6 +6,7 @@ import { startCaptions, stopCaptions } from '../captions/caption-thunks';
 import { selectMonitoringStatus } from './alert-selectors';
 import { disableAlerts, enableAlerts } from './alert-thunks';
 import { alertsFeature } from './alerts-feature';
+import { WARNING_NOTIFICATION_ID } from './notifications';
 
 describe('the master toggle', () => {
   it('reports listening only once audio arrives', async () => {
@@ -138,7 +139,9 @@ describe('beside captions', () => {
     audioCapture.interruptCapture();
     await clock.advanceMsAsync(5_000);
 
-    expect(notifier.history).toEqual([]);
+    expect(notifier.history.map(({ id }) => id)).not.toContain(
+      WARNING_NOTIFICATION_ID,
+    );
   });
 });
 

@@ -2,6 +2,7 @@ import {
   readStoredSessions,
   startCaptioning,
 } from '../../test/helpers/caption-harness';
+import { deleteSavedSession } from '../history/history-thunks';
 import { chooseLanguage } from '../languages/language-thunks';
 import { startCaptions, stopCaptions } from './caption-thunks';
 
@@ -194,6 +195,42 @@ describe('interruptions', () => {
       status: 'paused',
       problem: 'microphoneUnavailable',
     });
+  });
+
+  it('does not pause for a loss that a queued start has repaired', async () => {
+    const app = await interruptCaptions();
+    app.microphone.on('statusChanged', status => {
+      if (status === 'failed') {
+        app.audioCapture.endInterruption();
+      }
+    });
+
+    app.store.dispatch(startCaptions());
+    app.store.dispatch(startCaptions());
+    await app.clock.advanceMsAsync(100);
+
+    expect(app.getCaptions().status).toBe('listening');
+  });
+
+  it('ends when the paused session is deleted', async () => {
+    const app = await interruptCaptions();
+
+    app.store.dispatch(deleteSavedSession(app.getCaptions().sessionId));
+    await app.settlePromises();
+
+    expect(app.getCaptions().status).toBe('idle');
+  });
+
+  it('releases the microphone when the resumed session is deleted', async () => {
+    const app = await interruptCaptions();
+    app.audioCapture.endInterruption();
+    await app.store.dispatch(startCaptions());
+
+    app.store.dispatch(deleteSavedSession(app.getCaptions().sessionId));
+    await app.settlePromises();
+
+    expect(app.getCaptions().status).toBe('idle');
+    expect(app.audioCapture.isCapturing).toBe(false);
   });
 
   it('continues in the background', async () => {

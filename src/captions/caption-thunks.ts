@@ -8,6 +8,7 @@ import {
 } from '../permissions/permission-thunks';
 import type { AppThunk } from '../store/types';
 import { selectLiveTranscript } from './caption-selectors';
+import { showCaptionWarning } from './caption-warnings';
 import {
   captionsPaused,
   captionsStopped,
@@ -77,6 +78,14 @@ function endSession(problem: CaptionProblem | null): AsyncThunk {
   };
 }
 
+function pauseSession(): AsyncThunk {
+  return async dispatch => {
+    await dispatch(stopRecognition());
+    dispatch(savePausedSession());
+    dispatch(captionsPaused());
+  };
+}
+
 /** Acquires what recognition needs. Resolves to `ready`, or to what is missing. */
 function prepareRecognition(): AppThunk<
   Promise<'ready' | 'denied' | CaptionProblem>
@@ -117,8 +126,16 @@ export function startCaptions(): AsyncThunk {
     const result = await dispatch(prepareRecognition()).catch(
       (): CaptionProblem => 'recognizerFailed',
     );
+    if (result === 'denied') {
+      dispatch(startFailed(null));
+      return;
+    }
     if (result !== 'ready') {
-      dispatch(startFailed(result === 'denied' ? null : result));
+      dispatch(startFailed(result));
+      // Locking the phone right after the tap makes the platform refuse the capture.
+      if (!getState().app.isForeground) {
+        dispatch(showCaptionWarning(result));
+      }
       return;
     }
     dispatch(openSession(selectRecognitionLanguage(getState()).tag));
@@ -132,11 +149,33 @@ export function stopCaptions(): AsyncThunk {
 
 /** Resolves once no further speech can enter the transcript. */
 export function pauseCaptions(): AsyncThunk {
-  return enqueueTransition(['listening'], async dispatch => {
-    await dispatch(stopRecognition());
-    dispatch(savePausedSession());
-    dispatch(captionsPaused());
-  });
+  return enqueueTransition(['listening'], pauseSession());
+}
+
+export function handleCaptureLoss(): AsyncThunk {
+  return enqueueTransition(
+    ['listening'],
+    async (dispatch, _getState, { microphone }) => {
+      // An earlier transition in the queue may have restarted the capture.
+      if (isCaptureLost(microphone.getStatus())) {
+        // First, because iOS can suspend the app as soon as its capture is interrupted.
+        dispatch(showCaptionWarning('paused'));
+        await dispatch(pauseSession());
+      }
+    },
+  );
+}
+
+/** Ends captions whose session was deleted from History, which lists it from its first pause. */
+export function handleSessionDeletion(): AsyncThunk {
+  return enqueueTransition(
+    ['listening', 'paused'],
+    async (dispatch, getState) => {
+      if (!getState().captions.isSessionOpen) {
+        await dispatch(endSession(null));
+      }
+    },
+  );
 }
 
 /** Applies a changed language or word list to the running session. */
@@ -160,7 +199,9 @@ export function handleRecognizerError(
       await dispatch(startRecognition());
       return;
     }
-    await dispatch(endSession(PROBLEMS_BY_ERROR[reason]));
+    const problem = PROBLEMS_BY_ERROR[reason];
+    dispatch(showCaptionWarning(problem));
+    await dispatch(endSession(problem));
     await dispatch(refreshPermissions());
   });
 }

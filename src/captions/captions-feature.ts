@@ -2,15 +2,21 @@ import { isCaptureLost } from '../audio/microphone/capture-status';
 import { selectRecognitionLanguage } from '../languages/languages-slice';
 import { listenForChange } from '../store/listen-for-change';
 import type { Feature, FeatureApi, RootState } from '../store/types';
-import { sessionStarted } from '../transcripts/transcripts-slice';
 import {
+  sessionDeleted,
+  sessionStarted,
+} from '../transcripts/transcripts-slice';
+import {
+  handleCaptureLoss,
   handleRecognizerError,
-  pauseCaptions,
+  handleSessionDeletion,
   reconfigureRecognition,
   stopCaptions,
 } from './caption-thunks';
+import { registerWarningRemoval } from './caption-warnings';
 import {
   captionLabelled,
+  captionsStopped,
   partialReceived,
   problemDismissed,
 } from './captions-slice';
@@ -32,6 +38,13 @@ function forwardRecognizerEvents(api: FeatureApi): void {
         session.id,
         voiceProfile?.embedding ?? null,
       );
+    },
+  });
+  // The voice embeddings of a session must not outlive it.
+  startListening({
+    actionCreator: captionsStopped,
+    effect: () => {
+      labeler = undefined;
     },
   });
 
@@ -86,11 +99,17 @@ export const captionsFeature: Feature = {
     const { dispatch, startListening, context } = api;
     forwardRecognizerEvents(api);
     followSettings(api);
+    registerWarningRemoval(api);
 
     context.microphone.on('statusChanged', status => {
       if (isCaptureLost(status)) {
-        dispatch(pauseCaptions());
+        dispatch(handleCaptureLoss());
       }
+    });
+
+    startListening({
+      actionCreator: sessionDeleted,
+      effect: () => dispatch(handleSessionDeletion()),
     });
 
     listenForChange(api, selectShouldKeepAwake, isEnabled =>

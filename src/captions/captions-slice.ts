@@ -142,7 +142,6 @@ const captionsSlice = createSlice({
         if (state.sessionId === sessionId) {
           state.sessionId = null;
           state.isSessionOpen = false;
-          state.status = state.status === 'paused' ? 'idle' : state.status;
         }
       }),
 });
