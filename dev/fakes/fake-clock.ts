@@ -14,10 +14,13 @@ interface Timer {
   callback: () => void;
 }
 
-async function settlePromises(): Promise<void> {
+/** A chain of `then` calls is several times faster than Babel's `await` in a loop. */
+function settlePromises(): Promise<void> {
+  let promise = Promise.resolve();
   for (let turn = 0; turn < SETTLE_TURN_COUNT; turn++) {
-    await undefined;
+    promise = promise.then();
   }
+  return promise;
 }
 
 /** A clock that moves only when it is advanced. */
