@@ -8,6 +8,7 @@ import {
   decodeAudioCached,
   FOLD_HEADS_PATH,
 } from './disk-cache';
+import { evaluateCadences } from './evaluate-cadences';
 import { findOnsetMs, printReport, type Outcome } from './evaluation-report';
 import { readRecordings, type Recording } from './recordings';
 import { replayAudio } from './replay-audio';
@@ -43,6 +44,8 @@ async function replayRecordings(
 }
 
 async function evaluateSounds(): Promise<void> {
+  evaluateCadences();
+
   const runner = createCachedModelRunner();
   const heldOutOutcomes = await replayRecordings(
     readRecordings('eval_only'),

@@ -13,7 +13,7 @@ import { FOLD_COUNT } from './recordings';
  * The share of the negative scenes that may fire one type (0.1% is about 0.6
  * alerts an hour), and the logit that is added to the highest other negative.
  */
-const ORDINARY_BUDGET = { falseAlertShare: 0.002, marginLogit: 0.05 };
+const ORDINARY_BUDGET = { falseAlertShare: 0.003, marginLogit: 0.05 };
 const EMERGENCY_BUDGET = { falseAlertShare: 0.0007, marginLogit: 0.2 };
 
 /** The logit of the default `minConfidence`, 0.7. */

@@ -22,8 +22,8 @@ const T3: Cadence = {
   pulseMs: 500,
   cycleMs: 4000,
   quietSegmentCount: 1,
-  maxRippleShare: 0.65,
-  minGapDepthDb: 5,
+  maxRippleShare: 0.8,
+  minGapDepthDb: 4,
   maxPauseActivity: 0.4,
 };
 

@@ -2,7 +2,7 @@ import { computeClassFloor } from './class-floors';
 import { clampToUnit } from './feature-math';
 import type { WindowObservation } from './head-features';
 import type { SoundScore, SoundType } from './sound-classifier';
-import { TONE_FEATURE_COUNT } from './tone-features';
+import { getLevelDutyCycle } from './window-extractor';
 
 const MUSIC_CLASS_INDEX = 132;
 const MUSIC_SMOOTHING = 0.15;
@@ -21,14 +21,10 @@ const MUSICAL_TYPES: readonly SoundType[] = [
 /** "Telephone" and "Telephone bell ringing", which is how YAMNet scores a fire bell. */
 const BELL_CLASS_INDEXES = [383, 384];
 const MIN_BELL_SCORE = 0.4;
-/** The first rhythm feature is the duty cycle of the total level. */
-const LEVEL_DUTY_CYCLE_INDEX = TONE_FEATURE_COUNT;
 const MIN_BELL_DUTY_CYCLE = 0.6;
 /** About 5.5 s. A telephone pauses after 2 s at most. */
 const FIRE_BELL_WINDOW_COUNT = 11;
 const FIRE_BELL_CONFIDENCE = 0.8;
-
-const MIN_LIKELY_CONFIDENCE = 0.7;
 
 /** "Alarm", "Buzzer", "Smoke detector", "Fire alarm" and "Car alarm". */
 const ALARM_CLASS_INDEXES = [382, 392, 393, 394, 304];
@@ -61,10 +57,6 @@ export class ScoreAdjuster {
   ): SoundScore[] {
     const musicFactor = this.trackMusic(observation);
     const isFireBell = this.trackBell(observation);
-    const isTimerLikely = scores.some(
-      ({ type, confidence }) =>
-        type === 'timer' && confidence >= MIN_LIKELY_CONFIDENCE,
-    );
     return scores.map(({ type, confidence }) => {
       const isFireAlarm = type === 'fire_alarm';
       const headConfidence = isFireAlarm
@@ -74,7 +66,7 @@ export class ScoreAdjuster {
         type,
         confidence: Math.max(
           headConfidence * (MUSICAL_TYPES.includes(type) ? musicFactor : 1),
-          computeClassFloor(type, observation, isTimerLikely),
+          computeClassFloor(type, observation, scores),
           isFireAlarm && isFireBell ? FIRE_BELL_CONFIDENCE : 0,
         ),
       };
@@ -98,7 +90,7 @@ export class ScoreAdjuster {
     signalFeatures,
   }: WindowObservation): boolean {
     const isRinging =
-      signalFeatures[LEVEL_DUTY_CYCLE_INDEX] >= MIN_BELL_DUTY_CYCLE &&
+      getLevelDutyCycle(signalFeatures) >= MIN_BELL_DUTY_CYCLE &&
       BELL_CLASS_INDEXES.some(index => classScores[index] >= MIN_BELL_SCORE);
     this.bellWindowCount = isRinging ? this.bellWindowCount + 1 : 0;
     return this.bellWindowCount >= FIRE_BELL_WINDOW_COUNT;

@@ -7,12 +7,21 @@ import {
 } from './model-input';
 import { computeRhythmFeatures } from './rhythm-features';
 import { FRAMES_PER_CHUNK, Spectrogram } from './spectrogram';
-import { computeToneFeatures, SUSTAIN_CHUNK_COUNT } from './tone-features';
+import {
+  computeToneFeatures,
+  SUSTAIN_CHUNK_COUNT,
+  TONE_FEATURE_COUNT,
+} from './tone-features';
 
 export interface AnalysisWindow {
   modelInput: Float32Array;
   signalFeatures: number[];
   endSampleIndex: number;
+}
+
+/** Share of the window in which the total level is near its peak. It is the first rhythm feature. */
+export function getLevelDutyCycle(signalFeatures: number[]): number {
+  return signalFeatures[TONE_FEATURE_COUNT];
 }
 
 /** Turns a stream of chunks into the windows that the model classifies. */
