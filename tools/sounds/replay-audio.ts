@@ -12,6 +12,7 @@ import {
 import { createMicrophone } from '../../src/audio/microphone/create-microphone';
 import type { ModelRunner } from '../../src/audio/model-runner';
 import { createSoundClassifier } from '../../src/audio/sounds/create-sound-classifier';
+import { WINDOW_CHUNK_COUNT } from '../../src/audio/sounds/model-input';
 import {
   SOUND_TYPES,
   type SoundScore,
@@ -91,7 +92,11 @@ export async function replayAudio(
   await runner.loadModel();
   await microphone.acquireCapture('alerts');
   classifier.start();
-  const pcm = convertToPcm(audio);
+  // Silence completes the first window of a shorter recording.
+  const pcm = new Int16Array(
+    Math.max(audio.length, WINDOW_CHUNK_COUNT * CHUNK_SAMPLE_COUNT),
+  );
+  pcm.set(convertToPcm(audio));
   for (let index = 0; index < pcm.length; index += CHUNK_SAMPLE_COUNT) {
     ownNoises
       .filter(({ startMs }) => startMs === clock.getMonotonicMs())
