@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorToken } from '../theme/palettes';
 import { useTheme } from '../theme/theme-context';
@@ -24,7 +24,7 @@ export function useTextStyle({
   weight = TEXT_VARIANTS[variant].weight,
   color = 'text',
   sizePt,
-}: TextStyleOptions): TextStyle {
+}: TextStyleOptions): TextStyle & { fontSize: number } {
   const { palette, textScale } = useTheme();
   const { size, maxScale } = TEXT_VARIANTS[variant];
   const fontSize =
@@ -44,7 +44,7 @@ export function AppText({
   sizePt,
   style,
   ...textProps
-}: TextStyleOptions & TextProps): ReactElement {
+}: TextStyleOptions & TextProps & { ref?: Ref<Text> }): ReactElement {
   const textStyle = useTextStyle({ variant, weight, color, sizePt });
   return (
     <Text allowFontScaling={false} style={[textStyle, style]} {...textProps} />

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../theme/theme-context';
+import { useAnnouncement } from './accessibility/use-announcement';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { useViewport } from './use-viewport';
@@ -17,6 +18,8 @@ interface BannerProps {
   icon: IconComponent;
   title: string;
   body?: string;
+  /** The store announces the event, also in the background, so the banner does not repeat it. */
+  isAnnouncedByStore?: boolean;
 }
 
 /** A notice in the flow of a screen. `children` are compact buttons, which wrap when they do not fit. */
@@ -25,10 +28,12 @@ export function Banner({
   icon,
   title,
   body,
+  isAnnouncedByStore = false,
   children,
 }: PropsWithChildren<BannerProps>): ReactElement {
   const { palette } = useTheme();
   const { isCramped } = useViewport();
+  useAnnouncement(isAnnouncedByStore ? null : title, body);
   const color = TONE_COLORS[tone];
   return (
     <View
@@ -38,7 +43,7 @@ export function Banner({
     >
       <View className="grow basis-44 flex-row items-center gap-3">
         {!isCramped && <Icon icon={icon} color={color} size={28} />}
-        <View className="flex-1">
+        <View accessible className="flex-1">
           <AppText variant="compactLabel">{title}</AppText>
           {body !== undefined && (
             <AppText variant="status" weight="regular" color="textMuted">

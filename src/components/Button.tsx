@@ -14,6 +14,7 @@ const VARIANTS = {
 } as const;
 
 interface ButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
+  label: string;
   /** The visible text, if it is shorter than `label`. */
   text?: string;
   variant?: keyof typeof VARIANTS;

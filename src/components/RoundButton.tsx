@@ -17,6 +17,7 @@ const PULSE_SCALE = 0.93;
 const RING_WIDTH_PT = 16;
 
 interface RoundButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
+  label: string;
   /** The visible word, if it is shorter than `label`. */
   text?: string;
   icon: IconComponent;

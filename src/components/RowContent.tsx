@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorToken } from '../theme/palettes';
-import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { Icon, type IconComponent } from './Icon';
 import { useViewport } from './use-viewport';
 
@@ -13,6 +13,9 @@ export interface RowContentProps {
   labelColor?: ColorToken;
 }
 
+/** The margins, outlines, padding and gap of a row in a sheet. */
+const ROW_MARGINS_PT = 92;
+
 export const ROW_CLASS_NAME = 'min-h-16 flex-row items-center gap-3 px-4 py-2';
 
 /** The icon tile and texts at the start of a row. The tile gives way to large text. */
@@ -22,8 +25,13 @@ export function RowContent({
   icon,
   iconColor = 'primaryText',
   labelColor,
-}: RowContentProps): ReactElement {
+  accessoryWidthPt = 24,
+}: RowContentProps & {
+  /** Width of the icon or switch at the end of the row. */
+  accessoryWidthPt?: number;
+}): ReactElement {
   const { isCramped } = useViewport();
+  const reservedWidthPt = ROW_MARGINS_PT + accessoryWidthPt;
   return (
     <>
       {icon && !isCramped && (
@@ -32,13 +40,22 @@ export function RowContent({
         </View>
       )}
       <View className="flex-1">
-        <AppText variant="label" color={labelColor}>
+        <FittedText
+          reservedWidthPt={reservedWidthPt}
+          variant="label"
+          color={labelColor}
+        >
           {label}
-        </AppText>
+        </FittedText>
         {description !== undefined && (
-          <AppText variant="secondary" color="textMuted">
+          <FittedText
+            reservedWidthPt={reservedWidthPt}
+            variant="secondary"
+            color="textMuted"
+            className="self-start"
+          >
             {description}
-          </AppText>
+          </FittedText>
         )}
       </View>
     </>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ColorToken } from '../theme/palettes';
 import { useTheme } from '../theme/theme-context';
+import { ScopeHeading } from './accessibility/ScopeHeading';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
@@ -64,9 +65,9 @@ export function ScreenHeader({
         />
       )}
       <View className="max-w-full grow">
-        <AppText role="heading" variant={onBack ? 'heading' : 'title'}>
+        <ScopeHeading variant={onBack ? 'heading' : 'title'}>
           {title}
-        </AppText>
+        </ScopeHeading>
         {status}
       </View>
       {children}

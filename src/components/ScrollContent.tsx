@@ -1,16 +1,14 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollRegion } from './ScrollRegion';
 
 /** The scrolling body of a screen: 16 pt margins, centered on wide windows. */
 export function ScrollContent({ children }: PropsWithChildren): ReactElement {
   return (
-    <ScrollView
-      focusable
+    <ScrollRegion
       className="flex-1"
       contentContainerClassName="w-full max-w-content grow gap-5 self-center px-4 pb-4"
-      keyboardShouldPersistTaps="handled"
     >
       {children}
-    </ScrollView>
+    </ScrollRegion>
   );
 }

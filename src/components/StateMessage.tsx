@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import type { ColorToken } from '../theme/palettes';
 import { useTheme } from '../theme/theme-context';
 import { useOutline } from '../theme/use-outline';
+import { useAnnouncement } from './accessibility/use-announcement';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { ScrollContent } from './ScrollContent';
@@ -26,6 +27,7 @@ export function StateMessage({
 }: PropsWithChildren<StateMessageProps>): ReactElement {
   const outline = useOutline();
   const { isShort, isCramped } = useViewport();
+  useAnnouncement(title, body);
   return (
     <ScrollContent>
       <View className="w-full max-w-md grow justify-center gap-3 self-center py-4">
@@ -57,6 +59,7 @@ export function LoadingState(): ReactElement {
   return (
     <View className="grow items-center justify-center p-8">
       <ActivityIndicator
+        accessible
         aria-label={t('common.loading')}
         size="large"
         color={palette.primaryText}

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { ROW_CLASS_NAME, RowContent, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
 
+const SWITCH_WIDTH_PT = 60;
+
 interface ToggleRowProps extends RowContentProps {
   isOn: boolean;
   onChange(isOn: boolean): void;
@@ -27,14 +29,15 @@ export function ToggleRow({
       onPress={() => onChange(!isOn)}
       className={ROW_CLASS_NAME}
     >
-      <RowContent {...content} />
+      <RowContent {...content} accessoryWidthPt={SWITCH_WIDTH_PT} />
       <View
         className={clsx(
-          'h-9 w-[60px] justify-center rounded-full border-2',
+          'h-9 justify-center rounded-full border-2',
           isOn
             ? 'items-end border-primary bg-primary px-0.5'
             : 'items-start border-control-border bg-control px-1',
         )}
+        style={{ width: SWITCH_WIDTH_PT }}
       >
         <View
           className={clsx(

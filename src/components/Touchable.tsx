@@ -1,10 +1,12 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { useContext, useRef, type ReactElement } from 'react';
+import { Pressable, type PressableProps, type View } from 'react-native';
+import { FocusScopeContext } from './accessibility/FocusScope';
+import { useTabIndex } from './accessibility/InertRegion';
 
 export interface TouchableProps extends Omit<PressableProps, 'aria-label'> {
-  /** What a screen reader says. It contains the visible text. */
-  label: string;
+  /** What a screen reader says. It contains the visible text, which is also its default. */
+  label?: string;
 }
 
 /** The base of every control: at least 56 pt, labelled, and dimmed while pressed. */
@@ -13,11 +15,17 @@ export function Touchable({
   role = 'button',
   disabled,
   className,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const ref = useRef<View>(null);
+  const scope = useContext(FocusScopeContext);
+  const tabIndex = useTabIndex();
   return (
     <Pressable
+      ref={ref}
       role={role}
+      tabIndex={disabled ? -1 : tabIndex}
       aria-label={label}
       disabled={disabled}
       className={clsx(
@@ -25,6 +33,10 @@ export function Touchable({
         disabled && 'opacity-40',
         className,
       )}
+      onPress={event => {
+        scope?.setPressedControl(ref);
+        onPress?.(event);
+      }}
       {...pressableProps}
     />
   );

@@ -1,8 +1,10 @@
+import { clsx } from 'clsx';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Banner } from '../components/Banner';
+import { useViewport } from '../components/use-viewport';
 import { AlertBanners } from '../screens/alerts/AlertBanners';
 import { BoostBanner } from '../screens/boost/BoostBanner';
 import { useAppSelector } from '../store/hooks';
@@ -24,10 +26,14 @@ function SaveFailedBanner(): ReactElement | null {
 
 /** Notices for every screen. They push the screen down, so they never cover a caption. */
 export function AppBanners(): ReactElement {
+  const { isCramped } = useViewport();
   return (
     <ScrollView
       className="max-h-[40%] shrink-0 grow-0"
-      contentContainerClassName="w-full max-w-content self-center px-2"
+      contentContainerClassName={clsx(
+        'w-full max-w-content self-center',
+        isCramped ? 'px-2' : 'px-4',
+      )}
       keyboardShouldPersistTaps="handled"
     >
       <AlertBanners />

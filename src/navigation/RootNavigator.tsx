@@ -15,6 +15,7 @@ import { SessionDetailScreen } from '../screens/session-detail/SessionDetailScre
 import { useAppSelector } from '../store/hooks';
 import { useTheme } from '../theme/theme-context';
 import type { RootRoutes } from './routes';
+import { renderNavigatorLayout, renderScreenLayout } from './screen-layouts';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -42,6 +43,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
+        screenLayout={renderScreenLayout}
         screenOptions={({ route }) => ({
           headerShown: false,
           // The bottom tab bar extends under the home indicator and pads itself.
@@ -52,7 +54,11 @@ export function RootNavigator(): ReactElement {
       >
         {isOnboardingDone ? (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen
+              name="Tabs"
+              component={TabNavigator}
+              layout={renderNavigatorLayout}
+            />
             <Stack.Screen
               name="SessionDetail"
               component={SessionDetailScreen}

@@ -10,6 +10,7 @@ import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { ListenScreen } from '../screens/listen/ListenScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabRoutes } from './routes';
+import { renderScreenLayout } from './screen-layouts';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactElement {
   const { isShort } = useViewport();
   return (
     <Tabs.Navigator
+      screenLayout={renderScreenLayout}
       tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,

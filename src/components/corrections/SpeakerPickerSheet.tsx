@@ -39,7 +39,6 @@ export function SpeakerPickerSheet({
           <Touchable
             role="button"
             key={speaker.color}
-            label={label}
             className={ROW_CLASS_NAME}
             onPress={() => onSelect(speaker)}
           >

@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { ScopeHeading } from '../accessibility/ScopeHeading';
 import { AppText } from '../AppText';
+import { ScrollRegion } from '../ScrollRegion';
 import { ModalFrame } from './ModalFrame';
 import { Overlay } from './Overlay';
 
@@ -18,18 +20,14 @@ export function Dialog({
   children,
 }: PropsWithChildren<DialogProps>): ReactElement {
   return (
-    <Overlay onClose={onClose}>
+    // A new title is a new dialog, to which the focus moves.
+    <Overlay key={title} onClose={onClose}>
       <ModalFrame title={title} position="center" onClose={onClose}>
-        <ScrollView
-          contentContainerClassName="gap-3 p-5"
-          keyboardShouldPersistTaps="handled"
-        >
-          <AppText role="heading" variant="headline">
-            {title}
-          </AppText>
+        <ScrollRegion contentContainerClassName="gap-3 p-5">
+          <ScopeHeading variant="headline">{title}</ScopeHeading>
           {body !== undefined && <AppText color="textMuted">{body}</AppText>}
           <View className="mt-1 gap-3">{children}</View>
-        </ScrollView>
+        </ScrollRegion>
       </ModalFrame>
     </Overlay>
   );

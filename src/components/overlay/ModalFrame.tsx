@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOutline } from '../../theme/use-outline';
+import { useViewport } from '../use-viewport';
 
 interface ModalFrameProps {
   title: string;
@@ -19,13 +20,15 @@ export function ModalFrame({
 }: PropsWithChildren<ModalFrameProps>): ReactElement {
   const insets = useSafeAreaInsets();
   const outline = useOutline();
+  const { isCramped } = useViewport();
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
       <View className="absolute inset-0 bg-black opacity-60" />
       <View
         className={clsx(
-          'm-2 flex-1',
+          'my-2 flex-1',
           position === 'center' ? 'justify-center' : 'justify-end',
+          position === 'center' && !isCramped ? 'mx-4' : 'mx-2',
         )}
         style={{
           paddingTop: insets.top,

@@ -7,6 +7,8 @@ import {
   type ReactNode,
 } from 'react';
 import { View } from 'react-native';
+import { FocusScope } from '../accessibility/FocusScope';
+import { InertRegion } from '../accessibility/InertRegion';
 
 /** Later layers cover earlier ones, whatever the order in which they opened. */
 const LAYERS = ['dialog', 'alarm'] as const;
@@ -48,16 +50,12 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
 
   return (
     <OverlayContext value={registry}>
-      <View className="flex-1" aria-hidden={overlays.length > 0}>
-        {children}
-      </View>
+      <InertRegion isInert={overlays.length > 0}>{children}</InertRegion>
       {overlays.map(([id, { content }], index) => (
-        <View
-          key={id}
-          className="absolute inset-0"
-          aria-hidden={index < overlays.length - 1}
-        >
-          {content}
+        <View key={id} className="absolute inset-0">
+          <InertRegion isInert={index < overlays.length - 1}>
+            <FocusScope>{content}</FocusScope>
+          </InertRegion>
         </View>
       ))}
     </OverlayContext>

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { AppText } from '../AppText';
+import { View } from 'react-native';
+import { ScopeHeading } from '../accessibility/ScopeHeading';
 import { Button } from '../Button';
+import { ScrollRegion } from '../ScrollRegion';
 import { ModalFrame } from './ModalFrame';
 import { Overlay } from './Overlay';
 
@@ -22,9 +23,9 @@ export function Sheet({
     <Overlay onClose={onClose}>
       <ModalFrame title={title} position="bottom" onClose={onClose}>
         <View className="flex-row flex-wrap items-center justify-end gap-2 p-3 pl-5">
-          <AppText role="heading" variant="heading" className="grow basis-32">
+          <ScopeHeading variant="heading" className="grow basis-32">
             {title}
-          </AppText>
+          </ScopeHeading>
           <Button
             label={t('common.close')}
             variant="secondary"
@@ -32,12 +33,9 @@ export function Sheet({
             onPress={onClose}
           />
         </View>
-        <ScrollView
-          contentContainerClassName="gap-4 px-3 pb-3"
-          keyboardShouldPersistTaps="handled"
-        >
+        <ScrollRegion contentContainerClassName="gap-4 px-3 pb-3">
           {children}
-        </ScrollView>
+        </ScrollRegion>
       </ModalFrame>
     </Overlay>
   );

@@ -3,6 +3,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../../theme/theme-context';
 import { useOutline } from '../../theme/use-outline';
@@ -25,6 +26,7 @@ interface BubbleProps {
   speaker: SpeakerAppearance | null;
   /** The user's speech or typed reply: filled with the accent color. */
   isOwn: boolean;
+  /** Screen readers skip it, so that the words follow the speaker's name directly. */
   time?: string;
   isTyped?: boolean;
   isBookmarked?: boolean;
@@ -43,6 +45,7 @@ export function Bubble({
   hasOptions = false,
   children,
 }: PropsWithChildren<BubbleProps>): ReactElement {
+  const { t } = useTranslation();
   const { palette } = useTheme();
   const outline = useOutline();
   const speakerColor = useSpeakerColor(speaker);
@@ -61,6 +64,7 @@ export function Bubble({
         <View className="shrink grow flex-row flex-wrap items-center gap-x-2">
           <AppText
             testID="speaker-label"
+            aria-label={`${label}:`}
             variant="status"
             weight="bold"
             className="shrink"
@@ -69,18 +73,29 @@ export function Bubble({
             {label}
           </AppText>
           {time !== undefined && (
-            <AppText variant="status" weight="regular" color={detailColor}>
+            <AppText
+              aria-hidden
+              variant="status"
+              weight="regular"
+              color={detailColor}
+            >
               {time}
             </AppText>
           )}
         </View>
         {isBookmarked && (
-          <Icon
-            icon={Bookmark}
-            color={isOwn ? 'onPrimary' : 'primaryText'}
-            size={20}
-            isFilled
-          />
+          <View
+            role="img"
+            collapsable={false}
+            aria-label={t('transcript.bookmarked')}
+          >
+            <Icon
+              icon={Bookmark}
+              color={isOwn ? 'onPrimary' : 'primaryText'}
+              size={20}
+              isFilled
+            />
+          </View>
         )}
         {hasOptions && <Icon icon={Ellipsis} color={detailColor} size={20} />}
       </View>

@@ -47,15 +47,12 @@ function SegmentRow({
   const isOwn = isTyped || speaker?.isUser === true;
   const label = getSegmentLabel(segment, speaker);
   const time = formatDate(sessionStartEpochMs + segment.startMs, 'time');
-  const details = isBookmarked
-    ? `${time}, ${t('transcript.bookmarked')}`
-    : time;
 
   return (
     <Touchable
+      role="button"
       testID="caption-bubble"
-      label={`${label}: ${text} (${details})`}
-      accessibilityHint={t('transcript.bubbleHint')}
+      accessibilityHint={`${time}. ${t('transcript.bubbleHint')}`}
       className={getBubbleAlignment(isOwn)}
       onPress={() => onPress(segment)}
       onLongPress={() => onLongPress?.(segment)}

@@ -38,6 +38,7 @@ function SoundBanner({ alert }: { alert: SoundAlert }): ReactElement {
 
   return (
     <Banner
+      isAnnouncedByStore
       tone={isEmergencyType(type) ? 'danger' : 'info'}
       icon={SOUND_ICONS[type]}
       title={getAlertTitle(alert)}

@@ -16,7 +16,7 @@ export function AlertOverlays(): ReactElement | null {
     return null;
   }
   return (
-    <Overlay layer="alarm" onClose={ignoreBack}>
+    <Overlay key={alarms[0].id} layer="alarm" onClose={ignoreBack}>
       <AlarmScreen
         alarm={alarms[0]}
         remainingCount={alarms.length - 1}

@@ -29,6 +29,7 @@ export function BoostBanner(): ReactElement | null {
   return (
     <View className="mt-2">
       <Banner
+        isAnnouncedByStore
         tone="warning"
         icon={STOP_ICONS[stopReason]}
         title={t(`boost.stopped.${stopReason}.title`)}

@@ -61,7 +61,7 @@ export const SessionRow = memo(({ session, day, query }: SessionRowProps) => {
     <Touchable
       role="button"
       testID="session-row"
-      label={[title, excerpt, day, ...details].filter(Boolean).join(', ')}
+      label={[title, excerpt, ...details, day].filter(Boolean).join(', ')}
       className="flex-row items-center gap-2 py-3.5 pl-4 pr-3"
       onPress={openSession}
     >

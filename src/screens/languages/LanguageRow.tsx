@@ -5,9 +5,8 @@ import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RecognitionLanguage } from '../../audio/speech/platform-recognizer';
-import { Button } from '../../components/Button';
+import { useAnnouncement } from '../../components/accessibility/use-announcement';
 import { Icon } from '../../components/Icon';
-import { Dialog } from '../../components/overlay/Dialog';
 import { Row } from '../../components/Row';
 import { ROW_CLASS_NAME, RowContent } from '../../components/RowContent';
 import { Touchable } from '../../components/Touchable';
@@ -18,6 +17,7 @@ import {
 import { selectRecognitionLanguage } from '../../languages/languages-slice';
 import { useServices } from '../../services/services-context';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { InstallStepsDialog } from './InstallStepsDialog';
 
 interface LanguageProps {
   language: RecognitionLanguage;
@@ -60,6 +60,7 @@ function DownloadRow({ language }: LanguageProps): ReactElement {
   );
   const isDownloading = language.status === 'downloading';
   const promptKey = hasFailed ? 'downloadFailed' : 'download';
+  useAnnouncement(hasFailed ? t('languages.downloadFailed') : null);
   return (
     <Row
       label={language.displayName}
@@ -74,7 +75,6 @@ function DownloadRow({ language }: LanguageProps): ReactElement {
 function InstallStepsRow({ language }: LanguageProps): ReactElement {
   const { t } = useTranslation();
   const [areStepsShown, setAreStepsShown] = useState(false);
-  const closeSteps = () => setAreStepsShown(false);
   return (
     <>
       <Row
@@ -84,13 +84,10 @@ function InstallStepsRow({ language }: LanguageProps): ReactElement {
         onPress={() => setAreStepsShown(true)}
       />
       {areStepsShown && (
-        <Dialog
-          title={t('languages.stepsTitle', { language: language.displayName })}
-          body={t('languages.steps')}
-          onClose={closeSteps}
-        >
-          <Button label={t('common.done')} onPress={closeSteps} />
-        </Dialog>
+        <InstallStepsDialog
+          languageName={language.displayName}
+          onClose={() => setAreStepsShown(false)}
+        />
       )}
     </>
   );

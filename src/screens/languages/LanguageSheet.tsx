@@ -1,5 +1,7 @@
+import Search from 'lucide-react-native/icons/search';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../components/accessibility/use-announcement';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/overlay/Sheet';
@@ -30,12 +32,15 @@ function LanguageList({ onClose }: LanguageSheetProps): ReactElement {
   const recentTags = useAppSelector(state => state.preferences.recentLanguages);
   const currentTag = useAppSelector(selectRecognitionLanguage).tag;
   const groups = groupLanguages(languages, [currentTag, ...recentTags], query);
+  useAnnouncement(groups.length === 0 ? t('languages.noMatch') : null);
 
   return (
     <>
       <TextField
         label={t('languages.search')}
+        role="searchbox"
         isLabelHidden
+        icon={Search}
         placeholder={t('languages.search')}
         value={query}
         onChangeText={setQuery}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { FittedText } from '../../components/FittedText';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Row } from '../../components/Row';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -13,15 +14,21 @@ import licenses from './license-texts.json';
 
 type License = (typeof licenses)[number];
 
+const CREDIT_MARGINS_PT = 68;
+
 function CreditRow({ name, authors, license }: Credit): ReactElement {
   return (
     <View accessible className="gap-0.5 px-4 py-3">
       <AppText variant="heading" weight="semibold">
         {name}
       </AppText>
-      <AppText variant="secondary" color="textMuted">
+      <FittedText
+        variant="secondary"
+        color="textMuted"
+        reservedWidthPt={CREDIT_MARGINS_PT}
+      >
         {authors}
-      </AppText>
+      </FittedText>
       <AppText variant="secondary" weight="semibold" color="textMuted">
         {license}
       </AppText>

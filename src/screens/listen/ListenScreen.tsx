@@ -13,6 +13,7 @@ import { ListenHeader } from './components/ListenHeader';
 import { NoticeMessage } from './components/NoticeViews';
 import { WelcomeView } from './components/WelcomeView';
 import { useListenNotice } from './hooks/use-listen-notice';
+import { useStatusAnnouncement } from './hooks/use-status-announcement';
 
 /** A stopped session stays readable until the user clears it or starts another. */
 function selectShownSession(state: RootState): Session | undefined {
@@ -27,6 +28,7 @@ export function ListenScreen(): ReactElement {
   const [areLanguagesShown, setAreLanguagesShown] = useState(false);
   const openLanguages = () => setAreLanguagesShown(true);
   const notice = useListenNotice(openLanguages);
+  useStatusAnnouncement();
 
   return (
     <>

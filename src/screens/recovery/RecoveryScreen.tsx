@@ -2,8 +2,8 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { launchApp } from '../../app/launch-app';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
 import { StateMessage } from '../../components/StateMessage';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { DeletionDialog } from '../settings/components/DeletionDialog';
@@ -37,14 +37,10 @@ export function RecoveryScreen(): ReactElement {
         body={t(`settings.recovery.${scope}.body`)}
       >
         {retryStatus === 'failed' && (
-          <AppText
-            role="alert"
-            variant="label"
-            color="dangerText"
+          <ErrorText
+            message={t('settings.recovery.retryFailed')}
             className="text-center"
-          >
-            {t('settings.recovery.retryFailed')}
-          </AppText>
+          />
         )}
         <Button
           label={t('common.tryAgain')}

@@ -2,6 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../components/accessibility/use-announcement';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useViewport } from '../../components/use-viewport';
@@ -21,6 +22,11 @@ export function MatchStepper({
   const [selectedIndex, setSelectedIndex] = useState(0);
   // A text correction can remove a match.
   const matchIndex = Math.min(selectedIndex, matchCount - 1);
+  const positionText = t('history.search.matchPosition', {
+    position: matchIndex + 1,
+    total: matchCount,
+  });
+  useAnnouncement(positionText);
 
   function selectNextMatch(): void {
     const nextIndex = (matchIndex + 1) % matchCount;
@@ -30,11 +36,8 @@ export function MatchStepper({
 
   return (
     <View className="flex-row items-center gap-3 border-t border-border px-4 py-2">
-      <AppText variant="status" aria-live="polite" className="flex-1">
-        {t('history.search.matchPosition', {
-          position: matchIndex + 1,
-          total: matchCount,
-        })}
+      <AppText variant="status" className="flex-1">
+        {positionText}
       </AppText>
       <Button
         label={t('history.search.nextLabel')}

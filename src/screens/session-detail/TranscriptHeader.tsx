@@ -8,7 +8,10 @@ import { HighlightedText } from '../../components/HighlightedText';
 import { Icon } from '../../components/Icon';
 import { SectionLabel } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
-import { SpeakerAvatar } from '../../components/transcript/SpeakerAvatar';
+import {
+  useSpeakerColor,
+  type SpeakerAppearance,
+} from '../../components/transcript/SpeakerAvatar';
 import {
   getSessionDetails,
   getSessionTitle,
@@ -17,6 +20,11 @@ import { formatDate } from '../../i18n/format';
 import type { Transcript } from '../../storage/transcript-records';
 import { findSubstringMatches } from '../../text/text-matches';
 import { useOutline } from '../../theme/use-outline';
+
+function SpeakerDot({ speaker }: { speaker: SpeakerAppearance }): ReactElement {
+  const backgroundColor = useSpeakerColor(speaker);
+  return <View className="h-3 w-3 rounded-full" style={{ backgroundColor }} />;
+}
 
 function SpeakerChips({
   transcript: { session, speakers },
@@ -33,11 +41,11 @@ function SpeakerChips({
           role="button"
           key={speaker.id}
           label={t('history.detail.renameSpeaker', { label: speaker.label })}
-          className="max-w-full flex-row items-center gap-2 rounded-[28px] bg-control py-1 pl-3 pr-4"
+          className="max-w-full flex-row items-center gap-1.5 rounded-[28px] bg-card px-3 py-1"
           style={outline}
           onPress={() => setSpeakerId(speaker.id)}
         >
-          <SpeakerAvatar speaker={speaker} sizePt={28} />
+          <SpeakerDot speaker={speaker} />
           <AppText variant="status" className="shrink">
             {speaker.label}
           </AppText>

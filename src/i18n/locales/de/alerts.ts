@@ -34,7 +34,7 @@ export const alerts: Translation<'alerts'> = {
   },
   master: {
     label: 'Geräusche erkennen',
-    description: 'Auch gesperrt',
+    description: 'Auch bei Sperre',
     lastSound: 'Zuletzt: {{sound}}, {{time}}',
     turnOff: 'Ausschalten',
     deniedBody:
@@ -50,14 +50,14 @@ export const alerts: Translation<'alerts'> = {
     flash: 'Blitz',
     more: 'Mehr',
     optionLabel: '{{sound}}: {{option}}',
-    moreHint: 'Empfindlichkeit und Test',
+    moreHint: 'Sensibilität und Test',
     vibration: 'Vibration',
     vibrationOff: 'Für dieses Geräusch aus',
     shortPulse: 'kurz',
     longPulse: 'lang',
   },
   sensitivity: {
-    label: 'Empfindlichkeit',
+    label: 'Sensibilität',
     low: 'Niedrig',
     normal: 'Normal',
     high: 'Hoch',
@@ -95,7 +95,7 @@ export const alerts: Translation<'alerts'> = {
   },
   safety: {
     title: 'Bevor Sie sich darauf verlassen',
-    body: 'Saylight kann Geräusche überhören und ersetzt keinen Rauch- oder CO-Melder für Gehörlose. Halten Sie das Handy geladen, unbedeckt und in Ihrer Nähe.',
+    body: 'Saylight kann Geräusche überhören und ersetzt keinen Rauch- oder CO-Melder für Gehörlose. Halten Sie das Telefon geladen, unbedeckt und in Ihrer Nähe.',
     confirm: 'Verstanden',
   },
   problems: {
@@ -129,7 +129,7 @@ export const alerts: Translation<'alerts'> = {
     allowNotifications: 'Mitteilungen erlauben',
     notificationsOff: {
       title: 'Mitteilungen sind aus',
-      body: 'Das Handy vibriert weiter, aber Sie sehen Meldungen nur in der geöffneten App.',
+      body: 'Das Telefon vibriert weiter, aber Sie sehen Meldungen nur in der geöffneten App.',
     },
     channelBlocked: {
       title: 'Einige Mitteilungen sind blockiert',

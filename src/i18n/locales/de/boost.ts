@@ -38,9 +38,9 @@ export const boost: Translation<'boost'> = {
     'Erlauben Sie ihn in den Einstellungen Ihres Telefons, um Boost zu nutzen.',
   confirmation: {
     title: 'Tragen Sie dieses Gerät?',
-    body: 'Über eine Box oder im Auto würde Boost laut pfeifen.',
+    body: 'Über einen Lautsprecher oder im Auto würde Boost laut pfeifen.',
     confirm: 'Ja, starten',
-    decline: 'Nein, es ist eine Box',
+    decline: 'Nein, ein Lautsprecher',
   },
   devices: {
     title: 'Geräte',

@@ -13,8 +13,13 @@ export const languages: Translation<'languages'> = {
   downloadFailed: 'Das Laden hat nicht begonnen. Tippen Sie erneut.',
   showSteps: 'Für die Anleitung tippen',
   stepsTitle: '{{language}} installieren',
-  steps:
-    '1. Öffnen Sie Einstellungen, Allgemein, Tastatur.\n\n2. Fügen Sie unter Tastaturen diese Sprache hinzu.\n\n3. Aktivieren Sie die Diktierfunktion und bleiben Sie während des Ladens im WLAN.\n\n4. Wählen Sie die Sprache danach hier aus.',
+  steps: {
+    open: 'Öffnen Sie Einstellungen, Allgemein, Tastatur.',
+    add: 'Fügen Sie unter Tastaturen diese Sprache hinzu.',
+    enable:
+      'Aktivieren Sie die Diktierfunktion und bleiben Sie während des Ladens im WLAN.',
+    choose: 'Wählen Sie die Sprache danach hier aus.',
+  },
   noMatch: 'Keine Sprache passt. Versuchen Sie eine andere Schreibweise.',
   none: 'Dieses Telefon erkennt Sprache nicht offline. Ein Update des Systems kann das ändern.',
   loadFailed: 'Die Sprachen des Telefons konnten nicht gelesen werden.',

@@ -14,9 +14,13 @@ export const listen: Translation<'listen'> = {
     unsaved: 'Nicht gespeichert',
     unavailable: 'Hört nicht zu',
   },
+  announcements: {
+    started: 'Untertitel sind an',
+    stopped: 'Untertitel sind aus',
+  },
   welcome: {
     title: 'Lesen, was andere sagen',
-    body: 'Tippen Sie auf Start und richten Sie das Telefon auf die Person, die spricht.',
+    body: 'Tippen Sie auf „Start“ und richten Sie das Telefon auf die Person, die spricht.',
     privacy: 'Funktioniert offline. Ihre Gespräche bleiben auf diesem Telefon.',
   },
   silence: {
@@ -34,10 +38,10 @@ export const listen: Translation<'listen'> = {
   jumpToLatest: 'Zum Neuesten',
   notice: {
     microphoneDenied:
-      'Erlauben Sie ihn in den Einstellungen des Telefons, um Untertitel zu sehen.',
+      'Erlauben Sie ihn in den Einstellungen Ihres Telefons, um Untertitel zu sehen.',
     recognitionDeniedTitle: 'Spracherkennung ist aus',
     recognitionDenied:
-      'Erlauben Sie sie in den Einstellungen des Telefons, um Untertitel zu sehen. Sie läuft nur auf diesem Telefon.',
+      'Erlauben Sie sie in den Einstellungen Ihres Telefons, um Untertitel zu sehen. Sie läuft nur auf diesem Telefon.',
     languageUnavailableTitle:
       'Diese Sprache ist auf diesem Gerät nicht offline verfügbar',
     languageUnavailable:
@@ -53,7 +57,7 @@ export const listen: Translation<'listen'> = {
     recognizerFailed:
       'Die Spracherkennung des Telefons ist ausgefallen. Ihre bisherigen Untertitel bleiben erhalten.',
     pausedTitle: 'Zuhören pausiert',
-    paused: 'Neue Untertitel gibt es erst, wenn Sie auf Weiter tippen.',
+    paused: 'Neue Untertitel gibt es erst, wenn Sie auf „Weiter“ tippen.',
   },
   saveDecision: {
     title: 'Gespräch speichern?',
@@ -62,7 +66,7 @@ export const listen: Translation<'listen'> = {
   },
   reply: {
     fieldLabel: 'Ihre Antwort',
-    placeholder: 'Antwort eingeben',
+    placeholder: 'Ihre Antwort',
     show: 'Zeigen',
     phrasesLabel: 'Fertige Sätze',
     phrases: {

@@ -11,8 +11,12 @@ export const languages = {
   downloadFailed: 'The download didn’t start. Tap to try again.',
   showSteps: 'Tap to see how to install it',
   stepsTitle: 'Install {{language}}',
-  steps:
-    '1. Open Settings, then General, then Keyboard.\n\n2. Under Keyboards, add this language.\n\n3. Turn on Enable Dictation, and stay on Wi-Fi while it downloads.\n\n4. Come back here and choose it.',
+  steps: {
+    open: 'Open Settings, then General, then Keyboard.',
+    add: 'Under Keyboards, add this language.',
+    enable: 'Turn on Enable Dictation, and stay on Wi-Fi while it downloads.',
+    choose: 'Come back here and choose it.',
+  },
   noMatch: 'No language matches. Try another spelling.',
   none: 'This phone has no offline speech recognition. A system update may add it.',
   loadFailed: 'The phone’s languages couldn’t be read.',

@@ -12,6 +12,7 @@ export const listen = {
     unsaved: 'Not saved yet',
     unavailable: 'Not listening',
   },
+  announcements: { started: 'Captions are on', stopped: 'Captions are off' },
   welcome: {
     title: 'See what people say',
     body: 'Tap Start and point your phone toward the person talking.',

@@ -1,12 +1,14 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SoundAlert } from '../../../alerts/active-alerts-slice';
 import { getAlertBody, getAlertTitle } from '../../../alerts/alert-texts';
+import { ScopeHeading } from '../../../components/accessibility/ScopeHeading';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { ScrollRegion } from '../../../components/ScrollRegion';
 import { SOUND_ICONS } from '../../../components/sound-icons';
 import { Touchable } from '../../../components/Touchable';
 import { useViewport } from '../../../components/use-viewport';
@@ -64,8 +66,7 @@ export function AlarmScreen({
         paddingRight: insets.right,
       }}
     >
-      <ScrollView
-        focusable
+      <ScrollRegion
         contentContainerClassName={clsx(
           'grow items-center justify-center gap-7 p-4',
           isShort && 'flex-row',
@@ -73,15 +74,14 @@ export function AlarmScreen({
       >
         <AlarmSymbol type={alarm.type} />
         <View className="shrink gap-2">
-          <AppText
-            role="heading"
+          <ScopeHeading
             weight="bold"
             color="onDanger"
             sizePt={TITLE_SIZE_PT}
             className="text-center"
           >
             {title}
-          </AppText>
+          </ScopeHeading>
           <AppText
             variant="heading"
             weight="regular"
@@ -96,7 +96,7 @@ export function AlarmScreen({
             </AppText>
           )}
         </View>
-      </ScrollView>
+      </ScrollRegion>
       <View className="w-full max-w-lg self-center px-6 pb-5 pt-2">
         <Touchable
           role="button"

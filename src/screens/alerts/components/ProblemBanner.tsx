@@ -39,6 +39,7 @@ export function ProblemBanner({
     problem === 'failed' || problem === 'denied' ? REMEDIES[problem] : null;
   return (
     <Banner
+      isAnnouncedByStore
       tone="danger"
       icon={EarOff}
       title={t(`alerts.problems.${problem}.title`)}

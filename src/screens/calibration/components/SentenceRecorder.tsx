@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isCalibrationBusy } from '../../../calibration/calibration-slice';
 import { requestRecording } from '../../../calibration/calibration-thunks';
+import { useAnnouncement } from '../../../components/accessibility/use-announcement';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -31,18 +32,22 @@ function Guidance(): ReactElement {
     }
     return calibration.embeddings.length === 0 ? 'first' : 'next';
   });
+  const instruction = t(`calibration.instruction.${instructionName}`);
+  // An announcement during the recording would enter the voice profile.
+  useAnnouncement(
+    problem === null && instructionName !== 'reading' ? instruction : null,
+  );
 
   return problem === null ? (
     // Two lines are reserved, so that the sentence stays in position when the recording starts.
     <View className="min-h-12 justify-end">
       <AppText
-        aria-live="polite"
         variant={isCramped ? 'status' : 'body'}
         weight="regular"
         color="textMuted"
         className="text-center"
       >
-        {t(`calibration.instruction.${instructionName}`)}
+        {instruction}
       </AppText>
     </View>
   ) : (

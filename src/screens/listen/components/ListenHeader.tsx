@@ -30,6 +30,7 @@ export function ListenHeader({
   const language = useAppSelector(selectRecognitionLanguage);
   const name = getShortLanguageName(language);
   const code = language.tag.split('-')[0].toUpperCase();
+  const text = width / textScale >= MIN_WIDTH_FOR_NAME_PT ? name : code;
 
   return (
     <ScreenHeader
@@ -38,15 +39,16 @@ export function ListenHeader({
       isFullWidth
     >
       <Touchable
-        label={t('languages.chipLabel', { language: name })}
+        role="button"
+        label={t('languages.chipLabel', {
+          language: text === name ? name : `${code}, ${name}`,
+        })}
         className="flex-row items-center gap-2 rounded-full bg-card px-4"
         style={outline}
         onPress={onLanguagePress}
       >
         <Icon icon={Languages} />
-        <AppText variant="status">
-          {width / textScale >= MIN_WIDTH_FOR_NAME_PT ? name : code}
-        </AppText>
+        <AppText variant="status">{text}</AppText>
       </Touchable>
     </ScreenHeader>
   );

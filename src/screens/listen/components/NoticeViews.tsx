@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { startCaptions } from '../../../captions/caption-thunks';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { ScrollRegion } from '../../../components/ScrollRegion';
 import { StateMessage } from '../../../components/StateMessage';
 import { useAppDispatch } from '../../../store/hooks';
 import type { ListenNotice } from '../hooks/use-listen-notice';
@@ -34,12 +34,11 @@ export function NoticeMessage({ notice }: NoticeProps): ReactElement {
 export function NoticeBanner({ notice }: NoticeProps): ReactElement {
   const { remedy, ...content } = notice;
   return (
-    <ScrollView
-      focusable
+    <ScrollRegion
       className="max-h-[60%] shrink-0 grow-0"
       contentContainerClassName="px-4 pb-2"
     >
       <Banner {...content}>{remedy && <Button {...remedy} isCompact />}</Banner>
-    </ScrollView>
+    </ScrollRegion>
   );
 }

@@ -3,7 +3,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Languages from 'lucide-react-native/icons/languages';
 import Pin from 'lucide-react-native/icons/pin';
-import type { ReactElement } from 'react';
+import { isValidElement, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { pinChanged } from '../../../captions/captions-slice';
@@ -16,10 +16,11 @@ import { FONT_SIZES } from '../../../preferences/preferences';
 import { preferencesChanged } from '../../../preferences/preferences-slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useTheme } from '../../../theme/theme-context';
+import { FontSizeGlyph } from './FontSizeGlyph';
 
 interface ToolbarButtonProps extends Omit<TouchableProps, 'children'> {
-  /** An icon, or a short symbol such as "A+". */
-  symbol: IconComponent | string;
+  /** An icon, or a drawn glyph such as "A+". */
+  symbol: IconComponent | ReactElement;
   isSelected?: boolean;
 }
 
@@ -42,10 +43,8 @@ function ToolbarButton({
       {...touchableProps}
     >
       <View className="h-7 justify-center">
-        {typeof symbol === 'string' ? (
-          <AppText weight="bold" sizePt={21}>
-            {symbol}
-          </AppText>
+        {isValidElement(symbol) ? (
+          symbol
         ) : (
           <Icon icon={symbol} color={color} isFilled={isSelected} />
         )}
@@ -65,7 +64,7 @@ function FontSizeButton({ step }: { step: -1 | 1 }): ReactElement {
   return (
     <ToolbarButton
       label={t(step < 0 ? 'listen.toolbar.smaller' : 'listen.toolbar.larger')}
-      symbol={step < 0 ? 'A−' : 'A+'}
+      symbol={<FontSizeGlyph step={step} />}
       disabled={fontSize === undefined}
       onPress={() => dispatch(preferencesChanged({ fontSize }))}
     />

@@ -8,6 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useBackHandler } from '../../../components/use-back-handler';
 import { useIsKeyboardVisible } from '../../../components/use-is-keyboard-visible';
 import type { TypedText } from '../../../components/use-typed-text';
+import { useViewport } from '../../../components/use-viewport';
 import { useOutline } from '../../../theme/use-outline';
 
 interface PhraseListProps {
@@ -32,6 +33,7 @@ function PhraseList({ onShow }: PhraseListProps): ReactElement {
     >
       {phrases.map(phrase => (
         <Touchable
+          role="button"
           key={phrase}
           label={phrase}
           className="max-w-[200px] justify-center rounded-card bg-card px-4 py-2"
@@ -60,6 +62,7 @@ export function ReplyComposer({
 }: ReplyComposerProps): ReactElement {
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const { isCramped } = useViewport();
   const hasDraft = draft.value !== '';
   useBackHandler(onClose);
 
@@ -79,7 +82,9 @@ export function ReplyComposer({
           <TextField
             label={t('listen.reply.fieldLabel')}
             isLabelHidden
-            placeholder={t('listen.reply.placeholder')}
+            placeholder={t(
+              isCramped ? 'listen.toolbar.reply' : 'listen.reply.placeholder',
+            )}
             value={draft.value}
             error={draft.error}
             onChangeText={draft.setValue}

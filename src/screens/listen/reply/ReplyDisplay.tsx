@@ -1,11 +1,12 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { AppText } from '../../../components/AppText';
+import { ScopeHeading } from '../../../components/accessibility/ScopeHeading';
 import { Button } from '../../../components/Button';
 import { Overlay } from '../../../components/overlay/Overlay';
+import { ScrollRegion } from '../../../components/ScrollRegion';
 import { useViewport } from '../../../components/use-viewport';
 import { fitReplySizePt } from './fit-reply-size';
 
@@ -40,6 +41,7 @@ export function ReplyDisplay({
       <SafeAreaView
         role="dialog"
         aria-modal
+        onAccessibilityEscape={onClose}
         aria-label={t('listen.reply.fieldLabel')}
         className="flex-1 bg-background"
       >
@@ -48,14 +50,11 @@ export function ReplyDisplay({
           className="flex-1"
           style={isRotated ? styles.rotated : styles.upright}
         >
-          <ScrollView
-            focusable
-            contentContainerClassName="grow justify-center p-4"
-          >
-            <AppText weight="bold" sizePt={sizePt} className="text-center">
+          <ScrollRegion contentContainerClassName="grow justify-center p-4">
+            <ScopeHeading weight="bold" sizePt={sizePt} className="text-center">
               {text}
-            </AppText>
-          </ScrollView>
+            </ScopeHeading>
+          </ScrollRegion>
         </View>
         <View className="w-full max-w-content flex-row flex-wrap gap-2 self-center p-4 pt-2">
           <Button

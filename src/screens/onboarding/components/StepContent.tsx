@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ScopeHeading } from '../../../components/accessibility/ScopeHeading';
 import { AppText } from '../../../components/AppText';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { useViewport } from '../../../components/use-viewport';
@@ -77,9 +78,9 @@ export function StepContent({ step }: { step: OnboardingStep }): ReactElement {
             isShort ? 'flex-1 justify-center' : 'min-h-36',
           )}
         >
-          <AppText role="heading" variant="title" className="text-center">
+          <ScopeHeading variant="title" className="text-center">
             {t(`onboarding.steps.${step}.title`)}
-          </AppText>
+          </ScopeHeading>
           <AppText color="textMuted" className="text-center">
             {t(`onboarding.steps.${step}.body`)}
           </AppText>

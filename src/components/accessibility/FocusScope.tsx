@@ -1,0 +1,59 @@
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type RefObject,
+} from 'react';
+import { AccessibilityInfo, type Text, type View } from 'react-native';
+import { useServices } from '../../services/services-context';
+import { useIsInert } from './InertRegion';
+
+/** Outlasts a screen transition, at whose end the platform sets the focus itself. */
+export const FOCUS_DELAY_MS = 500;
+
+interface FocusTargets {
+  headingRef: RefObject<Text | null>;
+  setPressedControl(controlRef: RefObject<View | null>): void;
+}
+
+export const FocusScopeContext = createContext<FocusTargets | null>(null);
+
+/**
+ * Wraps a screen or an overlay. Whenever it comes to the front, the screen
+ * reader moves to the control last pressed in it, or else to its `ScopeHeading`.
+ */
+export function FocusScope({ children }: PropsWithChildren): ReactElement {
+  const { clock } = useServices();
+  const isInert = useIsInert();
+  const headingRef = useRef<Text>(null);
+  // Holds the control's own ref, which React clears when the control unmounts.
+  const pressedControlRef = useRef<RefObject<View | null>>(null);
+
+  useEffect(() => {
+    if (isInert) {
+      return undefined;
+    }
+    const openerRef = pressedControlRef.current;
+    pressedControlRef.current = null;
+    return clock.setTimeout(() => {
+      const target = openerRef?.current ?? headingRef.current;
+      if (target !== null) {
+        AccessibilityInfo.sendAccessibilityEvent?.(target, 'focus');
+      }
+    }, FOCUS_DELAY_MS);
+  }, [clock, isInert]);
+
+  const targets = useMemo<FocusTargets>(
+    () => ({
+      headingRef,
+      setPressedControl(controlRef) {
+        pressedControlRef.current = controlRef;
+      },
+    }),
+    [],
+  );
+  return <FocusScopeContext value={targets}>{children}</FocusScopeContext>;
+}
