@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { de } from '../../src/i18n/locales/de';
 import { en } from '../../src/i18n/locales/en';
 import { openApp, type PreviewParameters, type Texts } from '../support/app';
+import { waitForStableLayout } from '../support/appearance';
 import { alertsStates } from './alerts-states';
 import { boostStates } from './boost-states';
 import { historyStates } from './history-states';
@@ -47,5 +48,6 @@ export async function openState(
   await page.setViewportSize({ width, height });
   await openApp(page, { ...parameters, scenario, platform });
   await navigate?.(page, parameters.locale === 'de-DE' ? (de as Texts) : en);
-  await page.evaluate(() => document.fonts.ready);
+  await page.getByTestId('screen-flash').waitFor({ state: 'detached' });
+  await waitForStableLayout(page);
 }
