@@ -14,6 +14,7 @@ it.each([
   ['Ｔｅａ', 'tea'],
   ['tab\u00adlet', 'tablet'],
   [' one\u00a0\n\0two ', 'one two'],
+  ['one\ttwo\0three  four', 'one two three four'],
 ])('normalizes %j to %j', (text, expectedText) => {
   expect(normalizeForSearch(text)).toBe(expectedText);
 });

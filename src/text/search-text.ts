@@ -11,19 +11,32 @@ const INVISIBLE_CHARACTERS = /\p{Cf}|\ufe0f|\u0640/gu;
 /** Includes control characters: SQLite's text functions stop at NUL. */
 export const WHITE_SPACE = /[\s\p{Cc}]+/gu;
 
-const EQUIVALENTS: [RegExp, string][] = [
-  [/[‘’ʼ`]/g, "'"],
-  [/[“”„«»]/g, '"'],
-  [/[‐–—]/g, '-'],
-  [/ß/g, 'ss'],
-  [/æ/g, 'ae'],
-  [/œ/g, 'oe'],
-  [/ø/g, 'o'],
-  [/ł/g, 'l'],
-  [/đ/g, 'd'],
-  [/ı/g, 'i'],
-  [/ς/g, 'σ'],
-];
+/** Skips single spaces: on Hermes, each match costs more than scanning a word. */
+const IRREGULAR_WHITE_SPACE = /[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu;
+
+const EQUIVALENTS: Record<string, string> = {
+  '‘': "'",
+  '’': "'",
+  ʼ: "'",
+  '`': "'",
+  '“': '"',
+  '”': '"',
+  '„': '"',
+  '«': '"',
+  '»': '"',
+  '‐': '-',
+  '–': '-',
+  '—': '-',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
+const VARIANT = new RegExp(`[${Object.keys(EQUIVALENTS).join('')}]`, 'g');
 
 /** Removes differences of case, accents and quote style. White space is kept. */
 export function foldText(text: string): string {
@@ -38,16 +51,16 @@ export function foldText(text: string): string {
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
     .replace(INVISIBLE_CHARACTERS, '');
-  const withoutVariants = EQUIVALENTS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    decomposed,
+  const withoutVariants = decomposed.replace(
+    VARIANT,
+    variant => EQUIVALENTS[variant],
   );
   // Decomposed, か would be a prefix of が, and 수 of 숙.
   return withoutVariants.normalize('NFC');
 }
 
 export function collapseWhiteSpace(text: string): string {
-  return text.replace(WHITE_SPACE, ' ').trim();
+  return text.replace(IRREGULAR_WHITE_SPACE, ' ').trim();
 }
 
 /** The form in which stored text and typed queries are compared. */

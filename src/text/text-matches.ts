@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 import { foldText, normalizeForSearch, WHITE_SPACE } from './search-text';
 
@@ -36,6 +37,9 @@ function foldWithSourceRanges(original: string): FoldedText {
   return { text, sourceRanges };
 }
 
+/** Each listed word is looked up in the same text, several times for each partial result. */
+const getFoldedText = lruMemoize(foldWithSourceRanges);
+
 function isSpacedWordCharacter(character: string): boolean {
   return WORD_CHARACTER.test(character) && !UNSPACED_SCRIPT.test(character);
 }
@@ -60,7 +64,7 @@ function findMatches(
   if (needle === '' || !normalizeForSearch(original).includes(needle)) {
     return [];
   }
-  const { text, sourceRanges } = foldWithSourceRanges(original);
+  const { text, sourceRanges } = getFoldedText(original);
   const matches: TextRange[] = [];
   let start = text.indexOf(needle);
   while (start !== -1) {

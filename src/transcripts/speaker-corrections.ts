@@ -33,18 +33,16 @@ export function reassignSegments(
   }
 
   const movedIds = new Set(segmentIds);
-  const usedSpeakerIds = new Set<string | null>();
   const speakerId = (existingSpeaker ?? speaker)?.id ?? null;
-  getStoredEntries(transcript).forEach((entry, index) => {
-    if (!isSegment(entry)) {
-      return;
-    }
-    const isMoved = movedIds.has(entry.id);
-    if (isMoved) {
-      transcript.entries[index] = { ...entry, speakerId };
-    }
-    usedSpeakerIds.add(isMoved ? speakerId : entry.speakerId);
-  });
+  const entries = getStoredEntries(transcript).map(entry =>
+    isSegment(entry) && movedIds.has(entry.id)
+      ? { ...entry, speakerId }
+      : entry,
+  );
+  const usedSpeakerIds = new Set(
+    entries.filter(isSegment).map(segment => segment.speakerId),
+  );
+  transcript.entries = entries;
   transcript.speakers = transcript.speakers.filter(({ id }) =>
     usedSpeakerIds.has(id),
   );

@@ -51,6 +51,20 @@ export function CaptionList({ session }: { session: Session }): ReactElement {
     (segment: Segment) => setSpeakerId(segment.speakerId),
     [],
   );
+  // A new `renderItem` makes FlashList render every cell again.
+  const renderEntry = useCallback(
+    ({ item }: { item: TranscriptEntry }) => (
+      <TranscriptRow
+        entry={item}
+        sessionId={session.id}
+        sessionStartEpochMs={Date.parse(session.startedAt)}
+        findHighlights={findKeywords}
+        onPress={openOptions}
+        onLongPress={openRename}
+      />
+    ),
+    [session, findKeywords, openOptions, openRename],
+  );
 
   return (
     <View className="flex-1">
@@ -60,16 +74,7 @@ export function CaptionList({ session }: { session: Session }): ReactElement {
         data={entries}
         keyExtractor={entry => entry.id}
         getItemType={entry => entry.kind}
-        renderItem={({ item }) => (
-          <TranscriptRow
-            entry={item}
-            sessionId={session.id}
-            sessionStartEpochMs={Date.parse(session.startedAt)}
-            findHighlights={findKeywords}
-            onPress={openOptions}
-            onLongPress={openRename}
-          />
-        )}
+        renderItem={renderEntry}
         ListFooterComponent={PartialBubble}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
