@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { SOUND_TYPES } from '../audio/sounds/sound-classifier';
 
+/** A century. A corrupt offset can exceed the range of `Date`, whose formatting then throws. */
+const MAX_OFFSET_MS = 100 * 365 * 24 * 60 * 60 * 1_000;
+
+const storedOffsetMs = z.int().min(-MAX_OFFSET_MS).max(MAX_OFFSET_MS);
 const storedBoolean = z.literal([0, 1]).transform(value => value === 1);
 
 export const sessionSchema = z.object({
@@ -31,8 +35,8 @@ export const segmentSchema = z.object({
   speakerId: z.string().nullable(),
   text: z.string(),
   /** Offsets from the session's `startedAt`. */
-  startMs: z.int(),
-  endMs: z.int(),
+  startMs: storedOffsetMs,
+  endMs: storedOffsetMs,
   isTyped: storedBoolean,
   isBookmarked: storedBoolean,
 });
@@ -41,7 +45,7 @@ export const soundTagSchema = z.object({
   kind: z.literal('soundTag'),
   id: z.string(),
   type: z.enum(SOUND_TYPES),
-  startMs: z.int(),
+  startMs: storedOffsetMs,
 });
 
 export type Session = z.infer<typeof sessionSchema>;

@@ -69,10 +69,24 @@ export async function countStoredSegments(
   return Number(row.segmentCount);
 }
 
+/** False for an absent session, which is what the retry of a failed `eraseTranscript` finds. */
+async function isStoredWithoutSegments(
+  database: SqlDatabase,
+  sessionId: string,
+): Promise<boolean> {
+  const rows = await database.execute(
+    `SELECT id FROM sessions WHERE id = ?
+      AND NOT EXISTS (SELECT 1 FROM segments WHERE session_id = sessions.id)`,
+    [sessionId],
+  );
+  return rows.length > 0;
+}
+
 export async function eraseTranscript(
   database: SqlDatabase,
   sessionId: string,
 ): Promise<void> {
+  const hasNoText = await isStoredWithoutSegments(database, sessionId);
   const statements = [
     'DELETE FROM segments WHERE session_id = ?',
     'DELETE FROM speakers WHERE session_id = ?',
@@ -83,6 +97,10 @@ export async function eraseTranscript(
     database,
     statements.map(sql => ({ sql, parameters: [sessionId] })),
   );
+  // VACUUM rewrites the whole file, and blocks every other statement meanwhile.
+  if (hasNoText) {
+    return;
+  }
   // secure_delete misses the copies of rows that page rebalancing leaves in live pages.
   await database.execute('VACUUM');
   await truncateWriteAheadLog(database);
