@@ -1,9 +1,9 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { WaveFile } from 'wavefile';
 import { SAMPLE_RATE_HZ } from '../../src/audio/audio-format';
 import { INT16_FULL_SCALE } from '../../src/audio/level';
+import { pipeFloats } from './run-program';
 
 /** Returns null unless the file is 16-bit mono at `SAMPLE_RATE_HZ`. */
 function readCaptureFormatWav(filePath: string): Float32Array | null {
@@ -25,20 +25,25 @@ function readCaptureFormatWav(filePath: string): Float32Array | null {
 
 function decodeWithFfmpeg(filePath: string): Float32Array {
   const outputOptions = `-ac 1 -ar ${SAMPLE_RATE_HZ} -f f32le -`.split(' ');
-  const bytes = execFileSync(
-    'ffmpeg',
-    ['-nostdin', '-v', 'error', '-i', `file:${filePath}`, ...outputOptions],
-    { maxBuffer: Infinity },
-  );
-  // The copy aligns the bytes, which a pooled Buffer does not guarantee.
-  return new Float32Array(new Uint8Array(bytes).buffer);
+  return pipeFloats('ffmpeg', [
+    '-nostdin',
+    '-v',
+    'error',
+    '-i',
+    `file:${filePath}`,
+    ...outputOptions,
+  ]);
 }
 
 /** Decodes a recording to 16 kHz mono. All but 16-bit, 16 kHz mono WAV files need ffmpeg. */
 export function decodeAudio(filePath: string): Float32Array {
   const isWav = path.extname(filePath).toLowerCase() === '.wav';
-  return (
-    (isWav ? readCaptureFormatWav(filePath) : null) ??
-    decodeWithFfmpeg(filePath)
-  );
+  try {
+    return (
+      (isWav ? readCaptureFormatWav(filePath) : null) ??
+      decodeWithFfmpeg(filePath)
+    );
+  } catch (error) {
+    throw new Error(`Cannot decode ${filePath}: ${(error as Error).message}`);
+  }
 }

@@ -33,3 +33,9 @@ it('rejects a missing output path', () => {
     'Received 1 paths, expected 2',
   );
 });
+
+it('rejects an output path that names the input', () => {
+  expect(() =>
+    parseCommandLine('--gain-db 0 --balance 0 in.wav ./in.wav'),
+  ).toThrow('would overwrite the input');
+});

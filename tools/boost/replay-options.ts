@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import type { BoostParameters } from '../../src/audio/boost/boost-output';
@@ -48,11 +49,15 @@ export function parseReplayOptions(commandArguments: string[]): ReplayOptions {
       `Received ${positionals.length} paths, expected 2.\n${USAGE}`,
     );
   }
+  const [inputPath, outputPath] = positionals;
+  if (path.resolve(inputPath) === path.resolve(outputPath)) {
+    throw new Error(`The output ${outputPath} would overwrite the input.`);
+  }
   return {
     gainDb: parseNumber('gain-db', values['gain-db']),
     balance: parseNumber('balance', values.balance),
     noiseReduction: values['noise-reduction'] ?? false,
-    inputPath: positionals[0],
-    outputPath: positionals[1],
+    inputPath,
+    outputPath,
   };
 }

@@ -1,6 +1,6 @@
 import type { BoostParameters } from '../../src/audio/boost/boost-output';
+import { pipeFloats } from '../audio/run-program';
 import { buildTool } from './cmake-build';
-import { pipeFloats } from './float-pipe';
 
 /** Runs mono `samples` through the C++ core and returns interleaved stereo samples. */
 export function runBoostChain(

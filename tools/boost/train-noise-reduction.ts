@@ -1,9 +1,10 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { pipeFloats } from '../audio/run-program';
 import { SeededRandom } from '../audio/seeded-random';
+import { runCommand } from '../models/run-command';
 import { buildTool, CPP_DIRECTORY } from './cmake-build';
-import { pipeFloats } from './float-pipe';
 import {
   CLIP_SAMPLE_COUNT,
   ClipSynthesizer,
@@ -44,12 +45,12 @@ function createTrainingClips(
     [String(CLIP_SAMPLE_COUNT)],
     samples,
   );
-  const clipSize = frames.length / CLIPS_PER_ROUND;
+  const valuesPerClip = frames.length / CLIPS_PER_ROUND;
   return Array.from(
     { length: CLIPS_PER_ROUND },
     (_, index) =>
       new TrainingClip(
-        frames.subarray(index * clipSize, (index + 1) * clipSize),
+        frames.subarray(index * valuesPerClip, (index + 1) * valuesPerClip),
       ),
   );
 }
@@ -81,7 +82,7 @@ function trainRound(
   return loss / (SEGMENTS_PER_CLIP * clips.length);
 }
 
-function trainNoiseReduction(): void {
+runCommand(async () => {
   const extractorPath = buildTool('extract_training_frames');
   const random = new SeededRandom(SEED);
   const synthesizer = new ClipSynthesizer(loadTrainingRecordings(), random);
@@ -92,8 +93,6 @@ function trainNoiseReduction(): void {
     console.log(
       `Round ${round + 1} of ${ROUND_COUNT}: loss ${loss.toFixed(4)}`,
     );
-    writeFileSync(WEIGHTS_PATH, formatWeightsHeader(network));
   }
-}
-
-trainNoiseReduction();
+  writeFileSync(WEIGHTS_PATH, formatWeightsHeader(network));
+});

@@ -1,6 +1,6 @@
 import { BRAND_MARK } from '../../src/theme/brand-mark';
 
-/** A radial gradient behind the mark, as if the bubble lit its background. Fractions of the icon. */
+/** The radial gradient behind the mark. `centerY` and `radius` are fractions of the icon size. */
 export const GLOW = { color: '#2F8BFF', centerY: 0.4, radius: 0.62 };
 
 /** The transform that centers the mark on a square canvas, at `markFraction` of its width. */

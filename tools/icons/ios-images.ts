@@ -5,25 +5,25 @@ import { encodeOpaquePng } from './encode-opaque-png';
 import { computeMarkTransform, GLOW } from './icon-layout';
 
 const ASSET_CATALOG = 'ios/Saylight/Images.xcassets';
-const ICON_SIZE = 1024;
+const ICON_SIZE_PX = 1024;
 const MARK_FRACTION = 0.76;
-const CORNER_RADIUS = ICON_SIZE * 0.225;
+const CORNER_RADIUS_PX = ICON_SIZE_PX * 0.225;
 const LAUNCH_ICON_SIZE_PT = 128;
 
-function drawBackground(fill: string, cornerRadius = 0): string {
-  return `<rect width="${ICON_SIZE}" height="${ICON_SIZE}" rx="${cornerRadius}" fill="${fill}"/>`;
+function drawBackground(fill: string, cornerRadiusPx = 0): string {
+  return `<rect width="${ICON_SIZE_PX}" height="${ICON_SIZE_PX}" rx="${cornerRadiusPx}" fill="${fill}"/>`;
 }
 
 function drawMark(bubbleColor: string, raysColor: string): string {
-  const { offset, scale } = computeMarkTransform(ICON_SIZE, MARK_FRACTION);
+  const { offset, scale } = computeMarkTransform(ICON_SIZE_PX, MARK_FRACTION);
   return `<g transform="translate(${offset} ${offset}) scale(${scale})">
     <path d="${BRAND_MARK.bubblePath}" fill="${bubbleColor}"/>
     <path d="${BRAND_MARK.raysPath}" fill="${raysColor}"/>
   </g>`;
 }
 
-function renderImage(content: string, widthPx = ICON_SIZE): RenderedImage {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${ICON_SIZE} ${ICON_SIZE}">
+function renderImage(content: string, widthPx = ICON_SIZE_PX): RenderedImage {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${ICON_SIZE_PX} ${ICON_SIZE_PX}">
     <radialGradient id="glow" cx="0.5" cy="${GLOW.centerY}" r="${GLOW.radius}">
       <stop offset="0" stop-color="${GLOW.color}"/>
       <stop offset="1" stop-color="${BRAND_MARK.backgroundColor}"/>
@@ -36,7 +36,7 @@ function renderImage(content: string, widthPx = ICON_SIZE): RenderedImage {
 /** PNG files by their path in the repository. */
 export function createIosImages(): Record<string, Buffer> {
   const mark = drawMark(BRAND_MARK.bubbleColor, BRAND_MARK.raysColor);
-  const launchIcon = drawBackground('url(#glow)', CORNER_RADIUS) + mark;
+  const launchIcon = drawBackground('url(#glow)', CORNER_RADIUS_PX) + mark;
 
   return {
     [`${ASSET_CATALOG}/AppIcon.appiconset/app-icon.png`]: encodeOpaquePng(

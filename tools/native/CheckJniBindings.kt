@@ -9,7 +9,7 @@ import kotlin.math.sin
 private const val TONE_AMPLITUDE = 0.1f
 private const val TONE_FREQUENCY_HZ = 1_000
 
-/** Calls every external function of [AudioCore] as the app does, and checks what crosses the boundary. */
+/** Calls every external function of [AudioCore] as the app does, and checks the values that JNI transfers. */
 fun main() {
     check(AudioCore.startCapture(AudioCore.CAPTURE_SAMPLE_RATE_HZ))
     checkBoostOutput()

@@ -38,11 +38,9 @@ async function calibrateVoice(
     embeddings.push(await embedder.computeEmbedding(audio));
   }
   const { embedding, quality } = computeVoiceProfile(embeddings);
-  // A weak calibration is kept when there is no earlier profile.
-  return {
-    status: isWeakCalibration(quality) ? 'weak' : 'accepted',
-    profile: embedding,
-  };
+  return isWeakCalibration(quality)
+    ? { status: 'weak', profile: null }
+    : { status: 'accepted', profile: embedding };
 }
 
 /** Calibrates and labels one conversation by the app's rules. */

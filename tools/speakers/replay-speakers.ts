@@ -1,35 +1,13 @@
-import { readFileSync } from 'node:fs';
-import { z } from 'zod';
 import { createSpeakerEmbedder } from '../../src/audio/embedding/create-speaker-embedder';
 import { SPEAKER_MODEL_PATH } from '../models/model-paths';
 import { createNodeModelRunner } from '../models/node-model-runner';
 import { runCommand } from '../models/run-command';
-import { decodeAudio } from '../audio/decode-audio';
+import { readConversations, readRecording } from './conversation-file';
 import { labelConversation } from './label-conversation';
 
-const conversationsSchema = z.array(
-  z.object({ calibration: z.array(z.string()), segments: z.array(z.string()) }),
-);
-
-function readConversations(
-  inputPath: string,
-): z.infer<typeof conversationsSchema> {
-  const result = conversationsSchema.safeParse(
-    JSON.parse(readFileSync(inputPath, 'utf8')),
-  );
-  if (!result.success) {
-    throw new Error(
-      `${inputPath} is not a list of conversations:\n${z.prettifyError(
-        result.error,
-      )}`,
-    );
-  }
-  return result.data;
-}
-
 runCommand(async () => {
-  const [inputPath] = process.argv.slice(2);
-  if (!inputPath) {
+  const [inputPath, ...extraArguments] = process.argv.slice(2);
+  if (!inputPath || extraArguments.length > 0) {
     throw new Error('Usage: npm run -s replay:speakers -- FILE.json');
   }
   const embedder = createSpeakerEmbedder(
@@ -38,8 +16,8 @@ runCommand(async () => {
   for (const { calibration, segments } of readConversations(inputPath)) {
     const result = await labelConversation(
       embedder,
-      calibration.map(decodeAudio),
-      segments.map(decodeAudio),
+      calibration.map(readRecording),
+      segments.map(readRecording),
     );
     console.log(JSON.stringify(result));
   }

@@ -86,13 +86,14 @@ export class ClipSynthesizer {
     const angleStep = (2 * Math.PI * frequencyHz) / SAMPLE_RATE_HZ;
     const harmonicGain =
       frequencyHz < SAMPLE_RATE_HZ / 4 ? random.drawFloat() ** 3 : 0;
-    const onCount = random.drawFloat(0.06, 0.7) * SAMPLE_RATE_HZ;
-    const periodCount = onCount + random.drawFloat(0.05, 0.7) * SAMPLE_RATE_HZ;
+    const beepSampleCount = random.drawFloat(0.06, 0.7) * SAMPLE_RATE_HZ;
+    const periodSampleCount =
+      beepSampleCount + random.drawFloat(0.05, 0.7) * SAMPLE_RATE_HZ;
     const alarm = new Float32Array(
       Math.round(random.drawFloat(1.5, 4) * SAMPLE_RATE_HZ),
     );
     for (let index = 0; index < alarm.length; index++) {
-      if (index % periodCount < onCount) {
+      if (index % periodSampleCount < beepSampleCount) {
         alarm[index] =
           Math.sin(angleStep * index) +
           harmonicGain * Math.sin(2 * angleStep * index);

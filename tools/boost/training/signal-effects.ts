@@ -15,8 +15,8 @@ export function addAtLevel(
   levelDb: number,
 ): void {
   const gain = convertDbToGain(levelDb) / (computeRms(source) + Number.EPSILON);
-  const count = Math.min(samples.length, source.length);
-  for (let index = 0; index < count; index++) {
+  const sampleCount = Math.min(samples.length, source.length);
+  for (let index = 0; index < sampleCount; index++) {
     samples[index] += gain * source[index];
   }
 }
@@ -86,11 +86,11 @@ export function applyRandomModulation(
   random: SeededRandom,
 ): void {
   const smoothing = 1 / (random.drawFloat(0.1, 2) * SAMPLE_RATE_HZ);
-  const interval = Math.round(1 / smoothing);
+  const intervalSampleCount = Math.round(1 / smoothing);
   let gain = 1;
-  for (let start = 0; start < samples.length; start += interval) {
+  for (let start = 0; start < samples.length; start += intervalSampleCount) {
     const targetGain = convertDbToGain(random.drawFloat(-depthDb, depthDb));
-    const end = Math.min(start + interval, samples.length);
+    const end = Math.min(start + intervalSampleCount, samples.length);
     for (let index = start; index < end; index++) {
       gain += smoothing * (targetGain - gain);
       samples[index] *= gain;
@@ -109,11 +109,13 @@ export function applyRandomReverb(
   const comb = new Float32Array(samples.length);
   for (let combIndex = 0; combIndex < 6; combIndex++) {
     const delayS = random.drawFloat(0.007, 0.045);
-    const delay = Math.round(delayS * SAMPLE_RATE_HZ);
+    const delaySampleCount = Math.round(delayS * SAMPLE_RATE_HZ);
     const feedback = convertDbToGain((-60 * delayS) / decayTimeS);
     comb.fill(0);
-    for (let index = delay; index < samples.length; index++) {
-      comb[index] = samples[index - delay] - feedback * comb[index - delay];
+    for (let index = delaySampleCount; index < samples.length; index++) {
+      comb[index] =
+        samples[index - delaySampleCount] -
+        feedback * comb[index - delaySampleCount];
       reverb[index] += comb[index];
     }
   }

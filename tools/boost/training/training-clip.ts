@@ -10,7 +10,7 @@ import {
 const MIXTURE_POWER_OFFSET = FEATURE_COUNT;
 const CROSS_POWER_OFFSET = MIXTURE_POWER_OFFSET + BAND_COUNT;
 const SPEECH_POWER_OFFSET = CROSS_POWER_OFFSET + BAND_COUNT;
-export const FRAME_SIZE = SPEECH_POWER_OFFSET + BAND_COUNT;
+const VALUES_PER_FRAME = SPEECH_POWER_OFFSET + BAND_COUNT;
 
 /** Gradients flow back through this many frames (0.4 s); the state is kept for the whole clip. */
 export const SEGMENT_FRAME_COUNT = 100;
@@ -20,7 +20,8 @@ const SPEECH_ERROR_TOLERANCE = 0.03;
 /** The weight of the per-band error, which follows intelligibility, against the total error. */
 const PER_BAND_ERROR_WEIGHT = 2;
 
-const segment = Array.from(
+/** Shared by all clips: `backpropagateSegment` overwrites it. */
+const segmentActivations = Array.from(
   { length: SEGMENT_FRAME_COUNT },
   () => new Activations(),
 );
@@ -31,11 +32,11 @@ export class TrainingClip {
   private readonly errorWeights: Float64Array;
 
   constructor(private readonly frames: Float32Array) {
-    const frameCount = frames.length / FRAME_SIZE;
+    const frameCount = frames.length / VALUES_PER_FRAME;
     const referenceErrors = new Float64Array(BAND_COUNT);
     for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
       for (let band = 0; band < BAND_COUNT; band++) {
-        const index = frameIndex * FRAME_SIZE + band;
+        const index = frameIndex * VALUES_PER_FRAME + band;
         const tolerance =
           SPEECH_ERROR_TOLERANCE * frames[index + SPEECH_POWER_OFFSET];
         referenceErrors[band] +=
@@ -54,8 +55,8 @@ export class TrainingClip {
   backpropagateSegment(network: GainNetwork, segmentIndex: number): number {
     const { frames, errorWeights } = this;
     const getOffset = (step: number): number =>
-      (segmentIndex * SEGMENT_FRAME_COUNT + step) * FRAME_SIZE;
-    segment.forEach((frame, step) => {
+      (segmentIndex * SEGMENT_FRAME_COUNT + step) * VALUES_PER_FRAME;
+    segmentActivations.forEach((frame, step) => {
       const offset = getOffset(step);
       frame.features.set(frames.subarray(offset, offset + FEATURE_COUNT));
       frame.previousState.set(this.state);
@@ -69,7 +70,7 @@ export class TrainingClip {
     for (let step = SEGMENT_FRAME_COUNT - 1; step >= 0; step--) {
       for (let band = 0; band < BAND_COUNT; band++) {
         const index = getOffset(step) + band;
-        const gain = segment[step].gains[band];
+        const gain = segmentActivations[step].gains[band];
         const weight = errorWeights[band] / SEGMENT_FRAME_COUNT;
         loss += weight * this.computeError(index, gain);
         gainGradient[band] =
@@ -78,7 +79,11 @@ export class TrainingClip {
           (gain * frames[index + MIXTURE_POWER_OFFSET] -
             frames[index + CROSS_POWER_OFFSET]);
       }
-      network.backpropagate(segment[step], gainGradient, stateGradient);
+      network.backpropagate(
+        segmentActivations[step],
+        gainGradient,
+        stateGradient,
+      );
     }
     return loss;
   }

@@ -13,7 +13,7 @@ const TENSOR_LOCATIONS: Record<
   { shape: number[]; byteOffset: number }
 > = checkpointIndex;
 
-export function countElements(shape: number[]): number {
+function countElements(shape: number[]): number {
   return shape.reduce((count, size) => count * size, 1);
 }
 
