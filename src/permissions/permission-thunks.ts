@@ -5,15 +5,21 @@ import {
   type PermissionStatus,
 } from '../services/permissions';
 import type { AppThunk } from '../store/types';
-import { permissionAnswered, permissionRead } from './permissions-slice';
+import {
+  permissionAnswered,
+  permissionRead,
+  systemSettingsOpened,
+} from './permissions-slice';
 
 /** Never rejects: a permission that cannot be read keeps its last known status. */
-export function refreshPermissions(): AppThunk<Promise<void>> {
+export function refreshPermissions({
+  isAfterSystemSettings = false,
+} = {}): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { permissions }) => {
     await Promise.allSettled(
       PERMISSION_NAMES.map(async name => {
         const status = await permissions.getStatus(name);
-        dispatch(permissionRead({ name, status }));
+        dispatch(permissionRead({ name, status, isAfterSystemSettings }));
       }),
     );
   };
@@ -46,6 +52,10 @@ export function ensurePermission(
   };
 }
 
+/** Never rejects: after a failure, the denial and its button are still on screen. */
 export function openSystemSettings(): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { permissions }) => permissions.openSettings();
+  return async (dispatch, _getState, { permissions }) => {
+    dispatch(systemSettingsOpened());
+    await permissions.openSettings().catch(() => undefined);
+  };
 }

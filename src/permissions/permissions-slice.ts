@@ -1,4 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { PermissionName, PermissionStatus } from '../services/permissions';
 import type { RootState } from '../store/types';
 
@@ -8,6 +12,14 @@ interface PermissionResult {
   name: PermissionName;
   status: PermissionStatus;
 }
+
+interface PermissionReading extends PermissionResult {
+  isAfterSystemSettings: boolean;
+}
+
+export const systemSettingsOpened = createAction(
+  'permissions/systemSettingsOpened',
+);
 
 const initialState: PermissionsState = {
   microphone: 'requestable',
@@ -19,10 +31,14 @@ const permissionsSlice = createSlice({
   name: 'permissions',
   initialState,
   reducers: {
-    permissionRead(state, { payload }: PayloadAction<PermissionResult>) {
-      const { name, status } = payload;
-      // Android reads every denied permission as requestable, so a known denial stands.
-      if (status !== 'requestable' || state[name] === 'granted') {
+    permissionRead(state, { payload }: PayloadAction<PermissionReading>) {
+      const { name, status, isAfterSystemSettings } = payload;
+      // Android reads a denial and "Ask every time" alike as requestable. Only its settings offer the latter.
+      const isKnownDenial =
+        status === 'requestable' &&
+        state[name] === 'blocked' &&
+        !isAfterSystemSettings;
+      if (!isKnownDenial) {
         state[name] = status;
       }
     },

@@ -1,6 +1,6 @@
 import { launchTestApp, type TestApp } from '../../test/launch-test-app';
 import type { PermissionStatus } from '../services/permissions';
-import { ensurePermission } from './permission-thunks';
+import { ensurePermission, openSystemSettings } from './permission-thunks';
 import { selectIsPermissionDenied } from './permissions-slice';
 
 function launchWithMicrophone(status: PermissionStatus) {
@@ -81,4 +81,21 @@ it('keeps a denial that Android reads as requestable', async () => {
   await returnToForeground(app, 'requestable');
 
   expect(isDenied(app)).toBe(true);
+});
+
+it('does not reject when the system settings cannot open', async () => {
+  const { store, permissions } = await launchWithMicrophone('blocked');
+  permissions.openSettings = () =>
+    Promise.reject(new Error('openSettings failed'));
+
+  await expect(store.dispatch(openSystemSettings())).resolves.toBeUndefined();
+});
+
+it('clears a denial after "Ask every time" in the system settings', async () => {
+  const app = await launchWithMicrophone('blocked');
+  await app.store.dispatch(openSystemSettings());
+
+  await returnToForeground(app, 'requestable');
+
+  expect(isDenied(app)).toBe(false);
 });
