@@ -13,6 +13,7 @@ import { ConversationPlayer } from './conversation/conversation-player';
 import { createFakeServices, type FakeServices } from './fakes/fake-services';
 import { seedPreferences } from './fakes/seed-data';
 import type { Preview } from './preview';
+import { resetPermissions } from './reset-permissions';
 import { SCENARIOS } from './scenarios';
 import type { Scenario } from './scenarios/scenario';
 
@@ -69,12 +70,7 @@ export async function createPreview(
   if (scenario !== null) {
     await seedPreferences(services, { onboardingDone: true });
   } else if (!onboardingDone) {
-    services.permissions.statuses = {
-      microphone: 'requestable',
-      speechRecognition:
-        services.deviceInfo.platform === 'ios' ? 'requestable' : 'granted',
-      notifications: 'requestable',
-    };
+    resetPermissions(services);
   }
 
   const conversation = new ConversationPlayer(services);

@@ -1,5 +1,6 @@
 import { recordingProgressed } from '../../src/calibration/calibration-slice';
 import { seedPreferences } from '../fakes/seed-data';
+import { resetPermissions } from '../reset-permissions';
 import type { Scenario, Scenarios } from './scenario';
 
 const HELD_CAPTURED_MS = 2_700;
@@ -7,12 +8,7 @@ const HELD_CAPTURED_MS = 2_700;
 const onboarding: Scenario = {
   async beforeLaunch(services) {
     await seedPreferences(services, { onboardingDone: false });
-    services.permissions.statuses = {
-      microphone: 'requestable',
-      speechRecognition:
-        services.deviceInfo.platform === 'ios' ? 'requestable' : 'granted',
-      notifications: 'requestable',
-    };
+    resetPermissions(services);
   },
 };
 

@@ -18,7 +18,7 @@ import { WRITE_RETRY_INTERVAL_MS } from '../storage/write-queue';
 import { deleteAllData, relaunchApp, resetSettings } from './delete-all-data';
 
 /** Launches with something in every store, and with captions running. */
-async function launchUsedApp(options?: TestAppOptions) {
+async function launchPopulatedApp(options?: TestAppOptions) {
   const app = await launchTestApp({
     beforeLaunch: seedVoiceProfile,
     ...options,
@@ -47,7 +47,7 @@ function listNonEmptyTables({ storage: { connection } }: TestApp) {
 }
 
 it('empties every table', async () => {
-  const app = await launchUsedApp();
+  const app = await launchPopulatedApp();
   expect(listNonEmptyTables(app)).toEqual([
     'segments',
     'sessions',
@@ -62,7 +62,7 @@ it('empties every table', async () => {
 });
 
 it('empties the keychain and the key-value store', async () => {
-  const { store, storage, settlePromises } = await launchUsedApp();
+  const { store, storage, settlePromises } = await launchPopulatedApp();
 
   await store.dispatch(deleteAllData());
   await settlePromises();
@@ -71,7 +71,7 @@ it('empties the keychain and the key-value store', async () => {
 });
 
 it('deletes the shared files', async () => {
-  const { store, shareSheet } = await launchUsedApp();
+  const { store, shareSheet } = await launchPopulatedApp();
 
   await store.dispatch(deleteAllData());
 
@@ -79,7 +79,7 @@ it('deletes the shared files', async () => {
 });
 
 it('launches into onboarding with the default preferences', async () => {
-  const { store } = await launchUsedApp();
+  const { store } = await launchPopulatedApp();
 
   await store.dispatch(deleteAllData());
 
@@ -90,7 +90,7 @@ it('launches into onboarding with the default preferences', async () => {
 });
 
 it('stops running captions', async () => {
-  const { store, speechRecognizer, audioCapture } = await launchUsedApp();
+  const { store, speechRecognizer, audioCapture } = await launchPopulatedApp();
 
   await store.dispatch(deleteAllData());
 
@@ -98,7 +98,7 @@ it('stops running captions', async () => {
   expect(audioCapture.isCapturing).toBe(false);
 });
 
-it('stops sound alerts, and stores nothing about them afterwards', async () => {
+it('stops sound alerts', async () => {
   const app = await launchTestApp({ preferences: { alertsEnabled: true } });
   await app.clock.advanceMsAsync(1_000);
   expect(app.audioCapture.isCapturing).toBe(true);
@@ -107,6 +107,15 @@ it('stops sound alerts, and stores nothing about them afterwards', async () => {
   await app.clock.advanceMsAsync(WRITE_RETRY_INTERVAL_MS);
 
   expect(app.audioCapture.isCapturing).toBe(false);
+});
+
+it('writes no setting after it has stopped sound alerts', async () => {
+  const app = await launchTestApp({ preferences: { alertsEnabled: true } });
+  await app.clock.advanceMsAsync(1_000);
+
+  await app.store.dispatch(deleteAllData());
+  await app.clock.advanceMsAsync(WRITE_RETRY_INTERVAL_MS);
+
   expect(app.storage.items).toEqual({});
 });
 
@@ -120,15 +129,17 @@ it('stops a calibration recording', async () => {
 });
 
 it('leaves no save decision with auto-save off', async () => {
-  const { store } = await launchUsedApp({ preferences: { autoSave: false } });
+  const { store } = await launchPopulatedApp({
+    preferences: { autoSave: false },
+  });
 
   await store.dispatch(deleteAllData());
 
   expect(store.getState().captions.undecidedSessionIds).toEqual([]);
 });
 
-it('drops the writes that were waiting for free space', async () => {
-  const app = await launchUsedApp();
+it('drops the pending writes of a full disk', async () => {
+  const app = await launchPopulatedApp();
   app.database.isFull = true;
   app.speechRecognizer.emitFinal('After dinner');
   await app.settlePromises();
@@ -141,7 +152,7 @@ it('drops the writes that were waiting for free space', async () => {
 });
 
 it('drops a speaker label that arrives during the deletion', async () => {
-  const app = await launchUsedApp();
+  const app = await launchPopulatedApp();
   let resolveEmbedding = (_embedding: number[]) => {};
   app.speakerEmbedder.computeEmbedding = () =>
     new Promise(resolve => (resolveEmbedding = resolve));
@@ -175,7 +186,7 @@ it('replaces a database that cannot open', async () => {
 
 describe('when a step fails', () => {
   async function launchWithOneFailure() {
-    const app = await launchUsedApp();
+    const app = await launchPopulatedApp();
     jest
       .spyOn(app.secretStore, 'deleteSecret')
       .mockRejectedValueOnce(new Error('deleteSecret failed'));

@@ -7,7 +7,8 @@ function runLoaders(
   stage: 'loadSettings' | 'loadRecords',
 ): AppThunk<Promise<void>> {
   return async dispatch => {
-    for (const { [stage]: loader } of FEATURES) {
+    for (const feature of FEATURES) {
+      const loader = feature[stage];
       if (loader !== undefined) {
         await dispatch(loader);
       }

@@ -13,7 +13,7 @@ function selectIsBusy(state: RootState): boolean {
 
 export const calibrationFeature: Feature = {
   registerListeners({ startListening, context: { microphone } }) {
-    // Whatever ends the busy state also cancels the recording and releases the microphone.
+    // Any action that ends the busy state also cancels the recording and releases the microphone.
     startListening({
       predicate: (_action, state, previousState) =>
         selectIsBusy(state) !== selectIsBusy(previousState),

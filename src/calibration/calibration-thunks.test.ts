@@ -93,7 +93,7 @@ describe.each<[string, (app: TestApp) => void]>([
     });
   });
 
-  it('raises the save failure', async () => {
+  it('reports the write failure', async () => {
     const { store } = await recalibrateWithFailure();
 
     expect(store.getState().app.hasWriteFailed).toBe(true);

@@ -13,7 +13,7 @@ import { MIN_CALIBRATION_DURATION_MS } from '../speakers/calibration';
 export const ONSET_TIMEOUT_MS = 8_000;
 export const MAX_SENTENCE_DURATION_MS = 12_000;
 const END_PAUSE_MS = 1_500;
-/** A cough has less voice than this, and the fastest reading has more. */
+/** Above the voiced duration of a cough, and below that of the fastest reading. */
 const MIN_VOICED_DURATION_MS = 1_500;
 /** Speech begins with this many voiced chunks within the window. A tap on the screen is shorter. */
 const ONSET_CHUNK_COUNT = 3;
@@ -64,17 +64,17 @@ export class SentenceDetector {
     const { startIndex } = voicedChunks[0];
     const { endIndex } = voicedChunks[voicedChunks.length - 1];
     const capturedMs = getElapsedMs(startIndex);
-    const hasEnoughVoice =
+    const hasMinVoicedDuration =
       convertSamplesToMs(voicedChunks.length * CHUNK_SAMPLE_COUNT) >=
       MIN_VOICED_DURATION_MS;
     const hasFinishedReading =
-      hasEnoughVoice &&
+      hasMinVoicedDuration &&
       capturedMs >= MIN_CALIBRATION_DURATION_MS &&
       getElapsedMs(endIndex) >= END_PAUSE_MS;
     if (!hasFinishedReading && capturedMs < MAX_SENTENCE_DURATION_MS) {
       return { status: 'pending', capturedMs };
     }
-    if (!hasEnoughVoice) {
+    if (!hasMinVoicedDuration) {
       return { status: 'noSpeech' };
     }
     const minEndIndex =

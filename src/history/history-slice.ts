@@ -8,7 +8,7 @@ import { sessionDeleted } from '../transcripts/transcripts-slice';
 export const MAX_QUERY_LENGTH = 100;
 
 export interface HistoryResults extends HistoryPage {
-  /** The query that `sessions` answer. While the user types, it lags behind the field. */
+  /** The query that produced `sessions`. While the user types, it differs from the field's text. */
   query: string;
 }
 

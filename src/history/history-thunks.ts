@@ -25,7 +25,7 @@ function requestResults(
   };
 }
 
-/** Loads the sessions that match the query. It keeps as many as are listed, so the list does not jump. */
+/** Loads the sessions that match the query. A reload keeps the row count, and so the scroll offset. */
 export function loadHistory(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (selectIsQueryTooLong(getState())) {
@@ -43,7 +43,7 @@ export function loadHistory(): AppThunk<Promise<void>> {
   };
 }
 
-/** Does nothing during or after another request that has not succeeded, or on the last page. */
+/** Does nothing unless the last request has succeeded and returned a `nextCursor`. */
 export function loadNextHistoryPage(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { status, results } = getState().history;

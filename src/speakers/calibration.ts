@@ -9,7 +9,7 @@ import { computeLevelDbfs } from '../audio/level';
 /** Recordings per voice profile. */
 export const CALIBRATION_SAMPLE_COUNT = 3;
 export const MIN_CALIBRATION_DURATION_MS = 4_000;
-export const MIN_CALIBRATION_LEVEL_DBFS = -40;
+const MIN_CALIBRATION_LEVEL_DBFS = -40;
 const MIN_CALIBRATION_QUALITY = 0.6;
 
 export type CalibrationSampleResult = 'accepted' | 'tooShort' | 'tooQuiet';

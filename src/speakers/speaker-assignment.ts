@@ -98,7 +98,7 @@ export class SpeakerTracker {
       return this.updateMean(closest.speaker, embedding);
     }
 
-    // A voice that matches nobody must not reach the user through a merge.
+    // An unmatched embedding must not resolve to the user through a merge.
     const fallback = findClosestSpeaker(
       this.otherSpeakers.filter(speaker => !this.isMergedIntoUser(speaker)),
       embedding,

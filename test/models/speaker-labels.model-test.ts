@@ -17,19 +17,26 @@ const rows = readManifest('speech', 'validation').filter(
 );
 const speakers = [...new Set(rows.map(row => row.speaker))];
 
-/** The first `count` recordings of a speaker whom the projection was not trained on. */
-function readRecordings(speakerIndex: number, count: number) {
+/** The first `recordingCount` recordings of a speaker whom the projection was not trained on. */
+function readRecordings(speakerIndex: number, recordingCount: number) {
   return rows
     .filter(row => row.speaker === speakers[speakerIndex])
-    .slice(0, count)
+    .slice(0, recordingCount)
     .map(row => decodeAudio(row.path));
 }
 
-const user = readRecordings(0, 5);
-const second = readRecordings(1, 2);
-const third = readRecordings(2, 2);
-const calibration = user.slice(0, 3);
-const segments = [second[0], user[3], third[0], second[1], third[1], user[4]];
+const userRecordings = readRecordings(0, 5);
+const secondRecordings = readRecordings(1, 2);
+const thirdRecordings = readRecordings(2, 2);
+const calibration = userRecordings.slice(0, 3);
+const segments = [
+  secondRecordings[0],
+  userRecordings[3],
+  thirdRecordings[0],
+  secondRecordings[1],
+  thirdRecordings[1],
+  userRecordings[4],
+];
 const EXPECTED_LABELS = [
   'Speaker 2',
   'You',
@@ -99,7 +106,7 @@ test('does not label digital silence as the user', async () => {
 test('reports a calibration by three different speakers as weak', async () => {
   const result = await labelConversation(
     embedder,
-    [user[0], second[0], third[0]],
+    [userRecordings[0], secondRecordings[0], thirdRecordings[0]],
     [],
   );
 

@@ -67,7 +67,7 @@ describe('the iOS recognizer', () => {
   });
 
   // iOS ignores that requirement for a language without on-device support.
-  it('is withheld for a language without on-device support', () => {
+  it('is nil for a language without on-device support', () => {
     expect(source).toContain(
       'recognizer.supportsOnDeviceRecognition ? recognizer : nil',
     );
