@@ -57,9 +57,10 @@ function failRecognizer(name: keyof typeof RECOGNIZER_ERRORS.ios) {
   };
 }
 
-function speakWord({ app, ledger }: SimulatedPhone): void {
+function speakWord({ app, ledger, deletionStatus }: SimulatedPhone): void {
   if (app.platformRecognizer.hasActiveTask()) {
-    app.platformRecognizer.appendWord(ledger.createWord('recognized'));
+    const status = deletionStatus === 'pending' ? 'deleted' : 'recognized';
+    app.platformRecognizer.appendWord(ledger.createWord(status));
   }
 }
 

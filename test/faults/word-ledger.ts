@@ -40,7 +40,7 @@ export class WordLedger {
     { sessionId: string | null; status: WordStatus }
   >();
 
-  createWord(status: 'recognized' | 'final'): string {
+  createWord(status: WordStatus): string {
     const { sessionId } = this;
     const word = `word${this.words.size}`;
     this.words.set(word, {
@@ -74,7 +74,6 @@ export class WordLedger {
   }
 
   markAllDeleted(): void {
-    this.markSessionDeleted(this.sessionId);
     this.words.forEach(word => (word.status = 'deleted'));
   }
 
