@@ -24,7 +24,7 @@ export function selectMonitoringMode({
   return permissions.microphone === 'granted' ? 'on' : 'denied';
 }
 
-export function selectProblem({ alerts }: RootState): MonitoringProblem | null {
+function selectProblem({ alerts }: RootState): MonitoringProblem | null {
   return getProblem(alerts.monitoring);
 }
 

@@ -61,12 +61,12 @@ export function checkDelivery(): AppThunk<Promise<void>> {
 export function openDeliverySettings(
   problem: DeliveryProblem,
 ): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { notifier, doNotDisturb }) => {
-    if (problem.kind === 'policyAccessOff') {
-      return doNotDisturb.openSettings();
-    }
-    return notifier.openChannelSettings(
-      'channelId' in problem ? problem.channelId : undefined,
+  return (_dispatch, _getState, { notifier, doNotDisturb }) =>
+    runBestEffort(() =>
+      problem.kind === 'policyAccessOff'
+        ? doNotDisturb.openSettings()
+        : notifier.openChannelSettings(
+            'channelId' in problem ? problem.channelId : undefined,
+          ),
     );
-  };
 }

@@ -23,7 +23,7 @@ interface MonitoringState {
   /** Remains during a restart, until audio arrives. */
   captureProblem: CaptureProblem | null;
   hasModelFailed: boolean;
-  /** Forgotten as soon as the current problem is another one. */
+  /** Reset when the current problem changes. */
   acknowledgedProblem: MonitoringProblem | null;
   deliveryProblems: DeliveryProblem[];
 }
