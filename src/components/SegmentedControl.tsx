@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { useOutline } from '../theme/use-outline';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useViewport } from './use-viewport';
+
+const SINGLE_ROW_MIN_WIDTH_PT = 375;
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -20,6 +23,10 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const outline = useOutline();
+  const { width, isCramped } = useViewport();
+  // Rows of three, so that one option is not left alone on the second row.
+  const hasRowsOfThree =
+    options.length > 3 && (isCramped || width < SINGLE_ROW_MIN_WIDTH_PT);
   return (
     <View
       role="radiogroup"
@@ -38,6 +45,7 @@ export function SegmentedControl<Value>({
             className={clsx(
               'max-w-full grow items-center justify-center rounded-xl px-2',
               isSelected ? 'bg-primary' : 'bg-control',
+              hasRowsOfThree && 'basis-[30%]',
             )}
             style={outline}
           >

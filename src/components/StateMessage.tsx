@@ -6,9 +6,12 @@ import { useTheme } from '../theme/theme-context';
 import { useOutline } from '../theme/use-outline';
 import { useAnnouncement } from './accessibility/use-announcement';
 import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { Icon, type IconComponent } from './Icon';
 import { ScrollContent } from './ScrollContent';
 import { useViewport } from './use-viewport';
+
+const TITLE_MARGINS_PT = 40;
 
 interface StateMessageProps {
   icon: IconComponent;
@@ -39,9 +42,14 @@ export function StateMessage({
             <Icon icon={icon} color={iconColor} size={52} />
           </View>
         )}
-        <AppText role="heading" variant="headline" className="text-center">
+        <FittedText
+          role="heading"
+          variant="headline"
+          reservedWidthPt={TITLE_MARGINS_PT}
+          className="text-center"
+        >
           {title}
-        </AppText>
+        </FittedText>
         {body !== undefined && (
           <AppText color="textMuted" className="text-center">
             {body}

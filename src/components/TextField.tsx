@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../theme/theme-context';
 import { useTabIndex } from './accessibility/InertRegion';
@@ -8,6 +8,7 @@ import { ErrorText } from './ErrorText';
 import { Icon, type IconComponent } from './Icon';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'className'> {
+  ref?: Ref<TextInput>;
   label: string;
   /** Hides the label above the field, when a title or placeholder already shows it. */
   isLabelHidden?: boolean;

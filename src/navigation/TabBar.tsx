@@ -7,7 +7,7 @@ import History from 'lucide-react-native/icons/history';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconComponent } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -38,12 +38,12 @@ export function TabBar({
     return null;
   }
 
-  return (
+  const tabList = (
     <View
       role="tablist"
       className={clsx(
         'border-border bg-card',
-        isShort ? 'w-20 justify-center border-r' : 'flex-row border-t',
+        isShort ? 'w-20 grow border-r' : 'flex-row border-t',
       )}
       style={!isShort && { paddingBottom: insets.bottom }}
     >
@@ -84,5 +84,13 @@ export function TabBar({
         );
       })}
     </View>
+  );
+  // Under a banner, the rail is shorter than its five tabs.
+  return isShort ? (
+    <ScrollView className="shrink-0 grow-0" contentContainerClassName="grow">
+      {tabList}
+    </ScrollView>
+  ) : (
+    tabList
   );
 }

@@ -13,7 +13,7 @@ export const LINE_HEIGHT_RATIO = 1.27;
 /** Sizes at the default system text size, and how far each follows a larger one. */
 export const TEXT_VARIANTS = {
   title: { size: 28, weight: 'bold', maxScale: 1.25 },
-  headline: { size: 24, weight: 'bold', maxScale: 1.35 },
+  headline: { size: 24, weight: 'bold', maxScale: 1.5 },
   heading: { size: 20, weight: 'bold', maxScale: 1.6 },
   label: { size: 18, weight: 'semibold', maxScale: 2 },
   /** A label that shares its space with captions or other controls. */

@@ -69,3 +69,12 @@ it('returns to the heading when the last pressed control is gone', async () => {
 
   expect(getFocusedProps().children).toBe('Saylight');
 });
+
+it('moves to the field of the reply bar', async () => {
+  const app = await renderTestApp();
+  await pressControl(app, 'button', 'Start');
+
+  await pressControl(app, 'button', 'Reply');
+
+  expect(getFocusedProps().placeholder).toBe('Type a reply');
+});

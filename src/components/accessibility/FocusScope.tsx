@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type RefObject,
 } from 'react';
-import { AccessibilityInfo, type Text, type View } from 'react-native';
+import { AccessibilityInfo, type HostInstance } from 'react-native';
 import { useServices } from '../../services/services-context';
 import { useIsInert } from './InertRegion';
 
@@ -15,22 +15,24 @@ import { useIsInert } from './InertRegion';
 export const FOCUS_DELAY_MS = 500;
 
 interface FocusTargets {
-  headingRef: RefObject<Text | null>;
-  setPressedControl(controlRef: RefObject<View | null>): void;
+  /** A callback ref. */
+  setInitialTarget(view: HostInstance | null): void;
+  setPressedControl(controlRef: RefObject<HostInstance | null>): void;
 }
 
 export const FocusScopeContext = createContext<FocusTargets | null>(null);
 
 /**
  * Wraps a screen or an overlay. Whenever it comes to the front, the screen
- * reader moves to the control last pressed in it, or else to its `ScopeHeading`.
+ * reader moves to the control last pressed in it, or else to its initial
+ * target, which is usually a `ScopeHeading`.
  */
 export function FocusScope({ children }: PropsWithChildren): ReactElement {
   const { clock } = useServices();
   const isInert = useIsInert();
-  const headingRef = useRef<Text>(null);
+  const initialTargetRef = useRef<HostInstance>(null);
   // Holds the control's own ref, which React clears when the control unmounts.
-  const pressedControlRef = useRef<RefObject<View | null>>(null);
+  const pressedControlRef = useRef<RefObject<HostInstance | null>>(null);
 
   useEffect(() => {
     if (isInert) {
@@ -39,8 +41,9 @@ export function FocusScope({ children }: PropsWithChildren): ReactElement {
     const openerRef = pressedControlRef.current;
     pressedControlRef.current = null;
     return clock.setTimeout(() => {
-      const target = openerRef?.current ?? headingRef.current;
+      const target = openerRef?.current ?? initialTargetRef.current;
       if (target !== null) {
+        // react-native-web has no sendAccessibilityEvent.
         AccessibilityInfo.sendAccessibilityEvent?.(target, 'focus');
       }
     }, FOCUS_DELAY_MS);
@@ -48,7 +51,9 @@ export function FocusScope({ children }: PropsWithChildren): ReactElement {
 
   const targets = useMemo<FocusTargets>(
     () => ({
-      headingRef,
+      setInitialTarget(view) {
+        initialTargetRef.current = view;
+      },
       setPressedControl(controlRef) {
         pressedControlRef.current = controlRef;
       },

@@ -7,5 +7,7 @@ export function ScopeHeading(
   textProps: ComponentProps<typeof AppText>,
 ): ReactElement {
   const scope = useContext(FocusScopeContext);
-  return <AppText ref={scope?.headingRef} role="heading" {...textProps} />;
+  return (
+    <AppText ref={scope?.setInitialTarget} role="heading" {...textProps} />
+  );
 }

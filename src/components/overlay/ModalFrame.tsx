@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOutline } from '../../theme/use-outline';
+import { useTheme } from '../../theme/theme-context';
 import { useViewport } from '../use-viewport';
 
 interface ModalFrameProps {
@@ -19,7 +19,9 @@ export function ModalFrame({
   children,
 }: PropsWithChildren<ModalFrameProps>): ReactElement {
   const insets = useSafeAreaInsets();
-  const outline = useOutline();
+  const { isDark, outlineWidth } = useTheme().palette;
+  // The scrim hardly darkens a dark screen, so the panel needs an edge.
+  const borderWidth = Math.max(outlineWidth, isDark ? 1 : 0);
   const { isCramped } = useViewport();
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
@@ -42,8 +44,8 @@ export function ModalFrame({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          className="w-full max-w-lg shrink self-center overflow-hidden rounded-[28px] bg-background"
-          style={outline}
+          className="w-full max-w-lg shrink self-center overflow-hidden rounded-[28px] border-border bg-background"
+          style={{ borderWidth }}
         >
           {children}
         </View>

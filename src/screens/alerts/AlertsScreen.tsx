@@ -64,8 +64,13 @@ function RulesAndLog(): ReactElement {
         ref={shortcut.listRef}
         data={detections}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <DetectionRow detection={item} onOpen={setOpenDetection} />
+        renderItem={({ item, index }) => (
+          <DetectionRow
+            detection={item}
+            isFirst={index === 0}
+            isLast={index === detections.length - 1}
+            onOpen={setOpenDetection}
+          />
         )}
         // It would hold the first log entry in position, and move the controls above it.
         maintainVisibleContentPosition={{ disabled: true }}

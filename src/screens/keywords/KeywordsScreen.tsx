@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../components/accessibility/use-announcement';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -34,18 +35,18 @@ export function KeywordsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const keywords = useAppSelector(state => state.preferences.keywords);
+  const listTitle = t('keywords.listTitle', {
+    keywordCount: keywords.length,
+    maxCount: MAX_KEYWORD_COUNT,
+  });
+  useAnnouncement(listTitle);
   return (
     <>
       <ScreenHeader title={t('keywords.title')} onBack={navigation.goBack} />
       <ScrollContent>
         <AppText color="textMuted">{t('keywords.intro')}</AppText>
         <KeywordForm />
-        <Section
-          title={t('keywords.listTitle', {
-            keywordCount: keywords.length,
-            maxCount: MAX_KEYWORD_COUNT,
-          })}
-        >
+        <Section title={listTitle}>
           {keywords.length === 0 && (
             <AppText color="textMuted" className="p-4">
               {t('keywords.empty')}

@@ -45,6 +45,7 @@ function ActionButton({
         variant="toolbar"
         sizePt={isCramped ? CRAMPED_LABEL_SIZE_PT : undefined}
         color={contentColor}
+        className="min-w-14 text-center"
       >
         {touchableProps.label}
       </AppText>

@@ -86,7 +86,7 @@ export const alerts: Translation<'alerts'> = {
       'Schalten Sie „Geräusche erkennen“ ein, um sie hier zu sehen.',
     date: 'Datum',
     time: 'Uhrzeit',
-    confidence: 'Sicherheit',
+    confidence: 'Gewissheit',
     clear: 'Leeren',
     clearTitle: 'Liste leeren?',
     clearBody:

@@ -13,7 +13,7 @@ export const common: Translation<'common'> = {
   cancel: 'Abbrechen',
   close: 'Schließen',
   delete: 'Löschen',
-  dismiss: 'Schließen',
+  dismiss: 'OK',
   done: 'Fertig',
   loading: 'Wird geladen …',
   openSettings: 'Einstellungen öffnen',

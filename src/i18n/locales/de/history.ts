@@ -45,7 +45,7 @@ export const history: Translation<'history'> = {
     only: 'Nur markierte Beiträge',
     empty: 'Noch nichts markiert',
     emptyBody: 'Tippen Sie auf einen Beitrag und dann auf „Markieren“.',
-    showAll: 'Alles anzeigen',
+    showAll: 'Alle anzeigen',
   },
   rename: {
     action: 'Titel',

@@ -46,7 +46,7 @@ export const listen: Translation<'listen'> = {
       'Diese Sprache ist auf diesem Gerät nicht offline verfügbar',
     languageUnavailable:
       'Installieren Sie {{language}} oder wählen Sie eine andere Sprache.',
-    languageAction: 'Sprache laden oder ändern',
+    languageAction: 'Laden oder ändern',
     dictationDisabledTitle: 'Diktierfunktion ist aus',
     dictationDisabled:
       'Untertitel brauchen sie. Öffnen Sie Einstellungen, Allgemein, Tastatur und aktivieren Sie die Diktierfunktion.',

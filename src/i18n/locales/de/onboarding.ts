@@ -23,7 +23,7 @@ export const onboarding: Translation<'onboarding'> = {
     },
     speechRecognition: {
       title: 'Aus Sprache wird Text',
-      body: 'Erlauben Sie das Erkennen von Sprache, wenn Ihr Telefon fragt. Auch wenn die Meldung Apple nennt: Saylight lässt alles auf diesem Telefon.',
+      body: 'Erlauben Sie das Erkennen von Sprache, wenn Ihr Telefon fragt. Auch wenn die Meldung Apple nennt: Alles bleibt auf diesem Telefon.',
     },
     notifications: {
       title: 'Jederzeit informiert',

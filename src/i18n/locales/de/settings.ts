@@ -59,7 +59,7 @@ export const settings: Translation<'settings'> = {
     version: 'Version {{version}}',
   },
   licenses: {
-    title: 'Lizenzen und Dank',
+    title: 'Lizenzen',
     intro: 'Saylight baut auf der Arbeit dieser Menschen und Projekte auf.',
     groups: {
       models: 'Modelle',

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
@@ -6,27 +7,51 @@ import {
 } from '../../../alerts/alert-texts';
 import { getSoundLabel } from '../../../alerts/sound-labels';
 import { isEmergencyType } from '../../../alerts/sound-rules';
-import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
+import { Separator } from '../../../components/Section';
 import { SOUND_ICONS } from '../../../components/sound-icons';
 import { useServices } from '../../../services/services-context';
 import type { Detection } from '../../../storage/detection-repository';
+import { useOutline } from '../../../theme/use-outline';
 
 interface DetectionRowProps {
   detection: Detection;
+  isFirst: boolean;
+  isLast: boolean;
   onOpen(detection: Detection): void;
 }
 
+/** The list is virtualized, so each row draws its part of one card. */
 export function DetectionRow({
   detection,
+  isFirst,
+  isLast,
   onOpen,
 }: DetectionRowProps): ReactElement {
+  const outline = useOutline();
+  const edgeWidths = {
+    borderTopWidth: isFirst ? outline.borderWidth : 0,
+    borderBottomWidth: isLast ? outline.borderWidth : 0,
+  };
   const { clock } = useServices();
   const { type, confidence } = detection;
   const time = formatDetectionTime(detection, clock.getEpochMs());
   return (
-    <View className="w-full max-w-content self-center px-4 pb-2">
-      <Card>
+    <View
+      className={clsx(
+        'w-full max-w-content self-center px-4',
+        isLast && 'pb-4',
+      )}
+    >
+      <View
+        className={clsx(
+          'bg-card',
+          isFirst && 'rounded-t-card',
+          isLast && 'rounded-b-card',
+        )}
+        style={[outline, edgeWidths]}
+      >
+        {!isFirst && <Separator />}
         <Row
           label={getSoundLabel(type)}
           description={`${time} · ${formatConfidence(confidence)}`}
@@ -34,7 +59,7 @@ export function DetectionRow({
           iconColor={isEmergencyType(type) ? 'dangerText' : 'primaryText'}
           onPress={() => onOpen(detection)}
         />
-      </Card>
+      </View>
     </View>
   );
 }

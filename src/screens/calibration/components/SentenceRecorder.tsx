@@ -69,6 +69,7 @@ export function SentenceRecorder({
   const dispatch = useAppDispatch();
   const { height, isCramped } = useViewport();
   const isCompact = isCramped || height < MIN_FULL_LAYOUT_HEIGHT_PT;
+  const sentenceVariant = isCompact ? 'headline' : 'title';
   const isBusy = useAppSelector(state =>
     isCalibrationBusy(state.calibration.status),
   );
@@ -88,7 +89,7 @@ export function SentenceRecorder({
           <Guidance />
           <Card className={isCompact ? 'p-4' : 'px-7 py-6'}>
             <AppText
-              variant={isCompact ? 'headline' : 'title'}
+              variant={isCramped ? 'heading' : sentenceVariant}
               className="text-center"
             >
               {t(`calibration.sentences.${SENTENCE_NAMES[sentenceIndex]}`)}

@@ -49,7 +49,12 @@ function ToolbarButton({
           <Icon icon={symbol} color={color} isFilled={isSelected} />
         )}
       </View>
-      <AppText weight="semibold" sizePt={labelSizePt} color={color}>
+      <AppText
+        weight="semibold"
+        sizePt={labelSizePt}
+        color={color}
+        className="min-w-12 text-center"
+      >
         {touchableProps.label}
       </AppText>
     </Touchable>

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { addTypedReply } from '../../../captions/live-entries';
+import { FocusScope } from '../../../components/accessibility/FocusScope';
 import { useTypedText } from '../../../components/use-typed-text';
 import { useAppDispatch } from '../../../store/hooks';
 import { MAX_REPLY_LENGTH } from '../../../transcripts/limits';
@@ -28,7 +29,9 @@ export function Reply({ isOpen, onClose }: ReplyProps): ReactElement {
   return (
     <>
       {isOpen && isFocused && (
-        <ReplyComposer draft={draft} onShow={showReply} onClose={onClose} />
+        <FocusScope>
+          <ReplyComposer draft={draft} onShow={showReply} onClose={onClose} />
+        </FocusScope>
       )}
       {shownText !== null && (
         <ReplyDisplay text={shownText} onClose={() => setShownText(null)} />

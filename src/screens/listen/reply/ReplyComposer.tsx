@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { FocusScopeContext } from '../../../components/accessibility/FocusScope';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/TextField';
@@ -63,6 +64,7 @@ export function ReplyComposer({
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { isCramped } = useViewport();
+  const scope = useContext(FocusScopeContext);
   const hasDraft = draft.value !== '';
   useBackHandler(onClose);
 
@@ -80,6 +82,7 @@ export function ReplyComposer({
       <View className="flex-row flex-wrap items-start gap-2 px-4">
         <View className="grow-[100] basis-36">
           <TextField
+            ref={scope?.setInitialTarget}
             label={t('listen.reply.fieldLabel')}
             isLabelHidden
             placeholder={t(
