@@ -181,7 +181,10 @@ function synthesizeGong(
 }
 
 /** The two gongs of an electromechanical telephone. */
-export function synthesizeTelephoneBell(random: SeededRandom): Float32Array {
+export function synthesizeTelephoneBell(
+  random: SeededRandom,
+  durationMs = 3000,
+): Float32Array {
   const options = {
     pitchHz: drawLogUniform(random, 750, 1700),
     strikeIntervalMs: random.drawFloat(36, 62),
@@ -190,14 +193,17 @@ export function synthesizeTelephoneBell(random: SeededRandom): Float32Array {
   };
   const secondPitchHz = options.pitchHz * random.drawFloat(1.08, 1.35);
   return addAudio(
-    synthesizeGong(random, 3000, options),
-    synthesizeGong(random, 3000, { ...options, pitchHz: secondPitchHz }),
+    synthesizeGong(random, durationMs, options),
+    synthesizeGong(random, durationMs, { ...options, pitchHz: secondPitchHz }),
   );
 }
 
 /** One large gong that rings without a pause. */
-export function synthesizeFireBell(random: SeededRandom): Float32Array {
-  return synthesizeGong(random, 6000, {
+export function synthesizeFireBell(
+  random: SeededRandom,
+  durationMs = 6000,
+): Float32Array {
+  return synthesizeGong(random, durationMs, {
     pitchHz: drawLogUniform(random, 500, 1300),
     strikeIntervalMs: random.drawFloat(28, 110),
     decayMs: random.drawFloat(250, 1200),

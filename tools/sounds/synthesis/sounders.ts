@@ -20,30 +20,38 @@ function drawGate(random: SeededRandom, segmentsMs: number[]): Contour {
 }
 
 /** A piezo sounder near 3 kHz, whose pitch may waver. */
-function synthesizePiezo(random: SeededRandom, gate: Contour): Float32Array {
+function synthesizePiezo(
+  random: SeededRandom,
+  gate: Contour,
+  durationMs: number,
+): Float32Array {
   const centerHz = random.drawFloat(2800, 3550);
   const depthHz = random.drawItem([0, 0, 10, 40, 150]);
   const periodMs = drawLogUniform(random, 15, 300);
   return synthesizeTone({
-    durationMs: DURATION_MS,
+    durationMs,
     pitchHz: timeMs => centerHz + depthHz * ((timeMs / periodMs) % 1),
     harmonics: [1, drawLogUniform(random, 0.005, 0.4)],
     gate,
   });
 }
 
-export function synthesizeSmokeDetector(random: SeededRandom): Float32Array {
+export function synthesizeSmokeDetector(
+  random: SeededRandom,
+  durationMs = DURATION_MS,
+): Float32Array {
   const periodMs = drawLogUniform(random, 170, 700);
   const onMs = periodMs * random.drawFloat(0.6, 0.88);
   const segmentsMs = random.drawItem([T3_SEGMENTS_MS, [onMs, periodMs - onMs]]);
-  return synthesizePiezo(random, drawGate(random, segmentsMs));
+  return synthesizePiezo(random, drawGate(random, segmentsMs), durationMs);
 }
 
 export function synthesizeCarbonMonoxideAlarm(
   random: SeededRandom,
+  durationMs = 1500,
 ): Float32Array {
   const gate = drawGate(random, T4_SEGMENTS_MS);
-  return synthesizePiezo(random, gate).slice(0, 24_000);
+  return synthesizePiezo(random, gate, durationMs);
 }
 
 /** The single chirp of a low battery or a key press. */
@@ -72,12 +80,15 @@ export function synthesizeLowFrequencyAlarm(
 }
 
 /** A buzzing horn: many harmonics of a low pitch under one resonance. */
-export function synthesizeFireHorn(random: SeededRandom): Float32Array {
+export function synthesizeFireHorn(
+  random: SeededRandom,
+  durationMs = DURATION_MS,
+): Float32Array {
   const pitchHz = drawLogUniform(random, 100, 520);
   const resonanceHz = random.drawFloat(1800, 3500);
   const bandwidthHz = random.drawFloat(200, 900);
   return synthesizeTone({
-    durationMs: DURATION_MS,
+    durationMs,
     pitchHz,
     harmonics: Array.from({ length: 6000 / pitchHz }, (_, index) => {
       const distance = ((index + 1) * pitchHz - resonanceHz) / bandwidthHz;
@@ -102,13 +113,16 @@ const SWEEPS = [
   [2000, 3600, 300],
 ];
 
-export function synthesizeFireSweep(random: SeededRandom): Float32Array {
+export function synthesizeFireSweep(
+  random: SeededRandom,
+  durationMs = DURATION_MS,
+): Float32Array {
   const [startHz, endHz, nominalPeriodMs] = random.drawItem(SWEEPS);
   const periodMs = nominalPeriodMs * random.drawFloat(0.6, 1.3);
   const pitchScale = random.drawFloat(0.85, 1.25);
   const isTwoTone = nominalPeriodMs === 500;
   return synthesizeTone({
-    durationMs: DURATION_MS,
+    durationMs,
     pitchHz: timeMs => {
       const phase = (timeMs / periodMs) % 1;
       const position = isTwoTone ? Math.round(phase) : phase;
@@ -119,13 +133,16 @@ export function synthesizeFireSweep(random: SeededRandom): Float32Array {
 }
 
 /** An electronic ringer that alternates quickly between two or three pitches. */
-export function synthesizeTelephoneTrill(random: SeededRandom): Float32Array {
+export function synthesizeTelephoneTrill(
+  random: SeededRandom,
+  durationMs = 2600,
+): Float32Array {
   const basePitchHz = drawLogUniform(random, 450, 2200);
   const pitchRatio = random.drawFloat(1.12, 1.35);
   const pitchCount = random.drawItem([2, 2, 2, 3]);
   const stepMs = drawLogUniform(random, 20, 70);
   return synthesizeTone({
-    durationMs: 2600,
+    durationMs,
     pitchHz: timeMs =>
       basePitchHz * pitchRatio ** (Math.floor(timeMs / stepMs) % pitchCount),
     harmonics: drawHarmonics(random).map(Math.sqrt),
@@ -134,7 +151,10 @@ export function synthesizeTelephoneTrill(random: SeededRandom): Float32Array {
 }
 
 /** The beeps of an alarm clock, a kitchen timer or a microwave oven. */
-export function synthesizeTimerBeeps(random: SeededRandom): Float32Array {
+export function synthesizeTimerBeeps(
+  random: SeededRandom,
+  durationMs = DURATION_MS,
+): Float32Array {
   const shortBeepMs = random.drawFloat(50, 120);
   const longBeepMs = random.drawFloat(150, 600);
   const shortBeeps = createPulseGroup(
@@ -155,7 +175,7 @@ export function synthesizeTimerBeeps(random: SeededRandom): Float32Array {
     pitchesHz.push(random.drawFloat(2600, 3800));
   }
   return synthesizeTone({
-    durationMs: DURATION_MS,
+    durationMs,
     pitchHz: random.drawItem(pitchesHz),
     harmonics: drawHarmonics(random),
     gate: createGate(hasShortBeeps ? shortBeeps : longBeeps),

@@ -1,0 +1,43 @@
+import {
+  createClassScores,
+  startClassifier,
+} from '../../../test/helpers/sound-classifier-harness';
+
+describe('model status', () => {
+  it('is reported once while the model works', async () => {
+    const { clock, statuses } = await startClassifier();
+
+    await clock.advanceMsAsync(3000);
+
+    expect(statuses).toEqual(['ready']);
+  });
+
+  it('is reported once while every retry fails', async () => {
+    const { clock, statuses } = await startClassifier({ isModelMissing: true });
+
+    await clock.advanceMsAsync(20_000);
+
+    expect(statuses).toEqual(['failed']);
+  });
+
+  it('returns to ready when a retry succeeds', async () => {
+    const { clock, runner, statuses } = await startClassifier({
+      isModelMissing: true,
+    });
+    await clock.advanceMsAsync(1000);
+
+    runner.runModel.mockResolvedValue(createClassScores({}));
+    await clock.advanceMsAsync(5000);
+
+    expect(statuses).toEqual(['failed', 'ready']);
+  });
+
+  it('becomes failed when an inference does not settle', async () => {
+    const { clock, runner, statuses } = await startClassifier();
+    runner.runModel.mockReturnValue(new Promise(() => {}));
+
+    await clock.advanceMsAsync(11_000);
+
+    expect(statuses).toEqual(['ready', 'failed']);
+  });
+});
