@@ -8,7 +8,6 @@ import { DEFAULT_SOUND_RULES } from '../../src/alerts/sound-rules';
 import { CHUNK_SAMPLE_COUNT } from '../../src/audio/audio-format';
 import { createMicrophone } from '../../src/audio/microphone/create-microphone';
 import { createSoundClassifier } from '../../src/audio/sounds/create-sound-classifier';
-import { MODEL_CLASS_COUNT } from '../../src/audio/sounds/head-features';
 import type { SoundType } from '../../src/audio/sounds/sound-classifier';
 import { scaleToLevel } from '../../tools/sounds/scenes';
 import {
@@ -16,15 +15,10 @@ import {
   createGate,
   synthesizeTone,
 } from '../../tools/sounds/synthesis/signals';
+import { createClassScores } from './class-scores';
 
 /** Scores by YAMNet class index. */
 export const DOG_SCORES = { 67: 0.9, 68: 0.9, 69: 0.95, 70: 0.85, 73: 0.7 };
-
-export function createClassScores(scoreByIndex: Record<number, number>) {
-  return new Float32Array(MODEL_CLASS_COUNT).map(
-    (_, index) => scoreByIndex[index] ?? 0,
-  );
-}
 
 export function createAlarm(
   segmentsMs: number[],

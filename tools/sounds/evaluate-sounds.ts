@@ -9,6 +9,7 @@ import {
   FOLD_HEADS_PATH,
 } from './disk-cache';
 import { evaluateCadences } from './evaluate-cadences';
+import { evaluateSounders } from './evaluate-sounders';
 import { findOnsetMs, printReport, type Outcome } from './evaluation-report';
 import { readRecordings, type Recording } from './recordings';
 import { replayAudio } from './replay-audio';
@@ -68,6 +69,8 @@ async function evaluateSounds(): Promise<void> {
   );
   printReport('train rows, cross-validated', crossValidatedOutcomes);
   printReport('All rows', [...heldOutOutcomes, ...crossValidatedOutcomes]);
+
+  await evaluateSounders(runner);
 }
 
 evaluateSounds();

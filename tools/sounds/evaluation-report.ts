@@ -10,7 +10,7 @@ import {
 import { computeRms } from '../audio/augmentation';
 import type { ReplayDetection } from './replay-audio';
 
-const FIRE_TYPES: SoundType[] = ['fire_alarm', 'smoke_detector'];
+export const FIRE_TYPES: SoundType[] = ['fire_alarm', 'smoke_detector'];
 const HOUR_MS = 3_600_000;
 const ONSET_BLOCK_SAMPLE_COUNT = convertMsToSamples(20);
 /** 20 dB below the loudest block. */

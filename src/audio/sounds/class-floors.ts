@@ -69,7 +69,11 @@ const CLASS_FLOORS: ClassFloor[] = [
   // "Crying, sobbing" and "Baby cry, infant cry".
   { type: 'baby_cry', classIndexes: [19, 20], thresholdScore: 0.75 },
   // "Bark".
-  { type: 'dog_bark', classIndexes: [70], thresholdScore: 0.75 },
+  { type: 'dog_bark', classIndexes: [70], thresholdScore: 0.55 },
+  // "Alarm clock".
+  { type: 'timer', classIndexes: [389], thresholdScore: 0.4 },
+  // "Water tap, faucet" and "Sink (filling or washing)".
+  { type: 'water_running', classIndexes: [364, 365], thresholdScore: 0.55 },
 ];
 
 /** The confidence in `type` that YAMNet's own classes give, or 0. */

@@ -1,6 +1,6 @@
+import { createClassScores } from '../../../test/helpers/class-scores';
 import {
   createAlarm,
-  createClassScores,
   createPromiseWithResolver,
   DOG_SCORES,
   startClassifier,

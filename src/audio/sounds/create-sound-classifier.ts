@@ -73,7 +73,8 @@ export function createSoundClassifier({
     });
 
     async function classifyWindow(window: AnalysisWindow): Promise<void> {
-      const { modelInput, signalFeatures, endSampleIndex } = window;
+      const { modelInput, ...description } = window;
+      const { endSampleIndex } = description;
       const hasOwnNoise =
         endSampleIndex - WINDOW_SAMPLE_COUNT < ownNoiseEndSampleIndex;
       const classScores = await model.runModel(modelInput);
@@ -82,10 +83,7 @@ export function createSoundClassifier({
       }
       const isAlarmSounding = endSampleIndex < alarmEndSampleIndex;
       const candidates = scorer
-        .scoreWindow(
-          { classScores, signalFeatures, endSampleIndex },
-          hasOwnNoise,
-        )
+        .scoreWindow({ ...description, classScores }, hasOwnNoise)
         .filter(({ confidence }) => confidence >= MIN_CANDIDATE_CONFIDENCE)
         .filter(
           ({ type }) => !isAlarmSounding || !BEEPING_TYPES.includes(type),

@@ -19,6 +19,7 @@ const MIN_CONTEXT_VALUE = 0.03;
 export interface WindowObservation {
   classScores: Float32Array;
   signalFeatures: number[];
+  levelDbfs: number;
   endSampleIndex: number;
 }
 

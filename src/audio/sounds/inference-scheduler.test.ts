@@ -1,5 +1,5 @@
+import { createClassScores } from '../../../test/helpers/class-scores';
 import {
-  createClassScores,
   createPromiseWithResolver,
   startClassifier,
 } from '../../../test/helpers/sound-classifier-harness';

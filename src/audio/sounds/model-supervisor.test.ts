@@ -1,7 +1,5 @@
-import {
-  createClassScores,
-  startClassifier,
-} from '../../../test/helpers/sound-classifier-harness';
+import { createClassScores } from '../../../test/helpers/class-scores';
+import { startClassifier } from '../../../test/helpers/sound-classifier-harness';
 
 describe('model status', () => {
   it('is reported once while the model works', async () => {

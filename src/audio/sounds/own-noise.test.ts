@@ -1,6 +1,6 @@
+import { createClassScores } from '../../../test/helpers/class-scores';
 import {
   createAlarm,
-  createClassScores,
   DOG_SCORES,
   startClassifier,
 } from '../../../test/helpers/sound-classifier-harness';

@@ -1,8 +1,8 @@
 import { computeClassFloor } from './class-floors';
+import { ContinuousAlarmTracker } from './continuous-alarm-tracker';
 import { clampToUnit } from './feature-math';
 import type { WindowObservation } from './head-features';
 import type { SoundScore, SoundType } from './sound-classifier';
-import { getLevelDutyCycle } from './window-extractor';
 
 const MUSIC_CLASS_INDEX = 132;
 const MUSIC_SMOOTHING = 0.15;
@@ -18,17 +18,15 @@ const MUSICAL_TYPES: readonly SoundType[] = [
   'car_horn',
 ];
 
-/** "Telephone" and "Telephone bell ringing", which is how YAMNet scores a fire bell. */
-const BELL_CLASS_INDEXES = [383, 384];
-const MIN_BELL_SCORE = 0.4;
-const MIN_BELL_DUTY_CYCLE = 0.6;
-/** About 5.5 s. A telephone pauses after 2 s at most. */
-const FIRE_BELL_WINDOW_COUNT = 11;
-const FIRE_BELL_CONFIDENCE = 0.8;
+const CONTINUOUS_ALARM_CONFIDENCE = 0.8;
 
-/** "Alarm", "Buzzer", "Smoke detector", "Fire alarm" and "Car alarm". */
-const ALARM_CLASS_INDEXES = [382, 392, 393, 394, 304];
-/** The score of those classes at which the head's fire alarm confidence is unchanged. */
+/** "Buzzer", "Smoke detector" and "Fire alarm". */
+const SOUNDER_CLASS_INDEXES = [392, 393, 394];
+/** "Alarm", which is also the parent class of the next ones. */
+const ALARM_CLASS_INDEX = 382;
+/** "Telephone" and "Alarm clock". */
+const HOUSEHOLD_ALARM_CLASS_INDEXES = [383, 389];
+/** The alarm score at which the head's fire alarm confidence is unchanged. */
 const NEUTRAL_ALARM_SCORE = 0.15;
 const MAX_ALARM_ODDS_RATIO = 2.3;
 
@@ -37,8 +35,11 @@ function corroborateFireAlarm(
   confidence: number,
   { classScores }: WindowObservation,
 ): number {
+  const getMaxScore = (indexes: number[]): number =>
+    Math.max(...indexes.map(index => classScores[index]));
   const alarmScore = Math.max(
-    ...ALARM_CLASS_INDEXES.map(index => classScores[index]),
+    getMaxScore(SOUNDER_CLASS_INDEXES),
+    classScores[ALARM_CLASS_INDEX] - getMaxScore(HOUSEHOLD_ALARM_CLASS_INDEXES),
   );
   const weighted =
     confidence *
@@ -49,14 +50,14 @@ function corroborateFireAlarm(
 /** Adds to the head's scores what its short context and its few real recordings cannot teach it. */
 export class ScoreAdjuster {
   private musicAverage = 0;
-  private bellWindowCount = 0;
+  private readonly alarmTracker = new ContinuousAlarmTracker();
 
   adjustScores(
     scores: SoundScore[],
     observation: WindowObservation,
   ): SoundScore[] {
     const musicFactor = this.trackMusic(observation);
-    const isFireBell = this.trackBell(observation);
+    this.alarmTracker.addWindow(scores, observation);
     return scores.map(({ type, confidence }) => {
       const isFireAlarm = type === 'fire_alarm';
       const headConfidence = isFireAlarm
@@ -67,7 +68,9 @@ export class ScoreAdjuster {
         confidence: Math.max(
           headConfidence * (MUSICAL_TYPES.includes(type) ? musicFactor : 1),
           computeClassFloor(type, observation, scores),
-          isFireAlarm && isFireBell ? FIRE_BELL_CONFIDENCE : 0,
+          isFireAlarm && this.alarmTracker.isAlarmSounding()
+            ? CONTINUOUS_ALARM_CONFIDENCE
+            : 0,
         ),
       };
     });
@@ -82,17 +85,5 @@ export class ScoreAdjuster {
         (FULL_MUSIC_AVERAGE - MIN_MUSIC_AVERAGE),
     );
     return 1 - musicShare / 2;
-  }
-
-  /** Returns whether a bell has rung without a pause for longer than a telephone does. */
-  private trackBell({
-    classScores,
-    signalFeatures,
-  }: WindowObservation): boolean {
-    const isRinging =
-      getLevelDutyCycle(signalFeatures) >= MIN_BELL_DUTY_CYCLE &&
-      BELL_CLASS_INDEXES.some(index => classScores[index] >= MIN_BELL_SCORE);
-    this.bellWindowCount = isRinging ? this.bellWindowCount + 1 : 0;
-    return this.bellWindowCount >= FIRE_BELL_WINDOW_COUNT;
   }
 }

@@ -1,6 +1,7 @@
 import type { AudioChunk, Microphone } from '../microphone/microphone';
 import { InferenceScheduler } from './inference-scheduler';
 import {
+  computeMeanLevelDbfs,
   createModelInput,
   WINDOW_CHUNK_COUNT,
   WINDOW_SAMPLE_COUNT,
@@ -16,6 +17,7 @@ import {
 export interface AnalysisWindow {
   modelInput: Float32Array;
   signalFeatures: number[];
+  levelDbfs: number;
   endSampleIndex: number;
 }
 
@@ -66,6 +68,7 @@ export class WindowExtractor {
         ...computeToneFeatures(frameSpectra, chunkSpectra),
         ...computeRhythmFeatures(frameSpectra),
       ],
+      levelDbfs: computeMeanLevelDbfs(this.chunkLevelsDbfs),
       endSampleIndex,
     };
   }

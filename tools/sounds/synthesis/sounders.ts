@@ -79,25 +79,48 @@ export function synthesizeLowFrequencyAlarm(
   });
 }
 
-/** A buzzing horn: many harmonics of a low pitch under one resonance. */
+/** Many harmonics of a low pitch, under one resonance of the horn. */
+function drawBuzzTimbre(
+  random: SeededRandom,
+  minResonanceHz: number,
+  maxResonanceHz: number,
+): { pitchHz: number; harmonics: number[] } {
+  const pitchHz = drawLogUniform(random, 100, 520);
+  const resonanceHz = random.drawFloat(minResonanceHz, maxResonanceHz);
+  const bandwidthHz = random.drawFloat(200, 900);
+  const harmonics = Array.from({ length: 6000 / pitchHz }, (_, index) => {
+    const distance = ((index + 1) * pitchHz - resonanceHz) / bandwidthHz;
+    return random.drawFloat(0.4, 1) / (1 + distance ** 2);
+  });
+  return { pitchHz, harmonics };
+}
+
+/** A shrill buzzing horn that sounds in T3, in even pulses or continuously. */
 export function synthesizeFireHorn(
   random: SeededRandom,
   durationMs = DURATION_MS,
 ): Float32Array {
-  const pitchHz = drawLogUniform(random, 100, 520);
-  const resonanceHz = random.drawFloat(1800, 3500);
-  const bandwidthHz = random.drawFloat(200, 900);
   return synthesizeTone({
     durationMs,
-    pitchHz,
-    harmonics: Array.from({ length: 6000 / pitchHz }, (_, index) => {
-      const distance = ((index + 1) * pitchHz - resonanceHz) / bandwidthHz;
-      return random.drawFloat(0.4, 1) / (1 + distance ** 2);
-    }),
+    ...drawBuzzTimbre(random, 1800, 3500),
     gate: drawGate(
       random,
       random.drawItem([T3_SEGMENTS_MS, T3_SEGMENTS_MS, [250, 250], [1, 0]]),
     ),
+  });
+}
+
+/** A large or distant horn in march time: 60 to 120 even pulses a minute. One pulse resembles a car horn. */
+export function synthesizeMarchTimeHorn(
+  random: SeededRandom,
+  durationMs = 6000,
+): Float32Array {
+  const periodMs = random.drawFloat(500, 1000);
+  const onMs = periodMs * random.drawFloat(0.45, 0.65);
+  return synthesizeTone({
+    durationMs,
+    ...drawBuzzTimbre(random, 400, 1800),
+    gate: createGate([onMs, periodMs - onMs]),
   });
 }
 
