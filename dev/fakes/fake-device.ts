@@ -1,4 +1,5 @@
 import { createNanoEvents } from 'nanoevents';
+import type { HostInstance } from 'react-native';
 import type {
   AppLifecycle,
   AppLifecycleEvents,
@@ -87,6 +88,11 @@ export class FakeScreenLock implements ScreenLock {
 
 export class FakeScreenReader implements ScreenReader {
   readonly announcements: string[] = [];
+  focusedView: HostInstance | null = null;
+
+  moveFocus(view: HostInstance): void {
+    this.focusedView = view;
+  }
 
   announceMessage(message: string): void {
     this.announcements.push(message);

@@ -8,5 +8,6 @@ export function createScreenReader(): ScreenReader {
       AccessibilityInfo.announceForAccessibilityWithOptions(message, {
         queue: true,
       }),
+    moveFocus: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
   };
 }

@@ -1,3 +1,4 @@
+import type { HostInstance } from 'react-native';
 import type { Subscribable, Unsubscribe } from './events';
 
 export type PlatformName = 'ios' | 'android';
@@ -29,6 +30,7 @@ export interface TextClipboard {
 export interface ScreenReader {
   /** Speaks and brailles `message` after pending output. Does nothing without a screen reader. */
   announceMessage(message: string): void;
+  moveFocus(view: HostInstance): void;
 }
 
 /** Both calls resolve when the user cancels the sheet. */

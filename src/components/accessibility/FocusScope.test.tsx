@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { renderTestApp } from '../../../test/render-test-app';
 import { FLASH_DURATION_MS } from '../../alerts/alert-outputs';
 import { FOCUS_DELAY_MS } from './FocusScope';
@@ -18,8 +17,8 @@ async function pressControl(app, role, name) {
   await advanceMs(app, FOCUS_DELAY_MS);
 }
 
-function getFocusedProps() {
-  return AccessibilityInfo.sendAccessibilityEvent.mock.lastCall[0].props;
+function getFocusedProps({ screenReader }) {
+  return screenReader.focusedView.props;
 }
 
 it('starts a tab at its heading', async () => {
@@ -27,7 +26,7 @@ it('starts a tab at its heading', async () => {
 
   await pressControl(app, 'tab', 'Boost');
 
-  expect(getFocusedProps().children).toBe('Boost');
+  expect(getFocusedProps(app).children).toBe('Boost');
 });
 
 it('moves to the heading of a sheet that opens', async () => {
@@ -35,7 +34,7 @@ it('moves to the heading of a sheet that opens', async () => {
 
   await pressControl(app, 'button', LANGUAGE_CHIP);
 
-  expect(getFocusedProps().children).toBe('Caption language');
+  expect(getFocusedProps(app).children).toBe('Caption language');
 });
 
 it('returns to the control that opened a sheet', async () => {
@@ -44,7 +43,7 @@ it('returns to the control that opened a sheet', async () => {
 
   await pressControl(app, 'button', 'Close');
 
-  expect(getFocusedProps().accessibilityLabel).toMatch(LANGUAGE_CHIP);
+  expect(getFocusedProps(app).accessibilityLabel).toMatch(LANGUAGE_CHIP);
 });
 
 it('moves to an alarm that covers a sheet', async () => {
@@ -57,7 +56,7 @@ it('moves to an alarm that covers a sheet', async () => {
   await advanceMs(app, FLASH_DURATION_MS);
   await advanceMs(app, FOCUS_DELAY_MS);
 
-  expect(getFocusedProps().children).toBe('Fire alarm');
+  expect(getFocusedProps(app).children).toBe('Fire alarm');
 });
 
 it('returns to the heading when the last pressed control is gone', async () => {
@@ -67,7 +66,7 @@ it('returns to the heading when the last pressed control is gone', async () => {
 
   await pressControl(app, 'tab', 'Listen');
 
-  expect(getFocusedProps().children).toBe('Saylight');
+  expect(getFocusedProps(app).children).toBe('Saylight');
 });
 
 it('moves to the field of the reply bar', async () => {
@@ -76,5 +75,5 @@ it('moves to the field of the reply bar', async () => {
 
   await pressControl(app, 'button', 'Reply');
 
-  expect(getFocusedProps().placeholder).toBe('Type a reply');
+  expect(getFocusedProps(app).placeholder).toBe('Type a reply');
 });

@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type RefObject,
 } from 'react';
-import { AccessibilityInfo, type HostInstance } from 'react-native';
+import type { HostInstance } from 'react-native';
 import { useServices } from '../../services/services-context';
 import { useIsInert } from './InertRegion';
 
@@ -28,7 +28,7 @@ export const FocusScopeContext = createContext<FocusTargets | null>(null);
  * target, which is usually a `ScopeHeading`.
  */
 export function FocusScope({ children }: PropsWithChildren): ReactElement {
-  const { clock } = useServices();
+  const { clock, screenReader } = useServices();
   const isInert = useIsInert();
   const initialTargetRef = useRef<HostInstance>(null);
   // Holds the control's own ref, which React clears when the control unmounts.
@@ -43,11 +43,10 @@ export function FocusScope({ children }: PropsWithChildren): ReactElement {
     return clock.setTimeout(() => {
       const target = openerRef?.current ?? initialTargetRef.current;
       if (target !== null) {
-        // react-native-web has no sendAccessibilityEvent.
-        AccessibilityInfo.sendAccessibilityEvent?.(target, 'focus');
+        screenReader.moveFocus(target);
       }
     }, FOCUS_DELAY_MS);
-  }, [clock, isInert]);
+  }, [clock, screenReader, isInert]);
 
   const targets = useMemo<FocusTargets>(
     () => ({
