@@ -100,6 +100,31 @@ test('renames a speaker with a long press', async ({ page }) => {
   await expect(page.getByTestId('speaker-label')).toHaveText('Mom');
 });
 
+test('asks before the back action discards a typed name', async ({ page }) => {
+  await openApp(page, { scenario: 'listen-silent' });
+  await emitFinal(page, 'Hello there');
+  await page.getByText('Speaker 1').click({ delay: 1_500 });
+  await page.getByRole('textbox').fill('Mom');
+
+  await page.keyboard.press('Escape');
+  await getButton(
+    page.getByRole('dialog', { name: 'Discard your changes?' }),
+    'Cancel',
+  ).click();
+
+  await expect(page.getByRole('textbox')).toHaveValue('Mom');
+});
+
+test('keeps 46 pt for a caption with a word wider than its bubble', async ({
+  page,
+}) => {
+  await openApp(page, { scenario: 'listen-silent', fontSize: 'XXL' });
+
+  await emitFinal(page, 'Take hydrochlorothiazide');
+
+  await expect(page.getByTestId('caption-text')).toHaveCSS('font-size', '46px');
+});
+
 test('discards a conversation on request when auto-save is off', async ({
   page,
 }) => {

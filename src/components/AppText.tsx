@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorToken } from '../theme/palettes';
 import { useTheme } from '../theme/theme-context';
 import {
@@ -32,6 +32,9 @@ export function useTextStyle({
   return {
     color: palette[color],
     fontFamily: FONT_FAMILIES[weight],
+    // iOS selects the family's upright face without it; Android would look for another file.
+    fontStyle:
+      weight === 'italic' && Platform.OS === 'ios' ? 'italic' : 'normal',
     fontSize,
     lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
   };

@@ -69,6 +69,10 @@ export function measureScreen(): MeasuredScreen {
     const scale =
       paragraph.getBoundingClientRect().height / paragraph.offsetHeight;
     const fontSizePt = parseFloat(getComputedStyle(parent).fontSize) * scale;
+    // A caption keeps the size that the user chose, so a word wider than its bubble has to break.
+    const isCaption = paragraph.matches(
+      '[data-testid=caption-text], [data-testid=partial-text]',
+    );
     const range = document.createRange();
     const words = [...node.data.matchAll(wordPattern)].map(match => {
       range.setStart(node, match.index);
@@ -95,7 +99,7 @@ export function measureScreen(): MeasuredScreen {
           ),
         )
         .map(({ word }) => word)
-        .filter(word => !unspacedPattern.test(word)),
+        .filter(word => !isCaption && !unspacedPattern.test(word)),
       containers: listContainers(parent),
     };
   }

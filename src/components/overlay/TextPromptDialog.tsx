@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
+import { useBackHandler } from '../use-back-handler';
 import { useTypedText } from '../use-typed-text';
+import { ConfirmDialog } from './ConfirmDialog';
 import { Dialog } from './Dialog';
 
 interface PromptFormProps {
@@ -25,6 +27,11 @@ function PromptForm({
 }: PromptFormProps): ReactElement {
   const { t } = useTranslation();
   const field = useTypedText(initialValue, maxLength);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  // One back action too many, meant for the keyboard, must not lose what was typed.
+  useBackHandler(() =>
+    field.value === initialValue ? onClose() : setIsConfirmingDiscard(true),
+  );
 
   function submitForm(): void {
     const text = field.submitValue();
@@ -55,6 +62,16 @@ function PromptForm({
         variant="secondary"
         onPress={onClose}
       />
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          title={t('common.discardChanges.title')}
+          body={t('common.discardChanges.body')}
+          confirmLabel={t('common.discardChanges.confirm')}
+          isDestructive
+          onConfirm={onClose}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </>
   );
 }

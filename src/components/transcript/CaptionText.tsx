@@ -2,14 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { isRightToLeft } from '../../text/text-direction';
 import type { TextRange } from '../../text/text-matches';
-import { fitFontSizePt } from '../../theme/fit-font-size';
 import { AppText } from '../AppText';
 import { HighlightedText } from '../HighlightedText';
-import { useViewport } from '../use-viewport';
-
-const BUBBLE_WIDTH_RATIO = 0.94;
-/** The screen margins, and the bubble's padding and outline. */
-const BUBBLE_MARGINS_PT = 66;
 
 interface CaptionTextProps {
   text: string;
@@ -24,6 +18,7 @@ const styles = StyleSheet.create({
   rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
 });
 
+/** Always at `sizePt`: a word that is wider than the bubble continues on the next line. */
 export function CaptionText({
   text,
   sizePt,
@@ -32,12 +27,10 @@ export function CaptionText({
   isOnPrimary = false,
   isSelectable = false,
 }: CaptionTextProps): ReactElement {
-  const { width } = useViewport();
-  const textWidthPt = width * BUBBLE_WIDTH_RATIO - BUBBLE_MARGINS_PT;
   return (
     <AppText
       testID={isPartial ? 'partial-text' : 'caption-text'}
-      sizePt={fitFontSizePt(text, sizePt, textWidthPt)}
+      sizePt={sizePt}
       weight={isPartial ? 'italic' : 'regular'}
       color={isOnPrimary ? 'onPrimary' : 'text'}
       selectable={isSelectable}

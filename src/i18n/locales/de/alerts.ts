@@ -156,7 +156,7 @@ export const alerts: Translation<'alerts'> = {
   channels: {
     alarm: 'Feuer- und Gasalarm',
     siren: 'Sirenen',
-    status: 'Erkennung gestoppt',
+    status: 'Zuhören gestoppt',
     baby: 'Baby',
     door: 'Tür',
     ringing: 'Telefon und Wecker',

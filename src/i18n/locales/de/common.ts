@@ -28,6 +28,11 @@ export const common: Translation<'common'> = {
     empty: 'Das Feld darf nicht leer sein.',
     tooLong: 'Verwenden Sie höchstens {{maxLength}} Zeichen.',
   },
+  discardChanges: {
+    title: 'Änderung verwerfen?',
+    body: 'Ihre Eingabe ist noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+  },
   captureNotice: {
     channelName: 'Mikrofon in Verwendung',
     title: 'Saylight hört zu',

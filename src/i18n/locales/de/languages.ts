@@ -18,7 +18,8 @@ export const languages: Translation<'languages'> = {
     add: 'Fügen Sie unter Tastaturen diese Sprache hinzu.',
     enable:
       'Aktivieren Sie die Diktierfunktion und bleiben Sie während des Ladens im WLAN.',
-    choose: 'Wählen Sie die Sprache danach hier aus.',
+    choose:
+      'Wählen Sie die Sprache danach hier aus. Fehlt sie weiterhin, erkennt dieses Telefon sie nicht offline.',
   },
   noMatch: 'Keine Sprache passt. Versuchen Sie eine andere Schreibweise.',
   none: 'Dieses Telefon erkennt Sprache nicht offline. Ein Update des Systems kann das ändern.',

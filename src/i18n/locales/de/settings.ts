@@ -52,7 +52,7 @@ export const settings: Translation<'settings'> = {
     pending: 'Wird gelöscht …',
     failedTitle: 'Nicht alles wurde gelöscht',
     failedBody:
-      'Einige Daten sind noch auf diesem Telefon. Versuchen Sie es erneut. Hilft das nicht, starten Sie zuerst Ihr Telefon neu.',
+      'Einige Daten sind noch auf diesem Telefon, und die Signale sind aus. Versuchen Sie es erneut. Hilft das nicht, starten Sie zuerst Ihr Telefon neu.',
   },
   about: {
     title: 'Über die App',

@@ -148,7 +148,7 @@ export const alerts = {
   channels: {
     alarm: 'Fire and gas alarms',
     siren: 'Sirens',
-    status: 'Alerts have stopped',
+    status: 'Listening has stopped',
     baby: 'Baby',
     door: 'Door',
     ringing: 'Phones and timers',

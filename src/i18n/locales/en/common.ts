@@ -26,6 +26,11 @@ export const common = {
     empty: 'This can’t be empty.',
     tooLong: 'Use at most {{maxLength}} characters.',
   },
+  discardChanges: {
+    title: 'Discard your changes?',
+    body: 'What you typed has not been saved.',
+    confirm: 'Discard',
+  },
   captureNotice: {
     channelName: 'Microphone in use',
     title: 'Saylight is listening',

@@ -15,7 +15,8 @@ export const languages = {
     open: 'Open Settings, then General, then Keyboard.',
     add: 'Under Keyboards, add this language.',
     enable: 'Turn on Enable Dictation, and stay on Wi-Fi while it downloads.',
-    choose: 'Come back here and choose it.',
+    choose:
+      'Come back here and choose it. If it still isn’t installed, this phone can’t caption it offline.',
   },
   noMatch: 'No language matches. Try another spelling.',
   none: 'This phone has no offline speech recognition. A system update may add it.',

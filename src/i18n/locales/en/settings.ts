@@ -49,7 +49,7 @@ export const settings = {
     pending: 'Deleting…',
     failedTitle: 'Couldn’t delete everything',
     failedBody:
-      'Some data is still on this phone. Try again. If it keeps failing, restart your phone first.',
+      'Some data is still on this phone, and sound alerts are off. Try again. If it keeps failing, restart your phone first.',
   },
   about: {
     title: 'About',
