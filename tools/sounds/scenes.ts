@@ -22,11 +22,14 @@ export function scaleToLevel(
   let energy = 0;
   let maxEnergy = 1e-12;
   for (let index = 0; index < audio.length; index++) {
-    energy += audio[index] ** 2;
+    energy += audio[index] * audio[index];
     if (index >= SAMPLE_RATE_HZ) {
-      energy -= audio[index - SAMPLE_RATE_HZ] ** 2;
+      const oldestSample = audio[index - SAMPLE_RATE_HZ];
+      energy -= oldestSample * oldestSample;
     }
-    maxEnergy = Math.max(maxEnergy, energy);
+    if (energy > maxEnergy) {
+      maxEnergy = energy;
+    }
   }
   const gain = 10 ** (levelDbfs / 20) / Math.sqrt(maxEnergy / SAMPLE_RATE_HZ);
   return audio.map(sample => sample * gain);

@@ -5,6 +5,9 @@ import {
 import { INT16_FULL_SCALE } from '../../../src/audio/level';
 import type { SeededRandom } from '../../audio/seeded-random';
 
+// In Jest's sandbox, looking up the global Math for each sample costs more than the synthesis.
+const { cos, exp, floor, max, min, PI, round, sin } = Math;
+
 const NYQUIST_HZ = SAMPLE_RATE_HZ / 2;
 const SAMPLE_MS = 1000 / SAMPLE_RATE_HZ;
 /** Smooths gate edges over about 2 ms, as a loudspeaker does. */
@@ -27,7 +30,7 @@ export function addAudio(
   gain = 1,
 ): Float32Array {
   const offset = convertMsToSamples(startMs);
-  const sampleCount = Math.min(source.length, target.length - offset);
+  const sampleCount = min(source.length, target.length - offset);
   for (let index = 0; index < sampleCount; index++) {
     target[offset + index] += gain * source[index];
   }
@@ -37,11 +40,8 @@ export function addAudio(
 export function convertToPcm(audio: Float32Array): Int16Array {
   const pcm = new Int16Array(audio.length);
   for (let index = 0; index < audio.length; index++) {
-    const sample = Math.round(audio[index] * INT16_FULL_SCALE);
-    pcm[index] = Math.max(
-      -INT16_FULL_SCALE,
-      Math.min(INT16_FULL_SCALE - 1, sample),
-    );
+    const sample = round(audio[index] * INT16_FULL_SCALE);
+    pcm[index] = max(-INT16_FULL_SCALE, min(INT16_FULL_SCALE - 1, sample));
   }
   return pcm;
 }
@@ -95,15 +95,15 @@ export function synthesizeTone({
   for (let index = 0; index < audio.length; index++) {
     const timeMs = index * SAMPLE_MS;
     const frequencyHz = typeof pitchHz === 'number' ? pitchHz : pitchHz(timeMs);
-    phase += (2 * Math.PI * frequencyHz) / SAMPLE_RATE_HZ;
+    phase += (2 * PI * frequencyHz) / SAMPLE_RATE_HZ;
     amplitude += GATE_SMOOTHING * (gate(timeMs) - amplitude);
-    const harmonicCount = Math.min(
+    const harmonicCount = min(
       harmonics.length,
-      Math.floor(NYQUIST_HZ / frequencyHz),
+      floor(NYQUIST_HZ / frequencyHz),
     );
     let sum = 0;
     for (let order = 1; order <= harmonicCount && amplitude > 1e-5; order++) {
-      sum += harmonics[order - 1] * Math.sin(order * phase);
+      sum += harmonics[order - 1] * sin(order * phase);
     }
     audio[index] = amplitude * sum;
   }
@@ -127,10 +127,10 @@ export function synthesizeResonance(
     if (frequencyHz >= NYQUIST_HZ) {
       continue;
     }
-    const angle = (2 * Math.PI * frequencyHz) / SAMPLE_RATE_HZ;
-    const radius = Math.exp(-SAMPLE_MS / decayMs);
-    const inputGain = amplitude * Math.sin(angle);
-    const feedback = 2 * radius * Math.cos(angle);
+    const angle = (2 * PI * frequencyHz) / SAMPLE_RATE_HZ;
+    const radius = exp(-SAMPLE_MS / decayMs);
+    const inputGain = amplitude * sin(angle);
+    const feedback = 2 * radius * cos(angle);
     let previous = 0;
     let beforePrevious = 0;
     for (let index = 0; index < audio.length; index++) {
@@ -170,7 +170,7 @@ export function synthesizeRoomResponse(
 ): Float32Array {
   const decaySampleCount = convertMsToSamples(decayMs);
   const response = applyLowPass(synthesizeNoise(600, random), 0.3).map(
-    (sample, index) => tailGain * sample * Math.exp(-index / decaySampleCount),
+    (sample, index) => tailGain * sample * exp(-index / decaySampleCount),
   );
   response[0] = 1;
   return response;
