@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
   useMemo,
@@ -7,10 +7,8 @@ import {
   type ReactElement,
 } from 'react';
 import { View } from 'react-native';
-import { SegmentOptionsSheet } from '../../components/corrections/SegmentOptionsSheet';
-import { TranscriptRow } from '../../components/transcript/TranscriptRow';
+import { TranscriptEntryList } from '../../components/transcript/TranscriptEntryList';
 import type {
-  Segment,
   Session,
   TranscriptEntry,
 } from '../../storage/transcript-records';
@@ -35,7 +33,6 @@ export function TranscriptList({
   header,
 }: TranscriptListProps): ReactElement {
   const listRef = useRef<FlashListRef<TranscriptEntry>>(null);
-  const [segmentId, setSegmentId] = useState<string | null>(null);
   const [initialIndex] = useState(() =>
     entries.findIndex(({ id }) => id === initialSegmentId),
   );
@@ -43,7 +40,6 @@ export function TranscriptList({
     () => findMatchingIndexes(entries, query),
     [entries, query],
   );
-  const openOptions = useCallback(({ id }: Segment) => setSegmentId(id), []);
   const findHighlights = useCallback(
     (text: string) => findSubstringMatches(text, query),
     [query],
@@ -51,21 +47,12 @@ export function TranscriptList({
 
   return (
     <View className="w-full max-w-content flex-1 self-center">
-      <FlashList
+      <TranscriptEntryList
         ref={listRef}
         testID="transcript-list"
         data={entries}
-        keyExtractor={entry => entry.id}
-        getItemType={entry => entry.kind}
-        renderItem={({ item }) => (
-          <TranscriptRow
-            entry={item}
-            sessionId={session.id}
-            sessionStartEpochMs={Date.parse(session.startedAt)}
-            findHighlights={findHighlights}
-            onPress={openOptions}
-          />
-        )}
+        session={session}
+        findHighlights={findHighlights}
         ListHeaderComponent={header}
         initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
       />
@@ -75,13 +62,6 @@ export function TranscriptList({
           onMatchSelect={matchIndex =>
             listRef.current?.scrollToIndex({ index: matchIndexes[matchIndex] })
           }
-        />
-      )}
-      {segmentId !== null && (
-        <SegmentOptionsSheet
-          sessionId={session.id}
-          segmentId={segmentId}
-          onClose={() => setSegmentId(null)}
         />
       )}
     </View>

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +7,7 @@ import { selectVisibleEntries } from '../../../captions/caption-selectors';
 import { pinChanged } from '../../../captions/captions-slice';
 import { Button } from '../../../components/Button';
 import { RenameSpeakerDialog } from '../../../components/corrections/RenameSpeakerDialog';
-import { SegmentOptionsSheet } from '../../../components/corrections/SegmentOptionsSheet';
-import { TranscriptRow } from '../../../components/transcript/TranscriptRow';
+import { TranscriptEntryList } from '../../../components/transcript/TranscriptEntryList';
 import { selectKeywordMatcher } from '../../../keywords/keyword-matcher';
 import type {
   Segment,
@@ -43,51 +42,28 @@ export function CaptionList({ session }: { session: Session }): ReactElement {
   const findKeywords = useAppSelector(selectKeywordMatcher);
   const listRef = useRef<FlashListRef<TranscriptEntry>>(null);
   const scrollProps = usePinnedScroll(listRef);
-  const [segmentId, setSegmentId] = useState<string | null>(null);
   const [speakerId, setSpeakerId] = useState<string | null>(null);
 
-  const openOptions = useCallback(({ id }: Segment) => setSegmentId(id), []);
   const openRename = useCallback(
     (segment: Segment) => setSpeakerId(segment.speakerId),
     [],
   );
-  // A new `renderItem` makes FlashList render every cell again.
-  const renderEntry = useCallback(
-    ({ item }: { item: TranscriptEntry }) => (
-      <TranscriptRow
-        entry={item}
-        sessionId={session.id}
-        sessionStartEpochMs={Date.parse(session.startedAt)}
-        findHighlights={findKeywords}
-        onPress={openOptions}
-        onLongPress={openRename}
-      />
-    ),
-    [session, findKeywords, openOptions, openRename],
-  );
 
   return (
     <View className="flex-1">
-      <FlashList
+      <TranscriptEntryList
         ref={listRef}
         testID="caption-list"
         data={entries}
-        keyExtractor={entry => entry.id}
-        getItemType={entry => entry.kind}
-        renderItem={renderEntry}
+        session={session}
+        findHighlights={findKeywords}
+        onSegmentLongPress={openRename}
         ListFooterComponent={PartialBubble}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         {...scrollProps}
       />
       <JumpToLatestButton />
-      {segmentId !== null && (
-        <SegmentOptionsSheet
-          sessionId={session.id}
-          segmentId={segmentId}
-          onClose={() => setSegmentId(null)}
-        />
-      )}
       {speakerId !== null && (
         <RenameSpeakerDialog
           sessionId={session.id}
