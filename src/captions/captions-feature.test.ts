@@ -4,7 +4,14 @@ import {
   readStoredSessions,
   startCaptioning,
 } from '../../test/helpers/caption-harness';
-import { selectVisibleEntries } from './caption-selectors';
+import {
+  correctionUndone,
+  speakersMerged,
+} from '../transcripts/transcripts-slice';
+import {
+  selectLiveTranscript,
+  selectVisibleEntries,
+} from './caption-selectors';
 import { stopCaptions } from './caption-thunks';
 import { addTypedReply, clearScreen } from './live-entries';
 
@@ -44,6 +51,28 @@ describe('speaker labels', () => {
 
     expect(new Set(app.getLiveLabels()).size).toBe(3);
     expect((await readStoredSessions(app))[0].texts).toHaveLength(13);
+  });
+
+  it('undoes a live merge for the segments that followed it too', async () => {
+    const app = await startCaptioning();
+    await app.speakText('Hello', 1);
+    await app.speakText('Hello', 2);
+    const { session, speakers } = selectLiveTranscript(app.store.getState())!;
+    const [targetId, sourceId] = speakers.map(({ id }) => id);
+    app.store.dispatch(
+      speakersMerged({ sessionId: session.id, sourceId, targetId }),
+    );
+    await app.speakText('Hello', 1);
+    await app.speakText('Hello', 2);
+
+    app.store.dispatch(correctionUndone({ sessionId: session.id }));
+
+    expect(app.getLiveLabels()).toEqual([
+      'Speaker 1',
+      'Speaker 2',
+      'Speaker 1',
+      'Speaker 2',
+    ]);
   });
 
   it('stores the text of a segment whose embedding fails', async () => {

@@ -1,6 +1,6 @@
 import { convertSamplesToMs } from '../audio/audio-format';
 import type { Embedding } from '../audio/embedding/speaker-embedder';
-import { SpeakerTracker } from '../speakers/speaker-assignment';
+import { resolveMerges, SpeakerTracker } from '../speakers/speaker-assignment';
 import type { Speaker } from '../storage/transcript-records';
 import { SerialQueue } from '../services/serial-queue';
 import type { FeatureApi } from '../store/types';
@@ -54,13 +54,20 @@ export class SpeakerLabeler {
     if (transcript === undefined) {
       return null;
     }
-    tracker.setMerges(transcript.merges);
-    const colorIndex = tracker.assignSpeaker(
+    const { merges, lastCorrection } = transcript;
+    tracker.setMerges(merges);
+    const voiceIndex = tracker.assignVoice(
       embedding,
       convertSamplesToMs(audio.length),
     );
+    const colorIndex = resolveMerges(voiceIndex, merges);
+    const isDueToLastMerge =
+      lastCorrection !== null &&
+      resolveMerges(voiceIndex, lastCorrection.previousMerges) !== colorIndex;
     const speaker = findOrCreateSpeaker(transcript, colorIndex);
-    dispatch(speakerAssigned({ sessionId, segmentId, speaker }));
+    dispatch(
+      speakerAssigned({ sessionId, segmentId, speaker, isDueToLastMerge }),
+    );
     return speaker;
   }
 }

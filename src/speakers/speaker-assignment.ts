@@ -37,6 +37,18 @@ export function describeSpeaker(
   };
 }
 
+export function resolveMerges(
+  colorIndex: number,
+  merges: Record<number, number>,
+): number {
+  let resolvedIndex = colorIndex;
+  // No chain is longer than the speaker count; the bound also terminates a cycle.
+  for (let step = 0; step < MAX_SPEAKER_COUNT; step++) {
+    resolvedIndex = merges[resolvedIndex] ?? resolvedIndex;
+  }
+  return resolvedIndex;
+}
+
 function findClosestSpeaker(
   speakers: TrackedSpeaker[],
   embedding: Embedding,
@@ -67,10 +79,14 @@ export class SpeakerTracker {
 
   /** Returns the color index of the speaker of a segment with `durationMs` of audio. */
   assignSpeaker(embedding: Embedding, durationMs: number): number {
-    const colorIndex = this.matchesProfile(embedding)
+    return resolveMerges(this.assignVoice(embedding, durationMs), this.merges);
+  }
+
+  /** Like `assignSpeaker`, but returns the voice's own color index, before merges. */
+  assignVoice(embedding: Embedding, durationMs: number): number {
+    return this.matchesProfile(embedding)
       ? USER_COLOR_INDEX
       : this.assignOtherSpeaker(embedding, durationMs);
-    return this.resolveMerges(colorIndex);
   }
 
   /**
@@ -117,8 +133,10 @@ export class SpeakerTracker {
   }
 
   private isMergedIntoUser({ colorIndex }: TrackedSpeaker): boolean {
-    return describeSpeaker(this.resolveMerges(colorIndex), this.hasProfile)
-      .isUser;
+    return describeSpeaker(
+      resolveMerges(colorIndex, this.merges),
+      this.hasProfile,
+    ).isUser;
   }
 
   private addSpeaker(embedding: Embedding): number {
@@ -130,14 +148,5 @@ export class SpeakerTracker {
   private updateMean(speaker: TrackedSpeaker, embedding: Embedding): number {
     speaker.embeddingSum = addVectors(speaker.embeddingSum, embedding);
     return speaker.colorIndex;
-  }
-
-  private resolveMerges(colorIndex: number): number {
-    let resolvedIndex = colorIndex;
-    // No chain is longer than the speaker count; the bound also terminates a cycle.
-    for (let step = 0; step < MAX_SPEAKER_COUNT; step++) {
-      resolvedIndex = this.merges[resolvedIndex] ?? resolvedIndex;
-    }
-    return resolvedIndex;
   }
 }

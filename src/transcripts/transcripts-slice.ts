@@ -135,17 +135,21 @@ const transcriptsSlice = createSlice({
     }),
 
     /** The automatic label. It never replaces one that the user has set meanwhile. */
-    speakerAssigned: updateSegment<{ speaker: Speaker }>(
-      (segment, { speaker }, transcript) => {
-        if (segment.speakerId !== null) {
-          return;
-        }
-        if (findSpeaker(transcript, speaker.id) === null) {
-          transcript.speakers.push(speaker);
-        }
-        segment.speakerId = speaker.id;
-      },
-    ),
+    speakerAssigned: updateSegment<{
+      speaker: Speaker;
+      isDueToLastMerge?: boolean;
+    }>((segment, { speaker, isDueToLastMerge }, transcript) => {
+      if (segment.speakerId !== null) {
+        return;
+      }
+      if (findSpeaker(transcript, speaker.id) === null) {
+        transcript.speakers.push(speaker);
+      }
+      segment.speakerId = speaker.id;
+      if (isDueToLastMerge) {
+        transcript.lastCorrection?.segmentIds.push(segment.id);
+      }
+    }),
     speakerRenamed: updateTranscript<{ speakerId: string; label: string }>(
       (transcript, { speakerId, label }) => {
         const speaker = findSpeaker(transcript, speakerId);
