@@ -32,7 +32,9 @@ export function setFormatLocale(
 }
 
 export function formatDate(epochMs: number, style: DateStyle): string {
-  return formats[style].format(epochMs);
+  const text = formats[style].format(epochMs);
+  // Hermes on Android formats the hour after midnight as 24, despite `h23`.
+  return style.startsWith('time') ? text.replace(/^24\b/, '00') : text;
 }
 
 /** Formats as `4:12` or `1:04:12`. */

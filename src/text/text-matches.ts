@@ -59,16 +59,19 @@ function findMatches(
   query: string,
   isBoundary: (text: string, index: number) => boolean,
 ): TextRange[] {
-  const needle = normalizeForSearch(query);
+  const normalizedQuery = normalizeForSearch(query);
   // Most texts have no match, and folding a whole text is far cheaper than mapping it.
-  if (needle === '' || !normalizeForSearch(original).includes(needle)) {
+  if (
+    normalizedQuery === '' ||
+    !normalizeForSearch(original).includes(normalizedQuery)
+  ) {
     return [];
   }
   const { text, sourceRanges } = getFoldedText(original);
   const matches: TextRange[] = [];
-  let start = text.indexOf(needle);
+  let start = text.indexOf(normalizedQuery);
   while (start !== -1) {
-    const end = start + needle.length;
+    const end = start + normalizedQuery.length;
     const isMatch = isBoundary(text, start) && isBoundary(text, end);
     if (isMatch) {
       matches.push({
@@ -76,7 +79,7 @@ function findMatches(
         end: sourceRanges[end - 1].end,
       });
     }
-    start = text.indexOf(needle, isMatch ? end : start + 1);
+    start = text.indexOf(normalizedQuery, isMatch ? end : start + 1);
   }
   return matches;
 }

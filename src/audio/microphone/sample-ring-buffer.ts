@@ -40,9 +40,10 @@ export class SampleRingBuffer {
     const firstIndex = Math.max(startIndex, this.startIndex);
     const sampleCount = Math.min(endIndex, this.endIndex) - firstIndex;
     const output = new Float32Array(Math.max(0, sampleCount));
+    // Metro's inline requires would make the import a call for every sample.
+    const fullScale = INT16_FULL_SCALE;
     for (let index = 0; index < sampleCount; index++) {
-      output[index] =
-        samples[(firstIndex + index) % capacity] / INT16_FULL_SCALE;
+      output[index] = samples[(firstIndex + index) % capacity] / fullScale;
     }
     return output;
   }
