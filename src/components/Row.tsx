@@ -18,6 +18,7 @@ export function Row({
   const { label, description } = content;
   return (
     <Touchable
+      role="button"
       label={description === undefined ? label : `${label}, ${description}`}
       onPress={onPress}
       className={ROW_CLASS_NAME}

@@ -16,6 +16,7 @@ function StopButton({ isListening }: { isListening: boolean }): ReactElement {
   const { isShort } = useViewport();
   return (
     <Touchable
+      role="button"
       label={t('listen.stop')}
       className="min-h-16 grow flex-row items-center justify-center gap-2.5 rounded-full bg-danger px-3"
       onPress={() => dispatch(stopCaptions())}
