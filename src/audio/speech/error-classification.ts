@@ -3,7 +3,7 @@ import type { RecognizerErrorReason } from './speech-recognizer';
 
 /**
  * - `benign`: silence, no match or a cancellation; the next task can start at once.
- * - `busy`: the service has not released the previous task yet, or is reconnecting.
+ * - `busy`: the service has not released the previous task yet.
  */
 export type ErrorClass = 'benign' | 'busy' | RecognizerErrorReason;
 
@@ -14,7 +14,6 @@ const ERROR_CLASSES: Record<string, Record<number, ErrorClass> | undefined> = {
     8: 'busy', // ERROR_RECOGNIZER_BUSY
     9: 'permissionDenied', // ERROR_INSUFFICIENT_PERMISSIONS
     10: 'busy', // ERROR_TOO_MANY_REQUESTS
-    11: 'busy', // ERROR_SERVER_DISCONNECTED
     12: 'languageUnavailable', // ERROR_LANGUAGE_NOT_SUPPORTED
     13: 'languageUnavailable', // ERROR_LANGUAGE_UNAVAILABLE
   },
