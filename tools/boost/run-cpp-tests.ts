@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { buildTarget, configureBuild } from './cmake-build';
 
+const TEST_TIMEOUT_MS = 600_000;
 const SANITIZERS_BY_VARIANT = { asan: 'address,undefined', tsan: 'thread' };
 
 for (const [variant, sanitizers] of Object.entries(SANITIZERS_BY_VARIANT)) {
@@ -14,7 +15,7 @@ for (const [variant, sanitizers] of Object.entries(SANITIZERS_BY_VARIANT)) {
   const { status } = spawnSync(
     path.join(directory, 'tests/audio_core_tests'),
     ['--gtest_brief=1', ...process.argv.slice(2)],
-    { stdio: 'inherit' },
+    { stdio: 'inherit', timeout: TEST_TIMEOUT_MS },
   );
   if (status !== 0) {
     process.exitCode = 1;
