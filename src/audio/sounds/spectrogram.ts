@@ -22,10 +22,12 @@ export function convertPowerToDb(power: number): number {
 }
 
 export function averageSpectra(spectra: Spectrum[]): Spectrum {
-  const mean = new Float32Array(BIN_COUNT);
+  // Metro's inline requires would make the import a call for every bin.
+  const binCount = BIN_COUNT;
+  const mean = new Float32Array(binCount);
   const weight = 1 / spectra.length;
   spectra.forEach(spectrum => {
-    for (let bin = 0; bin < BIN_COUNT; bin++) {
+    for (let bin = 0; bin < binCount; bin++) {
       mean[bin] += spectrum[bin] * weight;
     }
   });
