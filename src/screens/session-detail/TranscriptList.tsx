@@ -15,6 +15,7 @@ import type {
 import { findSubstringMatches } from '../../text/text-matches';
 import { findMatchingIndexes } from '../../transcripts/entries';
 import { MatchStepper } from './MatchStepper';
+import { useScrollToIndex } from './use-scroll-to-index';
 
 interface TranscriptListProps {
   session: Session;
@@ -33,6 +34,7 @@ export function TranscriptList({
   header,
 }: TranscriptListProps): ReactElement {
   const listRef = useRef<FlashListRef<TranscriptEntry>>(null);
+  const { handleLoad, scrollToIndex } = useScrollToIndex(listRef);
   const [initialIndex] = useState(() =>
     entries.findIndex(({ id }) => id === initialSegmentId),
   );
@@ -53,15 +55,14 @@ export function TranscriptList({
         data={entries}
         session={session}
         findHighlights={findHighlights}
+        onLoad={handleLoad}
         ListHeaderComponent={header}
         initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
       />
       {matchIndexes.length > 1 && (
         <MatchStepper
           matchCount={matchIndexes.length}
-          onMatchSelect={matchIndex =>
-            listRef.current?.scrollToIndex({ index: matchIndexes[matchIndex] })
-          }
+          onMatchSelect={matchIndex => scrollToIndex(matchIndexes[matchIndex])}
         />
       )}
     </View>
