@@ -7,9 +7,9 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AppShell } from './src/navigation/AppShell';
-import type { Services } from './src/services/services';
-import { ServicesContext } from './src/services/services-context';
-import type { AppStore } from './src/store/create-store';
+import type { Services } from './src/store/services';
+import { ServicesContext } from './src/store/services-context';
+import type { AppStore } from './src/app/create-store';
 import { useAppSelector } from './src/store/hooks';
 import { ThemeRoot } from './src/theme/ThemeRoot';
 

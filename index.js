@@ -5,7 +5,7 @@ import { App } from './App';
 import { name as appName } from './app.json';
 import { launchApp } from './src/app/launch-app';
 import { createDeviceServices } from './src/native/create-device-services';
-import { createStore } from './src/store/create-store';
+import { createStore } from './src/app/create-store';
 
 // The store belongs to the process, not to a screen, so listening continues without one.
 const services = createDeviceServices();

@@ -4,10 +4,10 @@ import {
   FONT_SIZES,
   STORED_PREFERENCES,
   THEME_NAMES,
-} from '../src/preferences/preferences';
+} from '../src/features/preferences/preferences';
 import { systemClock } from '../src/services/clock';
 import { readSettings } from '../src/storage/stored-settings';
-import { createStore } from '../src/store/create-store';
+import { createStore } from '../src/app/create-store';
 import { startCalibrationReader } from './conversation/calibration-reader';
 import { ConversationPlayer } from './conversation/conversation-player';
 import { createFakeServices, type FakeServices } from './fakes/fake-services';

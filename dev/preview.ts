@@ -1,4 +1,4 @@
-import type { AppStore } from '../src/store/create-store';
+import type { AppStore } from '../src/app/create-store';
 import type { ConversationPlayer } from './conversation/conversation-player';
 import type { FakeServices } from './fakes/fake-services';
 

@@ -1,14 +1,20 @@
 import { deleteAllData } from '../src/app/delete-all-data';
-import { startCaptions, stopCaptions } from '../src/captions/caption-thunks';
-import { addSoundTag, addTypedReply } from '../src/captions/live-entries';
-import { chooseLanguage } from '../src/languages/language-thunks';
-import { preferencesChanged } from '../src/preferences/preferences-slice';
+import {
+  startCaptions,
+  stopCaptions,
+} from '../src/features/captions/caption-thunks';
+import {
+  addSoundTag,
+  addTypedReply,
+} from '../src/features/captions/live-entries';
+import { chooseLanguage } from '../src/features/captions/languages/language-thunks';
+import { preferencesChanged } from '../src/features/preferences/preferences-slice';
 import {
   bookmarkToggled,
   sessionDeleted,
   sessionRenamed,
   speakerRenamed,
-} from '../src/transcripts/transcripts-slice';
+} from '../src/features/transcripts/transcripts-slice';
 import { createWalStorage, readDatabaseFiles } from './helpers/wal-storage';
 import { launchTestApp, type TestApp } from './launch-test-app';
 

@@ -7,8 +7,8 @@ import {
 } from '../dev/fakes/fake-services';
 import { seedPreferences } from '../dev/fakes/seed-data';
 import { launchApp } from '../src/app/launch-app';
-import type { Preferences } from '../src/preferences/preferences';
-import { createStore } from '../src/store/create-store';
+import type { Preferences } from '../src/features/preferences/preferences';
+import { createStore } from '../src/app/create-store';
 
 // test/setup/environment.js loads it.
 declare const sqlite3: Sqlite3Static;

@@ -1,6 +1,6 @@
 import { WasmDatabase } from '../dev/fakes/wasm-database';
 import { openDatabase } from '../src/storage/database';
-import { eraseTranscript } from '../src/storage/transcript-repository';
+import { eraseTranscript } from '../src/features/transcripts/transcript-repository';
 import { createWalStorage, readDatabaseFiles } from './helpers/wal-storage';
 
 /** With this seed, rebalancing leaves a copy of a row in the unused part of a live page, which secure_delete misses. */

@@ -11,12 +11,12 @@ import type {
   NotificationSchedule,
   Notifier,
   NotifierEvents,
-} from '../../src/alerts/alert-services';
+} from '../../src/services/alert-services';
 import {
   BRIEF_PATTERN,
   getPatternDurationMs,
   type VibrationPattern,
-} from '../../src/alerts/vibration-patterns';
+} from '../../src/features/alerts/vibration-patterns';
 import type { CancelTimeout, Clock } from '../../src/services/clock';
 
 const HOUR_MS = 3_600_000;

@@ -1,6 +1,6 @@
 import { createBoostEngine } from '../../src/audio/boost/create-boost-engine';
 import type { Microphone } from '../../src/audio/microphone/microphone';
-import type { BoostServices } from '../../src/boost/boost-services';
+import type { BoostServices } from '../../src/features/boost/boost-services';
 import type { FakeAudioCapture } from './fake-audio-capture';
 import { FakeBoostOutput } from './fake-boost-output';
 

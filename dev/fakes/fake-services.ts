@@ -2,7 +2,7 @@ import type { Database } from '@sqlite.org/sqlite-wasm';
 import { createMicrophone } from '../../src/audio/microphone/create-microphone';
 import { getCaptureNotice } from '../../src/i18n/capture-notice';
 import type { Clock } from '../../src/services/clock';
-import type { Services } from '../../src/services/services';
+import type { Services } from '../../src/store/services';
 import { createFakeAlertServices } from './fake-alert-services';
 import { FakeAudioCapture } from './fake-audio-capture';
 import { createFakeBoostServices } from './fake-boost-services';

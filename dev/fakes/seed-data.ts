@@ -1,8 +1,8 @@
-import type { Preferences } from '../../src/preferences/preferences';
-import { STORED_PREFERENCES } from '../../src/preferences/preferences';
+import type { Preferences } from '../../src/features/preferences/preferences';
+import { STORED_PREFERENCES } from '../../src/features/preferences/preferences';
 import { openDatabase } from '../../src/storage/database';
 import { readSettings } from '../../src/storage/stored-settings';
-import { writeVoiceProfile } from '../../src/storage/voice-profile-repository';
+import { writeVoiceProfile } from '../../src/features/speakers/voice-profile-repository';
 import type { FakeServices } from './fake-services';
 import { createVoiceEmbedding, USER_VOICE } from './fake-speaker-embedder';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { SOUND_TYPES } from '../../src/audio/sounds/sound-classifier';
-import { checkDelivery } from '../../src/alerts/delivery-check';
-import { startRepeatingTask } from '../../src/alerts/repeating-task';
+import { checkDelivery } from '../../src/features/alerts/delivery-check';
+import { startRepeatingTask } from '../../src/services/repeating-task';
 import { Checkbox, ControlGroup, type PanelProps } from './controls';
 
 const CONFIDENCES = [0.94, 0.75, 0.6];

@@ -1,10 +1,10 @@
-import { STORED_ALERT_SETTINGS } from '../../src/alerts/alert-settings';
+import { STORED_ALERT_SETTINGS } from '../../src/features/alerts/alert-settings';
 import type {
   SoundScore,
   SoundType,
 } from '../../src/audio/sounds/sound-classifier';
 import { openDatabase } from '../../src/storage/database';
-import { insertDetection } from '../../src/storage/detection-repository';
+import { insertDetection } from '../../src/features/alerts/detection-repository';
 import type { FakeServices } from '../fakes/fake-services';
 import { seedPreferences } from '../fakes/seed-data';
 import type { Preview } from '../preview';

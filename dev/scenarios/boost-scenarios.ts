@@ -1,8 +1,11 @@
 import {
   STORED_BOOST_SETTINGS,
   type BoostSettings,
-} from '../../src/boost/boost-settings';
-import { refreshRoute, startBoost } from '../../src/boost/boost-thunks';
+} from '../../src/features/boost/boost-settings';
+import {
+  refreshRoute,
+  startBoost,
+} from '../../src/features/boost/boost-thunks';
 import { FAKE_ROUTES } from '../fakes/fake-boost-output';
 import type { FakeServices } from '../fakes/fake-services';
 import type { Preview } from '../preview';

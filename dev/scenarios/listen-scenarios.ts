@@ -2,8 +2,8 @@ import {
   pauseCaptions,
   startCaptions,
   stopCaptions,
-} from '../../src/captions/caption-thunks';
-import { addSoundTag } from '../../src/captions/live-entries';
+} from '../../src/features/captions/caption-thunks';
+import { addSoundTag } from '../../src/features/captions/live-entries';
 import { getConversation } from '../conversation/scripts';
 import { seedPreferences, seedVoiceProfile } from '../fakes/seed-data';
 import type { Preview } from '../preview';

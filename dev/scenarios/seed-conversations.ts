@@ -2,11 +2,11 @@ import { openDatabase } from '../../src/storage/database';
 import type {
   Transcript,
   TranscriptEntry,
-} from '../../src/storage/transcript-records';
-import { createTranscriptStatements } from '../../src/storage/transcript-statements';
-import { createDefaultTitle } from '../../src/transcripts/default-title';
-import { isSegment } from '../../src/transcripts/entries';
-import { findOrCreateSpeaker } from '../../src/transcripts/speakers';
+} from '../../src/features/transcripts/transcript-records';
+import { createTranscriptStatements } from '../../src/features/transcripts/transcript-statements';
+import { createDefaultTitle } from '../../src/features/transcripts/default-title';
+import { isSegment } from '../../src/features/transcripts/entries';
+import { findOrCreateSpeaker } from '../../src/features/transcripts/speakers';
 import { applyDeviceLocale } from '../../src/i18n';
 import type { FakeServices } from '../fakes/fake-services';
 import type { SampleConversation, SampleLine } from './sample-conversations';

@@ -1,4 +1,4 @@
-import { recordingProgressed } from '../../src/calibration/calibration-slice';
+import { recordingProgressed } from '../../src/features/speakers/calibration/calibration-slice';
 import { seedPreferences } from '../fakes/seed-data';
 import { resetPermissions } from '../reset-permissions';
 import type { Scenario, Scenarios } from './scenario';

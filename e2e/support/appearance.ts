@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import type { Preferences } from '../../src/preferences/preferences';
-import { preferencesChanged } from '../../src/preferences/preferences-slice';
+import type { Preferences } from '../../src/features/preferences/preferences';
+import { preferencesChanged } from '../../src/features/preferences/preferences-slice';
 
 const STABLE_FRAME_COUNT = 3;
 

@@ -9,11 +9,11 @@ import {
   type TestApp,
   type TestAppOptions,
 } from '../../test/launch-test-app';
-import { startCaptions } from '../captions/caption-thunks';
-import { addSoundTag, addTypedReply } from '../captions/live-entries';
-import { chooseLanguage } from '../languages/language-thunks';
-import { STORED_PREFERENCES } from '../preferences/preferences';
-import { preferencesChanged } from '../preferences/preferences-slice';
+import { startCaptions } from '../features/captions/caption-thunks';
+import { addSoundTag, addTypedReply } from '../features/captions/live-entries';
+import { chooseLanguage } from '../features/captions/languages/language-thunks';
+import { STORED_PREFERENCES } from '../features/preferences/preferences';
+import { preferencesChanged } from '../features/preferences/preferences-slice';
 import { WRITE_RETRY_INTERVAL_MS } from '../storage/write-queue';
 import { deleteAllData, relaunchApp, resetSettings } from './delete-all-data';
 

@@ -1,6 +1,6 @@
 import { eraseDatabase } from '../storage/erase-database';
 import type { AppThunk } from '../store/types';
-import { allDataDeleted } from './app-slice';
+import { allDataDeleted } from '../store/app-slice';
 import { FEATURES } from './features';
 import { launchApp } from './launch-app';
 

@@ -1,6 +1,6 @@
 import { applyDeviceLocale } from '../i18n';
 import type { Feature } from '../store/types';
-import { foregroundChanged, textScaleChanged } from './app-slice';
+import { foregroundChanged, textScaleChanged } from '../store/app-slice';
 
 /** Mirrors the phone's language, text size and foreground state. */
 export const deviceFeature: Feature = {

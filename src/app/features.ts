@@ -1,14 +1,14 @@
-import { alertsFeature } from '../alerts/alerts-feature';
-import { boostFeature } from '../boost/boost-feature';
-import { calibrationFeature } from '../calibration/calibration-feature';
-import { captionsFeature } from '../captions/captions-feature';
-import { historyFeature } from '../history/history-feature';
-import { keywordsFeature } from '../keywords/keywords-feature';
-import { languagesFeature } from '../languages/languages-feature';
+import { alertsFeature } from '../features/alerts/alerts-feature';
+import { boostFeature } from '../features/boost/boost-feature';
+import { calibrationFeature } from '../features/speakers/calibration/calibration-feature';
+import { captionsFeature } from '../features/captions/captions-feature';
+import { historyFeature } from '../features/transcripts/history/history-feature';
+import { keywordsFeature } from '../features/captions/keywords/keywords-feature';
+import { languagesFeature } from '../features/captions/languages/languages-feature';
 import { permissionsFeature } from '../permissions/permissions-feature';
-import { preferencesFeature } from '../preferences/preferences-feature';
+import { preferencesFeature } from '../features/preferences/preferences-feature';
 import type { Feature } from '../store/types';
-import { transcriptsFeature } from '../transcripts/transcripts-feature';
+import { transcriptsFeature } from '../features/transcripts/transcripts-feature';
 import { deviceFeature } from './device-feature';
 
 /** In load order: a feature can read the state that earlier ones have loaded. */

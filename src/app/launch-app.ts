@@ -1,6 +1,6 @@
 import { openDatabase } from '../storage/database';
 import type { AppThunk } from '../store/types';
-import { launchFinished } from './app-slice';
+import { launchFinished } from '../store/app-slice';
 import { FEATURES } from './features';
 
 function runLoaders(

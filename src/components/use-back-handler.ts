@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useServices } from '../services/services-context';
+import { useServices } from '../store/services-context';
 
 /** Handles Android's back action while the calling component is mounted. */
 export function useBackHandler(onBack: () => void): void {

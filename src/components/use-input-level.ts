@@ -4,7 +4,7 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { useServices } from '../services/services-context';
+import { useServices } from '../store/services-context';
 import { useAppSelector } from '../store/hooks';
 
 const METER_FLOOR_DBFS = -66;

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useServices } from '../services/services-context';
+import { useServices } from '../store/services-context';
 
 /** Calls `callback` every `intervalMs` while mounted. Null suspends it. */
 export function useInterval(

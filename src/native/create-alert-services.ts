@@ -1,4 +1,4 @@
-import type { AlertServices } from '../alerts/alert-services';
+import type { AlertServices } from '../services/alert-services';
 import { createDoNotDisturb } from './create-do-not-disturb';
 import { createHaptics } from './create-haptics';
 import { createNotifier } from './create-notifier';

@@ -5,7 +5,7 @@ import { createSoundClassifier } from '../audio/sounds/create-sound-classifier';
 import { createSpeechRecognizer } from '../audio/speech/create-speech-recognizer';
 import { getCaptureNotice } from '../i18n/capture-notice';
 import { systemClock as clock } from '../services/clock';
-import type { Services } from '../services/services';
+import type { Services } from '../store/services';
 import { createAlertServices } from './create-alert-services';
 import { createAppLifecycle } from './create-app-lifecycle';
 import { createAudioCapture } from './create-audio-capture';

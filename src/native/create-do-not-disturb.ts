@@ -1,6 +1,6 @@
 import { DeviceSupport } from '@saylight/audio-engine';
 
-import type { DoNotDisturb } from '../alerts/alert-services';
+import type { DoNotDisturb } from '../services/alert-services';
 
 export function createDoNotDisturb(): DoNotDisturb {
   return {

@@ -3,13 +3,13 @@ import { createNanoEvents } from 'nanoevents';
 import { AppState, Platform } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 
-import type { Haptics, HapticsEvents } from '../alerts/alert-services';
+import type { Haptics, HapticsEvents } from '../services/alert-services';
 import {
   BRIEF_PATTERN,
   getPatternDurationMs,
   getPulses,
   type VibrationPattern,
-} from '../alerts/vibration-patterns';
+} from '../features/alerts/vibration-patterns';
 
 /**
  * Core Haptics stops outside the active state. On Android the library vibrates

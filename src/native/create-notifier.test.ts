@@ -3,7 +3,7 @@ import {
   createChannels,
   createWarningNotification,
   createWatchdogNotification,
-} from '../alerts/notifications';
+} from '../features/alerts/notifications';
 
 // Only Notifee's native module is replaced, so its own validation runs.
 const nativeModule = {

@@ -19,7 +19,7 @@ import type {
   NotificationSchedule,
   Notifier,
   NotifierEvents,
-} from '../alerts/alert-services';
+} from '../services/alert-services';
 import { SerialQueue } from '../services/serial-queue';
 
 /** Names both the action and the iOS category that contains it. */

@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { Banner } from '../components/Banner';
 import { useViewport } from '../components/use-viewport';
 import { AlertBanners } from '../screens/alerts/AlertBanners';
-import { BoostBanner } from '../screens/boost/BoostBanner';
+import { BoostBanner } from '../screens/boost/components/BoostBanner';
 import { useAppSelector } from '../store/hooks';
 
 function SaveFailedBanner(): ReactElement | null {

@@ -14,7 +14,7 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { SessionDetailScreen } from '../screens/session-detail/SessionDetailScreen';
 import { useAppSelector } from '../store/hooks';
 import { useTheme } from '../theme/theme-context';
-import type { RootRoutes } from './routes';
+import type { RootRoutes } from '../screens/routes';
 import { renderNavigatorLayout, renderScreenLayout } from './screen-layouts';
 import { TabNavigator } from './TabNavigator';
 

@@ -14,7 +14,7 @@ import { Touchable } from '../components/Touchable';
 import { useBarLabelSizePt } from '../components/use-bar-label-size';
 import { useIsKeyboardVisible } from '../components/use-is-keyboard-visible';
 import { useViewport } from '../components/use-viewport';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '../screens/routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconComponent> = {
   Listen: Captions,

@@ -9,7 +9,7 @@ import { BoostScreen } from '../screens/boost/BoostScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { ListenScreen } from '../screens/listen/ListenScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '../screens/routes';
 import { renderScreenLayout } from './screen-layouts';
 import { TabBar } from './TabBar';
 

@@ -1,4 +1,4 @@
-import { isReturnToForeground } from '../app/app-slice';
+import { isReturnToForeground } from '../store/app-slice';
 import type { Feature } from '../store/types';
 import { refreshPermissions } from './permission-thunks';
 import { systemSettingsOpened } from './permissions-slice';

@@ -4,9 +4,9 @@ import type {
   TypedStartListening,
   UnknownAction,
 } from '@reduxjs/toolkit';
-import type { Services } from '../services/services';
+import type { Services } from './services';
 import type { WriteQueue } from '../storage/write-queue';
-import type { RootState } from './root-reducer';
+import type { RootState } from '../app/root-reducer';
 import type { SerialQueue } from '../services/serial-queue';
 
 export type { RootState };

@@ -5,7 +5,7 @@ import {
 } from '../../dev/fakes/fake-services';
 import { createSpeechRecognizer } from '../../src/audio/speech/create-speech-recognizer';
 import type { PlatformName } from '../../src/services/device';
-import { createStore } from '../../src/store/create-store';
+import { createStore } from '../../src/app/create-store';
 import { DictatingRecognizer } from './dictating-recognizer';
 
 /** How long each kind of native call takes. */

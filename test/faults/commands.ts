@@ -1,29 +1,35 @@
 import { FAKE_ROUTES } from '../../dev/fakes/fake-boost-output';
 import { createVoiceEmbedding } from '../../dev/fakes/fake-speaker-embedder';
-import { alarmAcknowledged } from '../../src/alerts/active-alerts-slice';
-import { disableAlerts, enableAlerts } from '../../src/alerts/alert-thunks';
-import { warningAcknowledged } from '../../src/alerts/monitoring-slice';
-import { confirmationDeclined } from '../../src/boost/boost-slice';
+import { alarmAcknowledged } from '../../src/features/alerts/active-alerts-slice';
+import {
+  disableAlerts,
+  enableAlerts,
+} from '../../src/features/alerts/alert-thunks';
+import { warningAcknowledged } from '../../src/features/alerts/monitoring-slice';
+import { confirmationDeclined } from '../../src/features/boost/boost-slice';
 import {
   confirmDeviceAndStart,
   toggleBoost,
-} from '../../src/boost/boost-thunks';
+} from '../../src/features/boost/boost-thunks';
 import {
   calibrationClosed,
   calibrationOpened,
-} from '../../src/calibration/calibration-slice';
+} from '../../src/features/speakers/calibration/calibration-slice';
 import {
   acceptSentence,
   requestRecording,
-} from '../../src/calibration/calibration-thunks';
-import { startCaptions, stopCaptions } from '../../src/captions/caption-thunks';
-import { addTypedReply } from '../../src/captions/live-entries';
-import { saveUndecidedSession } from '../../src/captions/session-lifecycle';
-import { deleteSavedSession } from '../../src/history/history-thunks';
-import { chooseLanguage } from '../../src/languages/language-thunks';
-import { preferencesChanged } from '../../src/preferences/preferences-slice';
-import { CALIBRATION_SAMPLE_COUNT } from '../../src/speakers/calibration';
-import { sessionDeleted } from '../../src/transcripts/transcripts-slice';
+} from '../../src/features/speakers/calibration/calibration-thunks';
+import {
+  startCaptions,
+  stopCaptions,
+} from '../../src/features/captions/caption-thunks';
+import { addTypedReply } from '../../src/features/captions/live-entries';
+import { saveUndecidedSession } from '../../src/features/captions/session-lifecycle';
+import { deleteSavedSession } from '../../src/features/transcripts/history/history-thunks';
+import { chooseLanguage } from '../../src/features/captions/languages/language-thunks';
+import { preferencesChanged } from '../../src/features/preferences/preferences-slice';
+import { CALIBRATION_SAMPLE_COUNT } from '../../src/features/speakers/calibration/calibration-rules';
+import { sessionDeleted } from '../../src/features/transcripts/transcripts-slice';
 import type { SimulatedPhone } from './simulated-phone';
 
 type Commands = Record<string, (phone: SimulatedPhone) => void>;

@@ -1,6 +1,6 @@
 import { FAKE_ROUTES } from '../../dev/fakes/fake-boost-output';
-import { WARNING_NOTIFICATION_ID } from '../../src/alerts/notifications';
-import { isCalibrationBusy } from '../../src/calibration/calibration-slice';
+import { WARNING_NOTIFICATION_ID } from '../../src/features/alerts/notifications';
+import { isCalibrationBusy } from '../../src/features/speakers/calibration/calibration-slice';
 import type { AppProcess } from './app-process';
 import { CAR_ROUTE } from './commands';
 import type { SimulatedPhone } from './simulated-phone';

@@ -2,7 +2,7 @@ import { FAKE_ROUTES } from '../../dev/fakes/fake-boost-output';
 import { FakeKeyValueStore } from '../../dev/fakes/fake-stores';
 import { deleteAllData } from '../../src/app/delete-all-data';
 import { launchApp } from '../../src/app/launch-app';
-import { STORED_PREFERENCES } from '../../src/preferences/preferences';
+import { STORED_PREFERENCES } from '../../src/features/preferences/preferences';
 import type { PlatformName } from '../../src/services/device';
 import { createTestStorage } from '../launch-test-app';
 import {

@@ -1,9 +1,9 @@
-import { ruleChanged } from '../../src/alerts/alert-settings-slice';
+import { ruleChanged } from '../../src/features/alerts/alert-settings-slice';
 import {
   selectDetections,
   selectMonitoringStatus,
-} from '../../src/alerts/alert-selectors';
-import type { SoundRule } from '../../src/alerts/sound-rules';
+} from '../../src/features/alerts/alert-selectors';
+import type { SoundRule } from '../../src/features/alerts/sound-rules';
 import type { SoundType } from '../../src/audio/sounds/sound-classifier';
 import { launchTestApp, type TestAppOptions } from '../launch-test-app';
 

@@ -1,6 +1,6 @@
-import { calibrationOpened } from '../../src/calibration/calibration-slice';
-import { requestRecording } from '../../src/calibration/calibration-thunks';
-import { CALIBRATION_SAMPLE_COUNT } from '../../src/speakers/calibration';
+import { calibrationOpened } from '../../src/features/speakers/calibration/calibration-slice';
+import { requestRecording } from '../../src/features/speakers/calibration/calibration-thunks';
+import { CALIBRATION_SAMPLE_COUNT } from '../../src/features/speakers/calibration/calibration-rules';
 import {
   launchTestApp,
   type TestApp,

@@ -1,7 +1,7 @@
-import { selectLiveTranscript } from '../../src/captions/caption-selectors';
-import { startCaptions } from '../../src/captions/caption-thunks';
-import { readTranscript } from '../../src/storage/transcript-repository';
-import { isSegment } from '../../src/transcripts/entries';
+import { selectLiveTranscript } from '../../src/features/captions/caption-selectors';
+import { startCaptions } from '../../src/features/captions/caption-thunks';
+import { readTranscript } from '../../src/features/transcripts/transcript-repository';
+import { isSegment } from '../../src/features/transcripts/entries';
 import {
   launchTestApp,
   type TestApp,

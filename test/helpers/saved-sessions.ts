@@ -1,11 +1,11 @@
-import type { Segment } from '../../src/storage/transcript-records';
-import { findOrCreateSpeaker } from '../../src/transcripts/speakers';
+import type { Segment } from '../../src/features/transcripts/transcript-records';
+import { findOrCreateSpeaker } from '../../src/features/transcripts/speakers';
 import {
   entryAdded,
   sessionSaved,
   sessionStarted,
   speakerAssigned,
-} from '../../src/transcripts/transcripts-slice';
+} from '../../src/features/transcripts/transcripts-slice';
 import type { TestApp } from '../launch-test-app';
 
 export function createSegment(

@@ -3,8 +3,8 @@ import {
   type FakeAudioInput,
 } from '../../dev/fakes/fake-audio-capture';
 import { FakeClock } from '../../dev/fakes/fake-clock';
-import { DetectionFilter } from '../../src/alerts/detection-filter';
-import { DEFAULT_SOUND_RULES } from '../../src/alerts/sound-rules';
+import { DetectionFilter } from '../../src/features/alerts/detection-filter';
+import { DEFAULT_SOUND_RULES } from '../../src/features/alerts/sound-rules';
 import { CHUNK_SAMPLE_COUNT } from '../../src/audio/audio-format';
 import { createMicrophone } from '../../src/audio/microphone/create-microphone';
 import { createSoundClassifier } from '../../src/audio/sounds/create-sound-classifier';

@@ -12,17 +12,20 @@ import { createSpeakerEmbedder } from '../../src/audio/embedding/create-speaker-
 import type { SpeakerEmbedder } from '../../src/audio/embedding/speaker-embedder';
 import { INT16_FULL_SCALE } from '../../src/audio/level';
 import { createSpeechRecognizer } from '../../src/audio/speech/create-speech-recognizer';
-import { startCaptions, stopCaptions } from '../../src/captions/caption-thunks';
+import {
+  startCaptions,
+  stopCaptions,
+} from '../../src/features/captions/caption-thunks';
 import type { PlatformName } from '../../src/services/device';
 import {
   checkCalibrationSample,
   computeVoiceProfile,
-} from '../../src/speakers/calibration';
+} from '../../src/features/speakers/calibration/calibration-rules';
 import { openDatabase } from '../../src/storage/database';
-import { readTranscript } from '../../src/storage/transcript-repository';
-import { writeVoiceProfile } from '../../src/storage/voice-profile-repository';
-import { createStore } from '../../src/store/create-store';
-import { isSegment } from '../../src/transcripts/entries';
+import { readTranscript } from '../../src/features/transcripts/transcript-repository';
+import { writeVoiceProfile } from '../../src/features/speakers/voice-profile-repository';
+import { createStore } from '../../src/app/create-store';
+import { isSegment } from '../../src/features/transcripts/entries';
 import { decodeAudio } from '../../tools/audio/decode-audio';
 import { readManifest, resolveAudioDataPath } from '../../tools/audio/manifest';
 import { SPEAKER_MODEL_PATH } from '../../tools/models/model-paths';

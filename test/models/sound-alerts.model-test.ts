@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { DEFAULT_SOUND_RULES } from '../../src/alerts/sound-rules';
+import { DEFAULT_SOUND_RULES } from '../../src/features/alerts/sound-rules';
 import { convertSamplesToMs } from '../../src/audio/audio-format';
 import { decodeAudio } from '../../tools/audio/decode-audio';
 import { resolveAudioDataPath } from '../../tools/audio/manifest';

@@ -1,4 +1,4 @@
-import { isEmergencyType } from '../../src/alerts/sound-rules';
+import { isEmergencyType } from '../../src/features/alerts/sound-rules';
 import {
   convertMsToSamples,
   convertSamplesToMs,

@@ -1,10 +1,10 @@
 import { FakeAudioCapture } from '../../dev/fakes/fake-audio-capture';
 import { FakeClock } from '../../dev/fakes/fake-clock';
-import { DetectionFilter } from '../../src/alerts/detection-filter';
+import { DetectionFilter } from '../../src/features/alerts/detection-filter';
 import {
   DEFAULT_SOUND_RULES,
   type SoundRules,
-} from '../../src/alerts/sound-rules';
+} from '../../src/features/alerts/sound-rules';
 import {
   CHUNK_SAMPLE_COUNT,
   convertSamplesToMs,

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-import { CALIBRATION_SAMPLE_COUNT } from '../../src/speakers/calibration';
+import { CALIBRATION_SAMPLE_COUNT } from '../../src/features/speakers/calibration/calibration-rules';
 import { decodeAudio } from '../audio/decode-audio';
 
 const conversationsSchema = z.array(

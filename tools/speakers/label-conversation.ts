@@ -7,12 +7,12 @@ import {
   checkCalibrationSample,
   computeVoiceProfile,
   isWeakCalibration,
-} from '../../src/speakers/calibration';
-import type { CalibrationSampleResult } from '../../src/speakers/calibration';
+} from '../../src/features/speakers/calibration/calibration-rules';
+import type { CalibrationSampleResult } from '../../src/features/speakers/calibration/calibration-rules';
 import {
   describeSpeaker,
   SpeakerTracker,
-} from '../../src/speakers/speaker-assignment';
+} from '../../src/features/speakers/speaker-assignment';
 
 export interface LabelledConversation {
   labels: string[];

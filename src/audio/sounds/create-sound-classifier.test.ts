@@ -10,7 +10,7 @@ import {
   T3_SEGMENTS_MS,
   T4_SEGMENTS_MS,
 } from '../../../tools/sounds/synthesis/signals';
-import { DEFAULT_SOUND_RULES } from '../../alerts/sound-rules';
+import { DEFAULT_SOUND_RULES } from '../../features/alerts/sound-rules';
 
 const TODDLER_SCORES = { 19: 0.8, 20: 0.3 };
 

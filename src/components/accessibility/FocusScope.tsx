@@ -8,7 +8,7 @@ import {
   type RefObject,
 } from 'react';
 import type { HostInstance } from 'react-native';
-import { useServices } from '../../services/services-context';
+import { useServices } from '../../store/services-context';
 import { useIsInert } from './InertRegion';
 
 /** Outlasts a screen transition, at whose end the platform sets the focus itself. */

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderTestApp } from '../../../test/render-test-app';
-import { pauseCaptions } from '../../captions/caption-thunks';
+import { pauseCaptions } from '../../features/captions/caption-thunks';
 import { ANNOUNCEMENT_DELAY_MS } from './use-announcement';
 
 // The tab navigator updates its state from a timer, which would fire outside act.

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { useServices } from '../../services/services-context';
+import { useServices } from '../../store/services-context';
 import { FOCUS_DELAY_MS } from './FocusScope';
 import { useIsInert } from './InertRegion';
 

@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import {
   bannerDismissed,
   type SoundAlert,
-} from '../../alerts/active-alerts-slice';
-import { selectWarning } from '../../alerts/alert-selectors';
-import { getAlertBody, getAlertTitle } from '../../alerts/alert-texts';
-import { isEmergencyType } from '../../alerts/sound-rules';
+} from '../../features/alerts/active-alerts-slice';
+import { selectWarning } from '../../features/alerts/alert-selectors';
+import { getAlertBody, getAlertTitle } from '../../features/alerts/alert-texts';
+import { isEmergencyType } from '../../features/alerts/sound-rules';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { SOUND_ICONS } from '../../components/sound-icons';
-import { useServices } from '../../services/services-context';
+import { SOUND_ICONS } from '../../features/alerts/sound-icons';
+import { useServices } from '../../store/services-context';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { ProblemBanner } from './components/ProblemBanner';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { alarmAcknowledged } from '../../alerts/active-alerts-slice';
+import { alarmAcknowledged } from '../../features/alerts/active-alerts-slice';
 import { Overlay } from '../../components/overlay/Overlay';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { AlarmScreen } from './components/AlarmScreen';

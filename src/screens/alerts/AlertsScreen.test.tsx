@@ -1,8 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderTestApp } from '../../../test/render-test-app';
-import { FLASH_DURATION_MS } from '../../alerts/alert-outputs';
+import { FLASH_DURATION_MS } from '../../features/alerts/alert-outputs';
 import { SOUND_TYPES } from '../../audio/sounds/sound-classifier';
-import { getSoundLabel } from '../../alerts/sound-labels';
+import { getSoundLabel } from '../../features/alerts/sound-labels';
 
 const ALERTS_ON = { preferences: { alertsEnabled: true } };
 const HIDDEN = { includeHiddenElements: true };

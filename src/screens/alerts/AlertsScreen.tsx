@@ -3,14 +3,14 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { selectDetections } from '../../alerts/alert-selectors';
-import { disableAlerts } from '../../alerts/alert-thunks';
-import { checkDelivery } from '../../alerts/delivery-check';
+import { selectDetections } from '../../features/alerts/alert-selectors';
+import { disableAlerts } from '../../features/alerts/alert-thunks';
+import { checkDelivery } from '../../features/alerts/delivery-check';
 import { Button } from '../../components/Button';
 import { PermissionDenied } from '../../components/PermissionDenied';
 import { ScreenHeader, StatusLine } from '../../components/ScreenHeader';
 import { selectIsPermissionDenied } from '../../permissions/permissions-slice';
-import type { Detection } from '../../storage/detection-repository';
+import type { Detection } from '../../features/alerts/detection-repository';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { AlertsHeader } from './components/AlertsHeader';
 import { DetectionRow } from './components/DetectionRow';
@@ -20,7 +20,7 @@ import { LogHeader } from './sections/LogHeader';
 import { MasterSection } from './sections/MasterSection';
 import { ProblemsSection } from './sections/ProblemsSection';
 import { RulesSection } from './sections/RulesSection';
-import { useLogShortcut } from './use-log-shortcut';
+import { useLogShortcut } from './hooks/use-log-shortcut';
 
 function MicrophoneDenied(): ReactElement {
   const { t } = useTranslation();

@@ -8,7 +8,10 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { FLASH_DURATION_MS, FLASH_PHASE_MS } from '../../alerts/alert-outputs';
+import {
+  FLASH_DURATION_MS,
+  FLASH_PHASE_MS,
+} from '../../features/alerts/alert-outputs';
 import { useAppSelector } from '../../store/hooks';
 
 function FlashSequence(): ReactElement {

@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FAKE_ROUTES } from '../../../dev/fakes/fake-boost-output';
 import { renderTestApp } from '../../../test/render-test-app';
-import { gainChanged } from '../../boost/boost-slice';
+import { gainChanged } from '../../features/boost/boost-slice';
 
 // The tab navigator updates its state from a timer, which would fire outside act.
 jest.useFakeTimers();

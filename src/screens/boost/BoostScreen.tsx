@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isBluetoothRoute } from '../../audio/boost/route-rules';
-import { selectRouteClass } from '../../boost/boost-selectors';
-import { toggleBoost } from '../../boost/boost-thunks';
+import { selectRouteClass } from '../../features/boost/boost-selectors';
+import { toggleBoost } from '../../features/boost/boost-thunks';
 import { PermissionDenied } from '../../components/PermissionDenied';
 import { RoundButton } from '../../components/RoundButton';
 import { ScreenHeader, StatusLine } from '../../components/ScreenHeader';
@@ -15,11 +15,11 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { useViewport } from '../../components/use-viewport';
 import { selectIsPermissionDenied } from '../../permissions/permissions-slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { DeviceConfirmationDialog } from './DeviceConfirmationDialog';
-import { DevicesButton } from './DevicesButton';
-import { LevelMeter } from './LevelMeter';
-import { Note } from './Note';
-import { SoundControls } from './SoundControls';
+import { DeviceConfirmationDialog } from './components/DeviceConfirmationDialog';
+import { DevicesButton } from './components/DevicesButton';
+import { LevelMeter } from './components/LevelMeter';
+import { Note } from './components/Note';
+import { SoundControls } from './sections/SoundControls';
 
 const SWITCH_DIAMETER_PT = 132;
 

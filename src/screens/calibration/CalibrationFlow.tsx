@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   calibrationClosed,
   calibrationOpened,
-} from '../../calibration/calibration-slice';
+} from '../../features/speakers/calibration/calibration-slice';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { PermissionDenied } from '../../components/PermissionDenied';
@@ -13,7 +13,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { StateMessage } from '../../components/StateMessage';
 import { useBackHandler } from '../../components/use-back-handler';
 import { selectIsPermissionDenied } from '../../permissions/permissions-slice';
-import { CALIBRATION_SAMPLE_COUNT } from '../../speakers/calibration';
+import { CALIBRATION_SAMPLE_COUNT } from '../../features/speakers/calibration/calibration-rules';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { SentenceRecorder } from './components/SentenceRecorder';
 

@@ -13,13 +13,13 @@ import {
   queryChanged,
   selectIsHistoryEmpty,
   selectIsQueryTooLong,
-} from '../../history/history-slice';
-import { loadHistory } from '../../history/history-thunks';
+} from '../../features/transcripts/history/history-slice';
+import { loadHistory } from '../../features/transcripts/history/history-thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { shortenText } from '../../text/excerpts';
 import { collapseWhiteSpace } from '../../text/search-text';
-import { SearchField } from './SearchField';
-import { SessionList } from './SessionList';
+import { SearchField } from './components/SearchField';
+import { SessionList } from './components/SessionList';
 
 const QUOTED_QUERY_LENGTH = 30;
 

@@ -10,7 +10,7 @@ import {
   MAX_KEYWORD_COUNT,
   MAX_KEYWORD_LENGTH,
   type KeywordError,
-} from '../../keywords/keyword-list';
+} from '../../features/captions/keywords/keyword-list';
 import { useAppDispatch } from '../../store/hooks';
 
 export function KeywordForm(): ReactElement {

@@ -8,7 +8,10 @@ import { Button } from '../../components/Button';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
-import { MAX_KEYWORD_COUNT, removeKeyword } from '../../keywords/keyword-list';
+import {
+  MAX_KEYWORD_COUNT,
+  removeKeyword,
+} from '../../features/captions/keywords/keyword-list';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { KeywordForm } from './KeywordForm';
 

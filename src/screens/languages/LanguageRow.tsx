@@ -13,9 +13,9 @@ import { Touchable } from '../../components/Touchable';
 import {
   chooseLanguage,
   downloadLanguage,
-} from '../../languages/language-thunks';
-import { selectRecognitionLanguage } from '../../languages/languages-slice';
-import { useServices } from '../../services/services-context';
+} from '../../features/captions/languages/language-thunks';
+import { selectRecognitionLanguage } from '../../features/captions/languages/languages-slice';
+import { useServices } from '../../store/services-context';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { InstallStepsDialog } from './InstallStepsDialog';
 

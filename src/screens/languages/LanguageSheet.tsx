@@ -9,12 +9,12 @@ import { Section } from '../../components/Section';
 import { LoadingState } from '../../components/StateMessage';
 import { TextField } from '../../components/TextField';
 import { useInterval } from '../../components/use-interval';
-import { groupLanguages } from '../../languages/language-groups';
-import { refreshLanguages } from '../../languages/language-thunks';
+import { groupLanguages } from '../../features/captions/languages/language-groups';
+import { refreshLanguages } from '../../features/captions/languages/language-thunks';
 import {
   selectIsDownloadPending,
   selectRecognitionLanguage,
-} from '../../languages/languages-slice';
+} from '../../features/captions/languages/languages-slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { LanguageRow } from './LanguageRow';
 

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import {
   selectLiveTranscript,
   selectVisibleEntries,
-} from '../../captions/caption-selectors';
+} from '../../features/captions/caption-selectors';
 import { useViewport } from '../../components/use-viewport';
-import type { Session } from '../../storage/transcript-records';
+import type { Session } from '../../features/transcripts/transcript-records';
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/types';
 import { LanguageSheet } from '../languages/LanguageSheet';

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { saveDecisionPostponed } from '../../captions/captions-slice';
-import { saveUndecidedSession } from '../../captions/session-lifecycle';
+import { saveDecisionPostponed } from '../../features/captions/captions-slice';
+import { saveUndecidedSession } from '../../features/captions/session-lifecycle';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/overlay/Dialog';
 import { formatDate } from '../../i18n/format';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { createDefaultTitle } from '../../transcripts/default-title';
-import { isSegment } from '../../transcripts/entries';
+import { createDefaultTitle } from '../../features/transcripts/default-title';
+import { isSegment } from '../../features/transcripts/entries';
 import {
   selectTranscript,
   sessionDeleted,
-} from '../../transcripts/transcripts-slice';
+} from '../../features/transcripts/transcripts-slice';
 
 /** With auto-save off, asks about each stopped or recovered session in turn. */
 export function SaveDecisionDialog(): ReactElement | null {

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useViewport } from '../../components/use-viewport';
-import { useServices } from '../../services/services-context';
+import { useServices } from '../../store/services-context';
 import { CalibrationFlow } from '../calibration/CalibrationFlow';
 import { OnboardingHeader } from './components/OnboardingHeader';
 import { StepContent } from './components/StepContent';
 import { isPermissionStep } from './onboarding-steps';
-import { useOnboarding } from './use-onboarding';
+import { useOnboarding } from './hooks/use-onboarding';
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { stopCaptions } from '../../captions/caption-thunks';
+import { stopCaptions } from '../../features/captions/caption-thunks';
 import { Button } from '../../components/Button';
 import { StateMessage } from '../../components/StateMessage';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

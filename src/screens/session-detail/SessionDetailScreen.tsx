@@ -7,9 +7,9 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { LoadingState, StateMessage } from '../../components/StateMessage';
-import type { RootRoutes } from '../../navigation/routes';
-import { TranscriptView } from './TranscriptView';
-import { useSavedTranscript } from './use-saved-transcript';
+import type { RootRoutes } from '../routes';
+import { TranscriptView } from './components/TranscriptView';
+import { useSavedTranscript } from './hooks/use-saved-transcript';
 
 export function SessionDetailScreen({
   route,

@@ -3,13 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { SoundAlert } from '../../../alerts/active-alerts-slice';
-import { getAlertBody, getAlertTitle } from '../../../alerts/alert-texts';
+import type { SoundAlert } from '../../../features/alerts/active-alerts-slice';
+import {
+  getAlertBody,
+  getAlertTitle,
+} from '../../../features/alerts/alert-texts';
 import { ScopeHeading } from '../../../components/accessibility/ScopeHeading';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { ScrollRegion } from '../../../components/ScrollRegion';
-import { SOUND_ICONS } from '../../../components/sound-icons';
+import { SOUND_ICONS } from '../../../features/alerts/sound-icons';
 import { Touchable } from '../../../components/Touchable';
 import { useViewport } from '../../../components/use-viewport';
 

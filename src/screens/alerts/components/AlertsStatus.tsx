@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   selectEnabledTypeCount,
   selectMonitoringStatus,
-} from '../../../alerts/alert-selectors';
+} from '../../../features/alerts/alert-selectors';
 import { StatusLine } from '../../../components/ScreenHeader';
 import { useAppSelector } from '../../../store/hooks';
 

@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import {
   formatConfidence,
   formatDetectionTime,
-} from '../../../alerts/alert-texts';
-import { getSoundLabel } from '../../../alerts/sound-labels';
-import { isEmergencyType } from '../../../alerts/sound-rules';
+} from '../../../features/alerts/alert-texts';
+import { getSoundLabel } from '../../../features/alerts/sound-labels';
+import { isEmergencyType } from '../../../features/alerts/sound-rules';
 import { Row } from '../../../components/Row';
 import { Separator } from '../../../components/Section';
-import { SOUND_ICONS } from '../../../components/sound-icons';
-import { useServices } from '../../../services/services-context';
-import type { Detection } from '../../../storage/detection-repository';
+import { SOUND_ICONS } from '../../../features/alerts/sound-icons';
+import { useServices } from '../../../store/services-context';
+import type { Detection } from '../../../features/alerts/detection-repository';
 import { useOutline } from '../../../theme/use-outline';
 
 interface DetectionRowProps {

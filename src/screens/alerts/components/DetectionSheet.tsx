@@ -2,15 +2,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatPercentage } from '../../../alerts/alert-texts';
-import { detectionDeleted } from '../../../alerts/detection-log-slice';
-import { getSoundLabel } from '../../../alerts/sound-labels';
+import { formatPercentage } from '../../../features/alerts/alert-texts';
+import { detectionDeleted } from '../../../features/alerts/detection-log-slice';
+import { getSoundLabel } from '../../../features/alerts/sound-labels';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { Section } from '../../../components/Section';
 import { formatDate } from '../../../i18n/format';
-import type { Detection } from '../../../storage/detection-repository';
+import type { Detection } from '../../../features/alerts/detection-repository';
 import { useAppDispatch } from '../../../store/hooks';
 
 interface DetailRowProps {

@@ -1,12 +1,12 @@
 import EarOff from 'lucide-react-native/icons/ear-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { restorePermission } from '../../../alerts/alert-thunks';
-import { acquireCapture } from '../../../alerts/monitoring';
+import { restorePermission } from '../../../features/alerts/alert-thunks';
+import { acquireCapture } from '../../../features/alerts/monitoring';
 import {
   warningAcknowledged,
   type MonitoringProblem,
-} from '../../../alerts/monitoring-slice';
+} from '../../../features/alerts/monitoring-slice';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { useViewport } from '../../../components/use-viewport';

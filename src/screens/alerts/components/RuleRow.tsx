@@ -6,13 +6,16 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ruleChanged } from '../../../alerts/alert-settings-slice';
-import { getSoundLabel } from '../../../alerts/sound-labels';
-import { isEmergencyType, type SoundRule } from '../../../alerts/sound-rules';
+import { ruleChanged } from '../../../features/alerts/alert-settings-slice';
+import { getSoundLabel } from '../../../features/alerts/sound-labels';
+import {
+  isEmergencyType,
+  type SoundRule,
+} from '../../../features/alerts/sound-rules';
 import type { SoundType } from '../../../audio/sounds/sound-classifier';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconComponent } from '../../../components/Icon';
-import { SOUND_ICONS } from '../../../components/sound-icons';
+import { SOUND_ICONS } from '../../../features/alerts/sound-icons';
 import { ToggleRow } from '../../../components/ToggleRow';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';

@@ -7,16 +7,16 @@ import {
   getSensitivity,
   MIN_CONFIDENCES,
   SENSITIVITIES,
-} from '../../../alerts/alert-settings';
-import { ruleChanged } from '../../../alerts/alert-settings-slice';
-import { testAlert } from '../../../alerts/alert-thunks';
-import { getSoundLabel } from '../../../alerts/sound-labels';
+} from '../../../features/alerts/alert-settings';
+import { ruleChanged } from '../../../features/alerts/alert-settings-slice';
+import { testAlert } from '../../../features/alerts/alert-thunks';
+import { getSoundLabel } from '../../../features/alerts/sound-labels';
 import {
   getPulses,
   LONG_PULSE_MS,
   SOUND_CATEGORIES,
   VIBRATION_PATTERNS,
-} from '../../../alerts/vibration-patterns';
+} from '../../../features/alerts/vibration-patterns';
 import type { SoundType } from '../../../audio/sounds/sound-classifier';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';

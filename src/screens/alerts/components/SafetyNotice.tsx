@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { safetyNoticeSeen } from '../../../alerts/alert-settings-slice';
+import { safetyNoticeSeen } from '../../../features/alerts/alert-settings-slice';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/overlay/Dialog';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';

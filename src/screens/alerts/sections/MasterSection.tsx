@@ -1,13 +1,16 @@
 import Ear from 'lucide-react-native/icons/ear';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { selectDetections } from '../../../alerts/alert-selectors';
-import { formatDetectionTime } from '../../../alerts/alert-texts';
-import { disableAlerts, enableAlerts } from '../../../alerts/alert-thunks';
-import { getSoundLabel } from '../../../alerts/sound-labels';
+import { selectDetections } from '../../../features/alerts/alert-selectors';
+import { formatDetectionTime } from '../../../features/alerts/alert-texts';
+import {
+  disableAlerts,
+  enableAlerts,
+} from '../../../features/alerts/alert-thunks';
+import { getSoundLabel } from '../../../features/alerts/sound-labels';
 import { Card } from '../../../components/Card';
 import { ToggleRow } from '../../../components/ToggleRow';
-import { useServices } from '../../../services/services-context';
+import { useServices } from '../../../store/services-context';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 
 export function MasterSection(): ReactElement {

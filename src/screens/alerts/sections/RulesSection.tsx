@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { SoundType } from '../../../audio/sounds/sound-classifier';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
-import { useServices } from '../../../services/services-context';
+import { useServices } from '../../../store/services-context';
 import { RuleRow } from '../components/RuleRow';
 import { RuleSheet } from '../components/RuleSheet';
 

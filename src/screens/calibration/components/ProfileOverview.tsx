@@ -2,7 +2,7 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteVoiceProfile } from '../../../calibration/calibration-thunks';
+import { deleteVoiceProfile } from '../../../features/speakers/calibration/calibration-thunks';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog';

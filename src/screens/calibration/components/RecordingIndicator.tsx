@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { LevelBars } from '../../../components/LevelBars';
-import { MIN_CALIBRATION_DURATION_MS } from '../../../speakers/calibration';
+import { MIN_CALIBRATION_DURATION_MS } from '../../../features/speakers/calibration/calibration-rules';
 import { useAppSelector } from '../../../store/hooks';
 import type { RootState } from '../../../store/types';
 import { ProgressRing } from './ProgressRing';

@@ -3,17 +3,17 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { selectVisibleEntries } from '../../../captions/caption-selectors';
-import { pinChanged } from '../../../captions/captions-slice';
+import { selectVisibleEntries } from '../../../features/captions/caption-selectors';
+import { pinChanged } from '../../../features/captions/captions-slice';
 import { Button } from '../../../components/Button';
-import { RenameSpeakerDialog } from '../../../components/corrections/RenameSpeakerDialog';
-import { TranscriptEntryList } from '../../../components/transcript/TranscriptEntryList';
-import { selectKeywordMatcher } from '../../../keywords/keyword-matcher';
+import { RenameSpeakerDialog } from '../../transcript/corrections/RenameSpeakerDialog';
+import { TranscriptEntryList } from '../../transcript/components/TranscriptEntryList';
+import { selectKeywordMatcher } from '../../../features/captions/keywords/keyword-matcher';
 import type {
   Segment,
   Session,
   TranscriptEntry,
-} from '../../../storage/transcript-records';
+} from '../../../features/transcripts/transcript-records';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { usePinnedScroll } from '../hooks/use-pinned-scroll';
 import { PartialBubble } from './PartialBubble';

@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { selectVisibleEntries } from '../../../captions/caption-selectors';
-import { UndoCorrectionBanner } from '../../../components/corrections/UndoCorrectionBanner';
+import { selectVisibleEntries } from '../../../features/captions/caption-selectors';
+import { UndoCorrectionBanner } from '../../transcript/corrections/UndoCorrectionBanner';
 import { useViewport } from '../../../components/use-viewport';
-import type { Session } from '../../../storage/transcript-records';
+import type { Session } from '../../../features/transcripts/transcript-records';
 import { useAppSelector } from '../../../store/hooks';
 import type { RootState } from '../../../store/types';
 import type { ListenNotice } from '../hooks/use-listen-notice';

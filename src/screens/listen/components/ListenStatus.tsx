@@ -1,11 +1,11 @@
 import { useReducer, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { selectLiveTranscript } from '../../../captions/caption-selectors';
+import { selectLiveTranscript } from '../../../features/captions/caption-selectors';
 import { StatusLine } from '../../../components/ScreenHeader';
 import { useInterval } from '../../../components/use-interval';
 import { formatElapsedTime } from '../../../i18n/format';
 import { selectIsPermissionDenied } from '../../../permissions/permissions-slice';
-import { useServices } from '../../../services/services-context';
+import { useServices } from '../../../store/services-context';
 import { useAppSelector } from '../../../store/hooks';
 import type { RootState } from '../../../store/types';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { startCaptions } from '../../../captions/caption-thunks';
+import { startCaptions } from '../../../features/captions/caption-thunks';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ScrollRegion } from '../../../components/ScrollRegion';

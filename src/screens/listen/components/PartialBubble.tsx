@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { DashedBubble } from '../../../components/transcript/Bubble';
-import { CaptionText } from '../../../components/transcript/CaptionText';
-import { selectKeywordMatcher } from '../../../keywords/keyword-matcher';
-import { selectCaptionSizePt } from '../../../preferences/preferences-slice';
+import { DashedBubble } from '../../transcript/components/Bubble';
+import { CaptionText } from '../../transcript/components/CaptionText';
+import { selectKeywordMatcher } from '../../../features/captions/keywords/keyword-matcher';
+import { selectCaptionSizePt } from '../../../features/preferences/preferences-slice';
 import { useAppSelector } from '../../../store/hooks';
 
 /** The only component that subscribes to the partial text. */

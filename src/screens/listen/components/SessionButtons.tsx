@@ -2,7 +2,10 @@ import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { startCaptions, stopCaptions } from '../../../captions/caption-thunks';
+import {
+  startCaptions,
+  stopCaptions,
+} from '../../../features/captions/caption-thunks';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { LevelBars } from '../../../components/LevelBars';

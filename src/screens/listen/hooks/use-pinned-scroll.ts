@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
 import type { ScrollViewProps } from 'react-native';
-import { pinChanged } from '../../../captions/captions-slice';
+import { pinChanged } from '../../../features/captions/captions-slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 
 /** Within this distance of the end, the list counts as showing the latest text. */

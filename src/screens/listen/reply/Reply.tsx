@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { addTypedReply } from '../../../captions/live-entries';
+import { addTypedReply } from '../../../features/captions/live-entries';
 import { FocusScope } from '../../../components/accessibility/FocusScope';
 import { useTypedText } from '../../../components/use-typed-text';
 import { useAppDispatch } from '../../../store/hooks';
-import { MAX_REPLY_LENGTH } from '../../../transcripts/limits';
+import { MAX_REPLY_LENGTH } from '../../../features/transcripts/limits';
 import { ReplyComposer } from './ReplyComposer';
 import { ReplyDisplay } from './ReplyDisplay';
 

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { DashedBubble } from '../../../components/transcript/Bubble';
-import { CaptionText } from '../../../components/transcript/CaptionText';
+import { DashedBubble } from '../../transcript/components/Bubble';
+import { CaptionText } from '../../transcript/components/CaptionText';
 import {
   CAPTION_SIZE_PT,
   GlowingIcon,

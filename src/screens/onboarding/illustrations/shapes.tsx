@@ -4,12 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon, type IconComponent } from '../../../components/Icon';
-import { SOUND_ICONS } from '../../../components/sound-icons';
-import {
-  Bubble,
-  getBubbleAlignment,
-} from '../../../components/transcript/Bubble';
-import { CaptionText } from '../../../components/transcript/CaptionText';
+import { SOUND_ICONS } from '../../../features/alerts/sound-icons';
+import { Bubble, getBubbleAlignment } from '../../transcript/components/Bubble';
+import { CaptionText } from '../../transcript/components/CaptionText';
 import { useTranslation } from 'react-i18next';
 import type { SoundType } from '../../../audio/sounds/sound-classifier';
 import { PALETTES } from '../../../theme/palettes';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { FONT_SIZES } from '../../../preferences/preferences';
+import { FONT_SIZES } from '../../../features/preferences/preferences';
 import {
   preferencesChanged,
   selectCaptionSizePt,
   selectIsSystemSizeLarger,
-} from '../../../preferences/preferences-slice';
+} from '../../../features/preferences/preferences-slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 
 const OPTIONS = FONT_SIZES.map(size => ({ value: size, label: size }));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import type { ThemeName } from '../../../preferences/preferences';
+import type { ThemeName } from '../../../features/preferences/preferences';
 import { PALETTES } from '../../../theme/palettes';
 
 const SAMPLE_SIZE_PT = 22;

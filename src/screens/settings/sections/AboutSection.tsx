@@ -7,7 +7,7 @@ import { BrandMark } from '../../../components/BrandMark';
 import { Row } from '../../../components/Row';
 import { ROW_CLASS_NAME, RowContent } from '../../../components/RowContent';
 import { Section } from '../../../components/Section';
-import { useServices } from '../../../services/services-context';
+import { useServices } from '../../../store/services-context';
 
 export function AboutSection(): ReactElement {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { Row } from '../../../components/Row';
 import { RowContent } from '../../../components/RowContent';
 import { Section } from '../../../components/Section';
 import { ToggleRow } from '../../../components/ToggleRow';
-import { preferencesChanged } from '../../../preferences/preferences-slice';
+import { preferencesChanged } from '../../../features/preferences/preferences-slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { DeletionDialog } from '../components/DeletionDialog';
 

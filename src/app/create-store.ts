@@ -1,0 +1,53 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+} from '@reduxjs/toolkit';
+import { writeFailureChanged } from '../store/app-slice';
+import { FEATURES } from './features';
+import type { Services } from '../store/services';
+import { WriteQueue } from '../storage/write-queue';
+import { rootReducer } from './root-reducer';
+import { SerialQueue } from '../services/serial-queue';
+import type { AppDispatch, RootState, StoreContext } from '../store/types';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createStore(services: Services): AppStore {
+  const context: StoreContext = {
+    ...services,
+    writeQueue: new WriteQueue(services.clock, hasFailed =>
+      store.dispatch(writeFailureChanged(hasFailed)),
+    ),
+    captionQueue: new SerialQueue(),
+  };
+  const { middleware, startListening } = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    StoreContext
+  >({ extra: context });
+
+  const store: AppStore = configureStore({
+    reducer: rootReducer,
+    // The debugger extension would receive transcripts.
+    devTools: false,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        // These development checks traverse every segment on every partial result.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(middleware),
+  });
+
+  const { dispatch, getState } = store;
+  for (const feature of FEATURES) {
+    feature.registerListeners?.({
+      dispatch,
+      getState,
+      startListening,
+      context,
+    });
+  }
+  return store;
+}

@@ -1,0 +1,60 @@
+import { SOUND_TYPES } from '../../audio/sounds/sound-classifier';
+import type { Detection } from './detection-repository';
+import type { RootState } from '../../store/types';
+import { getProblem, type MonitoringProblem } from './monitoring-slice';
+
+export type MonitoringStatus =
+  | 'off'
+  | 'starting'
+  | 'listening'
+  | MonitoringProblem;
+
+/** What the settings and the permission ask for, whatever the microphone delivers. */
+export function selectMonitoringMode({
+  alerts,
+  preferences,
+  permissions,
+}: RootState): 'loading' | 'off' | 'denied' | 'on' {
+  if (!alerts.monitoring.areSettingsLoaded) {
+    return 'loading';
+  }
+  if (!preferences.alertsEnabled) {
+    return 'off';
+  }
+  return permissions.microphone === 'granted' ? 'on' : 'denied';
+}
+
+function selectProblem({ alerts }: RootState): MonitoringProblem | null {
+  return getProblem(alerts.monitoring);
+}
+
+/** The problem that the user has not acknowledged yet. */
+export function selectWarning(state: RootState): MonitoringProblem | null {
+  return state.alerts.monitoring.acknowledgedProblem === null
+    ? selectProblem(state)
+    : null;
+}
+
+/** `listening` only while audio is arriving. */
+export function selectMonitoringStatus(state: RootState): MonitoringStatus {
+  if (!state.preferences.alertsEnabled) {
+    return 'off';
+  }
+  const { isAudioArriving } = state.alerts.monitoring;
+  return selectProblem(state) ?? (isAudioArriving ? 'listening' : 'starting');
+}
+
+/** Whether an unacknowledged alarm is vibrating, which any new vibration would cut short. */
+export function selectIsAlarmVibrating({ alerts }: RootState): boolean {
+  return alerts.active.alarms.some(
+    ({ type, isTest }) => !isTest && alerts.settings.rules[type].vibrate,
+  );
+}
+
+export function selectEnabledTypeCount({ alerts }: RootState): number {
+  return SOUND_TYPES.filter(type => alerts.settings.rules[type].enabled).length;
+}
+
+export function selectDetections({ alerts }: RootState): Detection[] {
+  return alerts.log.detections;
+}

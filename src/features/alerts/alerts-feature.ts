@@ -1,0 +1,47 @@
+import { isReturnToForeground } from '../../store/app-slice';
+import { readSettings } from '../../storage/stored-settings';
+import { persistSettings } from '../../store/persist-settings';
+import type { Feature } from '../../store/types';
+import { registerAlertDelivery } from './alert-delivery';
+import { STORED_ALERT_SETTINGS } from './alert-settings';
+import { alertSettingsLoaded } from './alert-settings-slice';
+import { disableAlerts } from './alert-thunks';
+import { checkDelivery } from './delivery-check';
+import { loadDetections, persistDetections } from './detection-log';
+import { registerMonitoring, releaseCapture } from './monitoring';
+import { registerWarnings } from './monitoring-warnings';
+import { registerProcessWatchdog } from './process-watchdog';
+
+export const alertsFeature: Feature = {
+  registerListeners(api) {
+    persistSettings(
+      api,
+      STORED_ALERT_SETTINGS.key,
+      state => state.alerts.settings,
+    );
+    persistDetections(api);
+    registerMonitoring(api);
+    registerAlertDelivery(api);
+    registerWarnings(api);
+    registerProcessWatchdog(api);
+    api.startListening({
+      predicate: isReturnToForeground,
+      effect: () => api.dispatch(checkDelivery()),
+    });
+  },
+
+  /** Monitoring resumes here, so it does not depend on the database. */
+  async loadSettings(dispatch, _getState, { keyValueStore }) {
+    // Queues the creation of the channels ahead of the first notification.
+    dispatch(checkDelivery());
+    const settings = await readSettings(keyValueStore, STORED_ALERT_SETTINGS);
+    dispatch(alertSettingsLoaded(settings));
+  },
+
+  loadRecords: loadDetections(),
+
+  async shutDown(dispatch) {
+    dispatch(disableAlerts());
+    await dispatch(releaseCapture());
+  },
+};

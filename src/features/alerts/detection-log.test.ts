@@ -1,0 +1,97 @@
+import { launchWithAlerts } from '../../../test/helpers/alert-harness';
+import { launchApp } from '../../app/launch-app';
+import { WRITE_RETRY_INTERVAL_MS } from '../../storage/write-queue';
+import { selectDetections } from './alert-selectors';
+import { detectionDeleted, logCleared } from './detection-log-slice';
+
+async function relaunchApp({ storage, settlePromises }) {
+  await settlePromises();
+  return launchWithAlerts({ storage });
+}
+
+it('lists stored detections newest first after a relaunch', async () => {
+  const app = await launchWithAlerts();
+  app.emitSound('doorbell');
+  app.emitSound('knock');
+
+  const relaunchedApp = await relaunchApp(app);
+
+  expect(relaunchedApp.getLoggedTypes()).toEqual(['knock', 'doorbell']);
+});
+
+it('keeps the last 200 entries in memory and in the database', async () => {
+  const app = await launchWithAlerts();
+  app.emitSound('knock');
+  for (let count = 0; count < 200; count++) {
+    app.emitSound('doorbell');
+    app.clock.advanceMs(10_000);
+    await app.settlePromises();
+  }
+
+  const rows = await app.database.execute('SELECT type FROM detections');
+
+  expect(app.getLoggedTypes()).toEqual(Array(200).fill('doorbell'));
+  expect(rows.map(({ type }) => type)).toEqual(Array(200).fill('doorbell'));
+});
+
+it('deletes one entry', async () => {
+  const app = await launchWithAlerts();
+  app.emitSound('doorbell');
+  app.emitSound('knock');
+
+  const [knock] = selectDetections(app.store.getState());
+  app.store.dispatch(detectionDeleted(knock.id));
+
+  expect((await relaunchApp(app)).getLoggedTypes()).toEqual(['doorbell']);
+});
+
+it('clears entries whose write is still pending', async () => {
+  const app = await launchWithAlerts();
+  app.emitSound('doorbell');
+  await app.settlePromises();
+  app.database.isFull = true;
+  app.emitSound('knock');
+
+  app.store.dispatch(logCleared());
+  app.database.isFull = false;
+  await app.clock.advanceMsAsync(WRITE_RETRY_INTERVAL_MS);
+
+  expect((await relaunchApp(app)).getLoggedTypes()).toEqual([]);
+});
+
+it('alerts while storage is full, and stores the entry later', async () => {
+  const app = await launchWithAlerts();
+  app.database.isFull = true;
+
+  app.emitSound('doorbell');
+  await app.settlePromises();
+  expect(app.getNotificationTitles()).toEqual(['Doorbell']);
+
+  app.database.isFull = false;
+  await app.clock.advanceMsAsync(WRITE_RETRY_INTERVAL_MS);
+  expect((await relaunchApp(app)).getLoggedTypes()).toEqual(['doorbell']);
+});
+
+it('stores detections that preceded the opening of the database', async () => {
+  const app = await launchWithAlerts({
+    beforeLaunch: ({ database }) => (database.shouldFailToOpen = true),
+  });
+  app.emitSound('doorbell');
+  app.emitSound('knock');
+
+  app.database.shouldFailToOpen = false;
+  await app.store.dispatch(launchApp());
+
+  const relaunchedApp = await relaunchApp(app);
+  expect(relaunchedApp.getLoggedTypes()).toEqual(['knock', 'doorbell']);
+});
+
+it('skips an invalid row and loads the others', async () => {
+  const app = await launchWithAlerts();
+  app.emitSound('doorbell');
+  await app.database.execute(
+    "INSERT INTO detections VALUES ('invalid', 'unknown_type', 7, 'yesterday')",
+  );
+
+  expect((await relaunchApp(app)).getLoggedTypes()).toEqual(['doorbell']);
+});

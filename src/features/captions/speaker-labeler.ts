@@ -1,0 +1,73 @@
+import { convertSamplesToMs } from '../../audio/audio-format';
+import type { Embedding } from '../../audio/embedding/speaker-embedder';
+import { resolveMerges, SpeakerTracker } from '../speakers/speaker-assignment';
+import type { Speaker } from '../transcripts/transcript-records';
+import { SerialQueue } from '../../services/serial-queue';
+import type { FeatureApi } from '../../store/types';
+import { findOrCreateSpeaker } from '../transcripts/speakers';
+import {
+  selectTranscript,
+  speakerAssigned,
+} from '../transcripts/transcripts-slice';
+
+/** Bounds the audio that waits for a slow model. A segment past it keeps the neutral label. */
+const MAX_PENDING_SEGMENT_COUNT = 16;
+
+/** Labels the segments of one session in order. The other speakers' embeddings live only here. */
+export class SpeakerLabeler {
+  private readonly tracker: SpeakerTracker;
+  private readonly queue = new SerialQueue();
+  private pendingCount = 0;
+
+  constructor(
+    private readonly api: FeatureApi,
+    private readonly sessionId: string,
+    profileEmbedding: Embedding | null,
+  ) {
+    this.tracker = new SpeakerTracker(profileEmbedding);
+  }
+
+  /** Resolves to null if the segment keeps the neutral label. Never rejects. */
+  async labelSegment(
+    segmentId: string,
+    audio: Float32Array,
+  ): Promise<Speaker | null> {
+    if (this.pendingCount === MAX_PENDING_SEGMENT_COUNT) {
+      return null;
+    }
+    this.pendingCount += 1;
+    const speaker = await this.queue
+      .runTask(() => this.assignSpeaker(segmentId, audio))
+      .catch(() => null);
+    this.pendingCount -= 1;
+    return speaker;
+  }
+
+  private async assignSpeaker(
+    segmentId: string,
+    audio: Float32Array,
+  ): Promise<Speaker | null> {
+    const { sessionId, tracker } = this;
+    const { context, dispatch, getState } = this.api;
+    const embedding = await context.speakerEmbedder.computeEmbedding(audio);
+    const transcript = selectTranscript(getState(), sessionId);
+    if (transcript === undefined) {
+      return null;
+    }
+    const { merges, lastCorrection } = transcript;
+    tracker.setMerges(merges);
+    const voiceIndex = tracker.assignVoice(
+      embedding,
+      convertSamplesToMs(audio.length),
+    );
+    const colorIndex = resolveMerges(voiceIndex, merges);
+    const isDueToLastMerge =
+      lastCorrection !== null &&
+      resolveMerges(voiceIndex, lastCorrection.previousMerges) !== colorIndex;
+    const speaker = findOrCreateSpeaker(transcript, colorIndex);
+    dispatch(
+      speakerAssigned({ sessionId, segmentId, speaker, isDueToLastMerge }),
+    );
+    return speaker;
+  }
+}

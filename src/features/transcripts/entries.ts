@@ -1,0 +1,52 @@
+import { original } from '@reduxjs/toolkit';
+import type {
+  Segment,
+  Transcript,
+  TranscriptEntry,
+} from './transcript-records';
+import { normalizeForSearch } from '../../text/search-text';
+
+export function isSegment(entry: TranscriptEntry): entry is Segment {
+  return entry.kind === 'segment';
+}
+
+export function isBookmarked(entry: TranscriptEntry): boolean {
+  return isSegment(entry) && entry.isBookmarked;
+}
+
+/** The entries before the current action. Reading through the draft would create a proxy for each of thousands. */
+export function getStoredEntries(draft: Transcript): TranscriptEntry[] {
+  return original(draft.entries) ?? draft.entries;
+}
+
+/** Searches from the end, where live changes occur. Returns -1 if no entry matches. */
+export function findLastEntryIndex(
+  entries: readonly TranscriptEntry[],
+  isMatch: (entry: TranscriptEntry) => boolean,
+): number {
+  let index = entries.length - 1;
+  while (index >= 0 && !isMatch(entries[index])) {
+    index -= 1;
+  }
+  return index;
+}
+
+export function getEntryEndMs(entry: TranscriptEntry): number {
+  return isSegment(entry) ? entry.endMs : entry.startMs;
+}
+
+/** The indexes of the segments that a History search for `query` matches. None for a blank query. */
+export function findMatchingIndexes(
+  entries: readonly TranscriptEntry[],
+  query: string,
+): number[] {
+  const searchText = normalizeForSearch(query);
+  if (searchText === '') {
+    return [];
+  }
+  return entries.flatMap((entry, index) =>
+    isSegment(entry) && normalizeForSearch(entry.text).includes(searchText)
+      ? [index]
+      : [],
+  );
+}

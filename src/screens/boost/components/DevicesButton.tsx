@@ -1,0 +1,83 @@
+import Headphones from 'lucide-react-native/icons/headphones';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ConfirmedDevice } from '../../../features/boost/boost-settings';
+import { deviceForgotten } from '../../../features/boost/boost-slice';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/overlay/Sheet';
+import { ROW_CLASS_NAME, RowContent } from '../../../components/RowContent';
+import { Section } from '../../../components/Section';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+
+function DeviceRow({ deviceId, name }: ConfirmedDevice): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isConnected = useAppSelector(
+    state => state.boost.route.deviceId === deviceId,
+  );
+  const displayName = name || t('boost.devices.unnamed');
+  return (
+    <View className="py-1">
+      <View className={ROW_CLASS_NAME}>
+        <RowContent
+          icon={Headphones}
+          iconColor={isConnected ? 'successText' : 'textMuted'}
+          label={displayName}
+          description={t(
+            isConnected
+              ? 'boost.devices.connected'
+              : 'boost.devices.notConnected',
+          )}
+        />
+      </View>
+      <Button
+        label={`${t('boost.devices.forget')}: ${displayName}`}
+        text={t('boost.devices.forget')}
+        variant="secondary"
+        isCompact
+        className="mx-4 mb-3"
+        onPress={() => dispatch(deviceForgotten(deviceId))}
+      />
+    </View>
+  );
+}
+
+function DeviceList({ devices }: { devices: ConfirmedDevice[] }): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label={t('boost.devices.title')}
+        variant="card"
+        isCompact
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet
+          title={t('boost.devices.title')}
+          onClose={() => setIsOpen(false)}
+        >
+          <Section>
+            {devices.map(device => (
+              <DeviceRow key={device.deviceId} {...device} />
+            ))}
+          </Section>
+          <AppText variant="secondary" color="textMuted" className="px-2">
+            {t('boost.devices.explanation')}
+          </AppText>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** Opens the confirmed devices. Forgetting the last one unmounts the button and its sheet. */
+export function DevicesButton(): ReactElement | null {
+  const devices = useAppSelector(
+    state => state.boost.settings.confirmedDevices,
+  );
+  return devices.length > 0 ? <DeviceList devices={devices} /> : null;
+}

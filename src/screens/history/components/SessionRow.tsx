@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { HighlightedText } from '../../../components/HighlightedText';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { useViewport } from '../../../components/use-viewport';
+import {
+  getSessionDetails,
+  getSessionTitle,
+} from '../../../features/transcripts/history/session-labels';
+import type { SessionSummary } from '../../../features/transcripts/history/history-repository';
+import { createExcerpt } from '../../../text/excerpts';
+import { findSubstringMatches } from '../../../text/text-matches';
+import { useTheme } from '../../../theme/theme-context';
+import { getColorIndex } from '../../../features/transcripts/speakers';
+
+function SpeakerDots({ colors }: { colors: string[] }): ReactElement {
+  const { palette } = useTheme();
+  const colorIndexes = colors.map(color => getColorIndex({ color })).sort();
+  return (
+    <View aria-hidden className="flex-row gap-[3px]">
+      {colorIndexes.map((colorIndex, index) => (
+        <View
+          key={index}
+          className="h-2.5 w-2.5 rounded-full"
+          style={{ backgroundColor: palette.speakers[colorIndex] }}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface SessionRowProps {
+  session: SessionSummary;
+  /** The group's heading, repeated for screen readers. */
+  day: string;
+  query: string;
+}
+
+export const SessionRow = memo(({ session, day, query }: SessionRowProps) => {
+  const navigation = useNavigation();
+  const { isCramped } = useViewport();
+  const { id: sessionId, speakerColors, matchId, matchText } = session;
+  const title = getSessionTitle(session);
+  const details = getSessionDetails(session, speakerColors.length);
+  const excerpt = matchText === null ? null : createExcerpt(matchText, query);
+
+  function openSession(): void {
+    Keyboard.dismiss();
+    navigation.navigate('SessionDetail', {
+      sessionId,
+      segmentId: matchId ?? undefined,
+      query,
+    });
+  }
+
+  return (
+    <Touchable
+      role="button"
+      testID="session-row"
+      label={[title, excerpt, ...details, day].filter(Boolean).join(', ')}
+      className="flex-row items-center gap-2 py-3.5 pl-4 pr-3"
+      onPress={openSession}
+    >
+      <View className="flex-1 gap-1">
+        <AppText variant="heading">
+          <HighlightedText
+            text={title}
+            ranges={findSubstringMatches(title, query)}
+          />
+        </AppText>
+        {excerpt !== null && (
+          <AppText color="textMuted">
+            <HighlightedText
+              text={excerpt}
+              ranges={findSubstringMatches(excerpt, query)}
+            />
+          </AppText>
+        )}
+        <View className="flex-row items-center gap-2">
+          {!isCramped && speakerColors.length > 0 && (
+            <SpeakerDots colors={speakerColors} />
+          )}
+          <AppText variant="secondary" color="textMuted" className="shrink">
+            {details.join('\u00a0· ')}
+          </AppText>
+        </View>
+      </View>
+      {!isCramped && <Icon icon={ChevronRight} color="textMuted" />}
+    </Touchable>
+  );
+});

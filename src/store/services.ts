@@ -1,0 +1,45 @@
+import type { AlertServices } from '../services/alert-services';
+import type { BoostServices } from '../features/boost/boost-services';
+import type { SpeakerEmbedder } from '../audio/embedding/speaker-embedder';
+import type { Microphone } from '../audio/microphone/microphone';
+import type { SoundClassifier } from '../audio/sounds/sound-classifier';
+import type { SpeechRecognizer } from '../audio/speech/speech-recognizer';
+import type { Clock } from '../services/clock';
+import type {
+  AppLifecycle,
+  BackButton,
+  DeviceInfo,
+  ScreenLock,
+  ScreenReader,
+  ShareSheet,
+  TextClipboard,
+  TextScale,
+} from '../services/device';
+import type { KeyValueStore } from '../services/key-value-store';
+import type { Permissions } from '../services/permissions';
+import type { SecretStore } from '../services/secret-store';
+import type { SqlDatabase } from '../services/sql-database';
+
+/** Everything that the app needs from the phone. The entry point supplies it. */
+export interface Services extends AlertServices, BoostServices {
+  clock: Clock;
+
+  database: SqlDatabase;
+  keyValueStore: KeyValueStore;
+  secretStore: SecretStore;
+
+  microphone: Microphone;
+  speechRecognizer: SpeechRecognizer;
+  speakerEmbedder: SpeakerEmbedder;
+  soundClassifier: SoundClassifier;
+
+  appLifecycle: AppLifecycle;
+  backButton: BackButton;
+  clipboard: TextClipboard;
+  deviceInfo: DeviceInfo;
+  permissions: Permissions;
+  screenLock: ScreenLock;
+  screenReader: ScreenReader;
+  shareSheet: ShareSheet;
+  textScale: TextScale;
+}
