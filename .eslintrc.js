@@ -1,4 +1,4 @@
-const developmentDirectories = ['./dev', './test', './tools', './e2e'];
+const { IMPORT_ZONES } = require('./tools/lint/import-zones');
 
 module.exports = {
   root: true,
@@ -39,26 +39,7 @@ module.exports = {
               'Import lucide-react-native/icons/<name>: Metro does not tree-shake.',
           },
         ],
-        'import/no-restricted-paths': [
-          'error',
-          {
-            zones: [
-              { target: ['./src', './App.tsx'], from: developmentDirectories },
-              {
-                target: ['./src/!(native)/**/*', './App.tsx'],
-                from: './src/native',
-              },
-              {
-                target: './src/!(screens|navigation)/**/*',
-                from: './src/screens',
-              },
-              {
-                target: ['./src/audio', './src/storage', './src/services'],
-                from: ['./src/store', './src/components'],
-              },
-            ],
-          },
-        ],
+        'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       },
     },
     { files: ['tools/**', 'test/**', 'e2e/**', '*.js'], env: { node: true } },

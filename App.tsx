@@ -6,12 +6,26 @@ import {
   type Metrics,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import {
+  deleteAllData,
+  relaunchApp,
+  resetSettings,
+} from './src/app/delete-all-data';
+import { launchApp } from './src/app/launch-app';
+import { AppCommandsContext, type AppCommands } from './src/store/app-commands';
 import { AppShell } from './src/navigation/AppShell';
 import type { Services } from './src/store/services';
 import { ServicesContext } from './src/store/services-context';
 import type { AppStore } from './src/app/create-store';
 import { useAppSelector } from './src/store/hooks';
 import { ThemeRoot } from './src/theme/ThemeRoot';
+
+const APP_COMMANDS: AppCommands = {
+  launchApp,
+  relaunchApp,
+  deleteAllData,
+  resetSettings,
+};
 
 interface AppProps {
   store: AppStore;
@@ -26,7 +40,9 @@ function LaunchedApp(): ReactElement | null {
   );
   return isLaunching ? null : (
     <ThemeRoot>
-      <AppShell />
+      <AppCommandsContext value={APP_COMMANDS}>
+        <AppShell />
+      </AppCommandsContext>
     </ThemeRoot>
   );
 }

@@ -16,7 +16,7 @@ import {
   BRIEF_PATTERN,
   getPatternDurationMs,
   type VibrationPattern,
-} from '../../src/features/alerts/vibration-patterns';
+} from '../../src/services/vibration-patterns';
 import type { CancelTimeout, Clock } from '../../src/services/clock';
 
 const HOUR_MS = 3_600_000;

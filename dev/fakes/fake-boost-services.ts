@@ -1,10 +1,11 @@
 import { createBoostEngine } from '../../src/audio/boost/create-boost-engine';
 import type { Microphone } from '../../src/audio/microphone/microphone';
-import type { BoostServices } from '../../src/features/boost/boost-services';
+import type { BoostEngine } from '../../src/audio/boost/boost-engine';
 import type { FakeAudioCapture } from './fake-audio-capture';
 import { FakeBoostOutput } from './fake-boost-output';
 
-export interface FakeBoostServices extends BoostServices {
+export interface FakeBoostServices {
+  boostEngine: BoostEngine;
   boostOutput: FakeBoostOutput;
 }
 

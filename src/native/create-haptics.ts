@@ -9,7 +9,7 @@ import {
   getPatternDurationMs,
   getPulses,
   type VibrationPattern,
-} from '../features/alerts/vibration-patterns';
+} from '../services/vibration-patterns';
 
 /**
  * Core Haptics stops outside the active state. On Android the library vibrates

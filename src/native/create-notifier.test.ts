@@ -1,9 +1,9 @@
 import { NativeModules } from 'react-native';
 import {
-  createChannels,
   createWarningNotification,
   createWatchdogNotification,
 } from '../features/alerts/notifications';
+import { createChannels } from '../notifications/channels';
 
 // Only Notifee's native module is replaced, so its own validation runs.
 const nativeModule = {

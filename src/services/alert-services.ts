@@ -1,8 +1,5 @@
 import type { Subscribable } from './events';
-import type {
-  AlertCategory,
-  VibrationPattern,
-} from '../features/alerts/vibration-patterns';
+import type { AlertCategory, VibrationPattern } from './vibration-patterns';
 
 export interface HapticsEvents {
   /** Emitted for every vibration, whichever method started it. */

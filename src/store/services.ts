@@ -1,5 +1,5 @@
 import type { AlertServices } from '../services/alert-services';
-import type { BoostServices } from '../features/boost/boost-services';
+import type { BoostEngine } from '../audio/boost/boost-engine';
 import type { SpeakerEmbedder } from '../audio/embedding/speaker-embedder';
 import type { Microphone } from '../audio/microphone/microphone';
 import type { SoundClassifier } from '../audio/sounds/sound-classifier';
@@ -21,7 +21,7 @@ import type { SecretStore } from '../services/secret-store';
 import type { SqlDatabase } from '../services/sql-database';
 
 /** Everything that the app needs from the phone. The entry point supplies it. */
-export interface Services extends AlertServices, BoostServices {
+export interface Services extends AlertServices {
   clock: Clock;
 
   database: SqlDatabase;
@@ -32,6 +32,7 @@ export interface Services extends AlertServices, BoostServices {
   speechRecognizer: SpeechRecognizer;
   speakerEmbedder: SpeakerEmbedder;
   soundClassifier: SoundClassifier;
+  boostEngine: BoostEngine;
 
   appLifecycle: AppLifecycle;
   backButton: BackButton;

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderTestApp } from '../../../test/render-test-app';
-import { FLASH_DURATION_MS } from '../../features/alerts/alert-outputs';
+import { FLASH_DURATION_MS } from '../../features/alerts/screen-flash';
 import { FOCUS_DELAY_MS } from './FocusScope';
 
 // The tab navigator updates its state from a timer, which would fire outside act.

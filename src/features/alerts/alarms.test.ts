@@ -4,7 +4,7 @@ import { SOUND_TYPES } from '../../audio/sounds/sound-classifier';
 import { alarmAcknowledged } from './active-alerts-slice';
 import { disableAlerts, testAlert } from './alert-thunks';
 import { alertsFeature } from './alerts-feature';
-import { VIBRATION_PATTERNS } from './vibration-patterns';
+import { VIBRATION_PATTERNS } from '../../services/vibration-patterns';
 
 function acknowledgeFirstAlarm(app) {
   app.store.dispatch(alarmAcknowledged(app.getActiveAlerts().alarms[0]));

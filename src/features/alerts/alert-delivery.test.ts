@@ -3,10 +3,13 @@ import { launchTestApp } from '../../../test/launch-test-app';
 import { SOUND_TYPES } from '../../audio/sounds/sound-classifier';
 import { selectLiveEntries } from '../captions/caption-selectors';
 import { startCaptions } from '../captions/caption-thunks';
-import { FLASH_DURATION_MS } from './alert-outputs';
+import { FLASH_DURATION_MS } from './screen-flash';
 import { MIN_CONFIDENCES } from './alert-settings';
 import { testAlert } from './alert-thunks';
-import { getPatternDurationMs, VIBRATION_PATTERNS } from './vibration-patterns';
+import {
+  getPatternDurationMs,
+  VIBRATION_PATTERNS,
+} from '../../services/vibration-patterns';
 
 describe('a detection', () => {
   it('posts a notification and adds a log entry', async () => {

@@ -8,7 +8,8 @@ import {
   bannerRaised,
   type SoundAlert,
 } from './active-alerts-slice';
-import { flashScreen, notifyUser } from './alert-outputs';
+import { notifyUser } from '../../notifications/notify-user';
+import { flashScreen } from './screen-flash';
 import { runBestEffort } from '../../services/best-effort';
 import { monitoringStopped } from './monitoring-slice';
 import {

@@ -44,13 +44,6 @@ export function selectMonitoringStatus(state: RootState): MonitoringStatus {
   return selectProblem(state) ?? (isAudioArriving ? 'listening' : 'starting');
 }
 
-/** Whether an unacknowledged alarm is vibrating, which any new vibration would cut short. */
-export function selectIsAlarmVibrating({ alerts }: RootState): boolean {
-  return alerts.active.alarms.some(
-    ({ type, isTest }) => !isTest && alerts.settings.rules[type].vibrate,
-  );
-}
-
 export function selectEnabledTypeCount({ alerts }: RootState): number {
   return SOUND_TYPES.filter(type => alerts.settings.rules[type].enabled).length;
 }

@@ -11,7 +11,7 @@ import {
   BYPASSING_CHANNEL_IDS,
   CHANNEL_IDS,
   createChannels,
-} from './notifications';
+} from '../../notifications/channels';
 
 function findDeliveryProblems(
   channels: ChannelStatus[],

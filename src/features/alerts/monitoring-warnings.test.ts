@@ -1,6 +1,6 @@
 import { createNoiseChunk } from '../../../dev/fakes/fake-audio-capture';
 import { launchWithAlerts } from '../../../test/helpers/alert-harness';
-import { VIBRATION_PATTERNS } from './vibration-patterns';
+import { VIBRATION_PATTERNS } from '../../services/vibration-patterns';
 
 async function launchWithFailedCapture() {
   const app = await launchWithAlerts();

@@ -1,6 +1,6 @@
 import type { CancelTimeout } from '../../services/clock';
 import type { FeatureApi } from '../../store/types';
-import { notifyUser } from './alert-outputs';
+import { notifyUser } from '../../notifications/notify-user';
 import { selectWarning } from './alert-selectors';
 import { runBestEffort } from '../../services/best-effort';
 import { listenForChange } from '../../store/listen-for-change';

@@ -1,7 +1,6 @@
 import uuid from 'react-native-uuid';
 import { isReturnToForeground } from '../../store/app-slice';
 import type { SoundScore } from '../../audio/sounds/sound-classifier';
-import { addSoundTag } from '../captions/live-entries';
 import type { Clock } from '../../services/clock';
 import type { Detection } from './detection-repository';
 import type { AppThunk, FeatureApi } from '../../store/types';
@@ -87,7 +86,6 @@ export function registerMonitoring(api: FeatureApi): void {
       const detection = createDetection(score, clock);
       dispatch(alertFired({ ...detection, isTest: false }));
       dispatch(detectionLogged(detection));
-      dispatch(addSoundTag(detection.type));
     }
   });
 }

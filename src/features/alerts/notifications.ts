@@ -1,48 +1,15 @@
 import { SOUND_TYPES } from '../../audio/sounds/sound-classifier';
 import { t } from '../../i18n';
 import type { SoundAlert } from './active-alerts-slice';
-import type {
-  ChannelId,
-  LocalNotification,
-  NotificationChannel,
-} from '../../services/alert-services';
+import type { LocalNotification } from '../../services/alert-services';
 import { getAlertBody, getAlertTitle } from './alert-texts';
 import type { MonitoringProblem } from './monitoring-slice';
 import { isEmergencyType, type SoundRule } from './sound-rules';
-import { SOUND_CATEGORIES, VIBRATION_PATTERNS } from './vibration-patterns';
+import { SOUND_CATEGORIES } from './sound-categories';
 
 export const WARNING_NOTIFICATION_ID = 'warning';
 const TEST_NOTIFICATION_ID = 'test';
 export const ALERT_NOTIFICATION_IDS = [...SOUND_TYPES, TEST_NOTIFICATION_ID];
-
-/** Most important first. */
-export const CHANNEL_IDS: ChannelId[] = [
-  'alarm',
-  'siren',
-  'status',
-  'baby',
-  'door',
-  'ringing',
-  'other',
-  'silent',
-];
-
-/** `silent` is included because it carries an emergency type whose vibration is off. */
-export const BYPASSING_CHANNEL_IDS: ChannelId[] = [
-  'alarm',
-  'siren',
-  'status',
-  'silent',
-];
-
-export function createChannels(): NotificationChannel[] {
-  return CHANNEL_IDS.map(id => ({
-    id,
-    name: t(`alerts.channels.${id}`),
-    vibrationPattern: id === 'silent' ? null : VIBRATION_PATTERNS[id],
-    shouldBypassDoNotDisturb: BYPASSING_CHANNEL_IDS.includes(id),
-  }));
-}
 
 export function getNotificationId({ type, isTest }: SoundAlert): string {
   return isTest ? TEST_NOTIFICATION_ID : type;

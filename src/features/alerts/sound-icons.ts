@@ -11,9 +11,9 @@ import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Siren from 'lucide-react-native/icons/siren';
 import Timer from 'lucide-react-native/icons/timer';
 import type { SoundType } from '../../audio/sounds/sound-classifier';
-import type { IconComponent } from '../../components/Icon';
+import type { LucideIcon } from 'lucide-react-native';
 
-export const SOUND_ICONS: Record<SoundType, IconComponent> = {
+export const SOUND_ICONS: Record<SoundType, LucideIcon> = {
   fire_alarm: Flame,
   smoke_detector: AlarmSmoke,
   carbon_monoxide: CloudAlert,

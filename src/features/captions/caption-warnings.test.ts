@@ -1,6 +1,6 @@
 import { startCaptioning } from '../../../test/helpers/caption-harness';
 import { launchTestApp, type TestApp } from '../../../test/launch-test-app';
-import { VIBRATION_PATTERNS } from '../alerts/vibration-patterns';
+import { VIBRATION_PATTERNS } from '../../services/vibration-patterns';
 import { deleteAllData } from '../../app/delete-all-data';
 import { pauseCaptions, startCaptions, stopCaptions } from './caption-thunks';
 

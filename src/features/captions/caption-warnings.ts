@@ -1,4 +1,4 @@
-import { notifyUser } from '../alerts/alert-outputs';
+import { notifyUser } from '../../notifications/notify-user';
 import { runBestEffort } from '../../services/best-effort';
 import { allDataDeleted } from '../../store/app-slice';
 import { t } from '../../i18n';

@@ -6,8 +6,14 @@ import {
   sessionDeleted,
   sessionStarted,
 } from '../transcripts/transcripts-slice';
+import { detectionLogged } from '../alerts/detection-log-slice';
+import {
+  recordingPermitted,
+  recordingPreparationStarted,
+} from '../speakers/calibration/calibration-slice';
 import {
   handleCaptureLoss,
+  pauseCaptions,
   handleRecognizerError,
   handleSessionDeletion,
   reconfigureRecognition,
@@ -20,7 +26,7 @@ import {
   partialReceived,
   problemDismissed,
 } from './captions-slice';
-import { addFinalResult } from './live-entries';
+import { addFinalResult, addSoundTag } from './live-entries';
 import { recoverSessions } from './session-lifecycle';
 import { SpeakerLabeler } from './speaker-labeler';
 
@@ -110,6 +116,20 @@ export const captionsFeature: Feature = {
     startListening({
       actionCreator: sessionDeleted,
       effect: () => dispatch(handleSessionDeletion()),
+    });
+
+    startListening({
+      actionCreator: detectionLogged,
+      effect: ({ payload }) => dispatch(addSoundTag(payload.type)),
+    });
+
+    // Calibration sentences must not enter the transcript.
+    startListening({
+      actionCreator: recordingPreparationStarted,
+      effect: async () => {
+        await dispatch(pauseCaptions());
+        dispatch(recordingPermitted());
+      },
     });
 
     listenForChange(api, selectShouldKeepAwake, isEnabled =>

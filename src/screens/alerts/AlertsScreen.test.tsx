@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderTestApp } from '../../../test/render-test-app';
-import { FLASH_DURATION_MS } from '../../features/alerts/alert-outputs';
+import { FLASH_DURATION_MS } from '../../features/alerts/screen-flash';
 import { SOUND_TYPES } from '../../audio/sounds/sound-classifier';
 import { getSoundLabel } from '../../features/alerts/sound-labels';
 

@@ -11,7 +11,7 @@ import Animated, {
 import {
   FLASH_DURATION_MS,
   FLASH_PHASE_MS,
-} from '../../features/alerts/alert-outputs';
+} from '../../features/alerts/screen-flash';
 import { useAppSelector } from '../../store/hooks';
 
 function FlashSequence(): ReactElement {

@@ -1,10 +1,10 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { launchApp } from '../../app/launch-app';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { StateMessage } from '../../components/StateMessage';
+import { useAppCommands } from '../../store/app-commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { DeletionDialog } from '../settings/components/DeletionDialog';
 import { BottomInset } from './BottomInset';
@@ -13,6 +13,7 @@ import { BottomInset } from './BottomInset';
 export function RecoveryScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { launchApp } = useAppCommands();
   const scope = useAppSelector(state =>
     state.app.launchStatus === 'settingsFailed' ? 'settings' : 'allData',
   );

@@ -1,4 +1,4 @@
-import { selectIsAlarmVibrating } from '../../alerts/alert-selectors';
+import { selectIsAlarmVibrating } from '../../../notifications/notify-user';
 import { selectLiveTranscript } from '../caption-selectors';
 import {
   captionLabelled,

@@ -1,4 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import { foregroundChanged } from '../../../store/app-slice';
 import type { Embedding } from '../../../audio/embedding/speaker-embedder';
 import type { VoiceProfile } from '../voice-profile-repository';
@@ -60,6 +64,15 @@ function returnToReady(
   state.capturedMs = 0;
   state.problem = problem;
 }
+
+/** A sentence is about to be recorded. The recording waits for `recordingPermitted`. */
+export const recordingPreparationStarted = createAction(
+  'calibration/recordingPreparationStarted',
+);
+/** Captions are not listening, so the sentence cannot enter a transcript. */
+export const recordingPermitted = createAction(
+  'calibration/recordingPermitted',
+);
 
 const calibrationSlice = createSlice({
   name: 'calibration',

@@ -1,7 +1,6 @@
 import type { ListenerEffectAPI } from '@reduxjs/toolkit';
 import { isCaptureLost } from '../../../audio/microphone/capture-status';
 import type { MicrophoneStatus } from '../../../audio/microphone/microphone';
-import { pauseCaptions } from '../../captions/caption-thunks';
 import { checkCalibrationSample } from './calibration-rules';
 import type {
   AppDispatch,
@@ -10,6 +9,8 @@ import type {
 } from '../../../store/types';
 import {
   recordingFinished,
+  recordingPermitted,
+  recordingPreparationStarted,
   recordingProgressed,
   recordingStarted,
   sentenceFailed,
@@ -64,7 +65,8 @@ export async function recordSentence(api: ListenerApi): Promise<void> {
   const { dispatch, throwIfCancelled } = api;
   const { microphone, speakerEmbedder } = api.extra;
 
-  await dispatch(pauseCaptions());
+  dispatch(recordingPreparationStarted());
+  await api.take(recordingPermitted.match);
   throwIfCancelled();
   // The status reports a rejected start, and a shared capture that delivers no sound.
   await microphone.acquireCapture('calibration').catch(() => {});

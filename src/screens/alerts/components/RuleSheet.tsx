@@ -14,9 +14,9 @@ import { getSoundLabel } from '../../../features/alerts/sound-labels';
 import {
   getPulses,
   LONG_PULSE_MS,
-  SOUND_CATEGORIES,
   VIBRATION_PATTERNS,
-} from '../../../features/alerts/vibration-patterns';
+} from '../../../services/vibration-patterns';
+import { SOUND_CATEGORIES } from '../../../features/alerts/sound-categories';
 import type { SoundType } from '../../../audio/sounds/sound-classifier';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';

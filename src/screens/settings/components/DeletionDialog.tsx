@@ -1,19 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  deleteAllData,
-  relaunchApp,
-  resetSettings,
-} from '../../../app/delete-all-data';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/overlay/Dialog';
 import { LoadingState } from '../../../components/StateMessage';
+import { useAppCommands } from '../../../store/app-commands';
 import { useAppDispatch } from '../../../store/hooks';
 
-const DELETIONS = { allData: deleteAllData, settings: resetSettings };
-
 interface DeletionDialogProps {
-  scope: keyof typeof DELETIONS;
+  scope: 'allData' | 'settings';
   onClose(): void;
 }
 
@@ -24,13 +18,15 @@ export function DeletionDialog({
 }: DeletionDialogProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { deleteAllData, relaunchApp, resetSettings } = useAppCommands();
   const [status, setStatus] = useState<'confirming' | 'pending' | 'failed'>(
     'confirming',
   );
 
   function startDeletion(): void {
     setStatus('pending');
-    dispatch(DELETIONS[scope]()).catch(() => setStatus('failed'));
+    const deletion = scope === 'allData' ? deleteAllData() : resetSettings();
+    dispatch(deletion).catch(() => setStatus('failed'));
   }
 
   function abandonDeletion(): void {

@@ -1,16 +1,17 @@
-import type { AppThunk, StoreContext } from '../../store/types';
-import { flashEnded, flashStarted } from './active-alerts-slice';
-import { selectIsAlarmVibrating } from './alert-selectors';
-import type { LocalNotification } from '../../services/alert-services';
-import { runBestEffort } from '../../services/best-effort';
-import { VIBRATION_PATTERNS } from './vibration-patterns';
+import type { LocalNotification } from '../services/alert-services';
+import { runBestEffort } from '../services/best-effort';
+import { VIBRATION_PATTERNS } from '../services/vibration-patterns';
+import type { AppThunk, RootState, StoreContext } from '../store/types';
 
 /** The system chooses the sound and does not report its length. Default sounds are shorter. */
 const NOTIFICATION_SOUND_DURATION_MS = 2_000;
 
-/** The screen is white for one phase and black for the next: under two flashes per second. */
-export const FLASH_PHASE_MS = 300;
-export const FLASH_DURATION_MS = 6 * FLASH_PHASE_MS;
+/** Whether an unacknowledged alarm is vibrating, which any new vibration would cut short. */
+export function selectIsAlarmVibrating({ alerts }: RootState): boolean {
+  return alerts.active.alarms.some(
+    ({ type, isTest }) => !isTest && alerts.settings.rules[type].vibrate,
+  );
+}
 
 /** Shows `notification`, and announces it to a screen reader. */
 function postNotification(
@@ -50,17 +51,5 @@ export function notifyUser(notification: LocalNotification): AppThunk {
       playVibration(context, notification);
     }
     postNotification(context, notification);
-  };
-}
-
-/** Simultaneous alerts share one flash. The red alarm screen never flashes. */
-export function flashScreen(): AppThunk {
-  return (dispatch, getState, { clock }) => {
-    const { app, alerts } = getState();
-    const { isFlashing, alarms } = alerts.active;
-    if (app.isForeground && !isFlashing && alarms.length === 0) {
-      dispatch(flashStarted());
-      clock.setTimeout(() => dispatch(flashEnded()), FLASH_DURATION_MS);
-    }
   };
 }

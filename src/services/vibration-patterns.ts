@@ -1,5 +1,3 @@
-import type { SoundType } from '../../audio/sounds/sound-classifier';
-
 /** Durations in ms that alternate, starting with a pause: pause, pulse, pause, pulse. */
 export type VibrationPattern = number[];
 
@@ -13,21 +11,6 @@ export type SoundCategory =
 
 /** `status` is the category of warnings about monitoring itself. */
 export type AlertCategory = SoundCategory | 'status';
-
-export const SOUND_CATEGORIES: Record<SoundType, SoundCategory> = {
-  fire_alarm: 'alarm',
-  smoke_detector: 'alarm',
-  carbon_monoxide: 'alarm',
-  siren: 'siren',
-  doorbell: 'door',
-  knock: 'door',
-  baby_cry: 'baby',
-  phone_ring: 'ringing',
-  timer: 'ringing',
-  dog_bark: 'other',
-  water_running: 'other',
-  car_horn: 'other',
-};
 
 // Pulses start at least 500 ms apart, because iOS has only a fixed 400 ms pulse in the background.
 const SHORT_PULSE_MS = 250;
