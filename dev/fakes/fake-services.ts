@@ -2,6 +2,7 @@ import type { Database } from '@sqlite.org/sqlite-wasm';
 import { createMicrophone } from '../../src/audio/microphone/create-microphone';
 import { getCaptureNotice } from '../../src/i18n/capture-notice';
 import type { Clock } from '../../src/services/clock';
+import { DiagnosticsLog } from '../../src/services/diagnostics/diagnostics-log';
 import type { Services } from '../../src/store/services';
 import { createFakeAlertServices } from './fake-alert-services';
 import { FakeAudioCapture } from './fake-audio-capture';
@@ -39,6 +40,8 @@ export function createFakeServices<ClockType extends Clock>(
   { connection, items }: FakeStorage,
 ) {
   const deviceInfo = new FakeDeviceInfo();
+  const keyValueStore = new FakeKeyValueStore(items);
+  const diagnostics = new DiagnosticsLog(clock, keyValueStore);
   const audioCapture = new FakeAudioCapture(clock);
   const microphone = createMicrophone({
     capture: audioCapture,
@@ -47,8 +50,9 @@ export function createFakeServices<ClockType extends Clock>(
   });
   const services = {
     clock,
+    diagnostics,
     database: new WasmDatabase(connection),
-    keyValueStore: new FakeKeyValueStore(items),
+    keyValueStore,
     secretStore: new FakeSecretStore(items),
     microphone,
     speechRecognizer: new FakeSpeechRecognizer(clock, deviceInfo),

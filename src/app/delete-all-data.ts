@@ -30,6 +30,7 @@ export function deleteAllData(): AppThunk<Promise<void>> {
     await eraseDatabase(context.database);
     await context.secretStore.deleteSecret();
     await context.shareSheet.deleteSharedFiles();
+    context.diagnostics.clearLog();
     // Last, so that onboarding never appears while other data remains.
     await context.keyValueStore.clear();
     await dispatch(relaunchApp());

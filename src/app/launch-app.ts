@@ -18,17 +18,20 @@ function runLoaders(
 
 /** Loads everything that the first frame needs. Dispatch it again to retry a failed launch. */
 export function launchApp(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database }) => {
+  return async (dispatch, _getState, { database, diagnostics }) => {
+    await diagnostics.loadLog();
     try {
       await dispatch(runLoaders('loadSettings'));
-    } catch {
+    } catch (error) {
+      diagnostics.recordError('launch.settingsFailed', error);
       dispatch(launchFinished('settingsFailed'));
       return;
     }
     try {
       await openDatabase(database);
       await dispatch(runLoaders('loadRecords'));
-    } catch {
+    } catch (error) {
+      diagnostics.recordError('launch.databaseFailed', error);
       dispatch(launchFinished('databaseFailed'));
       return;
     }

@@ -5,6 +5,7 @@ import { createSoundClassifier } from '../audio/sounds/create-sound-classifier';
 import { createSpeechRecognizer } from '../audio/speech/create-speech-recognizer';
 import { getCaptureNotice } from '../i18n/capture-notice';
 import { systemClock as clock } from '../services/clock';
+import { DiagnosticsLog } from '../services/diagnostics/diagnostics-log';
 import type { Services } from '../store/services';
 import { createAlertServices } from './create-alert-services';
 import { createAppLifecycle } from './create-app-lifecycle';
@@ -27,6 +28,8 @@ import { createTextScale } from './create-text-scale';
 /** Call it once: the services subscribe to native events for the life of the process. */
 export function createDeviceServices(): Services {
   const deviceInfo = createDeviceInfo();
+  const keyValueStore = createKeyValueStore();
+  const diagnostics = new DiagnosticsLog(clock, keyValueStore);
   const microphone = createMicrophone({
     capture: createAudioCapture(),
     clock,
@@ -35,9 +38,10 @@ export function createDeviceServices(): Services {
 
   return {
     clock,
+    diagnostics,
 
     database: createSqlDatabase(),
-    keyValueStore: createKeyValueStore(),
+    keyValueStore,
     secretStore: createSecretStore(),
 
     microphone,

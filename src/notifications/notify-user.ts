@@ -15,15 +15,15 @@ export function selectIsAlarmVibrating({ alerts }: RootState): boolean {
 
 /** Shows `notification`, and announces it to a screen reader. */
 function postNotification(
-  { notifier, screenReader, soundClassifier }: StoreContext,
+  { notifier, screenReader, soundClassifier, diagnostics }: StoreContext,
   notification: LocalNotification,
 ): void {
   const { channelId, title, body } = notification;
   if (channelId !== 'silent') {
     soundClassifier.reportOwnNoise(NOTIFICATION_SOUND_DURATION_MS);
   }
-  runBestEffort(() => notifier.showNotification(notification));
-  runBestEffort(() => screenReader.announceMessage(`${title}. ${body}`));
+  runBestEffort(diagnostics, 'notification.showFailed', () => notifier.showNotification(notification));
+  runBestEffort(diagnostics, 'screenReader.announceFailed', () => screenReader.announceMessage(`${title}. ${body}`));
 }
 
 /**
@@ -31,11 +31,11 @@ function postNotification(
  * vibration, it needs no notification permission and works in silent mode.
  */
 function playVibration(
-  { haptics }: StoreContext,
+  { haptics, diagnostics }: StoreContext,
   { channelId, isTimeSensitive }: LocalNotification,
 ): void {
   if (channelId !== 'silent') {
-    runBestEffort(() =>
+    runBestEffort(diagnostics, 'vibration.playFailed', () =>
       haptics.playPattern(VIBRATION_PATTERNS[channelId], isTimeSensitive),
     );
   }

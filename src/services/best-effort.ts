@@ -1,11 +1,17 @@
+import type { DiagnosticCode, Diagnostics } from './diagnostics/diagnostics';
+
 /**
- * Runs `call` at once, and discards its exception or rejection. An alert has
- * several outputs, and the failure of one must not prevent the others.
+ * Runs `call` at once, and records its exception or rejection under `code`
+ * instead of propagating it, so that the caller's other steps still run.
  */
-export async function runBestEffort(call: () => unknown): Promise<void> {
+export async function runBestEffort<Code extends string>(
+  diagnostics: Diagnostics,
+  code: DiagnosticCode<Code>,
+  call: () => unknown,
+): Promise<void> {
   try {
     await call();
-  } catch {
-    // The remaining outputs deliver the alert.
+  } catch (error) {
+    diagnostics.recordError<Code>(code, error);
   }
 }

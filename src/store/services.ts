@@ -15,6 +15,7 @@ import type {
   TextClipboard,
   TextScale,
 } from '../services/device';
+import type { StoredDiagnostics } from '../services/diagnostics/diagnostics-log';
 import type { KeyValueStore } from '../services/key-value-store';
 import type { Permissions } from '../services/permissions';
 import type { SecretStore } from '../services/secret-store';
@@ -23,6 +24,7 @@ import type { SqlDatabase } from '../services/sql-database';
 /** Everything that the app needs from the phone. The entry point supplies it. */
 export interface Services extends AlertServices {
   clock: Clock;
+  diagnostics: StoredDiagnostics;
 
   database: SqlDatabase;
   keyValueStore: KeyValueStore;

@@ -51,25 +51,25 @@ class AlertDelivery {
   }
 
   endAlarm(alarm: SoundAlert): void {
-    const { clock, haptics, notifier } = this.api.context;
+    const { clock, haptics, notifier, diagnostics } = this.api.context;
     if (!alarm.isTest) {
       this.alarmRepetitions.get(alarm.type)?.();
       this.alarmRepetitions.delete(alarm.type);
       this.acknowledgementTimesMs.set(alarm.type, clock.getMonotonicMs());
     }
-    runBestEffort(() => haptics.cancelVibration());
-    runBestEffort(() =>
+    runBestEffort(diagnostics, 'vibration.cancelFailed', () => haptics.cancelVibration());
+    runBestEffort(diagnostics, 'notification.cancelFailed', () =>
       notifier.cancelNotifications([getNotificationId(alarm)]),
     );
   }
 
   endAllAlerts(): void {
-    const { haptics, notifier } = this.api.context;
+    const { haptics, notifier, diagnostics } = this.api.context;
     this.alarmRepetitions.forEach(cancelRepetition => cancelRepetition());
     this.alarmRepetitions.clear();
     this.acknowledgementTimesMs.clear();
-    runBestEffort(() => haptics.cancelVibration());
-    runBestEffort(() => notifier.cancelNotifications(ALERT_NOTIFICATION_IDS));
+    runBestEffort(diagnostics, 'vibration.cancelFailed', () => haptics.cancelVibration());
+    runBestEffort(diagnostics, 'notification.cancelFailed', () => notifier.cancelNotifications(ALERT_NOTIFICATION_IDS));
   }
 
   private isAlarm({ type, isTest }: SoundAlert): boolean {

@@ -44,8 +44,8 @@ function findDeliveryProblems(
  * newly granted Do Not Disturb access. Never rejects.
  */
 export function checkDelivery(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { notifier, doNotDisturb }) =>
-    runBestEffort(async () => {
+  return (dispatch, _getState, { notifier, doNotDisturb, diagnostics }) =>
+    runBestEffort(diagnostics, 'delivery.checkFailed', async () => {
       await notifier.configureNotifications(
         createChannels(),
         t('alerts.acknowledge'),
@@ -61,8 +61,8 @@ export function checkDelivery(): AppThunk<Promise<void>> {
 export function openDeliverySettings(
   problem: DeliveryProblem,
 ): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { notifier, doNotDisturb }) =>
-    runBestEffort(() =>
+  return (_dispatch, _getState, { notifier, doNotDisturb, diagnostics }) =>
+    runBestEffort(diagnostics, 'delivery.openSettingsFailed', () =>
       problem.kind === 'policyAccessOff'
         ? doNotDisturb.openSettings()
         : notifier.openChannelSettings(

@@ -16,11 +16,11 @@ const WARNING_REPEAT_INTERVAL_MS = 30_000;
 /** Repeats a warning until the user acknowledges it or its problem ends. */
 export function registerWarnings(api: FeatureApi): void {
   const { dispatch, startListening, context } = api;
-  const { clock, notifier } = context;
+  const { clock, notifier, diagnostics } = context;
   let cancelRepetition: CancelTimeout | undefined;
 
   function removeNotification(): Promise<void> {
-    return runBestEffort(() =>
+    return runBestEffort(diagnostics, 'notification.cancelFailed', () =>
       notifier.cancelNotifications([WARNING_NOTIFICATION_ID]),
     );
   }

@@ -46,11 +46,11 @@ function selectWatchdogMode(
  * the phone reboots.
  */
 export function registerProcessWatchdog(api: FeatureApi): void {
-  const { clock, notifier } = api.context;
+  const { clock, notifier, diagnostics } = api.context;
   let cancelHeartbeat: CancelTimeout | undefined;
 
   function scheduleNotification({ id, ...schedule }: WatchdogSchedule): void {
-    runBestEffort(() =>
+    runBestEffort(diagnostics, 'watchdog.scheduleFailed', () =>
       notifier.scheduleNotification(createWatchdogNotification(id), schedule),
     );
   }
@@ -59,7 +59,7 @@ export function registerProcessWatchdog(api: FeatureApi): void {
     cancelHeartbeat?.();
     // Without audio, a notification about the previous process is still true, so it stays.
     if (mode !== 'awaitingAudio') {
-      runBestEffort(() =>
+      runBestEffort(diagnostics, 'watchdog.cancelFailed', () =>
         notifier.cancelNotifications(ALL_SCHEDULES.map(({ id }) => id)),
       );
     }

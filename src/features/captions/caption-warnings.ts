@@ -40,7 +40,7 @@ export function showCaptionWarning(reason: WarningReason): AppThunk {
 /** Removes the warning when captions run again, or the user ends them. */
 export function registerWarningRemoval({
   startListening,
-  context: { notifier },
+  context: { notifier, diagnostics },
 }: FeatureApi): void {
   startListening({
     predicate: action =>
@@ -48,6 +48,6 @@ export function registerWarningRemoval({
       (captionsStopped.match(action) && action.payload === null) ||
       allDataDeleted.match(action),
     effect: () =>
-      runBestEffort(() => notifier.cancelNotifications([NOTIFICATION_ID])),
+      runBestEffort(diagnostics, 'captions.warningCancelFailed', () => notifier.cancelNotifications([NOTIFICATION_ID])),
   });
 }
