@@ -32,7 +32,7 @@ export function Banner({
   children,
 }: PropsWithChildren<BannerProps>): ReactElement {
   const { palette } = useTheme();
-  const { isCramped } = useViewport();
+  const { isNarrow } = useViewport();
   useAnnouncement(isAnnouncedByStore ? null : title, body);
   const color = TONE_COLORS[tone];
   return (
@@ -42,7 +42,7 @@ export function Banner({
       style={{ borderColor: palette[color] }}
     >
       <View className="grow basis-44 flex-row items-center gap-3">
-        {!isCramped && <Icon icon={icon} color={color} size={28} />}
+        {!isNarrow && <Icon icon={icon} color={color} size={28} />}
         <View accessible className="flex-1">
           <AppText variant="compactLabel">{title}</AppText>
           {body !== undefined && (

@@ -30,11 +30,11 @@ export function RowContent({
   /** Width of the icon or switch at the end of the row. */
   accessoryWidthPt?: number;
 }): ReactElement {
-  const { isCramped } = useViewport();
+  const { isNarrow } = useViewport();
   const reservedWidthPt = ROW_MARGINS_PT + accessoryWidthPt;
   return (
     <>
-      {icon && !isCramped && (
+      {icon && !isNarrow && (
         <View className="h-11 w-11 items-center justify-center rounded-xl bg-control">
           <Icon icon={icon} color={iconColor} />
         </View>

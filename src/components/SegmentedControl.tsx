@@ -23,10 +23,10 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const outline = useOutline();
-  const { width, isCramped } = useViewport();
+  const { width, isNarrow } = useViewport();
   // Rows of three, so that one option is not left alone on the second row.
   const hasRowsOfThree =
-    options.length > 3 && (isCramped || width < SINGLE_ROW_MIN_WIDTH_PT);
+    options.length > 3 && (isNarrow || width < SINGLE_ROW_MIN_WIDTH_PT);
   return (
     <View
       role="radiogroup"

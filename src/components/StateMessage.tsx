@@ -29,12 +29,12 @@ export function StateMessage({
   children,
 }: PropsWithChildren<StateMessageProps>): ReactElement {
   const outline = useOutline();
-  const { isShort, isCramped } = useViewport();
+  const { isShort, isNarrow } = useViewport();
   useAnnouncement(title, body);
   return (
     <ScrollContent>
       <View className="w-full max-w-md grow justify-center gap-3 self-center py-4">
-        {!isShort && !isCramped && (
+        {!isShort && !isNarrow && (
           <View
             className="mb-3 h-28 w-28 items-center justify-center self-center rounded-full bg-control"
             style={outline}

@@ -1,9 +1,9 @@
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/theme-context';
 
-/** Below this width per unit of text scale, decoration gives way to text. */
-const MIN_COMFORTABLE_WIDTH_PT = 280;
-const MIN_COMFORTABLE_HEIGHT_PT = 500;
+/** Below this width per unit of text scale, layouts omit decoration. */
+const MIN_REGULAR_WIDTH_PT = 280;
+const MIN_REGULAR_HEIGHT_PT = 500;
 
 interface Viewport {
   width: number;
@@ -11,8 +11,8 @@ interface Viewport {
   isLandscape: boolean;
   /** A phone in landscape. */
   isShort: boolean;
-  /** The system text size is large for the width. */
-  isCramped: boolean;
+  /** The width is small relative to the system text size. */
+  isNarrow: boolean;
 }
 
 export function useViewport(): Viewport {
@@ -22,7 +22,7 @@ export function useViewport(): Viewport {
     width,
     height,
     isLandscape: width > height,
-    isShort: width > height && height < MIN_COMFORTABLE_HEIGHT_PT,
-    isCramped: width / textScale < MIN_COMFORTABLE_WIDTH_PT,
+    isShort: width > height && height < MIN_REGULAR_HEIGHT_PT,
+    isNarrow: width / textScale < MIN_REGULAR_WIDTH_PT,
   };
 }

@@ -26,13 +26,13 @@ function SaveFailedBanner(): ReactElement | null {
 
 /** Notices for every screen. They push the screen down, so they never cover a caption. */
 export function AppBanners(): ReactElement {
-  const { isCramped } = useViewport();
+  const { isNarrow } = useViewport();
   return (
     <ScrollView
       className="max-h-[40%] shrink-0 grow-0"
       contentContainerClassName={clsx(
         'w-full max-w-content self-center',
-        isCramped ? 'px-2' : 'px-4',
+        isNarrow ? 'px-2' : 'px-4',
       )}
       keyboardShouldPersistTaps="handled"
     >

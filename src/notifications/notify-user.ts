@@ -22,8 +22,12 @@ function postNotification(
   if (channelId !== 'silent') {
     soundClassifier.reportOwnNoise(NOTIFICATION_SOUND_DURATION_MS);
   }
-  runBestEffort(diagnostics, 'notification.showFailed', () => notifier.showNotification(notification));
-  runBestEffort(diagnostics, 'screenReader.announceFailed', () => screenReader.announceMessage(`${title}. ${body}`));
+  runBestEffort(diagnostics, 'notification.showFailed', () =>
+    notifier.showNotification(notification),
+  );
+  runBestEffort(diagnostics, 'screenReader.announceFailed', () =>
+    screenReader.announceMessage(`${title}. ${body}`),
+  );
 }
 
 /**

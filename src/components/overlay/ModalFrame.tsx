@@ -22,7 +22,7 @@ export function ModalFrame({
   const { isDark, outlineWidth } = useTheme().palette;
   // The scrim hardly darkens a dark screen, so the panel needs an edge.
   const borderWidth = Math.max(outlineWidth, isDark ? 1 : 0);
-  const { isCramped } = useViewport();
+  const { isNarrow } = useViewport();
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
       <View className="absolute inset-0 bg-black opacity-60" />
@@ -30,7 +30,7 @@ export function ModalFrame({
         className={clsx(
           'my-2 flex-1',
           position === 'center' ? 'justify-center' : 'justify-end',
-          position === 'center' && !isCramped ? 'mx-4' : 'mx-2',
+          position === 'center' && !isNarrow ? 'mx-4' : 'mx-2',
         )}
         style={{
           paddingTop: insets.top,

@@ -57,7 +57,9 @@ class AlertDelivery {
       this.alarmRepetitions.delete(alarm.type);
       this.acknowledgementTimesMs.set(alarm.type, clock.getMonotonicMs());
     }
-    runBestEffort(diagnostics, 'vibration.cancelFailed', () => haptics.cancelVibration());
+    runBestEffort(diagnostics, 'vibration.cancelFailed', () =>
+      haptics.cancelVibration(),
+    );
     runBestEffort(diagnostics, 'notification.cancelFailed', () =>
       notifier.cancelNotifications([getNotificationId(alarm)]),
     );
@@ -68,8 +70,12 @@ class AlertDelivery {
     this.alarmRepetitions.forEach(cancelRepetition => cancelRepetition());
     this.alarmRepetitions.clear();
     this.acknowledgementTimesMs.clear();
-    runBestEffort(diagnostics, 'vibration.cancelFailed', () => haptics.cancelVibration());
-    runBestEffort(diagnostics, 'notification.cancelFailed', () => notifier.cancelNotifications(ALERT_NOTIFICATION_IDS));
+    runBestEffort(diagnostics, 'vibration.cancelFailed', () =>
+      haptics.cancelVibration(),
+    );
+    runBestEffort(diagnostics, 'notification.cancelFailed', () =>
+      notifier.cancelNotifications(ALERT_NOTIFICATION_IDS),
+    );
   }
 
   private isAlarm({ type, isTest }: SoundAlert): boolean {

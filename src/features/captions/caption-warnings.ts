@@ -48,6 +48,8 @@ export function registerWarningRemoval({
       (captionsStopped.match(action) && action.payload === null) ||
       allDataDeleted.match(action),
     effect: () =>
-      runBestEffort(diagnostics, 'captions.warningCancelFailed', () => notifier.cancelNotifications([NOTIFICATION_ID])),
+      runBestEffort(diagnostics, 'captions.warningCancelFailed', () =>
+        notifier.cancelNotifications([NOTIFICATION_ID]),
+      ),
   });
 }

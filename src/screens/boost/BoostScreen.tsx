@@ -68,8 +68,8 @@ function RouteNote(): ReactElement | null {
 }
 
 function BoostPanel(): ReactElement {
-  const { isShort, isCramped } = useViewport();
-  const hasColumns = isShort && !isCramped;
+  const { isShort, isNarrow } = useViewport();
+  const hasColumns = isShort && !isNarrow;
   return (
     <ScrollContent>
       <View className={clsx('gap-3', hasColumns && 'flex-row')}>

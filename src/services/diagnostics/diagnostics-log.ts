@@ -39,7 +39,8 @@ export type Measurement = z.infer<typeof measurementSchema>;
 export type DiagnosticsContent = z.infer<typeof contentSchema>;
 
 /** The log as the app receives it: with the typed codes of `Diagnostics`. */
-export type StoredDiagnostics = Diagnostics & Pick<DiagnosticsLog, 'getContent' | 'loadLog' | 'clearLog'>;
+export type StoredDiagnostics = Diagnostics &
+  Pick<DiagnosticsLog, 'getContent' | 'loadLog' | 'clearLog'>;
 
 function createEmptyContent(): DiagnosticsContent {
   return { errors: [], events: [], measurements: {} };

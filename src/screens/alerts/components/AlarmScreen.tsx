@@ -27,8 +27,8 @@ interface AlarmScreenProps {
 }
 
 function AlarmSymbol({ type }: Pick<SoundAlert, 'type'>): ReactElement {
-  const { height, isShort, isCramped } = useViewport();
-  const heightRatio = isShort ? 0.5 : isCramped ? 0.22 : 0.31;
+  const { height, isShort, isNarrow } = useViewport();
+  const heightRatio = isShort ? 0.5 : isNarrow ? 0.22 : 0.31;
   const diameterPt = Math.min(MAX_SYMBOL_DIAMETER_PT, height * heightRatio);
   return (
     <View

@@ -28,8 +28,8 @@ export function AlertsHeader({
 }: AlertsHeaderProps): ReactElement {
   const { t } = useTranslation();
   const outline = useOutline();
-  const { width, isCramped } = useViewport();
-  const isStacked = isCramped || width < MIN_PILL_WINDOW_WIDTH_PT;
+  const { width, isNarrow } = useViewport();
+  const isStacked = isNarrow || width < MIN_PILL_WINDOW_WIDTH_PT;
   const label = t(isLogVisible ? 'alerts.log.showRules' : 'alerts.log.showLog');
   return (
     <ScreenHeader

@@ -34,7 +34,7 @@ export function ProblemBanner({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   // Above a screen, large text would push the buttons out of view.
-  const isBodyHidden = useViewport().isCramped && !isAcknowledged;
+  const isBodyHidden = useViewport().isNarrow && !isAcknowledged;
   const remedy =
     problem === 'failed' || problem === 'denied' ? REMEDIES[problem] : null;
   return (

@@ -16,10 +16,10 @@ export function Note({
   text,
   color = 'textMuted',
 }: NoteProps): ReactElement {
-  const { isCramped } = useViewport();
+  const { isNarrow } = useViewport();
   return (
     <View className="flex-row items-center gap-3">
-      {!isCramped && <Icon icon={icon} color={color} />}
+      {!isNarrow && <Icon icon={icon} color={color} />}
       <AppText variant="secondary" color={color} className="flex-1">
         {text}
       </AppText>

@@ -24,7 +24,7 @@ const RECORD_BUTTON_DIAMETER_PT = 144;
 /** The instruction, or the reason to read the sentence again. */
 function Guidance(): ReactElement {
   const { t } = useTranslation();
-  const { isCramped } = useViewport();
+  const { isNarrow } = useViewport();
   const problem = useAppSelector(state => state.calibration.problem);
   const instructionName = useAppSelector(({ calibration }) => {
     if (isCalibrationBusy(calibration.status)) {
@@ -42,7 +42,7 @@ function Guidance(): ReactElement {
     // Two lines are reserved, so that the sentence stays in position when the recording starts.
     <View className="min-h-12 justify-end">
       <AppText
-        variant={isCramped ? 'status' : 'body'}
+        variant={isNarrow ? 'status' : 'body'}
         weight="regular"
         color="textMuted"
         className="text-center"
@@ -67,8 +67,8 @@ export function SentenceRecorder({
 }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { height, isCramped } = useViewport();
-  const isCompact = isCramped || height < MIN_FULL_LAYOUT_HEIGHT_PT;
+  const { height, isNarrow } = useViewport();
+  const isCompact = isNarrow || height < MIN_FULL_LAYOUT_HEIGHT_PT;
   const sentenceVariant = isCompact ? 'headline' : 'title';
   const isBusy = useAppSelector(state =>
     isCalibrationBusy(state.calibration.status),
@@ -89,7 +89,7 @@ export function SentenceRecorder({
           <Guidance />
           <Card className={isCompact ? 'p-4' : 'px-7 py-6'}>
             <AppText
-              variant={isCramped ? 'heading' : sentenceVariant}
+              variant={isNarrow ? 'heading' : sentenceVariant}
               className="text-center"
             >
               {t(`calibration.sentences.${SENTENCE_NAMES[sentenceIndex]}`)}

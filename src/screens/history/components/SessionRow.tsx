@@ -42,7 +42,7 @@ interface SessionRowProps {
 
 export const SessionRow = memo(({ session, day, query }: SessionRowProps) => {
   const navigation = useNavigation();
-  const { isCramped } = useViewport();
+  const { isNarrow } = useViewport();
   const { id: sessionId, speakerColors, matchId, matchText } = session;
   const title = getSessionTitle(session);
   const details = getSessionDetails(session, speakerColors.length);
@@ -81,7 +81,7 @@ export const SessionRow = memo(({ session, day, query }: SessionRowProps) => {
           </AppText>
         )}
         <View className="flex-row items-center gap-2">
-          {!isCramped && speakerColors.length > 0 && (
+          {!isNarrow && speakerColors.length > 0 && (
             <SpeakerDots colors={speakerColors} />
           )}
           <AppText variant="secondary" color="textMuted" className="shrink">
@@ -89,7 +89,7 @@ export const SessionRow = memo(({ session, day, query }: SessionRowProps) => {
           </AppText>
         </View>
       </View>
-      {!isCramped && <Icon icon={ChevronRight} color="textMuted" />}
+      {!isNarrow && <Icon icon={ChevronRight} color="textMuted" />}
     </Touchable>
   );
 });

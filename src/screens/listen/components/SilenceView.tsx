@@ -9,11 +9,11 @@ import { useViewport } from '../../../components/use-viewport';
 /** Shows that sound is arriving before any word has been recognized. */
 export function SilenceView(): ReactElement {
   const { t } = useTranslation();
-  const { isCramped } = useViewport();
+  const { isNarrow } = useViewport();
   return (
     <ScrollContent>
       <View className="grow items-center justify-center gap-2">
-        <LevelBars color="primaryText" heightPt={isCramped ? 48 : 96} />
+        <LevelBars color="primaryText" heightPt={isNarrow ? 48 : 96} />
         <AppText role="heading" variant="headline" className="text-center">
           {t('listen.silence.title')}
         </AppText>

@@ -63,7 +63,7 @@ export function ReplyComposer({
 }: ReplyComposerProps): ReactElement {
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { isCramped } = useViewport();
+  const { isNarrow } = useViewport();
   const scope = useContext(FocusScopeContext);
   const hasDraft = draft.value !== '';
   useBackHandler(onClose);
@@ -86,7 +86,7 @@ export function ReplyComposer({
             label={t('listen.reply.fieldLabel')}
             isLabelHidden
             placeholder={t(
-              isCramped ? 'listen.toolbar.reply' : 'listen.reply.placeholder',
+              isNarrow ? 'listen.toolbar.reply' : 'listen.reply.placeholder',
             )}
             value={draft.value}
             error={draft.error}

@@ -57,7 +57,7 @@ function PermissionAnswer({
 
 export function StepContent({ step }: { step: OnboardingStep }): ReactElement {
   const { t } = useTranslation();
-  const { isShort, isCramped } = useViewport();
+  const { isShort, isNarrow } = useViewport();
   const Illustration = ILLUSTRATIONS[step];
   return (
     <ScrollContent>
@@ -67,7 +67,7 @@ export function StepContent({ step }: { step: OnboardingStep }): ReactElement {
           isShort ? 'flex-row' : 'max-w-md',
         )}
       >
-        {!isCramped && (
+        {!isNarrow && (
           <IllustrationPanel>
             <Illustration />
           </IllustrationPanel>

@@ -18,7 +18,7 @@ export function MatchStepper({
   onMatchSelect,
 }: MatchStepperProps): ReactElement {
   const { t } = useTranslation();
-  const { isCramped } = useViewport();
+  const { isNarrow } = useViewport();
   const [selectedIndex, setSelectedIndex] = useState(0);
   // A text correction can remove a match.
   const matchIndex = Math.min(selectedIndex, matchCount - 1);
@@ -42,7 +42,7 @@ export function MatchStepper({
       <Button
         label={t('history.search.nextLabel')}
         text={t('history.search.next')}
-        icon={isCramped ? undefined : ArrowDown}
+        icon={isNarrow ? undefined : ArrowDown}
         isCompact
         onPress={selectNextMatch}
       />

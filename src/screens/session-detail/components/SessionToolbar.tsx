@@ -29,7 +29,7 @@ function ActionButton({
   ...touchableProps
 }: ActionButtonProps): ReactElement {
   const outline = useOutline();
-  const { isCramped } = useViewport();
+  const { isNarrow } = useViewport();
   const contentColor = isSelected ? 'onPrimary' : color;
   return (
     <Touchable
@@ -43,7 +43,7 @@ function ActionButton({
       <Icon icon={icon} color={contentColor} isFilled={isSelected} />
       <AppText
         variant="toolbar"
-        sizePt={isCramped ? CRAMPED_LABEL_SIZE_PT : undefined}
+        sizePt={isNarrow ? CRAMPED_LABEL_SIZE_PT : undefined}
         color={contentColor}
         className="min-w-14 text-center"
       >
