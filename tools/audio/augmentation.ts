@@ -1,5 +1,4 @@
-import { applyFft } from './fft';
-import type { ComplexSignal } from './fft';
+import FFT from 'fft.js';
 
 export function computeRms(audio: Float32Array): number {
   let squareSum = 0;
@@ -36,14 +35,23 @@ export function mixNoise(
   return audio.map((sample, index) => sample + scaledNoise[index]);
 }
 
-function computeSpectrum(audio: Float32Array, fftSize: number): ComplexSignal {
-  const signal = {
-    real: new Float64Array(fftSize),
-    imaginary: new Float64Array(fftSize),
-  };
-  signal.real.set(audio);
-  applyFft(signal);
-  return signal;
+/** A transform's tables take longer to build than a transform takes to run. */
+const fftsBySize = new Map<number, FFT>();
+
+function getFft(size: number): FFT {
+  const fft = fftsBySize.get(size) ?? new FFT(size);
+  fftsBySize.set(size, fft);
+  return fft;
+}
+
+/** The bins of the zero-padded `audio`, as interleaved real and imaginary parts. */
+function computeSpectrum(audio: Float32Array, fft: FFT): Float64Array {
+  const paddedAudio = new Float64Array(fft.size);
+  paddedAudio.set(audio);
+  const spectrum = new Float64Array(2 * fft.size);
+  fft.realTransform(spectrum, paddedAudio);
+  fft.completeSpectrum(spectrum);
+  return spectrum;
 }
 
 /** Convolves `audio` with `roomResponse`, and keeps the length and RMS of `audio`. */
@@ -51,20 +59,21 @@ export function applyRoomResponse(
   audio: Float32Array,
   roomResponse: Float32Array,
 ): Float32Array {
-  const fftSize = 2 ** Math.ceil(Math.log2(audio.length + roomResponse.length));
-  const { real, imaginary } = computeSpectrum(audio, fftSize);
-  const room = computeSpectrum(roomResponse, fftSize);
-  for (let bin = 0; bin < fftSize; bin++) {
-    const productReal =
-      real[bin] * room.real[bin] - imaginary[bin] * room.imaginary[bin];
-    imaginary[bin] =
-      real[bin] * room.imaginary[bin] + imaginary[bin] * room.real[bin];
-    real[bin] = productReal;
+  const fft = getFft(
+    2 ** Math.ceil(Math.log2(audio.length + roomResponse.length)),
+  );
+  const spectrum = computeSpectrum(audio, fft);
+  const room = computeSpectrum(roomResponse, fft);
+  for (let index = 0; index < spectrum.length; index += 2) {
+    const real = spectrum[index];
+    const imaginary = spectrum[index + 1];
+    spectrum[index] = real * room[index] - imaginary * room[index + 1];
+    spectrum[index + 1] = real * room[index + 1] + imaginary * room[index];
   }
-  // An FFT with swapped components is the inverse FFT, up to a scale factor.
-  applyFft({ real: imaginary, imaginary: real });
+  const complexSamples = new Float64Array(2 * fft.size);
+  fft.inverseTransform(complexSamples, spectrum);
   return scaleToRms(
-    new Float32Array(real.subarray(0, audio.length)),
+    audio.map((_, index) => complexSamples[2 * index]),
     computeRms(audio),
   );
 }

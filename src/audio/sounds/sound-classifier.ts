@@ -24,7 +24,12 @@ export interface SoundScore {
 }
 
 export interface SoundClassifierEvents {
-  /** The candidates of one analysis window, before any rule is applied. Never empty. */
+  /**
+   * The candidates of one analysis, before any rule is applied. Never empty.
+   * `fire_alarm`, `smoke_detector` and `carbon_monoxide` occur only once the
+   * alarm is confirmed, and then recur for as long as it sounds. Until then, an
+   * alarm-like sound is a `timer` or a `siren`.
+   */
   detection(scores: SoundScore[]): void;
   /** While the model is `failed`, cadence detection continues and loading is retried. */
   modelStatusChanged(status: 'ready' | 'failed'): void;

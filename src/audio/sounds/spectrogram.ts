@@ -10,7 +10,7 @@ const CAPACITY_CHUNK_COUNT = 100;
 const CAPACITY_FRAME_COUNT = CAPACITY_CHUNK_COUNT * FRAMES_PER_CHUNK;
 
 /** The power of 16-bit quantization noise in one bin. */
-const POWER_FLOOR = 32;
+const POWER_FLOOR = 1e-12;
 
 /** Power of each bin. */
 export type Spectrum = Float32Array;

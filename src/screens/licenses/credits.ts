@@ -141,5 +141,6 @@ export const CREDITS: Record<(typeof CREDIT_GROUPS)[number], Credit[]> = {
     { name: 'React Native SVG', authors: '© Horcrux', license: 'MIT' },
     { name: 'i18next', authors: '© i18next', license: 'MIT' },
     { name: 'Zod', authors: '© Colin McDonnell', license: 'MIT' },
+    { name: 'fft.js', authors: '© Fedor Indutny', license: 'MIT' },
   ],
 };
