@@ -3,10 +3,11 @@ import type {
   AudioRoute,
   BoostOutput,
   BoostOutputEvents,
-  BoostParameters,
+  BoostOutputStatus,
   GateCloseReason,
   RouteKind,
 } from '../../src/audio/boost/boost-output';
+import type { BoostParameters } from '../../src/audio/boost/boost-parameters';
 import type { FakeAudioCapture } from './fake-audio-capture';
 
 function createRoute(kind: RouteKind, name: string): AudioRoute {
@@ -30,6 +31,10 @@ export class FakeBoostOutput implements BoostOutput {
   parameters: BoostParameters | null = null;
   isGateOpen = false;
   shouldFailToOpen = false;
+  /** The engine reads these three within 500 ms of a change. */
+  volume = 0.6;
+  howlReductionDb = 0;
+  underrunCount = 0;
   /** Awaited before each reply, to simulate the native module's latency. */
   waitForReply = async (): Promise<void> => {};
 
@@ -40,14 +45,14 @@ export class FakeBoostOutput implements BoostOutput {
     capture.on('captureEvent', event => {
       this.isCaptureInterrupted = event === 'interrupted';
       if (event !== 'interruptionEnded') {
-        this.closeGateNatively(event);
+        this.closeGateNatively(event === 'failed' ? 'microphoneFailed' : event);
       }
     });
 
     // Native code closes the gate inside `stopCapture`, which emits no capture event.
     const stopCapture = capture.stopCapture.bind(capture);
     capture.stopCapture = () => {
-      this.closeGateNatively('failed');
+      this.closeGateNatively('microphoneFailed');
       return stopCapture();
     };
   }
@@ -66,7 +71,11 @@ export class FakeBoostOutput implements BoostOutput {
       !this.isCaptureInterrupted &&
       this.route.deviceId === deviceId &&
       this.route.kind !== 'other';
-    this.isGateOpen ||= canOpen;
+    if (canOpen) {
+      this.isGateOpen = true;
+      this.howlReductionDb = 0;
+      this.underrunCount = 0;
+    }
     await this.waitForReply();
     if (!canOpen) {
       throw new Error(`openGate refused: deviceId=${deviceId}`);
@@ -82,6 +91,21 @@ export class FakeBoostOutput implements BoostOutput {
     this.parameters = parameters;
   }
 
+  async getStatus(): Promise<BoostOutputStatus> {
+    const { howlReductionDb, underrunCount, volume } = this;
+    await this.waitForReply();
+    return { howlReductionDb, underrunCount, volume };
+  }
+
+  undoHowlReduction(): void {
+    this.howlReductionDb = 0;
+  }
+
+  /** Lowers the gain by one step, as the native howl suppressor does. */
+  simulateHowl(): void {
+    this.howlReductionDb = Math.min(this.howlReductionDb + 10, 20);
+  }
+
   changeRoute(route: AudioRoute): void {
     if (route.deviceId !== this.route.deviceId) {
       this.route = route;
@@ -94,7 +118,7 @@ export class FakeBoostOutput implements BoostOutput {
   closeGateNatively(reason: GateCloseReason): void {
     if (this.isGateOpen) {
       this.isGateOpen = false;
-      this.emitter.emit('gateClosed', reason);
+      this.emitter.emit('gateClosed', reason, this.route);
     }
   }
 }

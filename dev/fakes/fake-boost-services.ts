@@ -1,6 +1,7 @@
 import { createBoostEngine } from '../../src/audio/boost/create-boost-engine';
 import type { Microphone } from '../../src/audio/microphone/microphone';
 import type { BoostEngine } from '../../src/audio/boost/boost-engine';
+import type { Diagnostics } from '../../src/services/diagnostics/diagnostics';
 import type { FakeAudioCapture } from './fake-audio-capture';
 import { FakeBoostOutput } from './fake-boost-output';
 
@@ -13,10 +14,15 @@ export interface FakeBoostServices {
 export function createFakeBoostServices(
   audioCapture: FakeAudioCapture,
   microphone: Microphone,
+  diagnostics: Diagnostics,
 ): FakeBoostServices {
   const boostOutput = new FakeBoostOutput(audioCapture);
   return {
     boostOutput,
-    boostEngine: createBoostEngine({ output: boostOutput, microphone }),
+    boostEngine: createBoostEngine({
+      output: boostOutput,
+      microphone,
+      diagnostics,
+    }),
   };
 }

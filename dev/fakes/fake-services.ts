@@ -68,7 +68,7 @@ export function createFakeServices<ClockType extends Clock>(
     shareSheet: new FakeShareSheet(),
     textScale: new FakeTextScale(),
     ...createFakeAlertServices(clock),
-    ...createFakeBoostServices(audioCapture, microphone),
+    ...createFakeBoostServices(audioCapture, microphone, diagnostics),
   } satisfies Services;
   return { ...services, audioCapture };
 }

@@ -18,6 +18,14 @@ export function BoostControls({ preview }: PanelProps): ReactElement {
       <button onClick={() => boostOutput.closeGateNatively('interrupted')}>
         Interrupt boost
       </button>
+      <button onClick={() => boostOutput.simulateHowl()}>Howl</button>
+      <Checkbox
+        label="Phone volume is zero"
+        initialValue={boostOutput.volume === 0}
+        onChange={isChecked => {
+          boostOutput.volume = isChecked ? 0 : 0.6;
+        }}
+      />
       <Checkbox
         label="Boost fails to start"
         initialValue={boostOutput.shouldFailToOpen}

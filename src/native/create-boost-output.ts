@@ -10,7 +10,9 @@ export function createBoostOutput(): BoostOutput {
   const emitter = createNanoEvents<BoostOutputEvents>();
 
   AudioEngine.onRouteChanged(route => emitter.emit('routeChanged', route));
-  AudioEngine.onGateClosed(({ reason }) => emitter.emit('gateClosed', reason));
+  AudioEngine.onGateClosed(({ reason, route }) =>
+    emitter.emit('gateClosed', reason, route),
+  );
   AudioEngine.observeRoute();
 
   return {
@@ -18,7 +20,8 @@ export function createBoostOutput(): BoostOutput {
     getRoute: () => AudioEngine.getRoute(),
     openGate: deviceId => AudioEngine.openGate(deviceId),
     closeGate: () => AudioEngine.closeGate(),
-    setParameters: ({ gainDb, balance, noiseReduction }) =>
-      AudioEngine.setBoostParameters(gainDb, balance, noiseReduction),
+    setParameters: parameters => AudioEngine.setBoostParameters(parameters),
+    getStatus: () => AudioEngine.getBoostStatus(),
+    undoHowlReduction: () => AudioEngine.undoHowlReduction(),
   };
 }

@@ -59,7 +59,11 @@ export function createDeviceServices(): Services {
       runner: createModelRunner('sound-classifier.tflite'),
       clock,
     }),
-    boostEngine: createBoostEngine({ output: createBoostOutput(), microphone }),
+    boostEngine: createBoostEngine({
+      output: createBoostOutput(),
+      microphone,
+      diagnostics,
+    }),
 
     appLifecycle: createAppLifecycle(),
     backButton: createBackButton(),

@@ -1,12 +1,13 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import type { BoostParameters } from '../../src/audio/boost/boost-output';
+import type { BoostParameters } from '../../src/audio/boost/boost-parameters';
 
 const USAGE =
   'Usage: npm run -s replay:boost -- --gain-db N --balance B [--noise-reduction] IN.wav OUT.wav';
 
-export interface ReplayOptions extends BoostParameters {
+export interface ReplayOptions
+  extends Omit<BoostParameters, 'leftProfile' | 'rightProfile'> {
   inputPath: string;
   outputPath: string;
 }

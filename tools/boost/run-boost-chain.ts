@@ -1,4 +1,4 @@
-import type { BoostParameters } from '../../src/audio/boost/boost-output';
+import type { BoostParameters } from '../../src/audio/boost/boost-parameters';
 import { pipeFloats } from '../audio/run-program';
 import { buildTool } from './cmake-build';
 
@@ -6,7 +6,11 @@ import { buildTool } from './cmake-build';
 export function runBoostChain(
   samples: Float32Array,
   sampleRateHz: number,
-  { gainDb, balance, noiseReduction }: BoostParameters,
+  {
+    gainDb,
+    balance,
+    noiseReduction,
+  }: Omit<BoostParameters, 'leftProfile' | 'rightProfile'>,
 ): Float32Array {
   const programArguments = [
     sampleRateHz,

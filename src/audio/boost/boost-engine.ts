@@ -1,17 +1,22 @@
 import type { Subscribable } from '../../services/events';
 import type { AudioRoute } from './boost-output';
+import type { BoostParameters } from './boost-parameters';
 
 /**
- * - `disconnected`: the route is not, or is no longer, the requested headphones.
- * - `interrupted`: a call or another app took the microphone or the output.
- * - `failed`: the capture or the output ended with an error.
- * - `startFailed`: the capture or the output could not be opened.
+ * Why the engine refused to start, or stopped by itself.
+ *
+ * - `disconnected`: the requested headphones are gone, and no other device replaced them.
+ * - `outputChanged`: the system routed the sound to another external device.
+ * - `interrupted`: a call or another app holds the microphone or the output.
+ * - `microphoneFailed`: the capture failed to open, stalled or ended with an error.
+ * - `outputFailed`: the output failed to open or ended with an error.
  */
 export type BoostStopReason =
   | 'disconnected'
+  | 'outputChanged'
   | 'interrupted'
-  | 'failed'
-  | 'startFailed';
+  | 'microphoneFailed'
+  | 'outputFailed';
 
 export interface BoostTarget {
   deviceId: string;
@@ -25,6 +30,10 @@ export interface BoostEngineEvents {
   /** Emitted whether or not boost is on. It follows the `stopped` that it causes. */
   routeChanged(route: AudioRoute): void;
   started(): void;
+  /** The attenuation that ended a howl: 0, 10 or 20 dB. It is 0 at each start. */
+  howlReductionChanged(reductionDb: number): void;
+  /** The system's media volume, from 0 to 1. Emitted after `started`, then on each change while on. */
+  volumeChanged(volume: number): void;
   /** The engine refused to start, or stopped by itself. `stop` does not emit it. */
   stopped(reason: BoostStopReason): void;
 }
@@ -36,9 +45,8 @@ export interface BoostEngine extends Subscribable<BoostEngineEvents> {
   start(target: BoostTarget): Promise<void>;
   /** Also cancels a pending start. Resolves once the microphone is released, and never rejects. */
   stop(): Promise<void>;
-  /** Rounds `gainDb` to an integer from 0 to `MAX_GAIN_DB`. */
-  setGain(gainDb: number): void;
-  /** Clamps `balance` to the range from -1 (left) to 1 (right). */
-  setBalance(balance: number): void;
-  setNoiseReduction(isEnabled: boolean): void;
+  /** Rounds and clamps the values. They apply at any time, and a gain increase is ramped. */
+  setParameters(parameters: BoostParameters): void;
+  /** Ramps the gain back up, and emits `howlReductionChanged(0)`. Howl detection continues. */
+  undoHowlReduction(): void;
 }

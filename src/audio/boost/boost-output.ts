@@ -1,4 +1,5 @@
 import type { Subscribable } from '../../services/events';
+import type { BoostParameters } from './boost-parameters';
 
 /**
  * `bluetoothA2dp`, `bluetoothLe` and `usbDevice` can be headphones or a
@@ -21,20 +22,25 @@ export interface AudioRoute {
   kind: RouteKind;
 }
 
-export interface BoostParameters {
-  gainDb: number;
-  /** From -1 (left) to 1 (right). */
-  balance: number;
-  noiseReduction: boolean;
+/** The first two values are 0 when the gate opens. */
+export interface BoostOutputStatus {
+  howlReductionDb: number;
+  underrunCount: number;
+  /** The system's media volume, from 0 to 1. */
+  volume: number;
 }
 
-export type GateCloseReason = 'routeChanged' | 'interrupted' | 'failed';
+export type GateCloseReason =
+  | 'routeChanged'
+  | 'interrupted'
+  | 'microphoneFailed'
+  | 'outputFailed';
 
 export interface BoostOutputEvents {
   /** Emitted whether or not a capture runs. */
   routeChanged(route: AudioRoute): void;
   /** Native code has closed the gate by itself. It precedes the matching `routeChanged`. */
-  gateClosed(reason: GateCloseReason): void;
+  gateClosed(reason: GateCloseReason, currentRoute: AudioRoute): void;
 }
 
 /** The native path from the running capture to the headphones. */
@@ -44,4 +50,6 @@ export interface BoostOutput extends Subscribable<BoostOutputEvents> {
   openGate(deviceId: string): Promise<void>;
   closeGate(): Promise<void>;
   setParameters(parameters: BoostParameters): void;
+  getStatus(): Promise<BoostOutputStatus>;
+  undoHowlReduction(): void;
 }

@@ -2,7 +2,9 @@ import { FakeAudioCapture } from '../../../dev/fakes/fake-audio-capture';
 import { FAKE_ROUTES } from '../../../dev/fakes/fake-boost-output';
 import { createFakeBoostServices } from '../../../dev/fakes/fake-boost-services';
 import { FakeClock } from '../../../dev/fakes/fake-clock';
+import { createMemoryDiagnostics } from '../../../dev/fakes/fake-diagnostics';
 import { createMicrophone } from '../microphone/create-microphone';
+import { DEFAULT_BOOST_PARAMETERS } from './boost-parameters';
 
 const REPLY_DELAY_MS = 10;
 const WIRED_TARGET = {
@@ -18,9 +20,11 @@ function createHarness(route = FAKE_ROUTES.wiredHeadphones) {
     clock,
     getCaptureNotice: () => ({ channelName: '', title: '', body: '' }),
   });
+  const diagnostics = createMemoryDiagnostics(clock);
   const { boostEngine: engine, boostOutput: output } = createFakeBoostServices(
     capture,
     microphone,
+    diagnostics,
   );
   output.changeRoute(route);
   const events: string[] = [];
@@ -48,6 +52,7 @@ function createHarness(route = FAKE_ROUTES.wiredHeadphones) {
     microphone,
     engine,
     output,
+    diagnostics,
     events,
     startUntilGateOpens,
     expectReleased,
@@ -84,7 +89,7 @@ describe('start', () => {
 
     await engine.start({ deviceId: 'another device', isConfirmed: true });
 
-    expect(events).toEqual(['disconnected']);
+    expect(events).toEqual(['outputChanged']);
   });
 
   it('starts once when called twice', async () => {
@@ -103,7 +108,7 @@ describe('start', () => {
     capture.shouldFailToStart = false;
     await clock.advanceMsAsync(60_000);
 
-    expect(events).toEqual(['startFailed']);
+    expect(events).toEqual(['microphoneFailed']);
     expect(capture.startCount).toBe(0);
   });
 
@@ -113,7 +118,7 @@ describe('start', () => {
 
     await engine.start(WIRED_TARGET);
 
-    expect(events).toEqual(['startFailed']);
+    expect(events).toEqual(['outputFailed']);
     await expectReleased();
   });
 
@@ -125,7 +130,7 @@ describe('start', () => {
 
     await engine.start(WIRED_TARGET);
 
-    expect(events).toEqual(['startFailed']);
+    expect(events).toEqual(['interrupted']);
   });
 });
 
@@ -178,7 +183,7 @@ describe('while on', () => {
     ],
     [
       'other headphones',
-      'disconnected',
+      'outputChanged',
       ({ output }) => output.changeRoute(FAKE_ROUTES.hearingAid),
     ],
     ['a call', 'interrupted', ({ capture }) => capture.interruptCapture()],
@@ -192,8 +197,16 @@ describe('while on', () => {
       'interrupted',
       ({ capture }) => capture.setInput('zeros'),
     ],
-    ['a capture error', 'failed', ({ capture }) => capture.failCapture()],
-    ['a stalled capture', 'failed', ({ capture }) => capture.setInput('none')],
+    [
+      'a capture error',
+      'microphoneFailed',
+      ({ capture }) => capture.failCapture(),
+    ],
+    [
+      'a stalled capture',
+      'microphoneFailed',
+      ({ capture }) => capture.setInput('none'),
+    ],
   ])('%s stops it once, as %s', async (_name, reason, causeStop) => {
     const harness = createHarness();
     await harness.engine.start(WIRED_TARGET);
@@ -226,10 +239,10 @@ it.each([
   [-1, 0],
   [NaN, 0],
   [12.4, 12],
-])('setGain(%d) applies %d dB', (gainDb, expectedGainDb) => {
+])('a gainDb of %d applies %d dB', (gainDb, expectedGainDb) => {
   const { engine, output } = createHarness();
 
-  engine.setGain(gainDb);
+  engine.setParameters({ ...DEFAULT_BOOST_PARAMETERS, gainDb });
 
   expect(output.parameters?.gainDb).toBe(expectedGainDb);
 });
@@ -238,10 +251,10 @@ it.each([
   [1.5, 1],
   [-1.5, -1],
   [NaN, 0],
-])('setBalance(%d) applies %d', (balance, expectedBalance) => {
+])('a balance of %d applies %d', (balance, expectedBalance) => {
   const { engine, output } = createHarness();
 
-  engine.setBalance(balance);
+  engine.setParameters({ ...DEFAULT_BOOST_PARAMETERS, balance });
 
   expect(output.parameters?.balance).toBe(expectedBalance);
 });

@@ -1,4 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
+import { runBestEffort } from '../../services/best-effort';
+import type { Diagnostics } from '../../services/diagnostics/diagnostics';
 import { isCaptureLost } from '../microphone/capture-status';
 import type { Microphone } from '../microphone/microphone';
 import type {
@@ -7,34 +9,61 @@ import type {
   BoostStopReason,
   BoostTarget,
 } from './boost-engine';
-import type { BoostOutput, BoostParameters } from './boost-output';
+import type {
+  AudioRoute,
+  BoostOutput,
+  BoostOutputStatus,
+} from './boost-output';
 import {
+  type BoostParameters,
   clampBalance,
   clampGain,
   DEFAULT_BOOST_PARAMETERS,
 } from './boost-parameters';
 import { classifyRoute } from './route-rules';
 
+/** 500 ms. The audio thread cannot emit events, so its status is polled. */
+const CHUNKS_PER_STATUS_POLL = 5;
+
 interface BoostEngineDependencies {
   output: BoostOutput;
   microphone: Microphone;
+  diagnostics: Diagnostics;
 }
 
 /** Lasts from `start` until the engine stops. */
 interface BoostRun extends BoostTarget {
-  isGateOpen: boolean;
+  phase: 'openingMicrophone' | 'openingGate' | 'on';
+  chunkCount: number;
+  lastStatus: BoostOutputStatus | null;
+}
+
+function getRouteStopReason(
+  run: BoostRun,
+  currentRoute: AudioRoute,
+): BoostStopReason {
+  return currentRoute.deviceId !== run.deviceId && currentRoute.kind !== 'other'
+    ? 'outputChanged'
+    : 'disconnected';
 }
 
 export function createBoostEngine({
   output,
   microphone,
+  diagnostics,
 }: BoostEngineDependencies): BoostEngine {
   const emitter = createNanoEvents<BoostEngineEvents>();
   let parameters = DEFAULT_BOOST_PARAMETERS;
   let activeRun: BoostRun | null = null;
 
-  function updateParameters(changes: Partial<BoostParameters>): void {
-    parameters = { ...parameters, ...changes };
+  function setParameters(requested: BoostParameters): void {
+    parameters = {
+      gainDb: clampGain(requested.gainDb),
+      balance: clampBalance(requested.balance),
+      noiseReduction: requested.noiseReduction,
+      leftProfile: requested.leftProfile,
+      rightProfile: requested.rightProfile,
+    };
     output.setParameters(parameters);
   }
 
@@ -44,48 +73,87 @@ export function createBoostEngine({
    */
   async function stop(): Promise<void> {
     activeRun = null;
-    await Promise.allSettled([
-      output.closeGate(),
-      microphone.releaseCapture('boost'),
+    await Promise.all([
+      runBestEffort(diagnostics, 'boost.closeGate', () => output.closeGate()),
+      runBestEffort(diagnostics, 'boost.releaseCapture', () =>
+        microphone.releaseCapture('boost'),
+      ),
     ]);
   }
 
   function abortRun(reason: BoostStopReason): void {
     if (activeRun !== null) {
       stop();
+      diagnostics.recordEvent(`boost.stopped.${reason}`);
       emitter.emit('stopped', reason);
     }
   }
 
+  /** The gate stays open when a capture stalls or delivers only zeros. */
+  function abortRunIfCaptureLost(): void {
+    const status = microphone.getStatus();
+    if (isCaptureLost(status)) {
+      abortRun(status === 'failed' ? 'microphoneFailed' : 'interrupted');
+    }
+  }
+
+  function reportStatus(run: BoostRun, status: BoostOutputStatus): void {
+    const { howlReductionDb, underrunCount, volume } = status;
+    const previous = run.lastStatus;
+    run.lastStatus = status;
+    if (howlReductionDb !== (previous?.howlReductionDb ?? 0)) {
+      diagnostics.recordEvent('boost.howlReduction', { howlReductionDb });
+      emitter.emit('howlReductionChanged', howlReductionDb);
+    }
+    if (volume !== previous?.volume) {
+      emitter.emit('volumeChanged', volume);
+    }
+    const newUnderrunCount = underrunCount - (previous?.underrunCount ?? 0);
+    if (newUnderrunCount > 0) {
+      diagnostics.recordMeasurement('boost.underrunCount', newUnderrunCount);
+    }
+  }
+
+  function pollStatus(run: BoostRun): void {
+    runBestEffort(diagnostics, 'boost.getStatus', async () => {
+      const status = await output.getStatus();
+      if (activeRun === run) {
+        reportStatus(run, status);
+      }
+    });
+  }
+
   /** Returns at the first step after which `run` is no longer active. */
   async function openAudioPath(run: BoostRun): Promise<void> {
-    const { deviceId, kind } = await output.getRoute();
+    const route = await output.getRoute();
     if (activeRun !== run) {
       return;
     }
     if (
-      deviceId !== run.deviceId ||
-      classifyRoute(kind, run.isConfirmed) !== 'headphones'
+      route.deviceId !== run.deviceId ||
+      classifyRoute(route.kind, run.isConfirmed) !== 'headphones'
     ) {
-      abortRun('disconnected');
+      abortRun(getRouteStopReason(run, route));
       return;
     }
 
     await microphone.acquireCapture('boost');
+    if (activeRun === run) {
+      // A capture that another consumer holds may already be delivering no sound.
+      abortRunIfCaptureLost();
+    }
     if (activeRun !== run) {
       return;
     }
-    // A capture that another consumer holds may already be delivering no sound.
-    if (isCaptureLost(microphone.getStatus())) {
-      abortRun('startFailed');
-      return;
-    }
 
+    run.phase = 'openingGate';
     output.setParameters(parameters);
-    await output.openGate(deviceId);
+    await output.openGate(run.deviceId);
     if (activeRun === run) {
-      run.isGateOpen = true;
+      run.phase = 'on';
+      diagnostics.recordEvent(`boost.started.${route.kind}`);
       emitter.emit('started');
+      pollStatus(run);
     }
   }
 
@@ -93,37 +161,57 @@ export function createBoostEngine({
     if (activeRun !== null) {
       return;
     }
-    const run = { ...target, isGateOpen: false };
+    const run: BoostRun = {
+      ...target,
+      phase: 'openingMicrophone',
+      chunkCount: 0,
+      lastStatus: null,
+    };
     activeRun = run;
     try {
       await openAudioPath(run);
-    } catch {
+    } catch (error) {
+      diagnostics.recordError(`boost.${run.phase}`, error);
       if (activeRun === run) {
-        abortRun('startFailed');
+        abortRun(
+          run.phase === 'openingGate' ? 'outputFailed' : 'microphoneFailed',
+        );
       }
     }
   }
 
-  output.on('gateClosed', reason =>
-    abortRun(reason === 'routeChanged' ? 'disconnected' : reason),
-  );
+  function undoHowlReduction(): void {
+    if (activeRun?.phase === 'on') {
+      output.undoHowlReduction();
+      pollStatus(activeRun);
+    }
+  }
+
+  output.on('gateClosed', (reason, route) => {
+    if (activeRun !== null) {
+      abortRun(
+        reason === 'routeChanged'
+          ? getRouteStopReason(activeRun, route)
+          : reason,
+      );
+    }
+  });
   output.on('routeChanged', route => {
-    if (route.deviceId !== activeRun?.deviceId) {
-      abortRun('disconnected');
+    diagnostics.recordEvent(`route.${route.kind}`);
+    if (activeRun !== null && route.deviceId !== activeRun.deviceId) {
+      abortRun(getRouteStopReason(activeRun, route));
     }
     emitter.emit('routeChanged', route);
   });
 
-  // The gate stays open when a capture stalls or delivers only zeros.
-  microphone.on('statusChanged', status => {
-    if (isCaptureLost(status)) {
-      const reason = status === 'failed' ? 'failed' : 'interrupted';
-      abortRun(activeRun?.isGateOpen ? reason : 'startFailed');
-    }
-  });
+  microphone.on('statusChanged', abortRunIfCaptureLost);
   microphone.on('chunk', ({ levelDbfs }) => {
-    if (activeRun?.isGateOpen) {
+    const run = activeRun;
+    if (run?.phase === 'on') {
       emitter.emit('level', levelDbfs);
+      if (++run.chunkCount % CHUNKS_PER_STATUS_POLL === 0) {
+        pollStatus(run);
+      }
     }
   });
 
@@ -132,8 +220,7 @@ export function createBoostEngine({
     getRoute: () => output.getRoute(),
     start,
     stop,
-    setGain: gainDb => updateParameters({ gainDb: clampGain(gainDb) }),
-    setBalance: balance => updateParameters({ balance: clampBalance(balance) }),
-    setNoiseReduction: noiseReduction => updateParameters({ noiseReduction }),
+    setParameters,
+    undoHowlReduction,
   };
 }

@@ -1,3 +1,4 @@
+import { DEFAULT_BOOST_PARAMETERS } from '../../audio/boost/boost-parameters';
 import { FAKE_ROUTES } from '../../../dev/fakes/fake-boost-output';
 import {
   launchTestApp,
@@ -263,6 +264,7 @@ describe('settings', () => {
     const app = await launchOnRoute(wiredHeadphones, { storage });
 
     expect(app.boostOutput.parameters).toEqual({
+      ...DEFAULTS,
       gainDb: 18,
       balance: -0.3,
       noiseReduction: false,

@@ -1,3 +1,4 @@
+import { DEFAULT_BOOST_PARAMETERS } from '../../audio/boost/boost-parameters';
 import { isReturnToForeground, launchFinished } from '../../store/app-slice';
 import { t } from '../../i18n';
 import { readSettings } from '../../storage/stored-settings';
@@ -37,11 +38,8 @@ function applyStateToEngine(api: FeatureApi): void {
   listenForChange(
     api,
     state => state.boost.settings,
-    ({ gainDb, balance, noiseReduction }) => {
-      boostEngine.setGain(gainDb);
-      boostEngine.setBalance(balance);
-      boostEngine.setNoiseReduction(noiseReduction);
-    },
+    settings =>
+      boostEngine.setParameters({ ...DEFAULT_BOOST_PARAMETERS, ...settings }),
   );
 
   // Whichever action turns the status off, the engine never plays while the screen says "Off".
@@ -68,7 +66,7 @@ export const boostFeature: Feature = {
         permissions.microphone !== 'granted' &&
         previousState.permissions.microphone === 'granted',
       effect: () => {
-        dispatch(boostStopped('failed'));
+        dispatch(boostStopped('microphoneFailed'));
       },
     });
 

@@ -60,13 +60,17 @@ export const boost: Translation<'boost'> = {
       title: 'Boost ist aus',
       body: 'Ein Anruf oder eine andere App hat es unterbrochen.',
     },
-    failed: {
+    outputChanged: {
       title: 'Boost ist aus',
-      body: 'Der Ton ist ausgefallen.',
+      body: 'Der Ton ist zu einem anderen Gerät gewechselt.',
     },
-    startFailed: {
-      title: 'Boost startet nicht',
-      body: 'Beenden Sie Anrufe und versuchen Sie es erneut.',
+    microphoneFailed: {
+      title: 'Boost ist aus',
+      body: 'Das Mikrofon ist ausgefallen.',
+    },
+    outputFailed: {
+      title: 'Boost ist aus',
+      body: 'Der Ton konnte nicht auf Ihren Kopfhörern abgespielt werden.',
     },
   },
 };

@@ -57,13 +57,17 @@ export const boost = {
       title: 'Boost turned off',
       body: 'A call or another app interrupted it.',
     },
-    failed: {
+    outputChanged: {
       title: 'Boost turned off',
-      body: 'The sound stopped working.',
+      body: 'The sound moved to another device.',
     },
-    startFailed: {
-      title: 'Boost can’t start',
-      body: 'End any call, then try again.',
+    microphoneFailed: {
+      title: 'Boost turned off',
+      body: 'The microphone stopped working.',
+    },
+    outputFailed: {
+      title: 'Boost turned off',
+      body: 'The sound could not be played on your headphones.',
     },
   },
 } as const;

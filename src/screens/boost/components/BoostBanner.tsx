@@ -14,8 +14,9 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 const STOP_ICONS: Record<BoostStopReason, IconComponent> = {
   disconnected: HeadphoneOff,
   interrupted: Phone,
-  failed: MicOff,
-  startFailed: MicOff,
+  outputChanged: HeadphoneOff,
+  microphoneFailed: MicOff,
+  outputFailed: HeadphoneOff,
 };
 
 /** Says why boost is off, on every screen. */
