@@ -13,6 +13,7 @@ import {
 } from './src/app/delete-all-data';
 import { launchApp } from './src/app/launch-app';
 import { AppCommandsContext, type AppCommands } from './src/store/app-commands';
+import { InputGuardProvider } from './src/components/input-guard/InputGuardProvider';
 import { AppShell } from './src/navigation/AppShell';
 import type { Services } from './src/store/services';
 import { ServicesContext } from './src/store/services-context';
@@ -41,7 +42,9 @@ function LaunchedApp(): ReactElement | null {
   return isLaunching ? null : (
     <ThemeRoot>
       <AppCommandsContext value={APP_COMMANDS}>
-        <AppShell />
+        <InputGuardProvider>
+          <AppShell />
+        </InputGuardProvider>
       </AppCommandsContext>
     </ThemeRoot>
   );

@@ -28,15 +28,16 @@ function findScenario(name: string | null): Scenario | null {
   return name === null ? null : SCENARIOS[name];
 }
 
-/** Applies the `platform`, `locale`, `textScale`, `theme` and `fontSize` parameters. */
+/** Applies the `platform`, `locale`, `textScale`, `screenReader`, `theme` and `fontSize` parameters. */
 async function configureDevice(
   services: FakeServices,
   parameters: URLSearchParams,
 ): Promise<void> {
-  const { deviceInfo, textScale } = services;
+  const { deviceInfo, screenReader, textScale } = services;
   deviceInfo.platform =
     parameters.get('platform') === 'ios' ? 'ios' : 'android';
   deviceInfo.languageTags = [parameters.get('locale') ?? 'en-US'];
+  screenReader.isRunning = parameters.get('screenReader') === 'on';
   textScale.setScale(Number(parameters.get('textScale') ?? 1));
 
   const theme = THEME_NAMES.find(name => name === parameters.get('theme'));

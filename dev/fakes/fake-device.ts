@@ -89,6 +89,11 @@ export class FakeScreenLock implements ScreenLock {
 export class FakeScreenReader implements ScreenReader {
   readonly announcements: string[] = [];
   focusedView: HostInstance | null = null;
+  isRunning = false;
+
+  isEnabled(): boolean {
+    return this.isRunning;
+  }
 
   moveFocus(view: HostInstance): void {
     this.focusedView = view;

@@ -13,13 +13,19 @@ export interface PreviewParameters {
   platform?: 'ios' | 'android';
   /** Off by default, so that a test scripts every result. */
   conversation?: 'on' | 'off';
+  /** On by default, which bypasses the input guard: a script clicks faster than anyone reads. */
+  screenReader?: 'on' | 'off';
 }
 
 export async function openApp(
   page: Page,
   parameters: PreviewParameters = {},
 ): Promise<void> {
-  const query = new URLSearchParams({ conversation: 'off', ...parameters });
+  const query = new URLSearchParams({
+    conversation: 'off',
+    screenReader: 'on',
+    ...parameters,
+  });
   await page.goto(`/?${query}`);
   await page.locator('#app [role]').first().waitFor();
 }

@@ -4,6 +4,7 @@ import { useTheme } from '../theme/theme-context';
 import { useAnnouncement } from './accessibility/use-announcement';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
+import { useLayoutShift } from './input-guard/InputGuardProvider';
 import { useViewport } from './use-viewport';
 
 const TONE_COLORS = {
@@ -34,6 +35,7 @@ export function Banner({
   const { palette } = useTheme();
   const { isNarrow } = useViewport();
   useAnnouncement(isAnnouncedByStore ? null : title, body);
+  useLayoutShift(title);
   const color = TONE_COLORS[tone];
   return (
     <View

@@ -20,6 +20,7 @@ export function Row({
     <Touchable
       role="button"
       label={description === undefined ? label : `${label}, ${description}`}
+      actionKey={label}
       onPress={onPress}
       className={ROW_CLASS_NAME}
     >

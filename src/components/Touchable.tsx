@@ -3,24 +3,37 @@ import { useContext, useRef, type ReactElement } from 'react';
 import { Pressable, type PressableProps, type View } from 'react-native';
 import { FocusScopeContext } from './accessibility/FocusScope';
 import { useTabIndex } from './accessibility/InertRegion';
+import { useGuardedPress } from './input-guard/use-guarded-press';
 
 export interface TouchableProps extends Omit<PressableProps, 'aria-label'> {
   /** What a screen reader says. It contains the visible text, which is also its default. */
   label?: string;
+  /** Identifies the action for the input guard, if `label` also changes for other reasons. */
+  actionKey?: string;
+  /** A stepper, which acts on every one of several quick taps. */
+  isRepeatable?: boolean;
 }
 
-/** The base of every control: at least 56 pt, labelled, and dimmed while pressed. */
+/** The base of every control: at least 56 pt, labelled, dimmed while pressed, and guarded against stray taps. */
 export function Touchable({
   label,
+  actionKey = label,
+  isRepeatable,
   role = 'button',
   disabled,
   className,
   onPress,
+  onPressIn,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const ref = useRef<View>(null);
   const scope = useContext(FocusScopeContext);
   const tabIndex = useTabIndex();
+  const { beginPress, endPress } = useGuardedPress({
+    actionKey,
+    isDisabled: disabled === true,
+    isRepeatable,
+  });
   return (
     <Pressable
       ref={ref}
@@ -33,9 +46,15 @@ export function Touchable({
         disabled && 'opacity-40',
         className,
       )}
+      onPressIn={event => {
+        beginPress(event);
+        onPressIn?.(event);
+      }}
       onPress={event => {
-        scope?.setPressedControl(ref);
-        onPress?.(event);
+        if (endPress()) {
+          scope?.setPressedControl(ref);
+          onPress?.(event);
+        }
       }}
       {...pressableProps}
     />

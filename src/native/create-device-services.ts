@@ -71,7 +71,7 @@ export function createDeviceServices(): Services {
     deviceInfo,
     permissions: createPermissions(deviceInfo.platform),
     screenLock: createScreenLock(),
-    screenReader: createScreenReader(),
+    screenReader: createScreenReader(diagnostics),
     shareSheet: createShareSheet(),
     textScale: createTextScale(),
     ...createAlertServices(),

@@ -28,6 +28,8 @@ export interface TextClipboard {
 }
 
 export interface ScreenReader {
+  /** Whether VoiceOver or TalkBack is running. */
+  isEnabled(): boolean;
   /** Speaks and brailles `message` after pending output. Does nothing without a screen reader. */
   announceMessage(message: string): void;
   moveFocus(view: HostInstance): void;
