@@ -15,6 +15,11 @@ const colorTokens = [
   'danger-text',
   'success-text',
   'warning-text',
+  'warning-tint',
+  'highlight',
+  'on-accent',
+  'blue',
+  'blue-tint',
 ];
 
 /** @type {import('tailwindcss').Config} */

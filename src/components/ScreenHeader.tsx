@@ -7,7 +7,9 @@ import type { ColorToken } from '../theme/palettes';
 import { useTheme } from '../theme/theme-context';
 import { ScopeHeading } from './accessibility/ScopeHeading';
 import { AppText } from './AppText';
+import { BrandMark } from './BrandMark';
 import { Button } from './Button';
+import { useViewport } from './use-viewport';
 
 interface StatusLineProps {
   text: string;
@@ -33,7 +35,7 @@ interface ScreenHeaderProps {
   title: string;
   /** A `StatusLine` under the title. */
   status?: ReactElement;
-  /** Shows a Back button, on screens above the tabs. */
+  /** Shows a Back button instead of the brand mark, on screens above the tabs. */
   onBack?(): void;
   /** Spans a wide window, instead of aligning with `ScrollContent`. */
   isFullWidth?: boolean;
@@ -48,6 +50,7 @@ export function ScreenHeader({
   children,
 }: PropsWithChildren<ScreenHeaderProps>): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useViewport();
   return (
     <View
       className={clsx(
@@ -64,11 +67,14 @@ export function ScreenHeader({
           onPress={onBack}
         />
       )}
-      <View className="max-w-full grow">
-        <ScopeHeading variant={onBack ? 'heading' : 'title'}>
-          {title}
-        </ScopeHeading>
-        {status}
+      <View className="max-w-full grow flex-row items-center gap-3">
+        {!onBack && !isNarrow && <BrandMark sizePt={40} />}
+        <View className="shrink">
+          <ScopeHeading variant={onBack ? 'heading' : 'title'}>
+            {title}
+          </ScopeHeading>
+          {status}
+        </View>
       </View>
       {children}
     </View>

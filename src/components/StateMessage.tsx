@@ -11,8 +11,6 @@ import { Icon, type IconComponent } from './Icon';
 import { ScrollContent } from './ScrollContent';
 import { useViewport } from './use-viewport';
 
-const TITLE_MARGINS_PT = 40;
-
 interface StateMessageProps {
   icon: IconComponent;
   iconColor?: ColorToken;
@@ -42,12 +40,7 @@ export function StateMessage({
             <Icon icon={icon} color={iconColor} size={52} />
           </View>
         )}
-        <FittedText
-          role="heading"
-          variant="headline"
-          reservedWidthPt={TITLE_MARGINS_PT}
-          className="text-center"
-        >
+        <FittedText role="heading" variant="headline" className="text-center">
           {title}
         </FittedText>
         {body !== undefined && (

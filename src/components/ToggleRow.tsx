@@ -1,10 +1,7 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { ROW_CLASS_NAME, RowContent, type RowContentProps } from './RowContent';
+import { Switch } from './Switch';
 import { Touchable } from './Touchable';
-
-const SWITCH_WIDTH_PT = 60;
 
 interface ToggleRowProps extends RowContentProps {
   isOn: boolean;
@@ -29,23 +26,8 @@ export function ToggleRow({
       onPress={() => onChange(!isOn)}
       className={ROW_CLASS_NAME}
     >
-      <RowContent {...content} accessoryWidthPt={SWITCH_WIDTH_PT} />
-      <View
-        className={clsx(
-          'h-9 justify-center rounded-full border-2',
-          isOn
-            ? 'items-end border-primary bg-primary px-0.5'
-            : 'items-start border-control-border bg-control px-1',
-        )}
-        style={{ width: SWITCH_WIDTH_PT }}
-      >
-        <View
-          className={clsx(
-            'rounded-full',
-            isOn ? 'h-7 w-7 bg-on-primary' : 'h-6 w-6 bg-control-border',
-          )}
-        />
-      </View>
+      <RowContent {...content} />
+      <Switch isOn={isOn} />
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import { PALETTES, PALETTE_NAMES } from './palettes';
+import { ACCENTS, getTintToken, PALETTES, PALETTE_NAMES } from './palettes';
 
 function computeLuminance(color: string) {
   const [red, green, blue] = [1, 3, 5]
@@ -28,7 +28,7 @@ describe.each(PALETTE_NAMES)('the %s palette', name => {
         palette.dangerText,
         palette.successText,
         palette.warningText,
-        ...palette.speakers,
+        ...ACCENTS.map(accent => palette[accent]),
       ];
 
       const failingColors = textColors.filter(
@@ -39,9 +39,24 @@ describe.each(PALETTE_NAMES)('the %s palette', name => {
     },
   );
 
+  it.each(ACCENTS)(
+    'reaches the minimum contrast for texts on the %s tint',
+    accent => {
+      const contrasts = [palette[accent], palette.text, palette.textMuted].map(
+        color => computeContrast(color, palette[getTintToken(accent)]),
+      );
+
+      expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(minimumContrast);
+    },
+  );
+
   it.each([
     ['onPrimary', 'primary'],
     ['onDanger', 'danger'],
+    ['onHighlight', 'highlight'],
+    ['warningText', 'warningTint'],
+    ['textMuted', 'warningTint'],
+    ...ACCENTS.map(accent => ['onAccent', accent] as const),
   ] as const)('reaches the minimum contrast for %s on %s', (text, fill) => {
     expect(
       computeContrast(palette[text], palette[fill]),

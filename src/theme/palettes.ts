@@ -1,3 +1,29 @@
+/** The colors of speakers and sounds. Each has a tint, on which it and the text colors are legible. */
+export const ACCENTS = [
+  'blue',
+  'orange',
+  'green',
+  'purple',
+  'pink',
+  'olive',
+  'red',
+  'gray',
+] as const;
+
+export type Accent = (typeof ACCENTS)[number];
+
+/** Index 0 is the user. */
+export const SPEAKER_ACCENTS: Accent[] = ACCENTS.slice(0, 6);
+
+/** The high-contrast palettes have outlines instead of tints: there it equals the background. */
+export function getTintToken(accent: Accent): `${Accent}Tint` {
+  return `${accent}Tint`;
+}
+
+export function getSpeakerColors(palette: Palette): string[] {
+  return SPEAKER_ACCENTS.map(accent => palette[accent]);
+}
+
 export const COLOR_TOKENS = [
   'background',
   'card',
@@ -14,13 +40,17 @@ export const COLOR_TOKENS = [
   'dangerText',
   'successText',
   'warningText',
+  'warningTint',
+  'highlight',
+  'onHighlight',
+  'onAccent',
+  ...ACCENTS,
+  ...ACCENTS.map(getTintToken),
 ] as const;
 
 export type ColorToken = (typeof COLOR_TOKENS)[number];
 
 export interface Palette extends Record<ColorToken, string> {
-  /** Index 0 is the user. */
-  speakers: string[];
   isDark: boolean;
   /** Border width of cards and controls. */
   outlineWidth: number;
@@ -52,14 +82,26 @@ export const PALETTES: Record<PaletteName, Palette> = {
     dangerText: '#B3190F',
     successText: '#146B2E',
     warningText: '#8A4A00',
-    speakers: [
-      '#0052C2',
-      '#9A4300',
-      '#0B6B4F',
-      '#6B35C4',
-      '#B01868',
-      '#5E5A00',
-    ],
+    blue: '#0052C2',
+    blueTint: '#DAE2F2',
+    orange: '#9A4300',
+    orangeTint: '#E9E0DE',
+    green: '#0B6B4F',
+    greenTint: '#DBE4E6',
+    purple: '#6B35C4',
+    purpleTint: '#E4DFF2',
+    pink: '#B01868',
+    pinkTint: '#EBDCE9',
+    olive: '#5E5A00',
+    oliveTint: '#E3E3DE',
+    red: '#B3190F',
+    redTint: '#ECDCE0',
+    gray: '#55555B',
+    grayTint: '#E2E2E7',
+    onAccent: '#FFFFFF',
+    warningTint: '#FFF1C9',
+    highlight: '#FFD43B',
+    onHighlight: '#111114',
     isDark: false,
     outlineWidth: 0,
   },
@@ -79,14 +121,26 @@ export const PALETTES: Record<PaletteName, Palette> = {
     dangerText: '#FF9189',
     successText: '#5FDB84',
     warningText: '#FFB84D',
-    speakers: [
-      '#7DB8FF',
-      '#FFB066',
-      '#5FDBB0',
-      '#C6A8FF',
-      '#FF9CCB',
-      '#E6DC5C',
-    ],
+    blue: '#7DB8FF',
+    blueTint: '#2F3B4B',
+    orange: '#FFB066',
+    orangeTint: '#493A2C',
+    green: '#5FDBB0',
+    greenTint: '#29423B',
+    purple: '#C6A8FF',
+    purpleTint: '#3E384B',
+    pink: '#FF9CCB',
+    pinkTint: '#493641',
+    olive: '#E6DC5C',
+    oliveTint: '#44422A',
+    red: '#FF9189',
+    redTint: '#493333',
+    gray: '#B8B8BF',
+    grayTint: '#3B3B3E',
+    onAccent: '#111114',
+    warningTint: '#40371C',
+    highlight: '#FFD43B',
+    onHighlight: '#111114',
     isDark: true,
     outlineWidth: 0,
   },
@@ -106,14 +160,26 @@ export const PALETTES: Record<PaletteName, Palette> = {
     dangerText: '#960000',
     successText: '#004F1A',
     warningText: '#663300',
-    speakers: [
-      '#00308F',
-      '#752F00',
-      '#004F3A',
-      '#4B1A9E',
-      '#8A004B',
-      '#454200',
-    ],
+    blue: '#00308F',
+    blueTint: '#FFFFFF',
+    orange: '#752F00',
+    orangeTint: '#FFFFFF',
+    green: '#004F3A',
+    greenTint: '#FFFFFF',
+    purple: '#4B1A9E',
+    purpleTint: '#FFFFFF',
+    pink: '#8A004B',
+    pinkTint: '#FFFFFF',
+    olive: '#454200',
+    oliveTint: '#FFFFFF',
+    red: '#960000',
+    redTint: '#FFFFFF',
+    gray: '#262626',
+    grayTint: '#FFFFFF',
+    onAccent: '#FFFFFF',
+    warningTint: '#FFFFFF',
+    highlight: '#FFE600',
+    onHighlight: '#000000',
     isDark: false,
     outlineWidth: 2,
   },
@@ -133,14 +199,26 @@ export const PALETTES: Record<PaletteName, Palette> = {
     dangerText: '#FF9C94',
     successText: '#6BFF95',
     warningText: '#FFC266',
-    speakers: [
-      '#FFE600',
-      '#FFB066',
-      '#5FFFC8',
-      '#D2BAFF',
-      '#FFA6D5',
-      '#8CD9FF',
-    ],
+    blue: '#FFE600',
+    blueTint: '#000000',
+    orange: '#FFB066',
+    orangeTint: '#000000',
+    green: '#5FFFC8',
+    greenTint: '#000000',
+    purple: '#D2BAFF',
+    purpleTint: '#000000',
+    pink: '#FFA6D5',
+    pinkTint: '#000000',
+    olive: '#8CD9FF',
+    oliveTint: '#000000',
+    red: '#FF9C94',
+    redTint: '#000000',
+    gray: '#E6E6E6',
+    grayTint: '#000000',
+    onAccent: '#000000',
+    warningTint: '#000000',
+    highlight: '#FFE600',
+    onHighlight: '#000000',
     isDark: true,
     outlineWidth: 2,
   },

@@ -1,13 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
 import { useBackHandler } from '../use-back-handler';
 import { useTypedText } from '../use-typed-text';
 import { ConfirmDialog } from './ConfirmDialog';
-import { Dialog } from './Dialog';
+import { DialogPanel } from './Dialog';
+import { Overlay } from './Overlay';
 
 interface PromptFormProps {
+  title: string;
   fieldLabel: string;
   initialValue: string;
   maxLength: number;
@@ -18,6 +21,7 @@ interface PromptFormProps {
 }
 
 function PromptForm({
+  title,
   fieldLabel,
   initialValue,
   maxLength,
@@ -43,25 +47,42 @@ function PromptForm({
 
   return (
     <>
-      <TextField
-        label={fieldLabel}
-        value={field.value}
-        error={field.error}
-        onChangeText={field.setValue}
-        onSubmitEditing={submitForm}
-        submitBehavior="submit"
-        returnKeyType="done"
-        autoFocus
-        multiline={isMultiline}
-        numberOfLines={isMultiline ? 5 : 1}
-        selectTextOnFocus={!isMultiline}
-      />
-      <Button label={t('common.save')} onPress={submitForm} />
-      <Button
-        label={t('common.cancel')}
-        variant="secondary"
-        onPress={onClose}
-      />
+      <DialogPanel
+        title={title}
+        onClose={onClose}
+        content={
+          <TextField
+            label={fieldLabel}
+            value={field.value}
+            error={field.error}
+            onChangeText={field.setValue}
+            onSubmitEditing={submitForm}
+            submitBehavior="submit"
+            returnKeyType="done"
+            autoFocus
+            multiline={isMultiline}
+            numberOfLines={isMultiline ? 5 : 1}
+            selectTextOnFocus={!isMultiline}
+          />
+        }
+      >
+        {/* One row leaves room for the field above the keyboard. */}
+        <View className="flex-row flex-wrap gap-3">
+          <Button
+            label={t('common.cancel')}
+            variant="secondary"
+            isCompact
+            className="grow"
+            onPress={onClose}
+          />
+          <Button
+            label={t('common.save')}
+            isCompact
+            className="grow"
+            onPress={submitForm}
+          />
+        </View>
+      </DialogPanel>
       {isConfirmingDiscard && (
         <ConfirmDialog
           title={t('common.discardChanges.title')}
@@ -76,13 +97,10 @@ function PromptForm({
   );
 }
 
-export function TextPromptDialog({
-  title,
-  ...formProps
-}: PromptFormProps & { title: string }): ReactElement {
+export function TextPromptDialog(props: PromptFormProps): ReactElement {
   return (
-    <Dialog title={title} onClose={formProps.onClose}>
-      <PromptForm {...formProps} />
-    </Dialog>
+    <Overlay onClose={props.onClose}>
+      <PromptForm {...props} />
+    </Overlay>
   );
 }

@@ -5,9 +5,9 @@ import {
   MAX_SPEAKER_COUNT,
 } from '../speakers/speaker-assignment';
 import type { Speaker, Transcript } from './transcript-records';
-import { PALETTES } from '../../theme/palettes';
+import { getSpeakerColors, PALETTES } from '../../theme/palettes';
 
-const STORED_COLORS = PALETTES.light.speakers;
+const STORED_COLORS = getSpeakerColors(PALETTES.light);
 
 /** Index into the active palette's `speakers`. An unknown stored color maps to the last one. */
 export function getColorIndex({ color }: Pick<Speaker, 'color'>): number {

@@ -6,8 +6,6 @@ import { Button } from '../../components/Button';
 import { FittedText } from '../../components/FittedText';
 import { Dialog } from '../../components/overlay/Dialog';
 
-const RESERVED_WIDTH_PT = 104;
-
 interface InstallStepsDialogProps {
   languageName: string;
   onClose(): void;
@@ -23,23 +21,20 @@ export function InstallStepsDialog({
     <Dialog
       title={t('languages.stepsTitle', { language: languageName })}
       onClose={onClose}
-    >
-      {steps.map((step, index) => (
+      content={steps.map((step, index) => (
         <View key={step} accessible className="flex-row gap-3">
           <View className="h-8 w-8 items-center justify-center rounded-full bg-control">
             <AppText weight="bold" color="primaryText" sizePt={18}>
               {index + 1}
             </AppText>
           </View>
-          <FittedText
-            reservedWidthPt={RESERVED_WIDTH_PT}
-            className="flex-1 pt-1"
-          >
-            {step}
-          </FittedText>
+          <View className="flex-1 pt-1">
+            <FittedText>{step}</FittedText>
+          </View>
         </View>
       ))}
-      <Button label={t('common.done')} className="mt-2" onPress={onClose} />
+    >
+      <Button label={t('common.done')} onPress={onClose} />
     </Dialog>
   );
 }

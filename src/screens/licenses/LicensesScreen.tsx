@@ -14,19 +14,13 @@ import licenses from './license-texts.json';
 
 type License = (typeof licenses)[number];
 
-const CREDIT_MARGINS_PT = 68;
-
 function CreditRow({ name, authors, license }: Credit): ReactElement {
   return (
     <View accessible className="gap-0.5 px-4 py-3">
       <AppText variant="heading" weight="semibold">
         {name}
       </AppText>
-      <FittedText
-        variant="secondary"
-        color="textMuted"
-        reservedWidthPt={CREDIT_MARGINS_PT}
-      >
+      <FittedText variant="secondary" color="textMuted">
         {authors}
       </FittedText>
       <AppText variant="secondary" weight="semibold" color="textMuted">

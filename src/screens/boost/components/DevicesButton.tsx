@@ -23,7 +23,7 @@ function DeviceRow({ deviceId, name }: ConfirmedDevice): ReactElement {
       <View className={ROW_CLASS_NAME}>
         <RowContent
           icon={Headphones}
-          iconColor={isConnected ? 'successText' : 'textMuted'}
+          accent={isConnected ? 'green' : 'gray'}
           label={displayName}
           description={t(
             isConnected

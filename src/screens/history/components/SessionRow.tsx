@@ -14,6 +14,7 @@ import {
 import type { SessionSummary } from '../../../features/transcripts/history/history-repository';
 import { createExcerpt } from '../../../text/excerpts';
 import { findSubstringMatches } from '../../../text/text-matches';
+import { getSpeakerColors } from '../../../theme/palettes';
 import { useTheme } from '../../../theme/theme-context';
 import { getColorIndex } from '../../../features/transcripts/speakers';
 
@@ -26,7 +27,7 @@ function SpeakerDots({ colors }: { colors: string[] }): ReactElement {
         <View
           key={index}
           className="h-2.5 w-2.5 rounded-full"
-          style={{ backgroundColor: palette.speakers[colorIndex] }}
+          style={{ backgroundColor: getSpeakerColors(palette)[colorIndex] }}
         />
       ))}
     </View>

@@ -26,7 +26,7 @@ export function PrivacySection(): ReactElement {
           <View className="flex-row items-center gap-3">
             <RowContent
               icon={ShieldCheck}
-              iconColor="successText"
+              accent="green"
               label={t('settings.privacy.heading')}
             />
           </View>
@@ -45,7 +45,7 @@ export function PrivacySection(): ReactElement {
         />
         <Row
           icon={Trash}
-          iconColor="dangerText"
+          accent="red"
           label={t('settings.deletion.allData.label')}
           labelColor="dangerText"
           trailingIcon={null}

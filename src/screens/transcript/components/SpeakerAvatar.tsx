@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Speaker } from '../../../features/transcripts/transcript-records';
 import { truncateGraphemes } from '../../../text/graphemes';
+import { getSpeakerColors } from '../../../theme/palettes';
 import { useTheme } from '../../../theme/theme-context';
 import { getColorIndex } from '../../../features/transcripts/speakers';
 import { AppText } from '../../../components/AppText';
@@ -19,7 +20,7 @@ export function useSpeakerColor(speaker: SpeakerAppearance | null): string {
   const { palette } = useTheme();
   return speaker === null
     ? palette.textMuted
-    : palette.speakers[getColorIndex(speaker)];
+    : getSpeakerColors(palette)[getColorIndex(speaker)];
 }
 
 interface SpeakerAvatarProps {

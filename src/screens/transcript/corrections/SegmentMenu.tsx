@@ -76,7 +76,7 @@ export function SegmentMenu({
           label={t(isCopied ? 'transcript.copied' : 'transcript.copy')}
           labelColor={isCopied ? 'successText' : 'text'}
           icon={isCopied ? Check : Copy}
-          iconColor={isCopied ? 'successText' : 'primaryText'}
+          accent={isCopied ? 'green' : 'blue'}
           trailingIcon={null}
           onPress={copySegment}
         />
