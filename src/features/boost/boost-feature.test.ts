@@ -252,7 +252,7 @@ describe('microphone permission', () => {
 });
 
 describe('settings', () => {
-  const DEFAULTS = { gainDb: 10, balance: 0, noiseReduction: true };
+  const DEFAULTS = DEFAULT_BOOST_PARAMETERS;
 
   it('applies the stored settings to the output after a relaunch', async () => {
     const { store, storage, settlePromises } = await launchOnRoute();
