@@ -25,7 +25,7 @@ async function startConversation(preview: Preview): Promise<void> {
   for (const { text, voice } of utterances.slice(0, 3)) {
     speechRecognizer.emitFinal(text, voice);
   }
-  store.dispatch(addSoundTag('knock'));
+  store.dispatch(addSoundTag({ id: 'sample-tag', type: 'knock' }));
   const nextWords = (utterances[3] ?? utterances[0]).text.split(' ');
   speechRecognizer.emitPartial(nextWords.slice(0, 4).join(' '));
 }

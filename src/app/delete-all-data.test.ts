@@ -30,7 +30,7 @@ async function launchPopulatedApp(options?: TestAppOptions) {
   await app.store.dispatch(startCaptions());
   app.speechRecognizer.emitFinal('Take two tablets');
   app.store.dispatch(addTypedReply('Thank you'));
-  app.store.dispatch(addSoundTag('doorbell'));
+  app.store.dispatch(addSoundTag({ id: 'tag', type: 'doorbell' }));
   await app.shareSheet.shareTextFile('Doctor', 'Take two tablets');
   await app.settlePromises();
   return app;

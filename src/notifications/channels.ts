@@ -13,6 +13,7 @@ export const CHANNEL_IDS: ChannelId[] = [
   'baby',
   'door',
   'ringing',
+  'custom',
   'other',
   'silent',
 ];

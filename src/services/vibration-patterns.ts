@@ -7,6 +7,7 @@ export type SoundCategory =
   | 'door'
   | 'baby'
   | 'ringing'
+  | 'custom'
   | 'other';
 
 /** `status` is the category of warnings about monitoring itself. */
@@ -39,6 +40,7 @@ export const VIBRATION_PATTERNS: Record<AlertCategory, VibrationPattern> = {
     SHORT_PULSE_MS,
     SHORT_PULSE_MS,
   ),
+  custom: createPattern(SHORT_PULSE_MS, LONG_PULSE_MS),
   other: createPattern(LONG_PULSE_MS),
   status: createPattern(LONG_PULSE_MS, SHORT_PULSE_MS),
 };

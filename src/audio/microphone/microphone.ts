@@ -5,6 +5,7 @@ export type MicrophoneConsumer =
   | 'captions'
   | 'calibration'
   | 'alerts'
+  | 'enrollment'
   | 'boost';
 
 /**

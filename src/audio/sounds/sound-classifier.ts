@@ -13,6 +13,7 @@ export const SOUND_TYPES = [
   'timer',
   'water_running',
   'car_horn',
+  'smoke_alarm_battery',
 ] as const;
 
 export type SoundType = (typeof SOUND_TYPES)[number];

@@ -93,7 +93,7 @@ it('raises the alarm again two minutes after the acknowledgement', async () => {
 
 it('raises a real alarm right after a test was acknowledged', async () => {
   const app = await launchWithAlerts();
-  app.store.dispatch(testAlert('fire_alarm'));
+  app.store.dispatch(testAlert({ type: 'fire_alarm' }));
   acknowledgeFirstAlarm(app);
 
   app.emitSound('fire_alarm');
@@ -103,7 +103,7 @@ it('raises a real alarm right after a test was acknowledged', async () => {
 
 it('replaces a test alarm with a real one', async () => {
   const app = await launchWithAlerts();
-  app.store.dispatch(testAlert('fire_alarm'));
+  app.store.dispatch(testAlert({ type: 'fire_alarm' }));
 
   app.emitSound('carbon_monoxide');
 
@@ -149,7 +149,7 @@ it('repeats exactly the unacknowledged real alarms after any sequence of events'
       if (kind === 'sound') {
         app.emitSound(type);
       } else if (kind === 'test') {
-        app.store.dispatch(testAlert(type));
+        app.store.dispatch(testAlert({ type }));
       } else if (app.getActiveAlerts().alarms.length > 0) {
         acknowledgeFirstAlarm(app);
       }

@@ -57,7 +57,7 @@ describe('a detection', () => {
     const app = await launchWithAlerts();
 
     for (const type of SOUND_TYPES) {
-      app.store.dispatch(testAlert(type));
+      app.store.dispatch(testAlert({ type }));
     }
 
     const timeSensitiveTypes = SOUND_TYPES.filter(
@@ -185,7 +185,7 @@ describe('a test alert', () => {
   it('is delivered while alerts are off, with no log entry', async () => {
     const { store, notifier, haptics } = await launchTestApp();
 
-    store.dispatch(testAlert('doorbell'));
+    store.dispatch(testAlert({ type: 'doorbell' }));
 
     expect(notifier.history).toMatchObject([{ title: 'Test: Doorbell' }]);
     expect(haptics.playedPatterns).toEqual([VIBRATION_PATTERNS.door]);
@@ -195,7 +195,7 @@ describe('a test alert', () => {
   it('starts no cooldown', async () => {
     const app = await launchWithAlerts();
 
-    app.store.dispatch(testAlert('doorbell'));
+    app.store.dispatch(testAlert({ type: 'doorbell' }));
     app.emitSound('doorbell');
 
     expect(app.getLoggedTypes()).toEqual(['doorbell']);
@@ -216,7 +216,7 @@ describe('own noise', () => {
   it('is reported for a test alert', async () => {
     const app = await launchWithAlerts();
 
-    app.store.dispatch(testAlert('doorbell'));
+    app.store.dispatch(testAlert({ type: 'doorbell' }));
 
     expect(app.soundClassifier.ownNoiseDurationsMs).toEqual(DOOR_NOISE_MS);
   });

@@ -1,5 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
-import type { SoundType } from '../../audio/sounds/sound-classifier';
+import type { SoundId } from './sound';
+import { selectRule } from './alert-selectors';
 import type { CancelTimeout } from '../../services/clock';
 import type { FeatureApi } from '../../store/types';
 import {
@@ -27,14 +28,14 @@ const ACKNOWLEDGEMENT_DURATION_MS = 120_000;
 export const alertFired = createAction<SoundAlert>('alerts/alertFired');
 
 class AlertDelivery {
-  private readonly alarmRepetitions = new Map<SoundType, CancelTimeout>();
-  private readonly acknowledgementTimesMs = new Map<SoundType, number>();
+  private readonly alarmRepetitions = new Map<SoundId, CancelTimeout>();
+  private readonly acknowledgementTimesMs = new Map<SoundId, number>();
 
   constructor(private readonly api: FeatureApi) {}
 
   deliverAlert(alert: SoundAlert): void {
     const { dispatch, getState } = this.api;
-    if (getState().alerts.settings.rules[alert.type].flash) {
+    if (selectRule(getState(), alert.type).flash) {
       dispatch(flashScreen());
     }
     if (!this.isAlarm(alert)) {
@@ -87,7 +88,7 @@ class AlertDelivery {
     );
   }
 
-  private repeatAlarm(alarmType: SoundType): void {
+  private repeatAlarm(alarmType: SoundId): void {
     const { context, getState } = this.api;
     const cancelRepetition = startRepeatingTask(
       context.clock,
@@ -106,7 +107,7 @@ class AlertDelivery {
 
   private postAlert(alert: SoundAlert, isAlarm: boolean): void {
     const { dispatch, getState } = this.api;
-    const rule = getState().alerts.settings.rules[alert.type];
+    const rule = selectRule(getState(), alert.type);
     dispatch(notifyUser(createAlertNotification(alert, rule, isAlarm)));
   }
 }

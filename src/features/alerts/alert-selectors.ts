@@ -1,7 +1,14 @@
-import { SOUND_TYPES } from '../../audio/sounds/sound-classifier';
+import type { SoundType } from '../../audio/sounds/sound-classifier';
 import type { Detection } from './detection-repository';
 import type { RootState } from '../../store/types';
 import { getProblem, type MonitoringProblem } from './monitoring-slice';
+import type { Sound, SoundId } from './sound';
+import { SOUND_CATALOG } from './sound-catalog';
+import { getRule, type SoundRule } from './sound-rules';
+
+const BUILT_IN_SOUNDS: Sound[] = Object.keys(SOUND_CATALOG).map(type => ({
+  type: type as SoundType,
+}));
 
 export type MonitoringStatus =
   | 'off'
@@ -44,8 +51,19 @@ export function selectMonitoringStatus(state: RootState): MonitoringStatus {
   return selectProblem(state) ?? (isAudioArriving ? 'listening' : 'starting');
 }
 
-export function selectEnabledTypeCount({ alerts }: RootState): number {
-  return SOUND_TYPES.filter(type => alerts.settings.rules[type].enabled).length;
+/** Every sound that has a rule, in display order. */
+export function selectSounds(_state: RootState): Sound[] {
+  return BUILT_IN_SOUNDS;
+}
+
+export function selectRule({ alerts }: RootState, type: SoundId): SoundRule {
+  return getRule(alerts.settings.rules, type);
+}
+
+export function selectEnabledTypeCount(state: RootState): number {
+  return selectSounds(state).filter(
+    ({ type }) => selectRule(state, type).enabled,
+  ).length;
 }
 
 export function selectDetections({ alerts }: RootState): Detection[] {

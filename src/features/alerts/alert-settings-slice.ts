@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { SoundType } from '../../audio/sounds/sound-classifier';
 import { STORED_ALERT_SETTINGS, type AlertSettings } from './alert-settings';
-import type { SoundRule } from './sound-rules';
+import type { CustomSoundId, SoundId } from './sound';
+import { getRule, type SoundRule } from './sound-rules';
 
 const alertSettingsSlice = createSlice({
   name: 'alertSettings',
@@ -13,9 +13,13 @@ const alertSettingsSlice = createSlice({
       state,
       {
         payload,
-      }: PayloadAction<{ type: SoundType; changes: Partial<SoundRule> }>,
+      }: PayloadAction<{ type: SoundId; changes: Partial<SoundRule> }>,
     ) {
-      Object.assign(state.rules[payload.type], payload.changes);
+      const { type, changes } = payload;
+      state.rules[type] = { ...getRule(state.rules, type), ...changes };
+    },
+    customRuleRemoved(state, { payload }: PayloadAction<CustomSoundId>) {
+      delete state.rules[payload];
     },
     safetyNoticeSeen(state) {
       state.hasSeenSafetyNotice = true;
@@ -24,5 +28,9 @@ const alertSettingsSlice = createSlice({
 });
 
 export const alertSettingsReducer = alertSettingsSlice.reducer;
-export const { alertSettingsLoaded, ruleChanged, safetyNoticeSeen } =
-  alertSettingsSlice.actions;
+export const {
+  alertSettingsLoaded,
+  ruleChanged,
+  customRuleRemoved,
+  safetyNoticeSeen,
+} = alertSettingsSlice.actions;

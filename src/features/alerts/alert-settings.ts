@@ -5,6 +5,7 @@ import {
 } from '../../audio/sounds/sound-classifier';
 import type { StoredSettings } from '../../storage/stored-settings';
 import {
+  DEFAULT_CUSTOM_RULE,
   DEFAULT_SOUND_RULES,
   type SoundRule,
   type SoundRules,
@@ -38,6 +39,7 @@ function createRuleSchema(defaultRule: SoundRule): z.ZodType<SoundRule> {
       enabled: z.boolean().catch(defaultRule.enabled),
       vibrate: z.boolean().catch(defaultRule.vibrate),
       flash: z.boolean().catch(defaultRule.flash),
+      repeat: z.boolean().catch(defaultRule.repeat),
       minConfidence: z.number().min(0).max(1).catch(defaultRule.minConfidence),
     })
     .catch(defaultRule);
@@ -50,7 +52,10 @@ const ruleSchemas = Object.fromEntries(
 export const STORED_ALERT_SETTINGS: StoredSettings<AlertSettings> = {
   key: 'alerts',
   schema: z.object({
-    rules: z.object(ruleSchemas).catch(DEFAULT_SOUND_RULES),
+    rules: z
+      .object(ruleSchemas)
+      .catchall(createRuleSchema(DEFAULT_CUSTOM_RULE))
+      .catch(DEFAULT_SOUND_RULES),
     hasSeenSafetyNotice: z.boolean().catch(false),
   }),
 };

@@ -24,9 +24,9 @@ export function formatDetectionTime(
     : `${formatDate(date.getTime(), 'shortDate')}, ${time}`;
 }
 
-export function getAlertTitle({ type, isTest }: SoundAlert): string {
-  const sound = getSoundLabel(type);
-  return isTest ? t('alerts.test.title', { sound }) : sound;
+export function getAlertTitle(alert: SoundAlert): string {
+  const sound = getSoundLabel(alert);
+  return alert.isTest ? t('alerts.test.title', { sound }) : sound;
 }
 
 export function getAlertBody(alert: SoundAlert): string {

@@ -1,4 +1,3 @@
-import type { SoundType } from '../../audio/sounds/sound-classifier';
 import {
   ensurePermission,
   openSystemSettings,
@@ -9,6 +8,7 @@ import type { PermissionName } from '../../services/permissions';
 import type { AppThunk } from '../../store/types';
 import { alertFired } from './alert-delivery';
 import { createDetection } from './monitoring';
+import type { Sound } from './sound';
 
 /** Alerts stay off without the microphone, but work without notifications. */
 export function enableAlerts(): AppThunk<Promise<void>> {
@@ -39,10 +39,10 @@ export function restorePermission(
   };
 }
 
-/** Delivers one alert by the rule of `type`, with no log entry and no cooldown. */
-export function testAlert(type: SoundType): AppThunk {
+/** Delivers one alert by the rule of `sound`, with no log entry and no cooldown. */
+export function testAlert(sound: Sound): AppThunk {
   return (dispatch, _getState, { clock }) => {
-    const detection = createDetection({ type, confidence: 1 }, clock);
+    const detection = createDetection({ ...sound, confidence: 1 }, clock);
     dispatch(alertFired({ ...detection, isTest: true }));
   };
 }

@@ -1,13 +1,12 @@
 import { z } from 'zod';
-import { SOUND_TYPES } from '../../audio/sounds/sound-classifier';
 import type { SqlDatabase } from '../../services/sql-database';
 import { eraseRows, parseValidRows } from '../../storage/database';
+import { soundSchema } from './sound';
 
 export const MAX_DETECTION_COUNT = 200;
 
-const detectionSchema = z.object({
+const detectionSchema = soundSchema.extend({
   id: z.string(),
-  type: z.enum(SOUND_TYPES),
   confidence: z.number().min(0).max(1),
   detectedAt: z.iso.datetime(),
 });

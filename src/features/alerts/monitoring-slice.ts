@@ -25,6 +25,8 @@ interface MonitoringState {
   hasModelFailed: boolean;
   /** Reset when the current problem changes. */
   acknowledgedProblem: MonitoringProblem | null;
+  /** While the user records a custom sound, only emergency types alert. */
+  isEnrolling: boolean;
   deliveryProblems: DeliveryProblem[];
 }
 
@@ -38,6 +40,7 @@ const STOPPED_STATE = {
 const initialState: MonitoringState = {
   ...STOPPED_STATE,
   areSettingsLoaded: false,
+  isEnrolling: false,
   deliveryProblems: [],
 };
 
@@ -78,6 +81,9 @@ const monitoringSlice = createSlice({
     warningAcknowledged(state) {
       state.acknowledgedProblem = getProblem(state);
     },
+    enrollmentChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isEnrolling = payload;
+    },
     deliveryChecked(state, { payload }: PayloadAction<DeliveryProblem[]>) {
       state.deliveryProblems = payload;
     },
@@ -96,5 +102,6 @@ export const {
   captureStatusChanged,
   modelStatusChanged,
   warningAcknowledged,
+  enrollmentChanged,
   deliveryChecked,
 } = monitoringSlice.actions;

@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 import { isReturnToForeground } from '../../store/app-slice';
-import type { SoundScore } from '../../audio/sounds/sound-classifier';
+import { pickSound, type Sound } from './sound';
+import { customSoundMatched } from './sound-events';
 import type { Clock } from '../../services/clock';
 import type { Detection } from './detection-repository';
 import type { AppThunk, FeatureApi } from '../../store/types';
@@ -18,11 +19,16 @@ import {
 } from './monitoring-slice';
 
 export function createDetection(
-  { type, confidence }: SoundScore,
+  score: Sound & { confidence: number },
   clock: Clock,
 ): Detection {
   const detectedAt = new Date(clock.getEpochMs()).toISOString();
-  return { id: uuid.v4(), type, confidence, detectedAt };
+  return {
+    ...pickSound(score),
+    id: uuid.v4(),
+    confidence: score.confidence,
+    detectedAt,
+  };
 }
 
 function readCaptureStatus(): AppThunk {
@@ -73,6 +79,18 @@ export function registerMonitoring(api: FeatureApi): void {
   startListening({
     predicate: isReturnToForeground,
     effect: () => dispatch(acquireCapture()),
+  });
+
+  startListening({
+    actionCreator: customSoundMatched,
+    effect: ({ payload: score }) => {
+      const { rules } = getState().alerts.settings;
+      if (filter.filterCustomScore(score, rules, clock.getMonotonicMs())) {
+        const detection = createDetection(score, clock);
+        dispatch(alertFired({ ...detection, isTest: false }));
+        dispatch(detectionLogged(detection));
+      }
+    },
   });
 
   microphone.on('statusChanged', () => dispatch(readCaptureStatus()));

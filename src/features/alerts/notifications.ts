@@ -5,7 +5,7 @@ import type { LocalNotification } from '../../services/alert-services';
 import { getAlertBody, getAlertTitle } from './alert-texts';
 import type { MonitoringProblem } from './monitoring-slice';
 import { isEmergencyType, type SoundRule } from './sound-rules';
-import { SOUND_CATEGORIES } from './sound-categories';
+import { getSoundDefinition } from './sound-catalog';
 
 export const WARNING_NOTIFICATION_ID = 'warning';
 const TEST_NOTIFICATION_ID = 'test';
@@ -22,7 +22,9 @@ export function createAlertNotification(
 ): LocalNotification {
   return {
     id: getNotificationId(alert),
-    channelId: rule.vibrate ? SOUND_CATEGORIES[alert.type] : 'silent',
+    channelId: rule.vibrate
+      ? getSoundDefinition(alert.type).vibration
+      : 'silent',
     title: getAlertTitle(alert),
     body: getAlertBody(alert),
     isTimeSensitive: isEmergencyType(alert.type),

@@ -1,6 +1,8 @@
-import type { SoundType } from '../../audio/sounds/sound-classifier';
 import { t } from '../../i18n';
+import { isCustomSoundId, type Sound } from './sound';
 
-export function getSoundLabel(type: SoundType): string {
-  return t(`alerts.soundTypes.${type}`);
+export function getSoundLabel({ type, customName }: Sound): string {
+  return isCustomSoundId(type)
+    ? customName ?? t('alerts.unnamedSound')
+    : t(`alerts.soundTypes.${type}`);
 }

@@ -120,7 +120,7 @@ export const captionsFeature: Feature = {
 
     startListening({
       actionCreator: detectionLogged,
-      effect: ({ payload }) => dispatch(addSoundTag(payload.type)),
+      effect: ({ payload }) => dispatch(addSoundTag(payload)),
     });
 
     // Calibration sentences must not enter the transcript.

@@ -1,9 +1,9 @@
 import uuid from 'react-native-uuid';
-import type { SoundType } from '../../audio/sounds/sound-classifier';
 import type { FinalResult } from '../../audio/speech/speech-recognizer';
 import type { Clock } from '../../services/clock';
 import type { Segment, Transcript } from '../transcripts/transcript-records';
 import type { AppThunk } from '../../store/types';
+import { pickSound, type Sound } from '../alerts/sound';
 import { getEntryEndMs } from '../transcripts/entries';
 import { entryAdded } from '../transcripts/transcripts-slice';
 import {
@@ -74,7 +74,7 @@ export function addTypedReply(text: string): AppThunk {
 }
 
 /** Does nothing unless captions are listening. */
-export function addSoundTag(type: SoundType): AppThunk {
+export function addSoundTag(detection: Sound & { id: string }): AppThunk {
   return (dispatch, getState, { clock }) => {
     const transcript = selectOpenSessionTranscript(getState());
     if (transcript && getState().captions.status === 'listening') {
@@ -82,7 +82,12 @@ export function addSoundTag(type: SoundType): AppThunk {
       dispatch(
         entryAdded({
           sessionId: transcript.session.id,
-          entry: { kind: 'soundTag', id: uuid.v4(), type, startMs },
+          entry: {
+            kind: 'soundTag',
+            id: detection.id,
+            ...pickSound(detection),
+            startMs,
+          },
         }),
       );
     }

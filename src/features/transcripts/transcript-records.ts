@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SOUND_TYPES } from '../../audio/sounds/sound-classifier';
+import { soundSchema } from '../alerts/sound';
 
 /** A century. A corrupt offset can exceed the range of `Date`, whose formatting then throws. */
 const MAX_OFFSET_MS = 100 * 365 * 24 * 60 * 60 * 1_000;
@@ -41,10 +41,9 @@ export const segmentSchema = z.object({
   isBookmarked: storedBoolean,
 });
 
-export const soundTagSchema = z.object({
+export const soundTagSchema = soundSchema.extend({
   kind: z.literal('soundTag'),
   id: z.string(),
-  type: z.enum(SOUND_TYPES),
   startMs: storedOffsetMs,
 });
 

@@ -10,7 +10,7 @@ import { getAlertBody, getAlertTitle } from '../../features/alerts/alert-texts';
 import { isEmergencyType } from '../../features/alerts/sound-rules';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { SOUND_ICONS } from '../../features/alerts/sound-icons';
+import { getSoundIcon } from '../../features/alerts/sound-icons';
 import { useServices } from '../../store/services-context';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { ProblemBanner } from './components/ProblemBanner';
@@ -40,7 +40,7 @@ function SoundBanner({ alert }: { alert: SoundAlert }): ReactElement {
     <Banner
       isAnnouncedByStore
       tone={isEmergencyType(type) ? 'danger' : 'info'}
-      icon={SOUND_ICONS[type]}
+      icon={getSoundIcon({ type })}
       title={getAlertTitle(alert)}
       body={getAlertBody(alert)}
     >

@@ -21,7 +21,7 @@ it('has a switch for every sound type', async () => {
   await userEvent.press(screen.getByRole('tab', { name: 'Alerts' }));
 
   for (const type of SOUND_TYPES) {
-    expect(screen.getByLabelText(getSoundLabel(type))).toBeOnTheScreen();
+    expect(screen.getByLabelText(getSoundLabel({ type }))).toBeOnTheScreen();
   }
 });
 

@@ -23,7 +23,7 @@ export interface ShareOptions {
 
 function formatEntry(entry: TranscriptEntry, { speakers }: Transcript): string {
   if (entry.kind === 'soundTag') {
-    const sound = getSoundLabel(entry.type);
+    const sound = getSoundLabel(entry);
     return `(${t('transcript.soundTag', { sound })})`;
   }
   const speaker = speakers.find(({ id }) => id === entry.speakerId) ?? null;

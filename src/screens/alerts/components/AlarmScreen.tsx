@@ -12,7 +12,7 @@ import { ScopeHeading } from '../../../components/accessibility/ScopeHeading';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { ScrollRegion } from '../../../components/ScrollRegion';
-import { SOUND_ICONS } from '../../../features/alerts/sound-icons';
+import { getSoundIcon } from '../../../features/alerts/sound-icons';
 import { Touchable } from '../../../components/Touchable';
 import { useViewport } from '../../../components/use-viewport';
 
@@ -38,7 +38,7 @@ function AlarmSymbol({ type }: Pick<SoundAlert, 'type'>): ReactElement {
       <View className="absolute inset-0 rounded-full bg-on-danger opacity-15" />
       <View className="h-3/4 w-3/4 items-center justify-center rounded-full bg-on-danger">
         <Icon
-          icon={SOUND_ICONS[type]}
+          icon={getSoundIcon({ type })}
           color="danger"
           size={Math.round(diameterPt * 0.44)}
         />

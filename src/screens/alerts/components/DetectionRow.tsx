@@ -9,7 +9,7 @@ import { getSoundLabel } from '../../../features/alerts/sound-labels';
 import { isEmergencyType } from '../../../features/alerts/sound-rules';
 import { Row } from '../../../components/Row';
 import { Separator } from '../../../components/Section';
-import { SOUND_ICONS } from '../../../features/alerts/sound-icons';
+import { getSoundIcon } from '../../../features/alerts/sound-icons';
 import { useServices } from '../../../store/services-context';
 import type { Detection } from '../../../features/alerts/detection-repository';
 import { useOutline } from '../../../theme/use-outline';
@@ -53,9 +53,9 @@ export function DetectionRow({
       >
         {!isFirst && <Separator />}
         <Row
-          label={getSoundLabel(type)}
+          label={getSoundLabel({ type })}
           description={`${time} · ${formatConfidence(confidence)}`}
-          icon={SOUND_ICONS[type]}
+          icon={getSoundIcon({ type })}
           iconColor={isEmergencyType(type) ? 'dangerText' : 'primaryText'}
           onPress={() => onOpen(detection)}
         />

@@ -48,7 +48,7 @@ export function DetectionSheet({
   }
 
   return (
-    <Sheet title={getSoundLabel(type)} onClose={onClose}>
+    <Sheet title={getSoundLabel({ type })} onClose={onClose}>
       <Section>
         <DetailRow
           label={t('alerts.log.date')}

@@ -15,7 +15,7 @@ import {
 import type { SoundType } from '../../../audio/sounds/sound-classifier';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconComponent } from '../../../components/Icon';
-import { SOUND_ICONS } from '../../../features/alerts/sound-icons';
+import { getSoundIcon } from '../../../features/alerts/sound-icons';
 import { ToggleRow } from '../../../components/ToggleRow';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -45,7 +45,7 @@ function Chip({
       role={isSwitch ? 'switch' : 'button'}
       aria-checked={isOn}
       label={t('alerts.rule.optionLabel', {
-        sound: getSoundLabel(type),
+        sound: getSoundLabel({ type }),
         option: text,
       })}
       className={clsx(
@@ -78,8 +78,8 @@ export function RuleRow({ type, onOpenOptions }: RuleRowProps): ReactElement {
   return (
     <View>
       <ToggleRow
-        label={getSoundLabel(type)}
-        icon={SOUND_ICONS[type]}
+        label={getSoundLabel({ type })}
+        icon={getSoundIcon({ type })}
         iconColor={isEmergencyType(type) ? 'dangerText' : 'primaryText'}
         isOn={rule.enabled}
         onChange={enabled => changeRule({ enabled })}

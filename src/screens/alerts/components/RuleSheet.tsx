@@ -16,7 +16,7 @@ import {
   LONG_PULSE_MS,
   VIBRATION_PATTERNS,
 } from '../../../services/vibration-patterns';
-import { SOUND_CATEGORIES } from '../../../features/alerts/sound-categories';
+import { getSoundDefinition } from '../../../features/alerts/sound-catalog';
 import type { SoundType } from '../../../audio/sounds/sound-classifier';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -28,9 +28,10 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 /** Draws the pattern as dots and dashes, and says it in words. */
 function VibrationDiagram({ type }: { type: SoundType }): ReactElement {
   const { t } = useTranslation();
-  const pulseNames = getPulses(VIBRATION_PATTERNS[SOUND_CATEGORIES[type]]).map(
-    ({ durationMs }) =>
-      durationMs === LONG_PULSE_MS ? 'longPulse' : 'shortPulse',
+  const pulseNames = getPulses(
+    VIBRATION_PATTERNS[getSoundDefinition(type).vibration],
+  ).map(({ durationMs }) =>
+    durationMs === LONG_PULSE_MS ? 'longPulse' : 'shortPulse',
   );
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-3">
@@ -66,11 +67,11 @@ export function RuleSheet({ type, onClose }: RuleSheetProps): ReactElement {
   function startTest(): void {
     // The sheet would cover the test's banner.
     onClose();
-    dispatch(testAlert(type));
+    dispatch(testAlert({ type }));
   }
 
   return (
-    <Sheet title={getSoundLabel(type)} onClose={onClose}>
+    <Sheet title={getSoundLabel({ type })} onClose={onClose}>
       <Section title={t('alerts.sensitivity.label')}>
         <View className="gap-3 p-3">
           <SegmentedControl

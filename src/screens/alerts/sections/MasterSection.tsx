@@ -22,7 +22,7 @@ export function MasterSection(): ReactElement {
   const description =
     isEnabled && lastDetection !== undefined
       ? t('alerts.master.lastSound', {
-          sound: getSoundLabel(lastDetection.type),
+          sound: getSoundLabel(lastDetection),
           time: formatDetectionTime(lastDetection, clock.getEpochMs()),
         })
       : t('alerts.master.description');

@@ -15,7 +15,14 @@ const GROUPS = [
   },
   {
     name: 'home',
-    types: ['doorbell', 'knock', 'baby_cry', 'phone_ring', 'timer'],
+    types: [
+      'doorbell',
+      'knock',
+      'baby_cry',
+      'phone_ring',
+      'timer',
+      'smoke_alarm_battery',
+    ],
   },
   { name: 'other', types: ['dog_bark', 'water_running', 'car_horn'] },
 ] as const;

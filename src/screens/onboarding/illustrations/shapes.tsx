@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon, type IconComponent } from '../../../components/Icon';
-import { SOUND_ICONS } from '../../../features/alerts/sound-icons';
+import { getSoundIcon } from '../../../features/alerts/sound-icons';
 import { Bubble, getBubbleAlignment } from '../../transcript/components/Bubble';
 import { CaptionText } from '../../transcript/components/CaptionText';
 import { useTranslation } from 'react-i18next';
@@ -97,7 +97,7 @@ export function SoundCard({
         )}
       >
         <Icon
-          icon={SOUND_ICONS[type]}
+          icon={getSoundIcon({ type })}
           color={isEmergency ? 'onDanger' : 'onPrimary'}
           size={30}
         />

@@ -16,7 +16,7 @@ import { getSegmentLabel } from '../../../features/transcripts/segment-label';
 import { selectSpeaker } from '../../../features/transcripts/transcripts-slice';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { SOUND_ICONS } from '../../../features/alerts/sound-icons';
+import { getSoundIcon } from '../../../features/alerts/sound-icons';
 import { Touchable } from '../../../components/Touchable';
 import { Bubble, getBubbleAlignment } from './Bubble';
 import { CaptionText } from './CaptionText';
@@ -78,10 +78,10 @@ function SegmentRow({
   );
 }
 
-function SoundTagRow({ type }: Pick<SoundTag, 'type'>): ReactElement {
+function SoundTagRow({ tag }: { tag: SoundTag }): ReactElement {
   const { t } = useTranslation();
-  const sound = getSoundLabel(type);
-  const color = isEmergencyType(type) ? 'dangerText' : 'textMuted';
+  const sound = getSoundLabel(tag);
+  const color = isEmergencyType(tag.type) ? 'dangerText' : 'textMuted';
   return (
     <View
       testID="sound-tag"
@@ -90,7 +90,7 @@ function SoundTagRow({ type }: Pick<SoundTag, 'type'>): ReactElement {
       aria-label={t('transcript.soundTag', { sound })}
       className="flex-row items-center justify-center gap-1.5"
     >
-      <Icon icon={SOUND_ICONS[type]} color={color} size={20} />
+      <Icon icon={getSoundIcon(tag)} color={color} size={20} />
       <AppText variant="compactLabel" color={color} className="shrink">
         {sound}
       </AppText>
@@ -105,7 +105,7 @@ export const TranscriptRow = memo(
       {entry.kind === 'segment' ? (
         <SegmentRow segment={entry} {...rowProps} />
       ) : (
-        <SoundTagRow type={entry.type} />
+        <SoundTagRow tag={entry} />
       )}
     </View>
   ),
