@@ -1,22 +1,15 @@
 import type { SoundType } from '../../audio/sounds/sound-classifier';
 import type { SoundCategory } from '../../services/vibration-patterns';
+import type { Accent } from '../../theme/palettes';
 import { isCustomSoundId, type SoundId } from './sound';
 import type { SoundIconName } from './sound-icons';
-
-export type SoundColor =
-  | 'red'
-  | 'orange'
-  | 'green'
-  | 'blue'
-  | 'purple'
-  | 'pink';
 
 export type SoundGroup = 'emergency' | 'custom' | 'home' | 'other';
 
 export interface SoundDefinition {
   /** A name instead of a component, so that Node tools can import the catalog. */
   icon: SoundIconName;
-  color: SoundColor;
+  color: Accent;
   group: SoundGroup;
   /** `emergency` is time-sensitive and flashes by default. `alarm` also persists until acknowledged. */
   urgency: 'alarm' | 'emergency' | 'ordinary';

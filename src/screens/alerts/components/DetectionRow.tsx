@@ -56,7 +56,7 @@ export function DetectionRow({
           label={getSoundLabel({ type })}
           description={`${time} · ${formatConfidence(confidence)}`}
           icon={getSoundIcon({ type })}
-          iconColor={isEmergencyType(type) ? 'dangerText' : 'primaryText'}
+          accent={isEmergencyType(type) ? 'red' : 'blue'}
           onPress={() => onOpen(detection)}
         />
       </View>

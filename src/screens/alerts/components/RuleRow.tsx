@@ -80,7 +80,7 @@ export function RuleRow({ type, onOpenOptions }: RuleRowProps): ReactElement {
       <ToggleRow
         label={getSoundLabel({ type })}
         icon={getSoundIcon({ type })}
-        iconColor={isEmergencyType(type) ? 'dangerText' : 'primaryText'}
+        accent={isEmergencyType(type) ? 'red' : 'blue'}
         isOn={rule.enabled}
         onChange={enabled => changeRule({ enabled })}
       />

@@ -67,7 +67,7 @@ export function SampleBubble({
     <View className={getBubbleAlignment(isOwn)}>
       <Bubble
         label={label}
-        speaker={isOwn ? null : { label, color: PALETTES.light.speakers[1] }}
+        speaker={isOwn ? null : { label, color: PALETTES.light.orange }}
         isOwn={isOwn}
       >
         <CaptionText text={text} sizePt={CAPTION_SIZE_PT} isOnPrimary={isOwn} />
