@@ -1,5 +1,6 @@
 import type { Database } from '@sqlite.org/sqlite-wasm';
 import { createMicrophone } from '../../src/audio/microphone/create-microphone';
+import { createSpeechSynthesizer } from '../../src/audio/synthesis/create-speech-synthesizer';
 import { getCaptureNotice } from '../../src/i18n/capture-notice';
 import type { Clock } from '../../src/services/clock';
 import { DiagnosticsLog } from '../../src/services/diagnostics/diagnostics-log';
@@ -18,6 +19,7 @@ import {
   FakeTextScale,
 } from './fake-device';
 import { FakePermissions } from './fake-permissions';
+import { FakePlatformSynthesizer } from './fake-platform-synthesizer';
 import { FakeSoundClassifier } from './fake-sound-classifier';
 import { FakeSpeakerEmbedder } from './fake-speaker-embedder';
 import { FakeSpeechRecognizer } from './fake-speech-recognizer';
@@ -48,6 +50,7 @@ export function createFakeServices<ClockType extends Clock>(
     clock,
     getCaptureNotice,
   });
+  const platformSynthesizer = new FakePlatformSynthesizer(clock);
   const services = {
     clock,
     diagnostics,
@@ -56,6 +59,7 @@ export function createFakeServices<ClockType extends Clock>(
     secretStore: new FakeSecretStore(items),
     microphone,
     speechRecognizer: new FakeSpeechRecognizer(clock, deviceInfo),
+    speechSynthesizer: createSpeechSynthesizer(platformSynthesizer, clock),
     speakerEmbedder: new FakeSpeakerEmbedder(),
     soundClassifier: new FakeSoundClassifier(),
     appLifecycle: new FakeAppLifecycle(),
@@ -70,7 +74,7 @@ export function createFakeServices<ClockType extends Clock>(
     ...createFakeAlertServices(clock),
     ...createFakeBoostServices(audioCapture, microphone, diagnostics),
   } satisfies Services;
-  return { ...services, audioCapture };
+  return { ...services, audioCapture, platformSynthesizer };
 }
 
 export type FakeServices<ClockType extends Clock = Clock> = ReturnType<

@@ -7,6 +7,7 @@ import { keywordsFeature } from '../features/captions/keywords/keywords-feature'
 import { languagesFeature } from '../features/captions/languages/languages-feature';
 import { permissionsFeature } from '../permissions/permissions-feature';
 import { preferencesFeature } from '../features/preferences/preferences-feature';
+import { repliesFeature } from '../features/captions/replies/replies-feature';
 import type { Feature } from '../store/types';
 import { transcriptsFeature } from '../features/transcripts/transcripts-feature';
 import { deviceFeature } from './device-feature';
@@ -21,6 +22,7 @@ export const FEATURES: Feature[] = [
   calibrationFeature,
   captionsFeature,
   keywordsFeature,
+  repliesFeature,
   historyFeature,
   alertsFeature,
   boostFeature,

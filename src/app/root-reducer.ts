@@ -8,6 +8,7 @@ import { historyReducer } from '../features/transcripts/history/history-slice';
 import { languagesReducer } from '../features/captions/languages/languages-slice';
 import { permissionsReducer } from '../permissions/permissions-slice';
 import { preferencesReducer } from '../features/preferences/preferences-slice';
+import { repliesReducer } from '../features/captions/replies/replies-slice';
 import { transcriptsReducer } from '../features/transcripts/transcripts-slice';
 
 const combinedReducer = combineReducers({
@@ -20,6 +21,7 @@ const combinedReducer = combineReducers({
   languages: languagesReducer,
   permissions: permissionsReducer,
   preferences: preferencesReducer,
+  replies: repliesReducer,
   transcripts: transcriptsReducer,
 });
 

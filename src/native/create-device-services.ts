@@ -3,6 +3,7 @@ import { createSpeakerEmbedder } from '../audio/embedding/create-speaker-embedde
 import { createMicrophone } from '../audio/microphone/create-microphone';
 import { createSoundClassifier } from '../audio/sounds/create-sound-classifier';
 import { createSpeechRecognizer } from '../audio/speech/create-speech-recognizer';
+import { createSpeechSynthesizer } from '../audio/synthesis/create-speech-synthesizer';
 import { getCaptureNotice } from '../i18n/capture-notice';
 import { systemClock as clock } from '../services/clock';
 import { DiagnosticsLog } from '../services/diagnostics/diagnostics-log';
@@ -17,6 +18,7 @@ import { createKeyValueStore } from './create-key-value-store';
 import { createModelRunner } from './create-model-runner';
 import { createPermissions } from './create-permissions';
 import { createPlatformRecognizer } from './create-platform-recognizer';
+import { createPlatformSynthesizer } from './create-platform-synthesizer';
 import { createScreenLock } from './create-screen-lock';
 import { createScreenReader } from './create-screen-reader';
 import { createSecretStore } from './create-secret-store';
@@ -51,6 +53,10 @@ export function createDeviceServices(): Services {
       clock,
       platform: deviceInfo.platform,
     }),
+    speechSynthesizer: createSpeechSynthesizer(
+      createPlatformSynthesizer(),
+      clock,
+    ),
     speakerEmbedder: createSpeakerEmbedder(
       createModelRunner('speaker-embedder.tflite'),
     ),

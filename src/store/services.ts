@@ -4,6 +4,7 @@ import type { SpeakerEmbedder } from '../audio/embedding/speaker-embedder';
 import type { Microphone } from '../audio/microphone/microphone';
 import type { SoundClassifier } from '../audio/sounds/sound-classifier';
 import type { SpeechRecognizer } from '../audio/speech/speech-recognizer';
+import type { SpeechSynthesizer } from '../audio/synthesis/speech-synthesizer';
 import type { Clock } from '../services/clock';
 import type {
   AppLifecycle,
@@ -32,6 +33,7 @@ export interface Services extends AlertServices {
 
   microphone: Microphone;
   speechRecognizer: SpeechRecognizer;
+  speechSynthesizer: SpeechSynthesizer;
   speakerEmbedder: SpeakerEmbedder;
   soundClassifier: SoundClassifier;
   boostEngine: BoostEngine;

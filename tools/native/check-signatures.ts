@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const MODULE_NAMES = ['AudioEngine', 'DeviceSupport'];
+const MODULE_NAMES = ['AudioEngine', 'DeviceSupport', 'SpeechSynthesis'];
 const KOTLIN_DIRECTORY =
   'modules/audio-engine/android/src/main/java/app/saylight/engine';
 const IOS_DIRECTORY = 'modules/audio-engine/ios';

@@ -53,10 +53,9 @@ function isSameLocale(firstTag: string, secondTag: string): boolean {
  * Matches the first of `preferredTags` whose language and script are listed:
  * its exact region, else an installed region, else any.
  */
-export function findBestLanguage(
-  preferredTags: string[],
-  languages: RecognitionLanguage[],
-): RecognitionLanguage | undefined {
+export function findBestLanguage<
+  Language extends { tag: string; status?: RecognitionLanguage['status'] },
+>(preferredTags: string[], languages: Language[]): Language | undefined {
   for (const preferredTag of preferredTags) {
     const matches = languages.filter(({ tag }) =>
       hasSameLanguageAndScript(parseTag(preferredTag), parseTag(tag)),

@@ -7,6 +7,7 @@ import { keywords } from './keywords';
 import { languages } from './languages';
 import { listen } from './listen';
 import { onboarding } from './onboarding';
+import { reply } from './reply';
 import { settings } from './settings';
 import { transcript } from './transcript';
 
@@ -20,6 +21,7 @@ export const en = {
   languages,
   listen,
   onboarding,
+  reply,
   settings,
   transcript,
 };
