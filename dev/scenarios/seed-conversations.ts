@@ -1,12 +1,13 @@
 import { openDatabase } from '../../src/storage/database';
 import type {
+  OpenTranscript,
   Transcript,
   TranscriptEntry,
 } from '../../src/features/transcripts/transcript-records';
 import { createTranscriptStatements } from '../../src/features/transcripts/transcript-statements';
 import { createDefaultTitle } from '../../src/features/transcripts/default-title';
-import { isSegment } from '../../src/features/transcripts/entries';
-import { findOrCreateSpeaker } from '../../src/features/transcripts/speakers';
+import { createSegment } from '../../src/features/transcripts/entries';
+import { resolveVoiceSpeaker } from '../../src/features/transcripts/speakers';
 import { applyDeviceLocale } from '../../src/i18n';
 import type { FakeServices } from '../fakes/fake-services';
 import type { SampleConversation, SampleLine } from './sample-conversations';
@@ -16,21 +17,20 @@ const START_MINUTE = 10;
 function createEntry(
   line: SampleLine,
   timing: { id: string; startMs: number },
-  getSpeakerId: (colorIndex: number) => string,
+  getSpeakerId: (voiceId: number) => string,
 ): TranscriptEntry {
   if ('sound' in line) {
     return { ...timing, kind: 'soundTag', type: line.sound };
   }
   const isTyped = 'typed' in line;
-  return {
+  return createSegment({
     ...timing,
-    kind: 'segment',
     speakerId: isTyped ? null : getSpeakerId(line.speaker),
     text: isTyped ? line.typed : line.text,
     endMs: timing.startMs,
     isTyped,
     isBookmarked: !isTyped && line.isBookmarked === true,
-  };
+  });
 }
 
 function createTranscript(
@@ -42,7 +42,7 @@ function createTranscript(
   start.setDate(start.getDate() - sample.daysAgo);
   start.setHours(sample.startHour, START_MINUTE, 0, 0);
   const durationMs = sample.durationMinutes * 60_000;
-  const transcript: Transcript = {
+  const transcript: OpenTranscript = {
     session: {
       id: sessionId,
       title: '',
@@ -51,15 +51,19 @@ function createTranscript(
       language: 'en-US',
       status: 'saved',
       hasVoiceProfile: true,
+      isRenamed: sample.title !== undefined,
+      isCutOff: false,
     },
     speakers: [],
     entries: [],
+    lastCorrection: null,
   };
 
-  function getSpeakerId(colorIndex: number): string {
-    const speaker = findOrCreateSpeaker(transcript, colorIndex);
+  function getSpeakerId(voiceId: number): string {
+    const speaker = resolveVoiceSpeaker(transcript, voiceId);
     if (!transcript.speakers.includes(speaker)) {
-      speaker.label = sample.names?.[colorIndex] ?? speaker.label;
+      speaker.label = sample.names?.[voiceId] ?? speaker.label;
+      speaker.isNamed = sample.names?.[voiceId] !== undefined;
       transcript.speakers.push(speaker);
     }
     return speaker.id;
@@ -71,7 +75,7 @@ function createTranscript(
     return createEntry(line, { id, startMs }, getSpeakerId);
   });
   transcript.session.title =
-    sample.title ?? createDefaultTitle(transcript.entries.filter(isSegment));
+    sample.title ?? createDefaultTitle(transcript.entries);
   return transcript;
 }
 

@@ -55,6 +55,24 @@ const MIGRATIONS: string[][] = [
       quality REAL NOT NULL
     )`,
   ],
+  [
+    'ALTER TABLE sessions ADD COLUMN is_renamed INTEGER NOT NULL DEFAULT 1',
+    'ALTER TABLE sessions ADD COLUMN is_cut_off INTEGER NOT NULL DEFAULT 0',
+    'ALTER TABLE speakers ADD COLUMN number INTEGER NOT NULL DEFAULT 1',
+    'ALTER TABLE speakers ADD COLUMN color_index INTEGER NOT NULL DEFAULT 1',
+    'ALTER TABLE speakers ADD COLUMN is_named INTEGER NOT NULL DEFAULT 0',
+    'ALTER TABLE speakers ADD COLUMN person_id TEXT',
+    "ALTER TABLE speakers ADD COLUMN voice_ids TEXT NOT NULL DEFAULT '[]'",
+    'ALTER TABLE segments ADD COLUMN note TEXT',
+    'ALTER TABLE segments ADD COLUMN is_text_corrected INTEGER NOT NULL DEFAULT 0',
+    'ALTER TABLE segments ADD COLUMN is_speaker_corrected INTEGER NOT NULL DEFAULT 0',
+    'ALTER TABLE sound_tags ADD COLUMN custom_name TEXT',
+    'ALTER TABLE sound_tags ADD COLUMN custom_icon TEXT',
+    'ALTER TABLE detections ADD COLUMN custom_name TEXT',
+    'ALTER TABLE detections ADD COLUMN custom_icon TEXT',
+    'ALTER TABLE detections ADD COLUMN last_detected_at TEXT',
+    'ALTER TABLE detections ADD COLUMN detection_count INTEGER NOT NULL DEFAULT 1',
+  ],
 ];
 
 export async function migrateDatabase(database: SqlDatabase): Promise<void> {

@@ -1,10 +1,8 @@
 import type { Segment } from '../../src/features/transcripts/transcript-records';
-import { findOrCreateSpeaker } from '../../src/features/transcripts/speakers';
 import {
-  entryAdded,
+  recognizedSegmentsChanged,
   sessionSaved,
   sessionStarted,
-  speakerAssigned,
 } from '../../src/features/transcripts/transcripts-slice';
 import type { TestApp } from '../launch-test-app';
 
@@ -21,6 +19,9 @@ export function createSegment(
     endMs: 0,
     isTyped: false,
     isBookmarked: false,
+    note: null,
+    isTextCorrected: false,
+    isSpeakerCorrected: false,
     ...fields,
   };
 }
@@ -34,8 +35,8 @@ interface SessionOptions {
   startedAt?: string;
   hasVoiceProfile?: boolean;
   texts?: string[];
-  /** The speaker of each text. By default, all have color index 1. */
-  colorIndexes?: number[];
+  /** The voice of each text. The default is voice 1. */
+  voiceIds?: number[];
 }
 
 /** Segment N has the id `<sessionId>-N` and spans minute N. */
@@ -49,8 +50,8 @@ export function recordSession(
     title = '',
     startedAt = '2026-03-12T10:00:00.000Z',
     hasVoiceProfile = false,
-    colorIndexes,
-    texts = colorIndexes?.map(() => 'Hello') ?? ['Hello'],
+    voiceIds,
+    texts = voiceIds?.map(() => 'Hello') ?? ['Hello'],
   } = options;
   store.dispatch(
     sessionStarted({
@@ -63,21 +64,14 @@ export function recordSession(
       hasVoiceProfile,
     }),
   );
-  texts.forEach((text, index) => {
-    const segmentId = `${sessionId}-${index}`;
-    const startMs = index * 60_000;
-    const entry = createSegment(segmentId, {
-      text,
-      startMs,
-      endMs: startMs + 60_000,
-    });
-    store.dispatch(entryAdded({ sessionId, entry }));
-    const speaker = findOrCreateSpeaker(
-      getTranscript(app, sessionId),
-      colorIndexes?.[index] ?? 1,
-    );
-    store.dispatch(speakerAssigned({ sessionId, segmentId, speaker }));
-  });
+  const segments = texts.map((text, index) => ({
+    id: `${sessionId}-${index}`,
+    text,
+    startMs: index * 60_000,
+    endMs: (index + 1) * 60_000,
+    voiceId: voiceIds?.[index] ?? 1,
+  }));
+  store.dispatch(recognizedSegmentsChanged({ sessionId, segments }));
 }
 
 export async function saveSession(

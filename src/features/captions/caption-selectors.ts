@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { TranscriptEntry } from '../transcripts/transcript-records';
 import type { RootState } from '../../store/types';
-import type { OpenTranscript } from '../transcripts/speaker-corrections';
+import type { OpenTranscript } from '../transcripts/transcript-records';
 import { selectTranscript } from '../transcripts/transcripts-slice';
 
 const NO_ENTRIES: TranscriptEntry[] = [];

@@ -32,6 +32,9 @@ function createSegment(
     id: uuid.v4(),
     speakerId: null,
     isBookmarked: false,
+    note: null,
+    isTextCorrected: false,
+    isSpeakerCorrected: false,
     ...fields,
   };
 }

@@ -1,13 +1,17 @@
 import { convertSamplesToMs } from '../../audio/audio-format';
 import type { Embedding } from '../../audio/embedding/speaker-embedder';
-import { resolveMerges, SpeakerTracker } from '../speakers/speaker-assignment';
+import {
+  MAX_SPEAKER_COUNT,
+  SpeakerTracker,
+} from '../speakers/speaker-assignment';
 import type { Speaker } from '../transcripts/transcript-records';
 import { SerialQueue } from '../../services/serial-queue';
 import type { FeatureApi } from '../../store/types';
-import { findOrCreateSpeaker } from '../transcripts/speakers';
+import { resolveVoiceSpeaker } from '../transcripts/speakers';
 import {
+  recognizedSegmentsChanged,
+  selectSegment,
   selectTranscript,
-  speakerAssigned,
 } from '../transcripts/transcripts-slice';
 
 /** Bounds the audio that waits for a slow model. A segment past it keeps the neutral label. */
@@ -54,20 +58,15 @@ export class SpeakerLabeler {
     if (transcript === undefined) {
       return null;
     }
-    const { merges, lastCorrection } = transcript;
-    tracker.setMerges(merges);
     const voiceIndex = tracker.assignVoice(
       embedding,
       convertSamplesToMs(audio.length),
     );
-    const colorIndex = resolveMerges(voiceIndex, merges);
-    const isDueToLastMerge =
-      lastCorrection !== null &&
-      resolveMerges(voiceIndex, lastCorrection.previousMerges) !== colorIndex;
-    const speaker = findOrCreateSpeaker(transcript, colorIndex);
-    dispatch(
-      speakerAssigned({ sessionId, segmentId, speaker, isDueToLastMerge }),
-    );
-    return speaker;
+    const voiceId =
+      voiceIndex === 0 && !tracker.hasProfile ? MAX_SPEAKER_COUNT : voiceIndex;
+    const segment = selectSegment(getState(), sessionId, segmentId);
+    const segments = segment === undefined ? [] : [{ ...segment, voiceId }];
+    dispatch(recognizedSegmentsChanged({ sessionId, segments }));
+    return resolveVoiceSpeaker(transcript, voiceId);
   }
 }

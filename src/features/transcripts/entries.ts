@@ -1,9 +1,4 @@
-import { original } from '@reduxjs/toolkit';
-import type {
-  Segment,
-  Transcript,
-  TranscriptEntry,
-} from './transcript-records';
+import type { Segment, TranscriptEntry } from './transcript-records';
 import { normalizeForSearch } from '../../text/search-text';
 
 export function isSegment(entry: TranscriptEntry): entry is Segment {
@@ -14,9 +9,19 @@ export function isBookmarked(entry: TranscriptEntry): boolean {
   return isSegment(entry) && entry.isBookmarked;
 }
 
-/** The entries before the current action. Reading through the draft would create a proxy for each of thousands. */
-export function getStoredEntries(draft: Transcript): TranscriptEntry[] {
-  return original(draft.entries) ?? draft.entries;
+export function createSegment(
+  fields: Pick<Segment, 'id' | 'text' | 'startMs' | 'endMs'> & Partial<Segment>,
+): Segment {
+  return {
+    kind: 'segment',
+    speakerId: null,
+    isTyped: false,
+    isBookmarked: false,
+    note: null,
+    isTextCorrected: false,
+    isSpeakerCorrected: false,
+    ...fields,
+  };
 }
 
 /** Searches from the end, where live changes occur. Returns -1 if no entry matches. */
@@ -29,6 +34,18 @@ export function findLastEntryIndex(
     index -= 1;
   }
   return index;
+}
+
+/** Mutates `entries`. An entry follows those that start at the same time. */
+export function insertEntry(
+  entries: TranscriptEntry[],
+  entry: TranscriptEntry,
+): void {
+  const previousIndex = findLastEntryIndex(
+    entries,
+    ({ startMs }) => startMs <= entry.startMs,
+  );
+  entries.splice(previousIndex + 1, 0, entry);
 }
 
 export function getEntryEndMs(entry: TranscriptEntry): number {

@@ -1,49 +1,128 @@
-import type { Speaker, Transcript } from './transcript-records';
-import { getStoredEntries, isSegment } from './entries';
+import { isSegment } from './entries';
+import { findSpeaker, listSpeakersWithSegments } from './speakers';
+import type { OpenTranscript, Segment, Speaker } from './transcript-records';
 
-/** Maps a merged speaker's color index to its target's, for the segments that follow. */
-export type SpeakerMerges = Record<number, number>;
-
-/** What undoing the last move or merge restores. */
-export interface SpeakerCorrection {
-  kind: 'move' | 'merge';
-  segmentIds: string[];
-  previousSpeaker: Speaker | null;
-  previousMerges: SpeakerMerges;
-  targetLabel: string;
-}
-
-export interface OpenTranscript extends Transcript {
-  merges: SpeakerMerges;
-  lastCorrection: SpeakerCorrection | null;
-}
-
-/** Mutates the `transcript` draft. Speakers who are left without a segment are removed. */
-export function reassignSegments(
-  transcript: Transcript,
-  segmentIds: string[],
-  speaker: Speaker | null,
-): void {
-  // A speaker with this color may have been created since `speaker` was recorded.
-  const existingSpeaker = transcript.speakers.find(
-    ({ color }) => color === speaker?.color,
-  );
-  if (speaker !== null && existingSpeaker === undefined) {
-    transcript.speakers.push(speaker);
+/** Adds `speaker`, or replaces the one with its id. */
+export function putSpeaker(
+  transcript: OpenTranscript,
+  speaker: Speaker,
+): OpenTranscript {
+  const previous = findSpeaker(transcript, speaker.id);
+  if (previous === speaker) {
+    return transcript;
   }
+  const speakers =
+    previous === null
+      ? [...transcript.speakers, speaker]
+      : transcript.speakers.map(other =>
+          other === previous ? speaker : other,
+        );
+  return { ...transcript, speakers };
+}
 
-  const movedIds = new Set(segmentIds);
-  const speakerId = (existingSpeaker ?? speaker)?.id ?? null;
-  const entries = getStoredEntries(transcript).map(entry =>
-    isSegment(entry) && movedIds.has(entry.id)
-      ? { ...entry, speakerId }
-      : entry,
+/** A speaker with a voice stays without a segment, so that the name returns with the voice. */
+function removeUnusedSpeakers(transcript: OpenTranscript): OpenTranscript {
+  const usedSpeakers = listSpeakersWithSegments(transcript);
+  const speakers = transcript.speakers.filter(
+    speaker => speaker.voiceIds.length > 0 || usedSpeakers.includes(speaker),
   );
-  const usedSpeakerIds = new Set(
-    entries.filter(isSegment).map(segment => segment.speakerId),
+  return { ...transcript, speakers };
+}
+
+function updateSegments(
+  transcript: OpenTranscript,
+  segmentIds: string[],
+  fields: Partial<Segment>,
+): OpenTranscript {
+  const ids = new Set(segmentIds);
+  const entries = transcript.entries.map(entry =>
+    isSegment(entry) && ids.has(entry.id) ? { ...entry, ...fields } : entry,
   );
-  transcript.entries = entries;
-  transcript.speakers = transcript.speakers.filter(({ id }) =>
-    usedSpeakerIds.has(id),
+  return { ...transcript, entries };
+}
+
+export function moveSegment(
+  transcript: OpenTranscript,
+  segment: Segment,
+  target: Speaker,
+): OpenTranscript {
+  const moved = updateSegments(
+    putSpeaker(transcript, findSpeaker(transcript, target.id) ?? target),
+    [segment.id],
+    { speakerId: target.id, isSpeakerCorrected: true },
   );
+  return {
+    ...removeUnusedSpeakers(moved),
+    lastCorrection: {
+      kind: 'move',
+      segmentIds: [segment.id],
+      previousSpeaker: findSpeaker(transcript, segment.speakerId),
+      wasSpeakerCorrected: segment.isSpeakerCorrected,
+      targetLabel: target.label,
+    },
+  };
+}
+
+/** Gives the segments and the voices of `source` to `target`, which frees the number of `source`. */
+export function mergeSpeakers(
+  transcript: OpenTranscript,
+  source: Speaker,
+  target: Speaker,
+): OpenTranscript {
+  const segmentIds: string[] = [];
+  const entries = transcript.entries.map(entry => {
+    if (!isSegment(entry) || entry.speakerId !== source.id) {
+      return entry;
+    }
+    segmentIds.push(entry.id);
+    return { ...entry, speakerId: target.id };
+  });
+  const { speakers } = putSpeaker(transcript, {
+    ...target,
+    voiceIds: [...target.voiceIds, ...source.voiceIds],
+  });
+  return {
+    ...transcript,
+    entries,
+    speakers: speakers.filter(({ id }) => id !== source.id),
+    lastCorrection: {
+      kind: 'merge',
+      segmentIds,
+      previousSpeaker: source,
+      wasSpeakerCorrected: false,
+      targetLabel: target.label,
+    },
+  };
+}
+
+/** Adds a removed `speaker` again, and takes its voices back from the speaker it was merged into. */
+function restoreSpeaker(
+  transcript: OpenTranscript,
+  speaker: Speaker | null,
+): OpenTranscript {
+  if (speaker === null || findSpeaker(transcript, speaker.id) !== null) {
+    return transcript;
+  }
+  const otherSpeakers = transcript.speakers.map(other => ({
+    ...other,
+    voiceIds: other.voiceIds.filter(id => !speaker.voiceIds.includes(id)),
+  }));
+  return { ...transcript, speakers: [...otherSpeakers, speaker] };
+}
+
+export function undoCorrection(transcript: OpenTranscript): OpenTranscript {
+  if (transcript.lastCorrection === null) {
+    return transcript;
+  }
+  const { kind, segmentIds, previousSpeaker, wasSpeakerCorrected } =
+    transcript.lastCorrection;
+  const restored = updateSegments(
+    restoreSpeaker(transcript, previousSpeaker),
+    segmentIds,
+    {
+      speakerId: previousSpeaker?.id ?? null,
+      ...(kind === 'move' && { isSpeakerCorrected: wasSpeakerCorrected }),
+    },
+  );
+  return { ...removeUnusedSpeakers(restored), lastCorrection: null };
 }

@@ -12,19 +12,33 @@ export const sessionSchema = z.object({
   /** Empty until the session is first saved. */
   title: z.string(),
   startedAt: z.iso.datetime(),
+  /** Null until the first pause or stop. A resumed session keeps it, and so stays in History. */
   endedAt: z.iso.datetime().nullable(),
   language: z.string(),
-  status: z.enum(['recording', 'saved']),
+  /** `undecided` has ended with auto-save off, and waits for Save or Discard. */
+  status: z.enum(['recording', 'undecided', 'saved']),
   /** Whether a voice profile existed at the start, which decides how speakers are numbered. */
   hasVoiceProfile: storedBoolean,
+  /** False while the title is automatic, and follows the text. */
+  isRenamed: storedBoolean,
+  /** Whether the process ended during captions, so that the last words may be missing. */
+  isCutOff: storedBoolean,
 });
 
 export const speakerSchema = z.object({
   id: z.string(),
   label: z.string().min(1),
-  /** A speaker color of the light palette. */
-  color: z.string(),
+  /** The N of "Speaker N". A join frees it for a later speaker. */
+  number: z.int().positive(),
+  /** Index into the active palette's `speakers`, derived from `number`. */
+  colorIndex: z.int().min(0).max(5),
   isUser: storedBoolean,
+  /** Whether the user chose `label`. */
+  isNamed: storedBoolean,
+  /** The remembered person whom this speaker was recognized or remembered as. */
+  personId: z.string().nullable(),
+  /** The timeline's voices that this speaker has: several after a join, none if the user added the speaker. */
+  voiceIds: z.string().transform(text => JSON.parse(text) as number[]),
 });
 
 /** A final result or a typed reply. Partial results are never stored. */
@@ -39,6 +53,11 @@ export const segmentSchema = z.object({
   endMs: storedOffsetMs,
   isTyped: storedBoolean,
   isBookmarked: storedBoolean,
+  /** Null unless bookmarked. */
+  note: z.string().nullable(),
+  /** The user's corrections outrank the recognizer and the speaker timeline. */
+  isTextCorrected: storedBoolean,
+  isSpeakerCorrected: storedBoolean,
 });
 
 export const soundTagSchema = soundSchema.extend({
@@ -55,8 +74,23 @@ export type TranscriptEntry = Segment | SoundTag;
 
 export interface Transcript {
   session: Session;
-  /** Only speakers who have a segment. */
+  /** Includes speakers who have no segment at present; see `listSpeakersWithSegments`. */
   speakers: Speaker[];
   /** Ordered by `startMs`. */
   entries: TranscriptEntry[];
+}
+
+/** What undoing the last move or merge restores. */
+export interface SpeakerCorrection {
+  kind: 'move' | 'merge';
+  segmentIds: string[];
+  previousSpeaker: Speaker | null;
+  /** The moved segment's `isSpeakerCorrected` before the move. */
+  wasSpeakerCorrected: boolean;
+  targetLabel: string;
+}
+
+/** A transcript in the store. */
+export interface OpenTranscript extends Transcript {
+  lastCorrection: SpeakerCorrection | null;
 }

@@ -15,7 +15,8 @@ import {
 
 /** The columns of `sessions`, named as `sessionSchema` expects. */
 export const SESSION_COLUMNS = `id, title, started_at AS startedAt, ended_at AS endedAt,
-  language, status, has_voice_profile AS hasVoiceProfile`;
+  language, status, has_voice_profile AS hasVoiceProfile,
+  is_renamed AS isRenamed, is_cut_off AS isCutOff`;
 
 /** Resolves to null if the session is absent or invalid. */
 export async function readTranscript(
@@ -26,13 +27,16 @@ export async function readTranscript(
   const [sessionRows, speakerRows, segmentRows, soundTagRows] =
     await Promise.all([
       selectRows(`SELECT ${SESSION_COLUMNS} FROM sessions WHERE id = ?`),
-      selectRows(`SELECT id, label, color, is_user AS isUser
+      selectRows(`SELECT id, label, number, color_index AS colorIndex, is_user AS isUser, is_named AS isNamed,
+          person_id AS personId, voice_ids AS voiceIds
         FROM speakers WHERE session_id = ? ORDER BY rowid`),
       selectRows(`SELECT 'segment' AS kind, id, speaker_id AS speakerId, text,
           start_ms AS startMs, end_ms AS endMs,
-          is_typed AS isTyped, is_bookmarked AS isBookmarked
+          is_typed AS isTyped, is_bookmarked AS isBookmarked, note,
+          is_text_corrected AS isTextCorrected, is_speaker_corrected AS isSpeakerCorrected
         FROM segments WHERE session_id = ? ORDER BY start_ms, rowid`),
-      selectRows(`SELECT 'soundTag' AS kind, id, type, start_ms AS startMs
+      selectRows(`SELECT 'soundTag' AS kind, id, type, start_ms AS startMs,
+          custom_name AS customName, custom_icon AS customIcon
         FROM sound_tags WHERE session_id = ? ORDER BY rowid`),
     ]);
 
@@ -56,7 +60,7 @@ export async function readRecordingSessions(
 ): Promise<Session[]> {
   const rows = await database.execute(
     `SELECT ${SESSION_COLUMNS} FROM sessions
-      WHERE status = 'recording' ORDER BY started_at`,
+      WHERE status != 'saved' ORDER BY started_at`,
   );
   return parseValidRows(sessionSchema, rows);
 }

@@ -33,6 +33,8 @@ function createSessionUpsert(session: Session): SqlStatement {
     language: session.language,
     status: session.status,
     has_voice_profile: Number(session.hasVoiceProfile),
+    is_renamed: Number(session.isRenamed),
+    is_cut_off: Number(session.isCutOff),
   });
 }
 
@@ -59,7 +61,12 @@ function createSpeakerUpsert(
     id: speaker.id,
     session_id: sessionId,
     label: speaker.label,
-    color: speaker.color,
+    color: '',
+    number: speaker.number,
+    color_index: speaker.colorIndex,
+    is_named: Number(speaker.isNamed),
+    person_id: speaker.personId,
+    voice_ids: JSON.stringify(speaker.voiceIds),
     is_user: Number(speaker.isUser),
   });
 }
@@ -70,7 +77,12 @@ function createEntryUpsert(
 ): SqlStatement {
   const row = { id: entry.id, session_id: sessionId, start_ms: entry.startMs };
   if (entry.kind === 'soundTag') {
-    return createUpsert('sound_tags', { ...row, type: entry.type });
+    return createUpsert('sound_tags', {
+      ...row,
+      type: entry.type,
+      custom_name: entry.customName ?? null,
+      custom_icon: entry.customIcon ?? null,
+    });
   }
   return createUpsert('segments', {
     ...row,
@@ -80,6 +92,9 @@ function createEntryUpsert(
     end_ms: entry.endMs,
     is_typed: Number(entry.isTyped),
     is_bookmarked: Number(entry.isBookmarked),
+    note: entry.note,
+    is_text_corrected: Number(entry.isTextCorrected),
+    is_speaker_corrected: Number(entry.isSpeakerCorrected),
   });
 }
 
@@ -108,7 +123,7 @@ export function createTranscriptStatements(
     ({ id }) => !speakers.some(speaker => speaker.id === id),
   );
   const isSearchDocumentOutdated =
-    session.status === 'saved' &&
+    session.endedAt !== null &&
     (session !== stored?.session || entries !== stored.entries);
   return [
     ...(session === stored?.session ? [] : [createSessionUpsert(session)]),
@@ -119,6 +134,12 @@ export function createTranscriptStatements(
     ...findChangedRecords(storedSpeakers, speakers).map(speaker =>
       createSpeakerUpsert(session.id, speaker),
     ),
+    ...findChangedRecords<TranscriptEntry>(entries, stored?.entries ?? [])
+      .filter(({ id }) => !entries.some(entry => entry.id === id))
+      .map(({ id }) => ({
+        sql: 'DELETE FROM segments WHERE id = ?',
+        parameters: [id],
+      })),
     ...findChangedRecords(stored?.entries ?? [], entries).map(entry =>
       createEntryUpsert(session.id, entry),
     ),

@@ -101,7 +101,7 @@ it('keeps a chosen speaker when the automatic label arrives later', () => {
 });
 
 it('merges every segment of the source and no other', () => {
-  recordSession(app, sessionId, { colorIndexes: [1, 2, 3, 2] });
+  recordSession(app, sessionId, { voiceIds: [1, 2, 3, 2] });
 
   mergeSpeakers(2, 1);
 
@@ -114,7 +114,7 @@ it('merges every segment of the source and no other', () => {
 });
 
 it('restores the name of a merged speaker on undo', () => {
-  recordSession(app, sessionId, { colorIndexes: [1, 2] });
+  recordSession(app, sessionId, { voiceIds: [1, 2] });
   app.store.dispatch(
     speakerRenamed({ sessionId, speakerId: getSpeaker(2).id, label: 'Nurse' }),
   );
@@ -126,7 +126,7 @@ it('restores the name of a merged speaker on undo', () => {
 });
 
 it('forms no cycle when a merge is reversed', () => {
-  recordSession(app, sessionId, { colorIndexes: [1, 2] });
+  recordSession(app, sessionId, { voiceIds: [1, 2] });
   mergeSpeakers(2, 1);
   moveSegment(1, 2);
 
@@ -142,8 +142,8 @@ it.each([
   [true, [0, 1, 2, 3, 4, 5], []],
 ])(
   'with hasVoiceProfile=%s and speakers %j offers %j',
-  (hasVoiceProfile, colorIndexes, expectedLabels) => {
-    recordSession(app, sessionId, { hasVoiceProfile, colorIndexes });
+  (hasVoiceProfile, voiceIds, expectedLabels) => {
+    recordSession(app, sessionId, { hasVoiceProfile, voiceIds });
 
     expect(
       createUnusedSpeakers(getCurrent()).map(({ label }) => label),
@@ -182,7 +182,7 @@ describe('after any sequence of edits', () => {
     return fc.assert(
       fc.asyncProperty(fc.array(editArbitrary), async edits => {
         app.store.dispatch(sessionDeleted({ sessionId }));
-        await saveSession(app, sessionId, { colorIndexes: [1, 2, 3, 1] });
+        await saveSession(app, sessionId, { voiceIds: [1, 2, 3, 1] });
         for (const { kind, first, second } of edits) {
           const applyEdit = {
             move: () => moveSegment(first, second),

@@ -1,73 +1,133 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  freeze,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import type { RootState } from '../../store/types';
+import type { VoiceId } from './voice-ids';
+import { createDefaultTitle } from './default-title';
+import { findLastEntryIndex, getEntryEndMs, insertEntry } from './entries';
+import { applyRevision } from './recognized-segments';
+import {
+  mergeSpeakers,
+  moveSegment,
+  putSpeaker,
+  undoCorrection,
+} from './speaker-corrections';
+import {
+  findSpeaker,
+  getDefaultLabel,
+  getVoiceCorrections,
+  resolveVoiceSpeaker,
+} from './speakers';
 import type {
+  OpenTranscript,
   Segment,
   Session,
   Speaker,
   Transcript,
   TranscriptEntry,
 } from './transcript-records';
-import type { RootState } from '../../store/types';
-import { createDefaultTitle } from './default-title';
-import {
-  findLastEntryIndex,
-  getEntryEndMs,
-  getStoredEntries,
-  isSegment,
-} from './entries';
-import { reassignSegments, type OpenTranscript } from './speaker-corrections';
-import { getColorIndex } from './speakers';
+import { replaceWord, type WordReplacement } from './word-replacement';
 
 /** The transcripts in memory, by session id: the live one and the one being read. */
 type TranscriptsState = Partial<Record<string, OpenTranscript>>;
 
 type SessionAction<Fields> = PayloadAction<{ sessionId: string } & Fields>;
 
-/** Creates a case reducer that ignores actions for a transcript that is not in memory. */
+export type NewSession = Omit<Session, 'isRenamed' | 'isCutOff'>;
+
+function updateSession(
+  transcript: OpenTranscript,
+  fields: Partial<Session>,
+): OpenTranscript {
+  return { ...transcript, session: { ...transcript.session, ...fields } };
+}
+
+/** From the first pause or stop until the user renames the session, its title quotes the present text. */
+function updateAutomaticTitle(transcript: OpenTranscript): OpenTranscript {
+  const { session, entries } = transcript;
+  if (session.isRenamed || session.endedAt === null) {
+    return transcript;
+  }
+  const title = createDefaultTitle(entries);
+  return title === session.title
+    ? transcript
+    : updateSession(transcript, { title });
+}
+
+function putTranscript(
+  state: TranscriptsState,
+  transcript: OpenTranscript,
+): void {
+  // Immer does not traverse a frozen value, whose thousands of entries would each cost time.
+  state[transcript.session.id] = freeze(transcript);
+}
+
+/** Creates a case reducer from a pure function. It ignores actions for a transcript that is not in memory. */
 function updateTranscript<Fields = unknown>(
-  update: (transcript: OpenTranscript, fields: Fields) => void,
+  update: (transcript: OpenTranscript, fields: Fields) => OpenTranscript,
 ) {
   return (state: TranscriptsState, { payload }: SessionAction<Fields>) => {
-    const transcript = state[payload.sessionId];
+    const transcript = original(state)?.[payload.sessionId];
     if (transcript !== undefined) {
-      update(transcript, payload);
+      putTranscript(state, updateAutomaticTitle(update(transcript, payload)));
     }
   };
 }
 
+function findSegment(
+  { entries }: Transcript,
+  segmentId: string,
+): Segment | undefined {
+  const entry =
+    entries[findLastEntryIndex(entries, ({ id }) => id === segmentId)];
+  return entry?.kind === 'segment' ? entry : undefined;
+}
+
 function updateSegment<Fields>(
-  update: (
-    segment: Segment,
-    fields: Fields,
-    transcript: OpenTranscript,
-  ) => void,
+  getChanges: (segment: Segment, fields: Fields) => Partial<Segment>,
 ) {
   return updateTranscript<{ segmentId: string } & Fields>(
     (transcript, fields) => {
-      const index = findLastEntryIndex(
-        getStoredEntries(transcript),
-        ({ id }) => id === fields.segmentId,
-      );
-      const entry = transcript.entries[index];
-      if (index !== -1 && isSegment(entry)) {
-        update(entry, fields, transcript);
+      const segment = findSegment(transcript, fields.segmentId);
+      if (segment === undefined) {
+        return transcript;
       }
+      const entries = transcript.entries.slice();
+      entries[entries.lastIndexOf(segment)] = {
+        ...segment,
+        ...getChanges(segment, fields),
+      };
+      return { ...transcript, entries };
     },
   );
 }
 
-function findSpeaker(
-  transcript: Transcript,
-  speakerId: string | null,
-): Speaker | null {
-  return transcript.speakers.find(({ id }) => id === speakerId) ?? null;
+interface SessionEnd {
+  /** Without it, the session keeps its `endedAt` unless an entry ends later. */
+  durationMs?: number;
+  isCutOff?: boolean;
 }
 
-function openTranscript(state: TranscriptsState, transcript: Transcript): void {
-  state[transcript.session.id] = {
-    ...transcript,
-    merges: {},
-    lastCorrection: null,
-  };
+function endSession(status: 'saved' | 'undecided') {
+  return updateTranscript<SessionEnd>((transcript, sessionEnd) => {
+    const { session, entries } = transcript;
+    const startEpochMs = Date.parse(session.startedAt);
+    const {
+      durationMs = Date.parse(session.endedAt ?? session.startedAt) -
+        startEpochMs,
+      isCutOff = session.isCutOff,
+    } = sessionEnd;
+    const endMs = entries.reduce(
+      (latestMs, entry) => Math.max(latestMs, getEntryEndMs(entry)),
+      durationMs,
+    );
+    const endedAt = new Date(startEpochMs + endMs).toISOString();
+    return updateSession(transcript, { status, endedAt, isCutOff });
+  });
 }
 
 function removeTranscript(
@@ -83,132 +143,122 @@ const transcriptsSlice = createSlice({
   name: 'transcripts',
   initialState,
   reducers: {
-    sessionStarted(state, { payload: session }: PayloadAction<Session>) {
-      openTranscript(state, { session, speakers: [], entries: [] });
+    sessionStarted(state, { payload }: PayloadAction<NewSession>) {
+      const isRenamed = payload.title !== '';
+      putTranscript(state, {
+        session: { ...payload, isRenamed, isCutOff: false },
+        speakers: [],
+        entries: [],
+        lastCorrection: null,
+      });
     },
     transcriptLoaded(state, { payload }: PayloadAction<Transcript>) {
-      openTranscript(state, payload);
+      putTranscript(state, { ...payload, lastCorrection: null });
     },
     /** Frees the memory; the stored session remains. */
     transcriptClosed: removeTranscript,
     sessionDeleted: removeTranscript,
 
-    sessionSaved: updateTranscript<{ durationMs?: number }>(
-      (transcript, { durationMs = 0 }) => {
-        const { session } = transcript;
-        const entries = getStoredEntries(transcript);
-        const endMs = entries.reduce(
-          (latestMs, entry) => Math.max(latestMs, getEntryEndMs(entry)),
-          durationMs,
-        );
-        session.status = 'saved';
-        session.endedAt = new Date(
-          Date.parse(session.startedAt) + endMs,
-        ).toISOString();
-        session.title ||= createDefaultTitle(entries.filter(isSegment));
-      },
+    sessionSaved: endSession('saved'),
+    /** The session has ended with auto-save off. History omits it until `sessionSaved`. */
+    sessionLeftUndecided: endSession('undecided'),
+    sessionResumed: updateTranscript(transcript =>
+      updateSession(transcript, { status: 'recording' }),
     ),
-    sessionResumed: updateTranscript(({ session }) => {
-      session.status = 'recording';
-      session.endedAt = null;
-    }),
     sessionRenamed: updateTranscript<{ title: string }>(
-      ({ session }, { title }) => {
-        session.title = title;
-      },
+      (transcript, { title }) =>
+        updateSession(transcript, { title, isRenamed: true }),
     ),
 
+    /** Adds a typed reply or a sound tag, or replaces the entry that has its id and start time. */
     entryAdded: updateTranscript<{ entry: TranscriptEntry }>(
       (transcript, { entry }) => {
-        const previousIndex = findLastEntryIndex(
-          getStoredEntries(transcript),
-          ({ startMs }) => startMs <= entry.startMs,
+        const entries = transcript.entries.slice();
+        const index = findLastEntryIndex(
+          entries,
+          ({ id, startMs }) => id === entry.id || startMs < entry.startMs,
         );
-        transcript.entries.splice(previousIndex + 1, 0, entry);
+        if (entries[index]?.id === entry.id) {
+          entries[index] = entry;
+        } else {
+          insertEntry(entries, entry);
+        }
+        return { ...transcript, entries };
       },
     ),
-    segmentCorrected: updateSegment<{ text: string }>((segment, { text }) => {
-      segment.text = text;
-    }),
-    bookmarkToggled: updateSegment(segment => {
-      segment.isBookmarked = !segment.isBookmarked;
-    }),
+    recognizedSegmentsChanged: updateTranscript(applyRevision),
+    segmentCorrected: updateSegment<{ text: string }>((_segment, { text }) => ({
+      text,
+      isTextCorrected: true,
+    })),
+    wordReplaced: updateTranscript<WordReplacement>((transcript, fields) => ({
+      ...transcript,
+      entries: transcript.entries.map(entry => replaceWord(entry, fields)),
+    })),
+    /** Removing a bookmark removes its note. */
+    bookmarkToggled: updateSegment(({ isBookmarked }) => ({
+      isBookmarked: !isBookmarked,
+      note: null,
+    })),
+    /** Also bookmarks the segment. A null `note` leaves only the bookmark. */
+    noteChanged: updateSegment<{ note: string | null }>(
+      (_segment, { note }) => ({ note, isBookmarked: true }),
+    ),
 
-    /** The automatic label. It never replaces one that the user has set meanwhile. */
-    speakerAssigned: updateSegment<{
-      speaker: Speaker;
-      isDueToLastMerge?: boolean;
-    }>((segment, { speaker, isDueToLastMerge }, transcript) => {
-      if (segment.speakerId !== null) {
-        return;
+    /** Fixes the number and color of a voice that so far has only a partial result. */
+    voiceHeard: updateTranscript<{ voiceId: VoiceId }>(
+      (transcript, { voiceId }) =>
+        putSpeaker(transcript, resolveVoiceSpeaker(transcript, voiceId)),
+    ),
+    /** Links a voice to a remembered person, or with null unlinks it. A name that the user chose stays. */
+    voiceLinked: updateTranscript<{
+      voiceId: VoiceId;
+      person: { id: string; name: string } | null;
+    }>((transcript, { voiceId, person }) => {
+      const speaker = resolveVoiceSpeaker(transcript, voiceId);
+      // A voice that was merged into another speaker does not rename that speaker.
+      if (speaker.isUser || speaker.voiceIds[0] !== voiceId) {
+        return transcript;
       }
-      if (findSpeaker(transcript, speaker.id) === null) {
-        transcript.speakers.push(speaker);
-      }
-      segment.speakerId = speaker.id;
-      if (isDueToLastMerge) {
-        transcript.lastCorrection?.segmentIds.push(segment.id);
-      }
+      return putSpeaker(transcript, {
+        ...speaker,
+        personId: person?.id ?? null,
+        label: speaker.isNamed
+          ? speaker.label
+          : person?.name ?? getDefaultLabel(speaker),
+      });
     }),
     speakerRenamed: updateTranscript<{ speakerId: string; label: string }>(
       (transcript, { speakerId, label }) => {
         const speaker = findSpeaker(transcript, speakerId);
-        if (speaker !== null) {
-          speaker.label = label;
-        }
+        return speaker === null
+          ? transcript
+          : putSpeaker(transcript, { ...speaker, label, isNamed: true });
       },
     ),
-    /** `target` is a result of `findOrCreateSpeaker`. */
-    segmentMoved: updateSegment<{ target: Speaker }>(
-      (segment, { target }, transcript) => {
-        transcript.lastCorrection = {
-          kind: 'move',
-          segmentIds: [segment.id],
-          previousSpeaker: findSpeaker(transcript, segment.speakerId),
-          previousMerges: transcript.merges,
-          targetLabel: target.label,
-        };
-        reassignSegments(transcript, [segment.id], target);
+    /** `target` is one of the transcript's speakers or of `createUnusedSpeakers`. */
+    segmentMoved: updateTranscript<{ segmentId: string; target: Speaker }>(
+      (transcript, { segmentId, target }) => {
+        const segment = findSegment(transcript, segmentId);
+        return segment === undefined
+          ? transcript
+          : moveSegment(transcript, segment, target);
       },
     ),
     speakersMerged: updateTranscript<{ sourceId: string; targetId: string }>(
       (transcript, { sourceId, targetId }) => {
         const source = findSpeaker(transcript, sourceId);
         const target = findSpeaker(transcript, targetId);
-        if (source === null || target === null || sourceId === targetId) {
-          return;
-        }
-        const segmentIds = getStoredEntries(transcript)
-          .filter(entry => isSegment(entry) && entry.speakerId === sourceId)
-          .map(({ id }) => id);
-        transcript.lastCorrection = {
-          kind: 'merge',
-          segmentIds,
-          previousSpeaker: source,
-          previousMerges: transcript.merges,
-          targetLabel: target.label,
-        };
-        transcript.merges = {
-          ...transcript.merges,
-          [getColorIndex(source)]: getColorIndex(target),
-        };
-        // The target may itself have been merged away earlier, which would form a cycle.
-        delete transcript.merges[getColorIndex(target)];
-        reassignSegments(transcript, segmentIds, target);
+        return source === null || target === null || source === target
+          ? transcript
+          : mergeSpeakers(transcript, source, target);
       },
     ),
-    correctionUndone: updateTranscript(transcript => {
-      const correction = transcript.lastCorrection;
-      if (correction !== null) {
-        const { segmentIds, previousSpeaker, previousMerges } = correction;
-        reassignSegments(transcript, segmentIds, previousSpeaker);
-        transcript.merges = previousMerges;
-        transcript.lastCorrection = null;
-      }
-    }),
-    correctionDismissed: updateTranscript(transcript => {
-      transcript.lastCorrection = null;
-    }),
+    correctionUndone: updateTranscript(undoCorrection),
+    correctionDismissed: updateTranscript(transcript => ({
+      ...transcript,
+      lastCorrection: null,
+    })),
   },
 });
 
@@ -219,12 +269,17 @@ export const {
   transcriptClosed,
   sessionDeleted,
   sessionSaved,
+  sessionLeftUndecided,
   sessionResumed,
   sessionRenamed,
   entryAdded,
+  recognizedSegmentsChanged,
   segmentCorrected,
+  wordReplaced,
   bookmarkToggled,
-  speakerAssigned,
+  noteChanged,
+  voiceHeard,
+  voiceLinked,
   speakerRenamed,
   segmentMoved,
   speakersMerged,
@@ -253,8 +308,13 @@ export function selectSegment(
   sessionId: string,
   segmentId: string,
 ): Segment | undefined {
-  const entries = selectTranscript(state, sessionId)?.entries ?? [];
-  const entry =
-    entries[findLastEntryIndex(entries, ({ id }) => id === segmentId)];
-  return entry?.kind === 'segment' ? entry : undefined;
+  const transcript = selectTranscript(state, sessionId);
+  return transcript && findSegment(transcript, segmentId);
 }
+
+/** Keeps its identity until the session's speakers change. */
+export const selectVoiceCorrections = createSelector(
+  (state: RootState, sessionId: string | null) =>
+    selectTranscript(state, sessionId)?.speakers,
+  speakers => getVoiceCorrections(speakers ?? []),
+);

@@ -50,7 +50,7 @@ it('shows a new title', async () => {
 });
 
 it('counts merged speakers once', async () => {
-  await saveSession(app, 'a', { colorIndexes: [1, 2] });
+  await saveSession(app, 'a', { voiceIds: [1, 2] });
   const [source, target] = getTranscript(app, 'a').speakers;
 
   app.store.dispatch(

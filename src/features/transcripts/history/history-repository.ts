@@ -8,9 +8,9 @@ import { SESSION_COLUMNS } from '../transcript-repository';
 export const HISTORY_PAGE_SIZE = 20;
 
 const sessionSummarySchema = sessionSchema.extend({
-  speakerColors: z
+  colorIndexes: z
     .string()
-    .transform(colors => colors.split(','))
+    .transform(indexes => indexes.split(',').map(Number))
     .catch([]),
   /** The first segment that contains the query. Null without a query, or if only the title does. */
   matchId: z.string().nullable().catch(null),
@@ -43,10 +43,10 @@ const FIRST_CURSOR: HistoryCursor = { startedAt: '~', rowId: 0 };
 
 /** Unlike LIKE, `instr` has no wildcards, so the query (?1) is literal text. */
 const PAGE_SQL = `SELECT page.*, segments.id AS matchId, segments.text AS matchText,
-    (SELECT group_concat(color) FROM speakers WHERE session_id = page.id) AS speakerColors
+    (SELECT group_concat(color_index) FROM speakers WHERE session_id = page.id) AS colorIndexes
   FROM (
     SELECT ${SESSION_COLUMNS}, rowid AS sessionRowId FROM sessions
-    WHERE status = 'saved' AND (started_at, rowid) < (?2, ?3)
+    WHERE status != 'undecided' AND ended_at IS NOT NULL AND (started_at, rowid) < (?2, ?3)
       AND (?1 = '' OR instr(search_document, CAST(?1 AS BLOB)))
     ORDER BY started_at DESC, rowid DESC LIMIT ?4
   ) AS page

@@ -25,7 +25,7 @@ it('writes the title, date, times, labels, typed replies and sound tags', async 
     title: 'Pharmacy',
     startedAt: new Date(2026, 2, 12, 9, 10).toISOString(),
     texts: ['One tablet.', 'With water.'],
-    colorIndexes: [1, 2],
+    voiceIds: [1, 2],
   });
   const reply = createSegment('reply', {
     text: 'Thanks',

@@ -6,6 +6,7 @@ import type { AppThunk } from '../../../store/types';
 import { collapseWhiteSpace } from '../../../text/search-text';
 import { isBookmarked } from '../entries';
 import { getSegmentLabel } from '../segment-label';
+import { listSpeakersWithSegments } from '../speakers';
 import { getSessionDetails, getSessionTitle } from './session-labels';
 
 /**
@@ -37,13 +38,16 @@ function formatTranscript(
   transcript: Transcript,
   { isBookmarksOnly }: ShareOptions,
 ): string {
-  const { session, speakers, entries } = transcript;
+  const { session, entries } = transcript;
   const startEpochMs = Date.parse(session.startedAt);
   const headerLines = [
     getSessionTitle(session),
     [
       formatDate(startEpochMs, 'fullDate'),
-      ...getSessionDetails(session, speakers.length),
+      ...getSessionDetails(
+        session,
+        listSpeakersWithSegments(transcript).length,
+      ),
     ].join(' · '),
     ...(isBookmarksOnly ? [t('history.bookmarks.only')] : []),
   ];

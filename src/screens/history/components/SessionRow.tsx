@@ -16,11 +16,13 @@ import { createExcerpt } from '../../../text/excerpts';
 import { findSubstringMatches } from '../../../text/text-matches';
 import { getSpeakerColors } from '../../../theme/palettes';
 import { useTheme } from '../../../theme/theme-context';
-import { getColorIndex } from '../../../features/transcripts/speakers';
 
-function SpeakerDots({ colors }: { colors: string[] }): ReactElement {
+function SpeakerDots({
+  colorIndexes,
+}: {
+  colorIndexes: number[];
+}): ReactElement {
   const { palette } = useTheme();
-  const colorIndexes = colors.map(color => getColorIndex({ color })).sort();
   return (
     <View aria-hidden className="flex-row gap-[3px]">
       {colorIndexes.map((colorIndex, index) => (
@@ -44,9 +46,9 @@ interface SessionRowProps {
 export const SessionRow = memo(({ session, day, query }: SessionRowProps) => {
   const navigation = useNavigation();
   const { isNarrow } = useViewport();
-  const { id: sessionId, speakerColors, matchId, matchText } = session;
+  const { id: sessionId, colorIndexes, matchId, matchText } = session;
   const title = getSessionTitle(session);
-  const details = getSessionDetails(session, speakerColors.length);
+  const details = getSessionDetails(session, colorIndexes.length);
   const excerpt = matchText === null ? null : createExcerpt(matchText, query);
 
   function openSession(): void {
@@ -82,8 +84,8 @@ export const SessionRow = memo(({ session, day, query }: SessionRowProps) => {
           </AppText>
         )}
         <View className="flex-row items-center gap-2">
-          {!isNarrow && speakerColors.length > 0 && (
-            <SpeakerDots colors={speakerColors} />
+          {!isNarrow && colorIndexes.length > 0 && (
+            <SpeakerDots colorIndexes={colorIndexes} />
           )}
           <AppText variant="secondary" color="textMuted" className="shrink">
             {details.join('\u00a0· ')}

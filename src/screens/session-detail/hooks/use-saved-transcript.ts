@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { releaseTranscript } from '../../../features/captions/session-lifecycle';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import type { OpenTranscript } from '../../../features/transcripts/speaker-corrections';
+import type { OpenTranscript } from '../../../features/transcripts/transcript-records';
 import { loadTranscript } from '../../../features/transcripts/transcript-thunks';
 import { selectTranscript } from '../../../features/transcripts/transcripts-slice';
 

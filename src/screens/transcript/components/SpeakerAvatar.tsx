@@ -4,10 +4,9 @@ import type { Speaker } from '../../../features/transcripts/transcript-records';
 import { truncateGraphemes } from '../../../text/graphemes';
 import { getSpeakerColors } from '../../../theme/palettes';
 import { useTheme } from '../../../theme/theme-context';
-import { getColorIndex } from '../../../features/transcripts/speakers';
 import { AppText } from '../../../components/AppText';
 
-export type SpeakerAppearance = Pick<Speaker, 'label' | 'color'>;
+export type SpeakerAppearance = Pick<Speaker, 'label' | 'colorIndex'>;
 
 /** The number of "Speaker 3", or the first character of a name. */
 function getInitial(label: string): string {
@@ -20,7 +19,7 @@ export function useSpeakerColor(speaker: SpeakerAppearance | null): string {
   const { palette } = useTheme();
   return speaker === null
     ? palette.textMuted
-    : getSpeakerColors(palette)[getColorIndex(speaker)];
+    : getSpeakerColors(palette)[speaker.colorIndex];
 }
 
 interface SpeakerAvatarProps {

@@ -2,7 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { MAX_SEGMENT_LENGTH } from '../../../features/transcripts/limits';
-import { createUnusedSpeakers } from '../../../features/transcripts/speakers';
+import {
+  createUnusedSpeakers,
+  listSpeakersWithSegments,
+} from '../../../features/transcripts/speakers';
 import {
   bookmarkToggled,
   segmentCorrected,
@@ -42,7 +45,7 @@ export function SegmentOptionsSheet({
   }
   const speaker =
     transcript.speakers.find(({ id }) => id === segment.speakerId) ?? null;
-  const otherSpeakerOptions = transcript.speakers
+  const otherSpeakerOptions = listSpeakersWithSegments(transcript)
     .filter(other => other !== speaker)
     .map(other => ({ speaker: other }));
 

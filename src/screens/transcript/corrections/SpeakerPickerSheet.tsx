@@ -38,7 +38,7 @@ export function SpeakerPickerSheet({
         {options.map(({ speaker, label = speaker.label }) => (
           <Touchable
             role="button"
-            key={speaker.color}
+            key={speaker.id}
             className={ROW_CLASS_NAME}
             onPress={() => onSelect(speaker)}
           >
