@@ -1,4 +1,5 @@
 import { recordingProgressed } from '../../src/features/speakers/calibration/calibration-slice';
+import { openDatabase } from '../../src/storage/database';
 import { seedPreferences } from '../fakes/seed-data';
 import { resetPermissions } from '../reset-permissions';
 import type { Scenario, Scenarios } from './scenario';
@@ -77,6 +78,24 @@ export const settingsScenarios: Scenarios = {
   'database-failed': {
     beforeLaunch({ database }) {
       database.shouldFailToOpen = true;
+    },
+  },
+  'loader-failed': {
+    async beforeLaunch({ database }) {
+      await openDatabase(database);
+      await database.execute('DROP TABLE detections');
+    },
+  },
+  diagnostics: {
+    afterLaunch({ services: { diagnostics } }) {
+      diagnostics.recordError('notification.showFailed', new TypeError());
+      diagnostics.recordError(
+        'storage.writeFailed',
+        new Error('database or disk is full'),
+      );
+      for (const durationMs of [18, 21, 19, 64]) {
+        diagnostics.recordMeasurement('speakers.inferenceMs', durationMs);
+      }
     },
   },
   'settings-failed': {

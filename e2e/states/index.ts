@@ -5,8 +5,10 @@ import { openApp, type PreviewParameters, type Texts } from '../support/app';
 import { waitForStableLayout } from '../support/appearance';
 import { alertsStates } from './alerts-states';
 import { boostStates } from './boost-states';
+import { calibrationStates } from './calibration-states';
 import { historyStates } from './history-states';
 import { listenStates } from './listen-states';
+import { onboardingStates } from './onboarding-states';
 import type { ScreenState, ScreenStates } from './screen-state';
 import { settingsStates } from './settings-states';
 
@@ -15,6 +17,8 @@ export const SCREEN_STATES: ScreenStates = {
   ...boostStates,
   ...alertsStates,
   ...historyStates,
+  ...onboardingStates,
+  ...calibrationStates,
   ...settingsStates,
 };
 

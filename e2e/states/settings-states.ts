@@ -1,52 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getButton, openTab, type Texts } from '../support/app';
-import {
-  openVoiceSettings,
-  recordAllSentences,
-  recordSentence,
-  startRecording,
-} from '../support/calibration';
-import type { ScreenState, ScreenStates } from './screen-state';
-
-type StepName = keyof Texts['onboarding']['steps'];
-
-async function advanceToStep(
-  page: Page,
-  { onboarding }: Texts,
-  targetName: StepName,
-): Promise<void> {
-  for (const [name, { title }] of Object.entries(onboarding.steps)) {
-    await page.getByRole('heading', { name: title }).waitFor();
-    if (name === targetName) {
-      return;
-    }
-    await getButton(page, onboarding.next)
-      .or(getButton(page, onboarding.continue))
-      .click();
-  }
-}
-
-function createOnboardingState(stepName: StepName): ScreenState {
-  return {
-    scenario: 'onboarding',
-    platform: 'ios',
-    navigate: (page, texts) => advanceToStep(page, texts, stepName),
-  };
-}
-
-function createCalibrationState(
-  scenario: string,
-  navigate?: ScreenState['navigate'],
-): ScreenState {
-  return {
-    scenario,
-    async navigate(page, texts) {
-      await openVoiceSettings(page, texts);
-      await getButton(page, texts.calibration.intro.start).click();
-      await navigate?.(page, texts);
-    },
-  };
-}
+import type { ScreenStates } from './screen-state';
 
 function openSettings(page: Page, texts: Texts): Promise<void> {
   return openTab(page, texts.common.tabs.Settings);
@@ -55,6 +9,11 @@ function openSettings(page: Page, texts: Texts): Promise<void> {
 async function openLicenses(page: Page, texts: Texts): Promise<void> {
   await openSettings(page, texts);
   await getButton(page, texts.settings.licenses.title).click();
+}
+
+async function openDiagnostics(page: Page, texts: Texts): Promise<void> {
+  await openSettings(page, texts);
+  await page.getByRole('button', { name: texts.diagnostics.title }).click();
 }
 
 async function openDeletionDialog(page: Page, texts: Texts): Promise<void> {
@@ -68,90 +27,6 @@ async function confirmDeletion(page: Page, texts: Texts): Promise<void> {
 }
 
 export const settingsStates: ScreenStates = {
-  'onboarding-captions': createOnboardingState('captions'),
-  'onboarding-boost': createOnboardingState('boost'),
-  'onboarding-alerts': createOnboardingState('alerts'),
-  'onboarding-microphone': createOnboardingState('microphone'),
-  'onboarding-speech-recognition': createOnboardingState('speechRecognition'),
-  'onboarding-notifications': createOnboardingState('notifications'),
-  'onboarding-voice': createOnboardingState('voice'),
-  'onboarding-denied': {
-    scenario: 'onboarding-denied',
-    platform: 'ios',
-    async navigate(page, texts) {
-      await advanceToStep(page, texts, 'speechRecognition');
-      await getButton(page, texts.common.back).click();
-    },
-  },
-
-  'calibration-intro': { scenario: 'ready', navigate: openVoiceSettings },
-  'calibration-profile': {
-    scenario: 'calibrated',
-    navigate: openVoiceSettings,
-  },
-  'calibration-delete': {
-    scenario: 'calibrated',
-    async navigate(page, texts) {
-      await openVoiceSettings(page, texts);
-      await getButton(page, texts.calibration.profile.delete).click();
-    },
-  },
-  'calibration-ready': createCalibrationState('ready'),
-  'calibration-denied': createCalibrationState('calibration-denied'),
-  'calibration-recording': createCalibrationState(
-    'calibration-held',
-    startRecording,
-  ),
-  'calibration-too-quiet': createCalibrationState(
-    'calibration-too-quiet',
-    async (page, texts) => {
-      await recordSentence(page, texts, -45);
-      await page.getByText(texts.calibration.problems.tooQuiet.title).waitFor();
-    },
-  ),
-  'calibration-interrupted': createCalibrationState(
-    'calibration-held',
-    async (page, texts) => {
-      await startRecording(page, texts);
-      await page.evaluate(() => {
-        preview.services.appLifecycle.setForeground(false);
-        preview.services.appLifecycle.setForeground(true);
-      });
-    },
-  ),
-  'calibration-microphone-unavailable': createCalibrationState(
-    'calibration-microphone-unavailable',
-    async (page, { calibration }) => {
-      await getButton(page, calibration.record).click();
-      await page
-        .getByText(calibration.problems.microphoneUnavailable.title)
-        .waitFor();
-    },
-  ),
-  'calibration-model-failed': createCalibrationState(
-    'calibration-model-failed',
-    async (page, texts) => {
-      await recordSentence(page, texts);
-      await page
-        .getByText(texts.calibration.problems.modelFailed.title)
-        .waitFor();
-    },
-  ),
-  'calibration-weak': createCalibrationState(
-    'calibration-weak',
-    async (page, texts) => {
-      await recordAllSentences(page, texts);
-      await page.getByText(texts.calibration.weak.title).waitFor();
-    },
-  ),
-  'calibration-completed': createCalibrationState(
-    'ready',
-    async (page, texts) => {
-      await recordAllSentences(page, texts);
-      await page.getByText(texts.calibration.completed.title).waitFor();
-    },
-  ),
-
   'settings-captions': { scenario: 'calibrated', navigate: openSettings },
   'settings-theme': {
     scenario: 'ready',
@@ -184,6 +59,29 @@ export const settingsStates: ScreenStates = {
       await page.getByText(texts.settings.deletion.failedTitle).waitFor();
     },
   },
+  'deletion-incomplete': {
+    scenario: 'deletion-failed',
+    async navigate(page, texts) {
+      await confirmDeletion(page, texts);
+      await getButton(page, texts.common.close).click();
+      await page.waitForFunction(
+        () => preview.store.getState().app.isDeletionIncomplete,
+      );
+      await openSettings(page, texts);
+      await page
+        .getByText(texts.settings.deletion.allData.incomplete)
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  'privacy-policy': {
+    scenario: 'ready',
+    async navigate(page, texts) {
+      await openSettings(page, texts);
+      await getButton(page, texts.privacyPolicy.title).click();
+    },
+  },
+  'diagnostics-empty': { scenario: 'ready', navigate: openDiagnostics },
+  'diagnostics-log': { scenario: 'diagnostics', navigate: openDiagnostics },
   'licenses-credits': { scenario: 'ready', navigate: openLicenses },
   'licenses-text': {
     scenario: 'ready',
@@ -200,6 +98,7 @@ export const settingsStates: ScreenStates = {
       await page.getByText(texts.settings.recovery.retryFailed).waitFor();
     },
   },
+  'recovery-loader': { scenario: 'loader-failed' },
   'recovery-settings': { scenario: 'settings-failed' },
   'recovery-reset': {
     scenario: 'settings-failed',

@@ -25,7 +25,12 @@ export function createStore(services: Services): AppStore {
     RootState,
     AppDispatch,
     StoreContext
-  >({ extra: context });
+  >({
+    extra: context,
+    // The default prints the error, whose message can quote a caption, to the system log.
+    onError: error =>
+      services.diagnostics.recordError('store.listenerFailed', error),
+  });
 
   const store: AppStore = configureStore({
     reducer: rootReducer,

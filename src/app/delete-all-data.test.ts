@@ -207,6 +207,14 @@ describe('when a step fails', () => {
     });
   });
 
+  it('reports the incomplete deletion after a restart', async () => {
+    const { storage } = await launchWithOneFailure();
+
+    const { store } = await launchTestApp({ storage });
+
+    expect(store.getState().app.isDeletionIncomplete).toBe(true);
+  });
+
   it('finishes on a second attempt', async () => {
     const { store, storage } = await launchWithOneFailure();
 

@@ -1,13 +1,14 @@
 import { eraseDatabase } from '../storage/erase-database';
 import type { AppThunk } from '../store/types';
-import { allDataDeleted } from '../store/app-slice';
+import { relaunchStarted } from '../store/app-slice';
+import { writeDeletionMarker } from './deletion-marker';
 import { FEATURES } from './features';
 import { launchApp } from './launch-app';
 
 /** Discards the state and the pending writes, then launches from what storage still holds. */
 export function relaunchApp(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { writeQueue }) => {
-    dispatch(allDataDeleted());
+    dispatch(relaunchStarted());
     await writeQueue.cancelAllWrites();
     await dispatch(launchApp());
   };
@@ -19,6 +20,7 @@ export function relaunchApp(): AppThunk<Promise<void>> {
  */
 export function deleteAllData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
+    await writeDeletionMarker(context);
     for (const { shutDown } of [...FEATURES].reverse()) {
       if (shutDown !== undefined) {
         await dispatch(shutDown);

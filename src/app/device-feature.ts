@@ -12,7 +12,14 @@ export const deviceFeature: Feature = {
       if (isForeground) {
         applyDeviceLocale(context.deviceInfo);
       }
+      context.diagnostics.recordEvent('app.foregroundChanged', {
+        isForeground,
+      });
       dispatch(foregroundChanged(isForeground));
+      if (!isForeground) {
+        // The system can end a background process without notice.
+        context.diagnostics.saveLog();
+      }
     });
   },
 

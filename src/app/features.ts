@@ -10,12 +10,14 @@ import { preferencesFeature } from '../features/preferences/preferences-feature'
 import { repliesFeature } from '../features/captions/replies/replies-feature';
 import type { Feature } from '../store/types';
 import { transcriptsFeature } from '../features/transcripts/transcripts-feature';
+import { deletionMarkerFeature } from './deletion-marker';
 import { deviceFeature } from './device-feature';
 
 /** In load order: a feature can read the state that earlier ones have loaded. */
 export const FEATURES: Feature[] = [
   deviceFeature,
   preferencesFeature,
+  deletionMarkerFeature,
   permissionsFeature,
   languagesFeature,
   transcriptsFeature,

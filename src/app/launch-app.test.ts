@@ -96,3 +96,33 @@ it('launches when a permission cannot be read', async () => {
 
   expect(store.getState().app.launchStatus).toBe('ready');
 });
+
+describe('when a record loader throws', () => {
+  function launchWithFailingLoader(integrityResult: string) {
+    return launchTestApp({
+      beforeLaunch({ database }) {
+        const execute = database.execute.bind(database);
+        database.execute = async (sql, parameters) => {
+          if (sql.includes('FROM detections')) {
+            throw new TypeError('undefined is not a function');
+          }
+          return sql.includes('quick_check') && integrityResult !== 'ok'
+            ? [{ quick_check: integrityResult }]
+            : execute(sql, parameters);
+        };
+      },
+    });
+  }
+
+  it('does not report an intact database as damaged', async () => {
+    const { store } = await launchWithFailingLoader('ok');
+
+    expect(store.getState().app.launchStatus).toBe('loaderFailed');
+  });
+
+  it('reports a database that fails its integrity check', async () => {
+    const { store } = await launchWithFailingLoader('Page 2 is never used');
+
+    expect(store.getState().app.launchStatus).toBe('databaseFailed');
+  });
+});

@@ -1,6 +1,6 @@
 import { openDatabase } from '../storage/database';
-import type { AppThunk } from '../store/types';
-import { launchFinished } from '../store/app-slice';
+import { launchFinished, type LaunchStatus } from '../store/app-slice';
+import type { AppThunk, StoreContext } from '../store/types';
 import { FEATURES } from './features';
 
 function runLoaders(
@@ -16,25 +16,53 @@ function runLoaders(
   };
 }
 
-/** Loads everything that the first frame needs. Dispatch it again to retry a failed launch. */
-export function launchApp(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database, diagnostics }) => {
-    await diagnostics.loadLog();
+async function isDatabaseIntact({
+  database,
+  diagnostics,
+}: StoreContext): Promise<boolean> {
+  try {
+    const [row] = await database.execute('PRAGMA quick_check(1)');
+    return row.quick_check === 'ok';
+  } catch (error) {
+    diagnostics.recordError('launch.integrityCheckFailed', error);
+    return false;
+  }
+}
+
+function loadStorage(): AppThunk<Promise<LaunchStatus>> {
+  return async (dispatch, _getState, context) => {
+    const { database, diagnostics } = context;
     try {
       await dispatch(runLoaders('loadSettings'));
     } catch (error) {
       diagnostics.recordError('launch.settingsFailed', error);
-      dispatch(launchFinished('settingsFailed'));
-      return;
+      return 'settingsFailed';
     }
     try {
       await openDatabase(database);
-      await dispatch(runLoaders('loadRecords'));
     } catch (error) {
       diagnostics.recordError('launch.databaseFailed', error);
-      dispatch(launchFinished('databaseFailed'));
-      return;
+      return 'databaseFailed';
     }
-    dispatch(launchFinished('ready'));
+    try {
+      await dispatch(runLoaders('loadRecords'));
+    } catch (error) {
+      diagnostics.recordError('launch.loaderFailed', error);
+      // Erasing is offered only for a damaged file, never for a fault in the app's own code.
+      return (await isDatabaseIntact(context))
+        ? 'loaderFailed'
+        : 'databaseFailed';
+    }
+    return 'ready';
+  };
+}
+
+/** Loads everything that the first frame needs. Dispatch it again to retry a failed launch. */
+export function launchApp(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { diagnostics }) => {
+    await diagnostics.loadLog();
+    const status = await dispatch(loadStorage());
+    diagnostics.recordEvent(`launch.${status}`);
+    dispatch(launchFinished(status));
   };
 }

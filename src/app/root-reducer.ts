@@ -1,6 +1,6 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 import { alertsReducer } from '../features/alerts/alerts-slice';
-import { allDataDeleted, appReducer } from '../store/app-slice';
+import { relaunchStarted, appReducer } from '../store/app-slice';
 import { boostReducer } from '../features/boost/boost-slice';
 import { calibrationReducer } from '../features/speakers/calibration/calibration-slice';
 import { captionsReducer } from '../features/captions/captions-slice';
@@ -32,7 +32,7 @@ export function rootReducer(
   action: UnknownAction,
 ): RootState {
   return combinedReducer(
-    allDataDeleted.match(action) ? undefined : state,
+    relaunchStarted.match(action) ? undefined : state,
     action,
   );
 }

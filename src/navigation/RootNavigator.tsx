@@ -8,9 +8,11 @@ import { useMemo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useViewport } from '../components/use-viewport';
 import { CalibrationScreen } from '../screens/calibration/CalibrationScreen';
+import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
 import { KeywordsScreen } from '../screens/keywords/KeywordsScreen';
 import { LicensesScreen } from '../screens/licenses/LicensesScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PrivacyPolicyScreen } from '../screens/privacy-policy/PrivacyPolicyScreen';
 import { SessionDetailScreen } from '../screens/session-detail/SessionDetailScreen';
 import { useAppSelector } from '../store/hooks';
 import { useTheme } from '../theme/theme-context';
@@ -66,6 +68,11 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Calibration" component={CalibrationScreen} />
             <Stack.Screen name="Keywords" component={KeywordsScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
+            <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+            <Stack.Screen
+              name="PrivacyPolicy"
+              component={PrivacyPolicyScreen}
+            />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -1,3 +1,4 @@
+import { runBestEffort } from '../services/best-effort';
 import {
   PERMISSION_NAMES,
   type PermissionName,
@@ -15,12 +16,18 @@ import {
 export function refreshPermissions({
   isAfterSystemSettings = false,
 } = {}): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { permissions }) => {
-    await Promise.allSettled(
-      PERMISSION_NAMES.map(async name => {
-        const status = await permissions.getStatus(name);
-        dispatch(permissionRead({ name, status, isAfterSystemSettings }));
-      }),
+  return async (dispatch, _getState, { diagnostics, permissions }) => {
+    await Promise.all(
+      PERMISSION_NAMES.map(name =>
+        runBestEffort(
+          diagnostics,
+          `permission.${name}.readFailed`,
+          async () => {
+            const status = await permissions.getStatus(name);
+            dispatch(permissionRead({ name, status, isAfterSystemSettings }));
+          },
+        ),
+      ),
     );
   };
 }
@@ -43,9 +50,12 @@ async function requestIfPossible(
 export function ensurePermission(
   name: PermissionName,
 ): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { permissions }) => {
+  return async (dispatch, _getState, { diagnostics, permissions }) => {
     const status = await requestIfPossible(permissions, name).catch(
-      (): PermissionStatus => 'blocked',
+      (error): PermissionStatus => {
+        diagnostics.recordError(`permission.${name}.requestFailed`, error);
+        return 'blocked';
+      },
     );
     dispatch(permissionAnswered({ name, status }));
     return status === 'granted';
@@ -54,8 +64,10 @@ export function ensurePermission(
 
 /** Never rejects: after a failure, the denial and its button are still on screen. */
 export function openSystemSettings(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { permissions }) => {
+  return async (dispatch, _getState, { diagnostics, permissions }) => {
     dispatch(systemSettingsOpened());
-    await permissions.openSettings().catch(() => undefined);
+    await runBestEffort(diagnostics, 'permission.openSettingsFailed', () =>
+      permissions.openSettings(),
+    );
   };
 }

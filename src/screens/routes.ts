@@ -16,6 +16,8 @@ export type RootRoutes = {
   Calibration: undefined;
   Keywords: undefined;
   Licenses: undefined;
+  Diagnostics: undefined;
+  PrivacyPolicy: undefined;
 };
 
 declare global {

@@ -5,7 +5,7 @@ export class SerialQueue {
   runTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = this.lastTask.then(task);
     // The caller receives the rejection; the next task runs regardless.
-    this.lastTask = result.catch(() => undefined);
+    this.lastTask = Promise.allSettled([result]);
     return result;
   }
 }

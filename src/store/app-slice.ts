@@ -4,18 +4,24 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
-/** In both failed states the stored data is untouched, and a recovery screen shows. */
+/**
+ * In every failed state the stored data is untouched, and a recovery screen
+ * shows. `loaderFailed` is a fault of the app: the database itself is intact.
+ */
 export type LaunchStatus =
   | 'launching'
   | 'ready'
   | 'settingsFailed'
-  | 'databaseFailed';
+  | 'databaseFailed'
+  | 'loaderFailed';
 
 interface AppState {
   launchStatus: LaunchStatus;
   isForeground: boolean;
   textScale: number;
   hasWriteFailed: boolean;
+  /** "Delete all data" started and did not finish, so some data may remain. */
+  isDeletionIncomplete: boolean;
 }
 
 const initialState: AppState = {
@@ -23,10 +29,11 @@ const initialState: AppState = {
   isForeground: true,
   textScale: 1,
   hasWriteFailed: false,
+  isDeletionIncomplete: false,
 };
 
-/** Resets every slice to its initial state. */
-export const allDataDeleted = createAction('app/allDataDeleted');
+/** Resets every slice to its initial state, before the app loads storage again. */
+export const relaunchStarted = createAction('app/relaunchStarted');
 
 const appSlice = createSlice({
   name: 'app',
@@ -34,6 +41,9 @@ const appSlice = createSlice({
   reducers: {
     launchFinished(state, { payload }: PayloadAction<LaunchStatus>) {
       state.launchStatus = payload;
+    },
+    incompleteDeletionFound(state) {
+      state.isDeletionIncomplete = true;
     },
     foregroundChanged(state, { payload }: PayloadAction<boolean>) {
       state.isForeground = payload;
@@ -50,6 +60,7 @@ const appSlice = createSlice({
 export const appReducer = appSlice.reducer;
 export const {
   launchFinished,
+  incompleteDeletionFound,
   foregroundChanged,
   textScaleChanged,
   writeFailureChanged,

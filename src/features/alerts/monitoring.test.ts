@@ -1,6 +1,6 @@
 import { launchWithAlerts } from '../../../test/helpers/alert-harness';
 import { launchTestApp } from '../../../test/launch-test-app';
-import { allDataDeleted } from '../../store/app-slice';
+import { relaunchStarted } from '../../store/app-slice';
 import { launchApp } from '../../app/launch-app';
 import { startCaptions, stopCaptions } from '../captions/caption-thunks';
 import { selectMonitoringStatus } from './alert-selectors';
@@ -94,7 +94,7 @@ describe('launch', () => {
     const app = await launchWithAlerts();
     app.emitSound('doorbell');
     await app.store.dispatch(alertsFeature.shutDown);
-    app.store.dispatch(allDataDeleted());
+    app.store.dispatch(relaunchStarted());
     await app.store.dispatch(launchApp());
 
     await app.store.dispatch(enableAlerts());

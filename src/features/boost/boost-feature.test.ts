@@ -5,7 +5,7 @@ import {
   type TestApp,
   type TestAppOptions,
 } from '../../../test/launch-test-app';
-import { allDataDeleted } from '../../store/app-slice';
+import { relaunchStarted } from '../../store/app-slice';
 import { launchApp } from '../../app/launch-app';
 import { boostFeature } from './boost-feature';
 import {
@@ -292,7 +292,7 @@ describe('settings', () => {
     const app = await launchWithBoostOn();
     app.store.dispatch(gainChanged(30));
 
-    app.store.dispatch(allDataDeleted());
+    app.store.dispatch(relaunchStarted());
 
     expect(app.boostOutput.parameters).toEqual(DEFAULTS);
   });
@@ -300,7 +300,7 @@ describe('settings', () => {
   it('stores no settings as a result of deleting all data', async () => {
     const app = await launchWithBoostOn();
 
-    app.store.dispatch(allDataDeleted());
+    app.store.dispatch(relaunchStarted());
     await app.store.dispatch(launchApp());
     await app.settlePromises();
 

@@ -1,6 +1,6 @@
 import { notifyUser } from '../../notifications/notify-user';
 import { runBestEffort } from '../../services/best-effort';
-import { allDataDeleted } from '../../store/app-slice';
+import { relaunchStarted } from '../../store/app-slice';
 import { t } from '../../i18n';
 import type { AppThunk, FeatureApi } from '../../store/types';
 import {
@@ -46,7 +46,7 @@ export function registerWarningRemoval({
     predicate: action =>
       recognitionStarted.match(action) ||
       (captionsStopped.match(action) && action.payload === null) ||
-      allDataDeleted.match(action),
+      relaunchStarted.match(action),
     effect: () =>
       runBestEffort(diagnostics, 'captions.warningCancelFailed', () =>
         notifier.cancelNotifications([NOTIFICATION_ID]),

@@ -6,17 +6,30 @@ import { ErrorText } from '../../components/ErrorText';
 import { StateMessage } from '../../components/StateMessage';
 import { useAppCommands } from '../../store/app-commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/types';
+import { ShareDiagnosticsButton } from '../diagnostics/ShareDiagnosticsButton';
 import { DeletionDialog } from '../settings/components/DeletionDialog';
 import { BottomInset } from './BottomInset';
+
+function selectFailedScope({
+  app,
+}: RootState): 'settings' | 'allData' | 'loader' {
+  switch (app.launchStatus) {
+    case 'settingsFailed':
+      return 'settings';
+    case 'databaseFailed':
+      return 'allData';
+    default:
+      return 'loader';
+  }
+}
 
 /** Shown when storage cannot be read at launch. Unreadable settings never cost the conversations. */
 export function RecoveryScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { launchApp } = useAppCommands();
-  const scope = useAppSelector(state =>
-    state.app.launchStatus === 'settingsFailed' ? 'settings' : 'allData',
-  );
+  const scope = useAppSelector(selectFailedScope);
   const [retryStatus, setRetryStatus] = useState<'idle' | 'pending' | 'failed'>(
     'idle',
   );
@@ -48,14 +61,17 @@ export function RecoveryScreen(): ReactElement {
           disabled={retryStatus === 'pending'}
           onPress={retryLaunch}
         />
-        <Button
-          label={t(`settings.recovery.${scope}.erase`)}
-          variant="secondary"
-          disabled={retryStatus === 'pending'}
-          onPress={() => setIsDeleting(true)}
-        />
+        <ShareDiagnosticsButton variant="secondary" />
+        {scope !== 'loader' && (
+          <Button
+            label={t(`settings.recovery.${scope}.erase`)}
+            variant="secondary"
+            disabled={retryStatus === 'pending'}
+            onPress={() => setIsDeleting(true)}
+          />
+        )}
       </StateMessage>
-      {isDeleting && (
+      {isDeleting && scope !== 'loader' && (
         <DeletionDialog scope={scope} onClose={() => setIsDeleting(false)} />
       )}
     </BottomInset>

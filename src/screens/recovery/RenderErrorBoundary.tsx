@@ -10,6 +10,8 @@ import { stopCaptions } from '../../features/captions/caption-thunks';
 import { Button } from '../../components/Button';
 import { StateMessage } from '../../components/StateMessage';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { Services } from '../../store/services';
+import { ServicesContext } from '../../store/services-context';
 import { BottomInset } from './BottomInset';
 
 /** Captions continue without a screen, so they can be stopped from here. */
@@ -48,10 +50,19 @@ export class RenderErrorBoundary extends Component<
   PropsWithChildren,
   BoundaryState
 > {
+  static contextType = ServicesContext;
+
   state: BoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): BoundaryState {
     return { hasError: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    (this.context as Services).diagnostics.recordError(
+      'app.renderFailed',
+      error,
+    );
   }
 
   render(): ReactNode {

@@ -40,7 +40,7 @@ export type DiagnosticsContent = z.infer<typeof contentSchema>;
 
 /** The log as the app receives it: with the typed codes of `Diagnostics`. */
 export type StoredDiagnostics = Diagnostics &
-  Pick<DiagnosticsLog, 'getContent' | 'loadLog' | 'clearLog'>;
+  Pick<DiagnosticsLog, 'getContent' | 'loadLog' | 'saveLog' | 'clearLog'>;
 
 function createEmptyContent(): DiagnosticsContent {
   return { errors: [], events: [], measurements: {} };
@@ -111,6 +111,22 @@ export class DiagnosticsLog implements Diagnostics {
     this.isLoaded = true;
   }
 
+  /** Saves at once, instead of after the usual delay. Never rejects. */
+  async saveLog(): Promise<void> {
+    this.cancelPendingSave();
+    if (!this.isLoaded) {
+      return;
+    }
+    try {
+      const json = JSON.stringify(this.content);
+      await this.keyValueStore.setItem(DIAGNOSTICS_KEY, json);
+    } catch (error) {
+      // recordError would schedule another save, and so retry in a loop.
+      const detail = describeError(error);
+      this.appendEntry(this.content.errors, 'diagnostics.saveFailed', detail);
+    }
+  }
+
   /** Empties the log in memory. The caller clears the key-value store. */
   clearLog(): void {
     this.cancelPendingSave();
@@ -157,20 +173,5 @@ export class DiagnosticsLog implements Diagnostics {
   private cancelPendingSave(): void {
     this.pendingSave?.cancel();
     this.pendingSave = null;
-  }
-
-  private async saveLog(): Promise<void> {
-    this.pendingSave = null;
-    if (!this.isLoaded) {
-      return;
-    }
-    try {
-      const json = JSON.stringify(this.content);
-      await this.keyValueStore.setItem(DIAGNOSTICS_KEY, json);
-    } catch (error) {
-      // recordError would schedule another save, and so retry in a loop.
-      const detail = describeError(error);
-      this.appendEntry(this.content.errors, 'diagnostics.saveFailed', detail);
-    }
   }
 }

@@ -41,8 +41,10 @@ export const settings: Translation<'settings'> = {
     allData: {
       label: 'Alle Daten löschen',
       title: 'Alle Daten löschen?',
-      body: 'Alle Gespräche, die erkannten Geräusche, Ihr Stimmprofil und Ihre Einstellungen werden endgültig gelöscht. Mitlesen, Boost und Signale werden beendet.',
+      body: 'Alle Gespräche, die erkannten Geräusche, gespeicherte Stimmen, Ihre eigenen Geräusche und Ihre Einstellungen werden endgültig gelöscht. Mitlesen, Boost und Signale werden beendet.',
       confirm: 'Alles löschen',
+      incomplete:
+        'Der letzte Versuch blieb unfertig. Es können noch Daten da sein.',
     },
     settings: {
       title: 'Optionen zurücksetzen?',
@@ -79,6 +81,10 @@ export const settings: Translation<'settings'> = {
       title: 'Saylight kann Ihre Optionen nicht lesen',
       body: 'Es wurde nichts gelöscht. Versuchen Sie es erneut. Hilft das nicht, starten Sie Ihr Telefon neu.',
       erase: 'Zurücksetzen',
+    },
+    loader: {
+      title: 'Saylight konnte nicht starten',
+      body: 'Ihre Gespräche sind sicher. Versuchen Sie es erneut. Hilft das nicht, laden Sie ein Update oder senden Sie das Protokoll an den Entwickler.',
     },
     retryFailed: 'Es klappt noch nicht.',
     renderError: {

@@ -2,12 +2,14 @@ import { alerts } from './alerts';
 import { boost } from './boost';
 import { calibration } from './calibration';
 import { common } from './common';
+import { diagnostics } from './diagnostics';
 import { history } from './history';
 import { keywords } from './keywords';
 import { languages } from './languages';
 import { listen } from './listen';
 import { onboarding } from './onboarding';
 import { reply } from './reply';
+import { privacyPolicy } from './privacy-policy';
 import { settings } from './settings';
 import { transcript } from './transcript';
 
@@ -16,12 +18,14 @@ export const en = {
   boost,
   calibration,
   common,
+  diagnostics,
   history,
   keywords,
   languages,
   listen,
   onboarding,
   reply,
+  privacyPolicy,
   settings,
   transcript,
 };

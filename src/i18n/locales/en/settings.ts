@@ -38,8 +38,10 @@ export const settings = {
     allData: {
       label: 'Delete all data',
       title: 'Delete all data?',
-      body: 'This deletes every conversation, the sound log, your voice profile and your settings. Captions, boost and sound alerts stop. You can’t undo this.',
+      body: 'This deletes every conversation, the sound log, saved voices, your own sounds and your settings. Captions, boost and sound alerts stop. You can’t undo this.',
       confirm: 'Delete everything',
+      incomplete:
+        'The last attempt didn’t finish. Some data may still be on this phone.',
     },
     settings: {
       title: 'Reset your settings?',
@@ -76,6 +78,10 @@ export const settings = {
       title: 'Saylight can’t read your settings',
       body: 'Nothing has been deleted. Try again. If it keeps failing, restart your phone.',
       erase: 'Reset settings',
+    },
+    loader: {
+      title: 'Saylight couldn’t start',
+      body: 'Your conversations are safe. Try again. If it keeps failing, update Saylight, or send the log to its developer.',
     },
     retryFailed: 'It still doesn’t work.',
     renderError: {

@@ -4,7 +4,9 @@ import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/overlay/Dialog';
 import { LoadingState } from '../../../components/StateMessage';
 import { useAppCommands } from '../../../store/app-commands';
+import { incompleteDeletionFound } from '../../../store/app-slice';
 import { useAppDispatch } from '../../../store/hooks';
+import { useServices } from '../../../store/services-context';
 
 interface DeletionDialogProps {
   scope: 'allData' | 'settings';
@@ -19,6 +21,7 @@ export function DeletionDialog({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { deleteAllData, relaunchApp, resetSettings } = useAppCommands();
+  const { diagnostics } = useServices();
   const [status, setStatus] = useState<'confirming' | 'pending' | 'failed'>(
     'confirming',
   );
@@ -26,12 +29,19 @@ export function DeletionDialog({
   function startDeletion(): void {
     setStatus('pending');
     const deletion = scope === 'allData' ? deleteAllData() : resetSettings();
-    dispatch(deletion).catch(() => setStatus('failed'));
+    dispatch(deletion).catch(error => {
+      diagnostics.recordError(`deletion.${scope}Failed`, error);
+      setStatus('failed');
+    });
   }
 
-  function abandonDeletion(): void {
+  async function abandonDeletion(): Promise<void> {
     onClose();
-    dispatch(relaunchApp());
+    await dispatch(relaunchApp());
+    if (scope === 'allData') {
+      // Failing storage may not have accepted the deletion's marker either.
+      dispatch(incompleteDeletionFound());
+    }
   }
 
   switch (status) {
@@ -56,9 +66,11 @@ export function DeletionDialog({
       );
     case 'pending':
       return (
-        <Dialog title={t('settings.deletion.pending')} onClose={() => {}}>
-          <LoadingState />
-        </Dialog>
+        <Dialog
+          title={t('settings.deletion.pending')}
+          content={<LoadingState />}
+          onClose={() => {}}
+        />
       );
     case 'failed':
       return (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Activity from 'lucide-react-native/icons/activity';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,12 @@ export function AboutSection(): ReactElement {
           description={t('settings.about.version', { version: appVersion })}
         />
       </View>
+      <Row
+        icon={Activity}
+        label={t('diagnostics.title')}
+        description={t('diagnostics.description')}
+        onPress={() => navigation.navigate('Diagnostics')}
+      />
       <Row
         icon={ScrollText}
         label={t('settings.licenses.title')}

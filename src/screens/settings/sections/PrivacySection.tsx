@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
 import Save from 'lucide-react-native/icons/save';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
@@ -17,6 +19,10 @@ export function PrivacySection(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isAutoSaveOn = useAppSelector(state => state.preferences.autoSave);
+  const navigation = useNavigation();
+  const isDeletionIncomplete = useAppSelector(
+    state => state.app.isDeletionIncomplete,
+  );
   const [isDeleting, setIsDeleting] = useState(false);
 
   return (
@@ -34,6 +40,11 @@ export function PrivacySection(): ReactElement {
             {t('settings.privacy.statement')}
           </AppText>
         </View>
+        <Row
+          icon={FileText}
+          label={t('privacyPolicy.title')}
+          onPress={() => navigation.navigate('PrivacyPolicy')}
+        />
         <ToggleRow
           icon={Save}
           label={t('settings.privacy.autoSave')}
@@ -47,6 +58,11 @@ export function PrivacySection(): ReactElement {
           icon={Trash}
           accent="red"
           label={t('settings.deletion.allData.label')}
+          description={
+            isDeletionIncomplete
+              ? t('settings.deletion.allData.incomplete')
+              : undefined
+          }
           labelColor="dangerText"
           trailingIcon={null}
           onPress={() => setIsDeleting(true)}
