@@ -51,7 +51,6 @@ export function createDeviceServices(): Services {
       platformRecognizer: createPlatformRecognizer(),
       microphone,
       clock,
-      diagnostics,
       platform: deviceInfo.platform,
     }),
     speechSynthesizer: createSpeechSynthesizer(
