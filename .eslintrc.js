@@ -29,6 +29,17 @@ module.exports = {
       rules: {
         // Console output reaches the system log, where transcripts must not appear.
         'no-console': 'error',
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: [
+              'CatchClause[param=null]',
+              "CallExpression[callee.property.name='catch'] > :function[params.length=0]",
+            ].join(),
+            message:
+              'Record the error with diagnostics.recordError, or rethrow it.',
+          },
+        ],
         '@typescript-eslint/explicit-module-boundary-types': 'error',
         '@typescript-eslint/no-restricted-imports': [
           'error',
