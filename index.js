@@ -10,6 +10,7 @@ import { createStore } from './src/app/create-store';
 
 // The store belongs to the process, not to a screen, so listening continues without one.
 const services = createDeviceServices();
+services.diagnostics.recordEvent('app.processStarted');
 recordUncaughtErrors(services.diagnostics);
 const store = createStore(services);
 store.dispatch(launchApp());

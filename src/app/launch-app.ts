@@ -61,8 +61,6 @@ function loadStorage(): AppThunk<Promise<LaunchStatus>> {
 export function launchApp(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { diagnostics }) => {
     await diagnostics.loadLog();
-    const status = await dispatch(loadStorage());
-    diagnostics.recordEvent(`launch.${status}`);
-    dispatch(launchFinished(status));
+    dispatch(launchFinished(await dispatch(loadStorage())));
   };
 }
