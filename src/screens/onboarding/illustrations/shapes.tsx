@@ -9,7 +9,6 @@ import { Bubble, getBubbleAlignment } from '../../transcript/components/Bubble';
 import { CaptionText } from '../../transcript/components/CaptionText';
 import { useTranslation } from 'react-i18next';
 import type { SoundType } from '../../../audio/sounds/sound-classifier';
-import { PALETTES } from '../../../theme/palettes';
 
 export const CAPTION_SIZE_PT = 26;
 
@@ -67,7 +66,7 @@ export function SampleBubble({
     <View className={getBubbleAlignment(isOwn)}>
       <Bubble
         label={label}
-        speaker={isOwn ? null : { label, color: PALETTES.light.orange }}
+        speaker={isOwn ? null : { label, colorIndex: 1 }}
         isOwn={isOwn}
       >
         <CaptionText text={text} sizePt={CAPTION_SIZE_PT} isOnPrimary={isOwn} />
