@@ -8,6 +8,7 @@ import type {
 /** Emits the detections that it is told to, and only between `start` and `stop`. */
 export class FakeSoundClassifier implements SoundClassifier {
   isRunning = false;
+  /** Of the loudspeaker and of the vibration motor. */
   readonly ownNoiseDurationsMs: number[] = [];
 
   private readonly emitter = createNanoEvents<SoundClassifierEvents>();
@@ -24,6 +25,10 @@ export class FakeSoundClassifier implements SoundClassifier {
   }
 
   reportOwnNoise(durationMs: number): void {
+    this.ownNoiseDurationsMs.push(durationMs);
+  }
+
+  reportOwnVibration(durationMs: number): void {
     this.ownNoiseDurationsMs.push(durationMs);
   }
 

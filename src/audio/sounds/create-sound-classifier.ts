@@ -116,6 +116,14 @@ export function createSoundClassifier({
     };
   }
 
+  function reportOwnNoise(durationMs: number): void {
+    ownNoiseEndSampleIndex = Math.max(
+      ownNoiseEndSampleIndex,
+      microphone.getEndSampleIndex() +
+        convertMsToSamples(durationMs + OWN_NOISE_MARGIN_MS),
+    );
+  }
+
   return {
     on: (event, listener) => emitter.on(event, listener),
     start() {
@@ -125,12 +133,7 @@ export function createSoundClassifier({
       stopRun?.();
       stopRun = undefined;
     },
-    reportOwnNoise(durationMs) {
-      ownNoiseEndSampleIndex = Math.max(
-        ownNoiseEndSampleIndex,
-        microphone.getEndSampleIndex() +
-          convertMsToSamples(durationMs + OWN_NOISE_MARGIN_MS),
-      );
-    },
+    reportOwnNoise,
+    reportOwnVibration: reportOwnNoise,
   };
 }

@@ -40,9 +40,8 @@ export interface SoundClassifier extends Subscribable<SoundClassifierEvents> {
   /** Classifies the running capture until `stop`. */
   start(): void;
   stop(): void;
-  /**
-   * Declares that the phone itself vibrates or plays a notification sound for
-   * the next `durationMs`. That noise yields no detection, but alarms still do.
-   */
+  /** Declares that the phone's loudspeaker plays for the next `durationMs`, so that its sound raises no alert. */
   reportOwnNoise(durationMs: number): void;
+  /** Declares that the phone vibrates for the next `durationMs`, so that its motor raises no alert. */
+  reportOwnVibration(durationMs: number): void;
 }
