@@ -193,7 +193,7 @@ const transcriptsSlice = createSlice({
     })),
     wordReplaced: updateTranscript<WordReplacement>((transcript, fields) => ({
       ...transcript,
-      entries: transcript.entries.map(entry => replaceWord(entry, fields)),
+      entries: replaceWord(transcript.entries, fields),
     })),
     /** Removing a bookmark removes its note. */
     bookmarkToggled: updateSegment(({ isBookmarked }) => ({

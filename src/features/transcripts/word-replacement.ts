@@ -1,5 +1,5 @@
 import { exceedsGraphemeCount } from '../../text/graphemes';
-import { findWordMatches } from '../../text/text-matches';
+import { createWordMatcher } from '../../text/word-matcher';
 import { isSegment } from './entries';
 import { MAX_SEGMENT_LENGTH } from './limits';
 import type { TranscriptEntry } from './transcript-records';
@@ -10,22 +10,25 @@ export interface WordReplacement {
   replacement: string;
 }
 
-/** Returns `entry` itself if it is a typed reply, is unaffected, or would become too long. */
+/** Keeps an entry itself if it is a typed reply, is unaffected, or would become too long. */
 export function replaceWord(
-  entry: TranscriptEntry,
+  entries: TranscriptEntry[],
   { word, replacement }: WordReplacement,
-): TranscriptEntry {
-  if (!isSegment(entry) || entry.isTyped) {
-    return entry;
-  }
-  const text = findWordMatches(entry.text, word).reduceRight(
-    (result, { start, end }) =>
-      result.slice(0, start) + replacement + result.slice(end),
-    entry.text,
-  );
-  return text === entry.text || exceedsGraphemeCount(text, MAX_SEGMENT_LENGTH)
-    ? entry
-    : { ...entry, text, isTextCorrected: true };
+): TranscriptEntry[] {
+  const findWord = createWordMatcher([word], { ignoresPlural: false });
+  return entries.map(entry => {
+    if (!isSegment(entry) || entry.isTyped) {
+      return entry;
+    }
+    const text = findWord(entry.text).reduceRight(
+      (result, { start, end }) =>
+        result.slice(0, start) + replacement + result.slice(end),
+      entry.text,
+    );
+    return text === entry.text || exceedsGraphemeCount(text, MAX_SEGMENT_LENGTH)
+      ? entry
+      : { ...entry, text, isTextCorrected: true };
+  });
 }
 
 /** The number of segments that `wordReplaced` would change. */
@@ -33,6 +36,7 @@ export function countAffectedSegments(
   entries: TranscriptEntry[],
   wordReplacement: WordReplacement,
 ): number {
-  return entries.filter(entry => replaceWord(entry, wordReplacement) !== entry)
-    .length;
+  return replaceWord(entries, wordReplacement).filter(
+    (entry, index) => entry !== entries[index],
+  ).length;
 }
