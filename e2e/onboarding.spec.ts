@@ -28,6 +28,7 @@ test('a first launch reaches captions, and shows onboarding only once', async ({
   await completeFeatureCards(page);
   await completeStep(page, steps.microphone.title, 'Continue');
   await completeStep(page, steps.notifications.title, 'Continue');
+  await completeStep(page, steps.monitoring.title, 'Skip for now');
   await completeStep(page, steps.voice.title, 'Skip for now');
   await startListening(page);
   await emitFinal(page, 'Hello there');
@@ -80,6 +81,7 @@ test('calibration in onboarding needs only taps, and ends on Listen', async ({
   await completeFeatureCards(page);
   await completeStep(page, steps.microphone.title, 'Continue');
   await completeStep(page, steps.notifications.title, 'Continue');
+  await completeStep(page, steps.monitoring.title, 'Skip for now');
   await completeStep(page, steps.voice.title, 'Set up my voice');
 
   for (const sentence of Object.values(en.calibration.sentences)) {

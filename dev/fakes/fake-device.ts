@@ -25,6 +25,11 @@ export class FakeDeviceInfo implements DeviceInfo {
     return this.languageTags;
   }
 
+  getLanguageName(tag: string): string {
+ const names = new Intl.DisplayNames(this.languageTags, { type: 'language' });
+ return names.of(tag.split('-')[0]) ?? tag;
+ }
+
   uses24HourClock(): boolean {
     return this.languageTags[0] !== 'en-US';
   }

@@ -16,6 +16,19 @@ const onboarding: Scenario = {
 /** The calibration scenarios take effect in Settings, under "Your voice". */
 export const settingsScenarios: Scenarios = {
   onboarding,
+  'onboarding-language-missing': {
+    async beforeLaunch(services) {
+      await onboarding.beforeLaunch?.(services);
+      const [tag] = services.deviceInfo.getLanguageTags();
+      services.speechRecognizer.languageStatuses.set(tag, 'notInstalled');
+    },
+  },
+  'onboarding-no-recognizer': {
+    async beforeLaunch(services) {
+      await onboarding.beforeLaunch?.(services);
+      services.speechRecognizer.getLanguages = async () => [];
+    },
+  },
   'onboarding-denied': {
     async beforeLaunch(services) {
       await onboarding.beforeLaunch?.(services);

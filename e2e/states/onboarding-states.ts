@@ -16,8 +16,16 @@ async function advanceToStep(
     }
     await getButton(page, onboarding.next)
       .or(getButton(page, onboarding.continue))
+      .or(getButton(page, onboarding.skip))
       .click();
   }
+}
+
+async function advanceToLanguage(page: Page, texts: Texts): Promise<void> {
+ await advanceToStep(page, texts, 'microphone');
+ await getButton(page, texts.onboarding.continue).click();
+ await page.getByRole('heading', { name: texts.onboarding.steps.notifications.title }).waitFor();
+ await getButton(page, texts.onboarding.continue).click();
 }
 
 function createOnboardingState(stepName: StepName): ScreenState {
@@ -35,6 +43,17 @@ export const onboardingStates: ScreenStates = {
   'onboarding-microphone': createOnboardingState('microphone'),
   'onboarding-speech-recognition': createOnboardingState('speechRecognition'),
   'onboarding-notifications': createOnboardingState('notifications'),
+  'onboarding-language': { scenario: 'onboarding-language-missing', navigate: advanceToLanguage },
+  'onboarding-language-ready': {
+    scenario: 'onboarding-language-missing',
+    async navigate(page, texts) {
+      await advanceToLanguage(page, texts);
+      await getButton(page, texts.languages.notice.download).click();
+      await page.getByText(texts.onboarding.languageReady.title).waitFor();
+    },
+  },
+  'onboarding-no-recognizer': { scenario: 'onboarding-no-recognizer', navigate: advanceToLanguage },
+  'onboarding-monitoring': createOnboardingState('monitoring'),
   'onboarding-voice': createOnboardingState('voice'),
   'onboarding-denied': {
     scenario: 'onboarding-denied',

@@ -9,6 +9,7 @@ export function createDeviceInfo(): DeviceInfo {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     appVersion: DeviceSupport.getAppVersion(),
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+    getLanguageName: tag => DeviceSupport.getLanguageName(tag),
     uses24HourClock,
   };
 }

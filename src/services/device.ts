@@ -8,6 +8,8 @@ export interface DeviceInfo {
   appVersion: string;
   /** The phone's preferred languages as BCP-47 tags, most preferred first. */
   getLanguageTags(): string[];
+  /** The language of `tag`, without its region, in the phone's language. */
+  getLanguageName(tag: string): string;
   uses24HourClock(): boolean;
 }
 

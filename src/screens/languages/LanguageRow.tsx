@@ -14,7 +14,7 @@ import {
   chooseLanguage,
   downloadLanguage,
 } from '../../features/captions/languages/language-thunks';
-import { selectRecognitionLanguage } from '../../features/captions/languages/languages-slice';
+import { downloadRequested, selectRecognitionLanguage } from '../../features/captions/languages/languages-slice';
 import { useServices } from '../../store/services-context';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { InstallStepsDialog } from './InstallStepsDialog';
@@ -74,6 +74,7 @@ function DownloadRow({ language }: LanguageProps): ReactElement {
 /** iOS has no call that downloads a language; the user adds it in Settings. */
 function InstallStepsRow({ language }: LanguageProps): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [areStepsShown, setAreStepsShown] = useState(false);
   return (
     <>
@@ -81,7 +82,7 @@ function InstallStepsRow({ language }: LanguageProps): ReactElement {
         label={language.displayName}
         description={t('languages.showSteps')}
         trailingIcon={Info}
-        onPress={() => setAreStepsShown(true)}
+        onPress={() => { dispatch(downloadRequested(language.tag)); setAreStepsShown(true); }}
       />
       {areStepsShown && (
         <InstallStepsDialog

@@ -8,18 +8,13 @@ import { Sheet } from '../../components/overlay/Sheet';
 import { Section } from '../../components/Section';
 import { LoadingState } from '../../components/StateMessage';
 import { TextField } from '../../components/TextField';
-import { useInterval } from '../../components/use-interval';
 import { groupLanguages } from '../../features/captions/languages/language-groups';
 import { refreshLanguages } from '../../features/captions/languages/language-thunks';
 import {
-  selectIsDownloadPending,
   selectRecognitionLanguage,
 } from '../../features/captions/languages/languages-slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { LanguageRow } from './LanguageRow';
-
-/** Android 13 reports a download's progress only through the language list. */
-const REFRESH_INTERVAL_MS = 2_000;
 
 interface LanguageSheetProps {
   onClose(): void;
@@ -77,7 +72,7 @@ function EmptyLanguageList(): ReactElement {
   return (
     <>
       <AppText color="textMuted" className="px-2">
-        {t(loadStatus === 'failed' ? 'languages.loadFailed' : 'languages.none')}
+        {t(loadStatus === 'failed' ? 'languages.loadFailed' : 'languages.notice.noRecognizer')}
       </AppText>
       <Button
         label={t('common.tryAgain')}
@@ -93,15 +88,10 @@ export function LanguageSheet({ onClose }: LanguageSheetProps): ReactElement {
   const hasLanguages = useAppSelector(
     state => state.languages.languages.length > 0,
   );
-  const isDownloadPending = useAppSelector(selectIsDownloadPending);
 
   useEffect(() => {
     dispatch(refreshLanguages());
   }, [dispatch]);
-  useInterval(
-    () => dispatch(refreshLanguages()),
-    isDownloadPending ? REFRESH_INTERVAL_MS : null,
-  );
 
   return (
     <Sheet title={t('languages.title')} onClose={onClose}>

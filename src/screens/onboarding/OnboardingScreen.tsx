@@ -2,39 +2,44 @@ import { clsx } from 'clsx';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { useViewport } from '../../components/use-viewport';
+import { selectRecognitionLanguage } from '../../features/captions/languages/languages-slice';
+import { useAppSelector } from '../../store/hooks';
 import { useServices } from '../../store/services-context';
 import { CalibrationFlow } from '../calibration/CalibrationFlow';
+import { LanguageSheet } from '../languages/LanguageSheet';
+import { useLanguageNotice, type LanguageNotice } from '../languages/use-language-notice';
 import { OnboardingHeader } from './components/OnboardingHeader';
+import { StepButtons } from './components/StepButtons';
 import { StepContent } from './components/StepContent';
-import { isPermissionStep } from './onboarding-steps';
 import { useOnboarding } from './hooks/use-onboarding';
+
+function useLanguageTexts(openLanguages: () => void): LanguageNotice {
+  const { t } = useTranslation();
+  const notice = useLanguageNotice(openLanguages);
+  const { displayName, status } = useAppSelector(selectRecognitionLanguage);
+  return status === 'installed'
+    ? { title: t('onboarding.languageReady.title'), body: t('onboarding.languageReady.body', { language: displayName }) }
+    : notice;
+}
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const { screenReader } = useServices();
   const { isShort } = useViewport();
-  const {
-    step,
-    stepIndex,
-    stepCount,
-    isRequesting,
-    completeStep,
-    showPreviousStep,
-  } = useOnboarding();
+  const onboarding = useOnboarding();
+  const { step, stepIndex, stepCount, completeStep, showPreviousStep } = onboarding;
   const [isCalibrating, setIsCalibrating] = useState(false);
+  const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
+  const languageTexts = useLanguageTexts(() => setIsChoosingLanguage(true));
+  const { title, body } = step === 'language' ? languageTexts : t(`onboarding.steps.${step}`, { returnObjects: true });
 
   // A screen reader's focus stays on the button, so it would not reach the new step.
   useEffect(() => {
     if (stepIndex > 0) {
-      screenReader.announceMessage(
-        `${t(`onboarding.steps.${step}.title`)}. ${t(
-          `onboarding.steps.${step}.body`,
-        )}`,
-      );
+      screenReader.announceMessage(`${title}. ${body}`);
     }
-  }, [screenReader, step, stepIndex, t]);
+  }, [screenReader, stepIndex, title, body]);
 
   if (isCalibrating) {
     return (
@@ -51,40 +56,14 @@ export function OnboardingScreen(): ReactElement {
         stepCount={stepCount}
         onBack={showPreviousStep}
       />
-      <StepContent key={step} step={step} />
+      <StepContent key={step} step={step} title={title} body={body} />
       <View
         className={clsx(
           'w-full gap-2 self-center px-4 pb-4 pt-2',
           isShort ? 'max-w-content flex-row justify-center' : 'max-w-md',
         )}
       >
-        {step === 'voice' ? (
-          <>
-            <Button
-              label={t('onboarding.calibrate')}
-              className="grow"
-              onPress={() => setIsCalibrating(true)}
-            />
-            <Button
-              label={t('onboarding.skip')}
-              variant="secondary"
-              className="grow"
-              onPress={completeStep}
-            />
-          </>
-        ) : (
-          <Button
-            label={t(
-              isPermissionStep(step)
-                ? 'onboarding.continue'
-                : 'onboarding.next',
-            )}
-            className="grow"
-            disabled={isRequesting}
-            onPress={completeStep}
-          />
-        )}
-      </View>
-    </>
+<StepButtons onboarding={onboarding} languageRemedy={languageTexts.remedy} onCalibrate={() => setIsCalibrating(true)} /></View>
+{isChoosingLanguage && <LanguageSheet onClose={() => setIsChoosingLanguage(false)} />}</>
   );
 }

@@ -19,6 +19,19 @@ export const languages = {
       'Come back here and choose it. If it still isn’t installed, this phone can’t caption it offline.',
   },
   noMatch: 'No language matches. Try another spelling.',
-  none: 'This phone has no offline speech recognition. A system update may add it.',
+  notice: {
+ "unavailableTitle": "This language isn't available offline on this device",
+ "notInstalled": "Install {{language}}, or choose another language.",
+ "downloadFailed": "The download of {{language}} didn’t start. Check your internet connection.",
+ "unsupported": "This phone has no offline captions for {{language}}. Choose another language.",
+ "refused": "The phone couldn’t start {{language}} just now. Try again, or choose another language.",
+ "downloadingTitle": "Downloading {{language}}",
+ "downloading": "Stay connected to the internet. Captions work as soon as it has finished.",
+ "noRecognizerTitle": "This phone can’t make captions",
+ "noRecognizer": "It has no offline speech recognition. A system update may add it. Boost and Alerts still work.",
+ "download": "Download",
+ "installOrChange": "Install or change",
+ "change": "Change language"
+},
   loadFailed: 'The phone’s languages couldn’t be read.',
 } as const;

@@ -15,7 +15,9 @@ import {
 } from '../illustrations/FeatureIllustrations';
 import { IllustrationPanel } from '../illustrations/IllustrationPanel';
 import {
+  LanguageIllustration,
   MicrophoneIllustration,
+  MonitoringIllustration,
   NotificationsIllustration,
   SpeechRecognitionIllustration,
   VoiceIllustration,
@@ -29,6 +31,8 @@ const ILLUSTRATIONS: Record<OnboardingStep, ComponentType> = {
   microphone: MicrophoneIllustration,
   speechRecognition: SpeechRecognitionIllustration,
   notifications: NotificationsIllustration,
+  language: LanguageIllustration,
+  monitoring: MonitoringIllustration,
   voice: VoiceIllustration,
 };
 
@@ -55,8 +59,13 @@ function PermissionAnswer({
   );
 }
 
-export function StepContent({ step }: { step: OnboardingStep }): ReactElement {
-  const { t } = useTranslation();
+interface StepContentProps {
+ step: OnboardingStep;
+ title: string;
+ body: string;
+}
+
+export function StepContent({ step, title, body }: StepContentProps): ReactElement {
   const { isShort, isNarrow } = useViewport();
   const Illustration = ILLUSTRATIONS[step];
   return (
@@ -79,10 +88,10 @@ export function StepContent({ step }: { step: OnboardingStep }): ReactElement {
           )}
         >
           <ScopeHeading variant="title" className="text-center">
-            {t(`onboarding.steps.${step}.title`)}
+            {title}
           </ScopeHeading>
           <AppText color="textMuted" className="text-center">
-            {t(`onboarding.steps.${step}.body`)}
+            {body}
           </AppText>
           {isPermissionStep(step) && <PermissionAnswer name={step} />}
         </View>

@@ -1,16 +1,13 @@
 import { useState } from 'react';
-import { ensurePermission } from '../../../permissions/permission-thunks';
-import { selectIsPermissionDenied } from '../../../permissions/permissions-slice';
+import { useStore } from 'react-redux';
+import { disableAlerts, enableAlerts } from '../../../features/alerts/alert-thunks';
 import { preferencesChanged } from '../../../features/preferences/preferences-slice';
+import { ensurePermission } from '../../../permissions/permission-thunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import type { AppThunk } from '../../../store/types';
-import {
-  isPermissionStep,
-  listOnboardingSteps,
-  type OnboardingStep,
-} from '../onboarding-steps';
+import type { RootState } from '../../../store/types';
+import { isPermissionStep, listOnboardingSteps, selectIsStepApplicable, type OnboardingStep } from '../onboarding-steps';
 
-interface Onboarding {
+export interface Onboarding {
   step: OnboardingStep;
   stepIndex: number;
   stepCount: number;
@@ -18,42 +15,50 @@ interface Onboarding {
   isRequesting: boolean;
   /** Shows the step's system prompt, then moves on whatever the answer. After the last step, opens Listen. */
   completeStep(): Promise<void>;
+  answerMonitoringStep(shouldListen: boolean): Promise<void>;
   showPreviousStep(): void;
-}
-
-function isStepPossible(step: OnboardingStep | undefined): AppThunk<boolean> {
-  return (_dispatch, getState) =>
-    step === 'voice'
-      ? !selectIsPermissionDenied(getState(), 'microphone')
-      : step !== undefined;
 }
 
 export function useOnboarding(): Onboarding {
   const dispatch = useAppDispatch();
-  const permissions = useAppSelector(state => state.permissions);
+  const store = useStore<RootState>();
   // Fixed at the start, so that an answer does not shift the steps.
-  const [steps] = useState(() => listOnboardingSteps(permissions));
-  const [stepIndex, setStepIndex] = useState(0);
+  const [steps] = useState(() => listOnboardingSteps(store.getState().permissions));
+  const [visitedSteps, setVisitedSteps] = useState([steps[0]]);
   const [isRequesting, setIsRequesting] = useState(false);
-  const step = steps[stepIndex];
+  const step = visitedSteps[visitedSteps.length - 1];
+
+  function selectRemainingSteps(state: RootState): OnboardingStep[] {
+    return steps.slice(steps.indexOf(step) + 1).filter(candidate => selectIsStepApplicable(state, candidate));
+  }
+
+  async function advanceAfter(request: Promise<unknown> | null): Promise<void> {
+    if (request !== null) {
+      setIsRequesting(true);
+      await request;
+      setIsRequesting(false);
+    }
+    const nextStep = selectRemainingSteps(store.getState()).at(0);
+    if (nextStep === undefined) {
+      dispatch(preferencesChanged({ onboardingDone: true }));
+    } else {
+      setVisitedSteps([...visitedSteps, nextStep]);
+    }
+  }
 
   return {
     step,
-    stepIndex,
-    stepCount: steps.length,
+    stepIndex: visitedSteps.length - 1,
+    stepCount: visitedSteps.length + useAppSelector(state => selectRemainingSteps(state).length),
     isRequesting,
-    async completeStep() {
-      if (isPermissionStep(step)) {
-        setIsRequesting(true);
-        await dispatch(ensurePermission(step));
-        setIsRequesting(false);
+    completeStep: () => advanceAfter(isPermissionStep(step) ? dispatch(ensurePermission(step)) : null),
+    answerMonitoringStep(shouldListen) {
+      if (!shouldListen) {
+        // The user may have come back to change an earlier answer.
+        dispatch(disableAlerts());
       }
-      if (dispatch(isStepPossible(steps.at(stepIndex + 1)))) {
-        setStepIndex(stepIndex + 1);
-      } else {
-        dispatch(preferencesChanged({ onboardingDone: true }));
-      }
+      return advanceAfter(shouldListen ? dispatch(enableAlerts()) : null);
     },
-    showPreviousStep: () => setStepIndex(Math.max(0, stepIndex - 1)),
+    showPreviousStep: () => setVisitedSteps(visitedSteps.slice(0, Math.max(1, visitedSteps.length - 1))),
   };
 }

@@ -1,5 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Bell from 'lucide-react-native/icons/bell';
+import Ear from 'lucide-react-native/icons/ear';
+import Languages from 'lucide-react-native/icons/languages';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
@@ -8,7 +10,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { BrandMark } from '../../../components/BrandMark';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
+import { Icon, type IconComponent } from '../../../components/Icon';
 import { GlowingIcon, SampleBubble, Waveform } from './shapes';
 
 const SPEECH_HEIGHTS_PT = [
@@ -33,13 +35,13 @@ function SpeechToCaption({
   );
 }
 
-export function MicrophoneIllustration(): ReactElement {
+function ListeningIcon({ icon }: { icon: IconComponent }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
       <View className="flex-row items-center justify-between">
         <Waveform heightsPt={[14, 32, 60, 40, 72]} />
-        <GlowingIcon icon={Mic} />
+        <GlowingIcon icon={icon} />
         <Waveform heightsPt={[72, 40, 60, 32, 14]} />
       </View>
       <Card className="mt-4 flex-row items-center gap-2 self-center p-4">
@@ -50,6 +52,18 @@ export function MicrophoneIllustration(): ReactElement {
       </Card>
     </>
   );
+}
+
+export function MicrophoneIllustration(): ReactElement {
+  return <ListeningIcon icon={Mic} />;
+}
+
+export function MonitoringIllustration(): ReactElement {
+  return <ListeningIcon icon={Ear} />;
+}
+
+export function LanguageIllustration(): ReactElement {
+  return <GlowingIcon icon={Languages} />;
 }
 
 export function SpeechRecognitionIllustration(): ReactElement {
