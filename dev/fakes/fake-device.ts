@@ -26,9 +26,11 @@ export class FakeDeviceInfo implements DeviceInfo {
   }
 
   getLanguageName(tag: string): string {
- const names = new Intl.DisplayNames(this.languageTags, { type: 'language' });
- return names.of(tag.split('-')[0]) ?? tag;
- }
+    const names = new Intl.DisplayNames(this.languageTags, {
+      type: 'language',
+    });
+    return names.of(tag.split('-')[0]) ?? tag;
+  }
 
   uses24HourClock(): boolean {
     return this.languageTags[0] !== 'en-US';

@@ -22,10 +22,12 @@ async function advanceToStep(
 }
 
 async function advanceToLanguage(page: Page, texts: Texts): Promise<void> {
- await advanceToStep(page, texts, 'microphone');
- await getButton(page, texts.onboarding.continue).click();
- await page.getByRole('heading', { name: texts.onboarding.steps.notifications.title }).waitFor();
- await getButton(page, texts.onboarding.continue).click();
+  await advanceToStep(page, texts, 'microphone');
+  await getButton(page, texts.onboarding.continue).click();
+  await page
+    .getByRole('heading', { name: texts.onboarding.steps.notifications.title })
+    .waitFor();
+  await getButton(page, texts.onboarding.continue).click();
 }
 
 function createOnboardingState(stepName: StepName): ScreenState {
@@ -43,7 +45,10 @@ export const onboardingStates: ScreenStates = {
   'onboarding-microphone': createOnboardingState('microphone'),
   'onboarding-speech-recognition': createOnboardingState('speechRecognition'),
   'onboarding-notifications': createOnboardingState('notifications'),
-  'onboarding-language': { scenario: 'onboarding-language-missing', navigate: advanceToLanguage },
+  'onboarding-language': {
+    scenario: 'onboarding-language-missing',
+    navigate: advanceToLanguage,
+  },
   'onboarding-language-ready': {
     scenario: 'onboarding-language-missing',
     async navigate(page, texts) {
@@ -52,7 +57,10 @@ export const onboardingStates: ScreenStates = {
       await page.getByText(texts.onboarding.languageReady.title).waitFor();
     },
   },
-  'onboarding-no-recognizer': { scenario: 'onboarding-no-recognizer', navigate: advanceToLanguage },
+  'onboarding-no-recognizer': {
+    scenario: 'onboarding-no-recognizer',
+    navigate: advanceToLanguage,
+  },
   'onboarding-monitoring': createOnboardingState('monitoring'),
   'onboarding-voice': createOnboardingState('voice'),
   'onboarding-denied': {

@@ -14,7 +14,10 @@ import {
   chooseLanguage,
   downloadLanguage,
 } from '../../features/captions/languages/language-thunks';
-import { downloadRequested, selectRecognitionLanguage } from '../../features/captions/languages/languages-slice';
+import {
+  downloadRequested,
+  selectRecognitionLanguage,
+} from '../../features/captions/languages/languages-slice';
 import { useServices } from '../../store/services-context';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { InstallStepsDialog } from './InstallStepsDialog';
@@ -82,7 +85,10 @@ function InstallStepsRow({ language }: LanguageProps): ReactElement {
         label={language.displayName}
         description={t('languages.showSteps')}
         trailingIcon={Info}
-        onPress={() => { dispatch(downloadRequested(language.tag)); setAreStepsShown(true); }}
+        onPress={() => {
+          dispatch(downloadRequested(language.tag));
+          setAreStepsShown(true);
+        }}
       />
       {areStepsShown && (
         <InstallStepsDialog

@@ -10,9 +10,7 @@ import { LoadingState } from '../../components/StateMessage';
 import { TextField } from '../../components/TextField';
 import { groupLanguages } from '../../features/captions/languages/language-groups';
 import { refreshLanguages } from '../../features/captions/languages/language-thunks';
-import {
-  selectRecognitionLanguage,
-} from '../../features/captions/languages/languages-slice';
+import { selectRecognitionLanguage } from '../../features/captions/languages/languages-slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { LanguageRow } from './LanguageRow';
 
@@ -72,7 +70,11 @@ function EmptyLanguageList(): ReactElement {
   return (
     <>
       <AppText color="textMuted" className="px-2">
-        {t(loadStatus === 'failed' ? 'languages.loadFailed' : 'languages.notice.noRecognizer')}
+        {t(
+          loadStatus === 'failed'
+            ? 'languages.loadFailed'
+            : 'languages.notice.noRecognizer',
+        )}
       </AppText>
       <Button
         label={t('common.tryAgain')}

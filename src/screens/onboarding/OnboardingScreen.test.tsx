@@ -9,8 +9,13 @@ async function pressButton(app: TestApp, name: string) {
 }
 
 /** Every permission is granted, as after Delete all data. */
-async function completeFeatureCards(beforeLaunch?: TestAppOptions['beforeLaunch']) {
-  const app = await renderTestApp({ preferences: { onboardingDone: false }, beforeLaunch });
+async function completeFeatureCards(
+  beforeLaunch?: TestAppOptions['beforeLaunch'],
+) {
+  const app = await renderTestApp({
+    preferences: { onboardingDone: false },
+    beforeLaunch,
+  });
   await pressButton(app, 'Next');
   await pressButton(app, 'Next');
   await pressButton(app, 'Next');
@@ -26,9 +31,7 @@ it('leaves out the permissions that are already granted', async () => {
 it('announces each new step to a screen reader', async () => {
   const { screenReader } = await completeFeatureCards();
 
-  expect(screenReader.announcements.at(-1)).toMatch(
-    /^Turn on sound alerts\?/,
-  );
+  expect(screenReader.announcements.at(-1)).toMatch(/^Turn on sound alerts\?/);
 });
 
 it('fills half of the ring after 2 s of speech', async () => {
@@ -50,7 +53,9 @@ it('turns alerts on when the user accepts', async () => {
 });
 
 it("downloads the phone's language when it is missing", async () => {
-  const app = await completeFeatureCards(({ speechRecognizer }) => speechRecognizer.languageStatuses.set('en-US', 'notInstalled'));
+  const app = await completeFeatureCards(({ speechRecognizer }) =>
+    speechRecognizer.languageStatuses.set('en-US', 'notInstalled'),
+  );
 
   await pressButton(app, 'Download');
   await act(() => app.clock.advanceMsAsync(10_000));
@@ -59,7 +64,9 @@ it("downloads the phone's language when it is missing", async () => {
 });
 
 it('says that Boost and Alerts work on a phone without a recognizer', async () => {
-  await completeFeatureCards(({ speechRecognizer }) => (speechRecognizer.getLanguages = async () => []));
+  await completeFeatureCards(
+    ({ speechRecognizer }) => (speechRecognizer.getLanguages = async () => []),
+  );
 
   expect(screen.getByText(/Boost and Alerts still work/)).toBeOnTheScreen();
 });

@@ -8,7 +8,10 @@ import { useAppSelector } from '../../store/hooks';
 import { useServices } from '../../store/services-context';
 import { CalibrationFlow } from '../calibration/CalibrationFlow';
 import { LanguageSheet } from '../languages/LanguageSheet';
-import { useLanguageNotice, type LanguageNotice } from '../languages/use-language-notice';
+import {
+  useLanguageNotice,
+  type LanguageNotice,
+} from '../languages/use-language-notice';
 import { OnboardingHeader } from './components/OnboardingHeader';
 import { StepButtons } from './components/StepButtons';
 import { StepContent } from './components/StepContent';
@@ -19,7 +22,10 @@ function useLanguageTexts(openLanguages: () => void): LanguageNotice {
   const notice = useLanguageNotice(openLanguages);
   const { displayName, status } = useAppSelector(selectRecognitionLanguage);
   return status === 'installed'
-    ? { title: t('onboarding.languageReady.title'), body: t('onboarding.languageReady.body', { language: displayName }) }
+    ? {
+        title: t('onboarding.languageReady.title'),
+        body: t('onboarding.languageReady.body', { language: displayName }),
+      }
     : notice;
 }
 
@@ -28,11 +34,15 @@ export function OnboardingScreen(): ReactElement {
   const { screenReader } = useServices();
   const { isShort } = useViewport();
   const onboarding = useOnboarding();
-  const { step, stepIndex, stepCount, completeStep, showPreviousStep } = onboarding;
+  const { step, stepIndex, stepCount, completeStep, showPreviousStep } =
+    onboarding;
   const [isCalibrating, setIsCalibrating] = useState(false);
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
   const languageTexts = useLanguageTexts(() => setIsChoosingLanguage(true));
-  const { title, body } = step === 'language' ? languageTexts : t(`onboarding.steps.${step}`, { returnObjects: true });
+  const { title, body } =
+    step === 'language'
+      ? languageTexts
+      : t(`onboarding.steps.${step}`, { returnObjects: true });
 
   // A screen reader's focus stays on the button, so it would not reach the new step.
   useEffect(() => {
@@ -63,7 +73,15 @@ export function OnboardingScreen(): ReactElement {
           isShort ? 'max-w-content flex-row justify-center' : 'max-w-md',
         )}
       >
-<StepButtons onboarding={onboarding} languageRemedy={languageTexts.remedy} onCalibrate={() => setIsCalibrating(true)} /></View>
-{isChoosingLanguage && <LanguageSheet onClose={() => setIsChoosingLanguage(false)} />}</>
+        <StepButtons
+          onboarding={onboarding}
+          languageRemedy={languageTexts.remedy}
+          onCalibrate={() => setIsCalibrating(true)}
+        />
+      </View>
+      {isChoosingLanguage && (
+        <LanguageSheet onClose={() => setIsChoosingLanguage(false)} />
+      )}
+    </>
   );
 }

@@ -15,8 +15,13 @@ const MAX_RECENT_LANGUAGE_COUNT = 4;
 function readDeviceLanguage(): AppThunk {
   return (dispatch, getState, { deviceInfo }) => {
     const [deviceLanguageTag = 'en-US'] = deviceInfo.getLanguageTags();
-    const tags = [deviceLanguageTag, getState().preferences.language ?? deviceLanguageTag];
-    const fallbackNames = Object.fromEntries(tags.map(tag => [tag, deviceInfo.getLanguageName(tag)]));
+    const tags = [
+      deviceLanguageTag,
+      getState().preferences.language ?? deviceLanguageTag,
+    ];
+    const fallbackNames = Object.fromEntries(
+      tags.map(tag => [tag, deviceInfo.getLanguageName(tag)]),
+    );
     dispatch(deviceLanguageRead({ deviceLanguageTag, fallbackNames }));
   };
 }

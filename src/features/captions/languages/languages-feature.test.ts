@@ -1,7 +1,10 @@
 import { launchTestApp, type TestApp } from '../../../../test/launch-test-app';
 import { startCaptions, stopCaptions } from '../caption-thunks';
 import { chooseLanguage, downloadLanguage } from './language-thunks';
-import { selectLanguageAvailability, selectRecognitionLanguage } from './languages-slice';
+import {
+  selectLanguageAvailability,
+  selectRecognitionLanguage,
+} from './languages-slice';
 
 const DOWNLOAD_TIMEOUT_MS = 10_000;
 
@@ -21,7 +24,10 @@ describe('a downloaded language', () => {
 
     await app.clock.advanceMsAsync(DOWNLOAD_TIMEOUT_MS);
 
-    expect(getLanguage(app)).toMatchObject({ tag: 'fr-FR', status: 'installed' });
+    expect(getLanguage(app)).toMatchObject({
+      tag: 'fr-FR',
+      status: 'installed',
+    });
   });
 
   it('does not replace a language that the user chose meanwhile', async () => {
@@ -58,7 +64,8 @@ describe('a downloaded language', () => {
 
 it('reports a phone without an on-device recognizer', async () => {
   const { store } = await launchTestApp({
-    beforeLaunch: ({ speechRecognizer }) => (speechRecognizer.getLanguages = async () => []),
+    beforeLaunch: ({ speechRecognizer }) =>
+      (speechRecognizer.getLanguages = async () => []),
   });
 
   expect(selectLanguageAvailability(store.getState())).toBe('noRecognizer');

@@ -32,7 +32,14 @@ const languagesSlice = createSlice({
   name: 'languages',
   initialState,
   reducers: {
-    deviceLanguageRead(state, { payload }: PayloadAction<Pick<LanguagesState, 'deviceLanguageTag' | 'fallbackNames'>>) {
+    deviceLanguageRead(
+      state,
+      {
+        payload,
+      }: PayloadAction<
+        Pick<LanguagesState, 'deviceLanguageTag' | 'fallbackNames'>
+      >,
+    ) {
       Object.assign(state, payload);
     },
     languagesLoaded(state, { payload }: PayloadAction<RecognitionLanguage[]>) {
@@ -47,8 +54,8 @@ const languagesSlice = createSlice({
       state.failedDownloadTag = null;
     },
     languageChosen(state) {
- state.requestedDownloadTag = null;
- },
+      state.requestedDownloadTag = null;
+    },
     downloadFailed(state, { payload }: PayloadAction<string>) {
       state.requestedDownloadTag = null;
       state.failedDownloadTag = payload;
@@ -97,20 +104,34 @@ export const selectRecognitionLanguage = createSelector(
   },
 );
 
-export function selectRequestedLanguage(state: RootState): RecognitionLanguage | undefined {
-  return selectLanguages(state).find(({ tag }) => tag === state.languages.requestedDownloadTag);
+export function selectRequestedLanguage(
+  state: RootState,
+): RecognitionLanguage | undefined {
+  return selectLanguages(state).find(
+    ({ tag }) => tag === state.languages.requestedDownloadTag,
+  );
 }
 
 /** Includes a requested download that the system does not list as started yet. */
 export function selectIsDownloadPending(state: RootState): boolean {
-  return selectRequestedLanguage(state)?.status === 'notInstalled' || selectLanguages(state).some(({ status }) => status === 'downloading');
+  return (
+    selectRequestedLanguage(state)?.status === 'notInstalled' ||
+    selectLanguages(state).some(({ status }) => status === 'downloading')
+  );
 }
 
 /** `unsupported`: the recognizer has no such language. `unknown`: its list could not be read. */
-export type LanguageAvailability = RecognitionLanguage['status'] | 'loading' | 'unknown' | 'noRecognizer' | 'unsupported';
+export type LanguageAvailability =
+  | RecognitionLanguage['status']
+  | 'loading'
+  | 'unknown'
+  | 'noRecognizer'
+  | 'unsupported';
 
 /** Whether this phone can caption the recognition language, and if not, why. */
-export function selectLanguageAvailability(state: RootState): LanguageAvailability {
+export function selectLanguageAvailability(
+  state: RootState,
+): LanguageAvailability {
   const { loadStatus, languages } = state.languages;
   const language = selectRecognitionLanguage(state);
   if (languages.includes(language)) {

@@ -23,18 +23,24 @@ export const languages: Translation<'languages'> = {
   },
   noMatch: 'Keine Sprache passt. Versuchen Sie eine andere Schreibweise.',
   notice: {
- "unavailableTitle": "Diese Sprache ist auf diesem Gerät nicht offline verfügbar",
- "notInstalled": "Installieren Sie {{language}} oder wählen Sie eine andere Sprache.",
- "downloadFailed": "{{language}} wird nicht geladen. Prüfen Sie Ihre Verbindung zum Internet.",
- "unsupported": "Dieses Telefon erkennt {{language}} nicht offline. Wählen Sie eine andere Sprache.",
- "refused": "Das Telefon konnte {{language}} gerade nicht starten. Versuchen Sie es erneut oder wählen Sie eine andere Sprache.",
- "downloadingTitle": "{{language}} wird geladen",
- "downloading": "Bleiben Sie online. Danach können Sie sofort mitlesen.",
- "noRecognizerTitle": "Keine Untertitel auf diesem Telefon",
- "noRecognizer": "Es erkennt Sprache nicht offline. Ein Update des Systems kann das ändern. Boost und Signale gehen trotzdem.",
- "download": "Laden",
- "installOrChange": "Laden oder ändern",
- "change": "Sprache ändern"
-},
+    unavailableTitle:
+      'Diese Sprache ist auf diesem Gerät nicht offline verfügbar',
+    notInstalled:
+      'Installieren Sie {{language}} oder wählen Sie eine andere Sprache.',
+    downloadFailed:
+      '{{language}} wird nicht geladen. Prüfen Sie Ihre Verbindung zum Internet.',
+    unsupported:
+      'Dieses Telefon erkennt {{language}} nicht offline. Wählen Sie eine andere Sprache.',
+    refused:
+      'Das Telefon konnte {{language}} gerade nicht starten. Versuchen Sie es erneut oder wählen Sie eine andere Sprache.',
+    downloadingTitle: '{{language}} wird geladen',
+    downloading: 'Bleiben Sie online. Danach können Sie sofort mitlesen.',
+    noRecognizerTitle: 'Keine Untertitel auf diesem Telefon',
+    noRecognizer:
+      'Es erkennt Sprache nicht offline. Ein Update des Systems kann das ändern. Boost und Signale gehen trotzdem.',
+    download: 'Laden',
+    installOrChange: 'Laden oder ändern',
+    change: 'Sprache ändern',
+  },
   loadFailed: 'Die Sprachen des Telefons konnten nicht gelesen werden.',
 };

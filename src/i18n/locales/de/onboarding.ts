@@ -30,14 +30,18 @@ export const onboarding: Translation<'onboarding'> = {
       body: 'Mitteilungen melden Geräusche, auch wenn Saylight nicht zu sehen ist. Erlauben Sie sie, wenn Ihr Telefon fragt.',
     },
     monitoring: {
- title: 'Signale einschalten?', body: 'Das Mikrofon bleibt dann an, auch im Hintergrund und bei gesperrtem Telefon. Nichts wird aufgenommen.' },
+      title: 'Signale einschalten?',
+      body: 'Das Mikrofon bleibt dann an, auch im Hintergrund und bei gesperrtem Telefon. Nichts wird aufgenommen.',
+    },
     voice: {
       title: 'Saylight lernt Ihre Stimme',
       body: 'Lesen Sie drei kurze Sätze vor, dann werden Ihre eigenen Worte markiert.',
     },
   },
   languageReady: {
- title: 'Bereit zum Mitlesen', body: 'Saylight erkennt jetzt {{language}}, auch ohne Internet.' },
+    title: 'Bereit zum Mitlesen',
+    body: 'Saylight erkennt jetzt {{language}}, auch ohne Internet.',
+  },
   enableAlerts: 'Einschalten',
   granted: 'Erlaubt',
   denied:

@@ -20,18 +20,23 @@ export const languages = {
   },
   noMatch: 'No language matches. Try another spelling.',
   notice: {
- "unavailableTitle": "This language isn't available offline on this device",
- "notInstalled": "Install {{language}}, or choose another language.",
- "downloadFailed": "The download of {{language}} didn’t start. Check your internet connection.",
- "unsupported": "This phone has no offline captions for {{language}}. Choose another language.",
- "refused": "The phone couldn’t start {{language}} just now. Try again, or choose another language.",
- "downloadingTitle": "Downloading {{language}}",
- "downloading": "Stay connected to the internet. Captions work as soon as it has finished.",
- "noRecognizerTitle": "This phone can’t make captions",
- "noRecognizer": "It has no offline speech recognition. A system update may add it. Boost and Alerts still work.",
- "download": "Download",
- "installOrChange": "Install or change",
- "change": "Change language"
-},
+    unavailableTitle: "This language isn't available offline on this device",
+    notInstalled: 'Install {{language}}, or choose another language.',
+    downloadFailed:
+      'The download of {{language}} didn’t start. Check your internet connection.',
+    unsupported:
+      'This phone has no offline captions for {{language}}. Choose another language.',
+    refused:
+      'The phone couldn’t start {{language}} just now. Try again, or choose another language.',
+    downloadingTitle: 'Downloading {{language}}',
+    downloading:
+      'Stay connected to the internet. Captions work as soon as it has finished.',
+    noRecognizerTitle: 'This phone can’t make captions',
+    noRecognizer:
+      'It has no offline speech recognition. A system update may add it. Boost and Alerts still work.',
+    download: 'Download',
+    installOrChange: 'Install or change',
+    change: 'Change language',
+  },
   loadFailed: 'The phone’s languages couldn’t be read.',
 } as const;

@@ -28,14 +28,18 @@ export const onboarding = {
       body: 'Notifications tell you about sounds while Saylight is not on the screen. When your phone asks, allow them.',
     },
     monitoring: {
- title: 'Turn on sound alerts?', body: 'The microphone then stays on, also in the background and while your phone is locked. Nothing is recorded.' },
+      title: 'Turn on sound alerts?',
+      body: 'The microphone then stays on, also in the background and while your phone is locked. Nothing is recorded.',
+    },
     voice: {
       title: 'Teach Saylight your voice',
       body: 'Read three short sentences, and your own words are marked “You”.',
     },
   },
   languageReady: {
- title: 'Captions are ready', body: 'Saylight will caption {{language}}, also without internet.' },
+    title: 'Captions are ready',
+    body: 'Saylight will caption {{language}}, also without internet.',
+  },
   enableAlerts: 'Turn on alerts',
   granted: 'Allowed',
   denied: 'Not allowed. You can change this later in your phone’s settings.',

@@ -16,19 +16,34 @@ interface StepButtonsProps {
   onCalibrate(): void;
 }
 
-export function StepButtons({ onboarding, languageRemedy, onCalibrate }: StepButtonsProps): ReactElement {
+export function StepButtons({
+  onboarding,
+  languageRemedy,
+  onCalibrate,
+}: StepButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { step, isRequesting, completeStep, answerMonitoringStep } = onboarding;
-  const continueAction = { label: t('onboarding.continue'), onPress: completeStep };
+  const continueAction = {
+    label: t('onboarding.continue'),
+    onPress: completeStep,
+  };
 
   function listActions(): StepAction[] {
     switch (step) {
       case 'language':
-        return languageRemedy ? [languageRemedy, continueAction] : [continueAction];
+        return languageRemedy
+          ? [languageRemedy, continueAction]
+          : [continueAction];
       case 'monitoring':
         return [
-          { label: t('onboarding.enableAlerts'), onPress: () => answerMonitoringStep(true) },
-          { label: t('onboarding.skip'), onPress: () => answerMonitoringStep(false) },
+          {
+            label: t('onboarding.enableAlerts'),
+            onPress: () => answerMonitoringStep(true),
+          },
+          {
+            label: t('onboarding.skip'),
+            onPress: () => answerMonitoringStep(false),
+          },
         ];
       case 'voice':
         return [
@@ -36,14 +51,25 @@ export function StepButtons({ onboarding, languageRemedy, onCalibrate }: StepBut
           { label: t('onboarding.skip'), onPress: completeStep },
         ];
       default:
-        return [isPermissionStep(step) ? continueAction : { label: t('onboarding.next'), onPress: completeStep }];
+        return [
+          isPermissionStep(step)
+            ? continueAction
+            : { label: t('onboarding.next'), onPress: completeStep },
+        ];
     }
   }
 
   return (
     <>
       {listActions().map((action, index) => (
-        <Button key={index} {...action} actionKey={`${step} ${action.label}`} variant={index === 0 ? 'primary' : 'secondary'} className="grow" disabled={isRequesting} />
+        <Button
+          key={index}
+          {...action}
+          actionKey={`${step} ${action.label}`}
+          variant={index === 0 ? 'primary' : 'secondary'}
+          className="grow"
+          disabled={isRequesting}
+        />
       ))}
     </>
   );

@@ -60,12 +60,16 @@ function PermissionAnswer({
 }
 
 interface StepContentProps {
- step: OnboardingStep;
- title: string;
- body: string;
+  step: OnboardingStep;
+  title: string;
+  body: string;
 }
 
-export function StepContent({ step, title, body }: StepContentProps): ReactElement {
+export function StepContent({
+  step,
+  title,
+  body,
+}: StepContentProps): ReactElement {
   const { isShort, isNarrow } = useViewport();
   const Illustration = ILLUSTRATIONS[step];
   return (
