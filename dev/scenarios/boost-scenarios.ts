@@ -21,21 +21,21 @@ async function startWithSpeech({ store, services }: Preview): Promise<void> {
   await store.dispatch(startBoost());
 }
 
-/** Boost was on with wired headphones, until `endBoost`. */
-function createStoppedScenario(
-  endBoost: (services: FakeServices) => void,
+/** Boost is on with wired headphones when `causeEvent` runs. */
+function createEventScenario(
+  causeEvent: (services: FakeServices) => void,
 ): Scenario {
   return {
     beforeLaunch: connectWiredHeadphones,
     async afterLaunch(preview) {
       await startWithSpeech(preview);
-      endBoost(preview.services);
+      causeEvent(preview.services);
     },
   };
 }
 
-const BLUETOOTH_SETTINGS: BoostSettings = {
-  gainDb: 24,
+const BLUETOOTH_SETTINGS: Partial<BoostSettings> = {
+  gainDb: 30,
   balance: -0.4,
   noiseReduction: true,
   confirmedDevices: [FAKE_ROUTES.bluetoothA2dp, FAKE_ROUTES.bluetoothLe],
@@ -68,13 +68,32 @@ export const boostScenarios: Scenarios = {
     },
     afterLaunch: startWithSpeech,
   },
-  'boost-disconnected': createStoppedScenario(({ boostOutput }) =>
+  'boost-loudspeaker': {
+    async beforeLaunch({ boostOutput, keyValueStore }) {
+      const car = { ...FAKE_ROUTES.bluetoothA2dp, name: 'Car' };
+      boostOutput.changeRoute(car);
+      await keyValueStore.setItem(
+        STORED_BOOST_SETTINGS.key,
+        JSON.stringify({ loudspeakers: [car] }),
+      );
+    },
+  },
+  'boost-howl': createEventScenario(({ boostOutput }) =>
+    boostOutput.simulateHowl(),
+  ),
+  'boost-muted': createEventScenario(({ boostOutput }) => {
+    boostOutput.volume = 0;
+  }),
+  'boost-output-changed': createEventScenario(({ boostOutput }) =>
+    boostOutput.changeRoute(FAKE_ROUTES.hearingAid),
+  ),
+  'boost-disconnected': createEventScenario(({ boostOutput }) =>
     boostOutput.changeRoute(FAKE_ROUTES.speaker),
   ),
-  'boost-interrupted': createStoppedScenario(({ audioCapture }) =>
+  'boost-interrupted': createEventScenario(({ audioCapture }) =>
     audioCapture.interruptCapture(),
   ),
-  'boost-failed': createStoppedScenario(({ audioCapture }) =>
+  'boost-failed': createEventScenario(({ audioCapture }) =>
     audioCapture.failCapture(),
   ),
   'boost-start-failed': {

@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useViewport } from '../components/use-viewport';
+import { TuningScreen } from '../screens/boost/tuning/TuningScreen';
 import { CalibrationScreen } from '../screens/calibration/CalibrationScreen';
 import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
 import { KeywordsScreen } from '../screens/keywords/KeywordsScreen';
@@ -67,6 +68,7 @@ export function RootNavigator(): ReactElement {
             />
             <Stack.Screen name="Calibration" component={CalibrationScreen} />
             <Stack.Screen name="Keywords" component={KeywordsScreen} />
+            <Stack.Screen name="Tuning" component={TuningScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
             <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
             <Stack.Screen

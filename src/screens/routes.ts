@@ -15,6 +15,7 @@ export type RootRoutes = {
   SessionDetail: { sessionId: string; segmentId?: string; query?: string };
   Calibration: undefined;
   Keywords: undefined;
+  Tuning: undefined;
   Licenses: undefined;
   Diagnostics: undefined;
   PrivacyPolicy: undefined;

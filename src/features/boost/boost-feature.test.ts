@@ -1,43 +1,29 @@
 import { DEFAULT_BOOST_PARAMETERS } from '../../audio/boost/boost-parameters';
 import { FAKE_ROUTES } from '../../../dev/fakes/fake-boost-output';
 import {
-  launchTestApp,
-  type TestApp,
-  type TestAppOptions,
-} from '../../../test/launch-test-app';
+  launchOnRoute,
+  launchWithBoostOn,
+} from '../../../test/helpers/boost-harness';
+import { launchTestApp, type TestApp } from '../../../test/launch-test-app';
 import { relaunchStarted } from '../../store/app-slice';
 import { launchApp } from '../../app/launch-app';
 import { boostFeature } from './boost-feature';
 import {
   balanceChanged,
   confirmationDeclined,
-  deviceForgotten,
+  confirmationDismissed,
   gainChanged,
   noiseReductionChanged,
 } from './boost-slice';
 import {
   confirmDeviceAndStart,
+  forgetDevice,
   startBoost,
   stopBoost,
   toggleBoost,
 } from './boost-thunks';
 
 const { speaker, wiredHeadphones, bluetoothA2dp } = FAKE_ROUTES;
-
-function launchOnRoute(route = wiredHeadphones, options: TestAppOptions = {}) {
-  return launchTestApp({
-    ...options,
-    beforeLaunch: ({ boostOutput }) => boostOutput.changeRoute(route),
-  });
-}
-
-async function launchWithBoostOn(route = wiredHeadphones) {
-  const app = await launchOnRoute(route);
-  await app.store.dispatch(startBoost());
-  await app.store.dispatch(confirmDeviceAndStart());
-  expect(app.boostOutput.isGateOpen).toBe(true);
-  return app;
-}
 
 function getBoostState({ store }: TestApp) {
   return store.getState().boost;
@@ -108,14 +94,40 @@ describe('routes', () => {
 });
 
 describe('device confirmation', () => {
-  it('remembers nothing when the user declines', async () => {
+  it('neither asks nor starts after a relaunch on a device declared a loudspeaker', async () => {
+    const { store, storage, settlePromises } = await launchOnRoute(
+      bluetoothA2dp,
+    );
+    await store.dispatch(startBoost());
+    store.dispatch(confirmationDeclined());
+    await settlePromises();
+    const app = await launchOnRoute(bluetoothA2dp, { storage });
+
+    await app.store.dispatch(startBoost());
+
+    expect(getBoostState(app).isConfirmingDevice).toBe(false);
+    await expectBoostOff(app);
+  });
+
+  it('asks again about a loudspeaker that was forgotten', async () => {
+    const app = await launchOnRoute(bluetoothA2dp);
+    await app.store.dispatch(startBoost());
+    app.store.dispatch(confirmationDeclined());
+
+    app.store.dispatch(forgetDevice(bluetoothA2dp.deviceId));
+    await app.store.dispatch(startBoost());
+
+    expect(getBoostState(app).isConfirmingDevice).toBe(true);
+  });
+
+  it('asks again after the question was closed unanswered', async () => {
     const app = await launchOnRoute(bluetoothA2dp);
     await app.store.dispatch(startBoost());
 
-    app.store.dispatch(confirmationDeclined());
+    app.store.dispatch(confirmationDismissed());
+    await app.store.dispatch(startBoost());
 
-    expect(getBoostState(app).settings.confirmedDevices).toEqual([]);
-    await expectBoostOff(app);
+    expect(getBoostState(app).isConfirmingDevice).toBe(true);
   });
 
   it('does not confirm a device that connected during the question', async () => {
@@ -132,7 +144,7 @@ describe('device confirmation', () => {
   it('stops when the device in use is forgotten', async () => {
     const app = await launchWithBoostOn(bluetoothA2dp);
 
-    app.store.dispatch(deviceForgotten(bluetoothA2dp.deviceId));
+    app.store.dispatch(forgetDevice(bluetoothA2dp.deviceId));
 
     await expectBoostOff(app);
   });
@@ -141,7 +153,7 @@ describe('device confirmation', () => {
     const app = await launchWithBoostOn(bluetoothA2dp);
     app.boostOutput.changeRoute(speaker);
 
-    app.store.dispatch(deviceForgotten(bluetoothA2dp.deviceId));
+    app.store.dispatch(forgetDevice(bluetoothA2dp.deviceId));
     app.boostOutput.changeRoute(bluetoothA2dp);
     await app.store.dispatch(startBoost());
 
@@ -248,6 +260,76 @@ describe('microphone permission', () => {
     app.boostOutput.changeRoute(FAKE_ROUTES.hearingAid);
 
     await expectBoostOff(app);
+  });
+});
+
+describe('settings of each device', () => {
+  const { hearingAid, bluetoothLe, usbHeadset } = FAKE_ROUTES;
+
+  it('restores the gain of a device when it reconnects', async () => {
+    const { store, boostOutput } = await launchOnRoute(wiredHeadphones);
+    store.dispatch(gainChanged(12));
+    boostOutput.changeRoute(usbHeadset);
+    store.dispatch(gainChanged(27));
+
+    boostOutput.changeRoute(wiredHeadphones);
+
+    expect(boostOutput.parameters?.gainDb).toBe(12);
+  });
+
+  it('does not apply the gain of one device to a new one', async () => {
+    const { store, boostOutput } = await launchOnRoute(wiredHeadphones);
+    store.dispatch(gainChanged(30));
+
+    boostOutput.changeRoute(usbHeadset);
+
+    expect(boostOutput.parameters?.gainDb).toBe(20);
+  });
+
+  it('starts a new device with the values that were set without headphones', async () => {
+    const { store, boostOutput } = await launchOnRoute(speaker);
+    store.dispatch(gainChanged(8));
+
+    boostOutput.changeRoute(usbHeadset);
+
+    expect(boostOutput.parameters?.gainDb).toBe(8);
+  });
+
+  it.each([speaker, wiredHeadphones, hearingAid])(
+    'uses the values of storage format 1 on the route $name',
+    async route => {
+      const controls = { gainDb: 7, balance: -0.4, noiseReduction: false };
+      const json = JSON.stringify({ ...controls, confirmedDevices: [] });
+      const app = await launchTestApp({
+        beforeLaunch: ({ keyValueStore }) =>
+          keyValueStore.setItem('boost', json),
+      });
+
+      app.boostOutput.changeRoute(route);
+
+      expect(app.boostOutput.parameters).toMatchObject(controls);
+    },
+  );
+
+  it.each([hearingAid, bluetoothLe])(
+    'starts the route kind $kind with the flat profile',
+    async route => {
+      const { boostOutput } = await launchOnRoute(route);
+
+      expect(boostOutput.parameters).toMatchObject({
+        leftProfile: 'flat',
+        rightProfile: 'flat',
+      });
+    },
+  );
+
+  it('returns a forgotten device to the starting point', async () => {
+    const { store, boostOutput } = await launchOnRoute(wiredHeadphones);
+    store.dispatch(gainChanged(30));
+
+    store.dispatch(forgetDevice(wiredHeadphones.deviceId));
+
+    expect(boostOutput.parameters?.gainDb).toBe(20);
   });
 });
 

@@ -3,18 +3,30 @@ export const boost = {
   route: {
     headphones: 'Connected: headphones',
     unconfirmed: 'Connected: new device',
-    notHeadphones: 'Connect headphones to start',
+    loudspeaker: 'Connected: speaker',
+  },
+  connect: {
+    title: 'Connect headphones to start',
+    notHeadphones: 'Earbuds and hearing aids work too.',
+    loudspeaker:
+      'You said that this device is a speaker. You can change that under Devices.',
   },
   status: { off: 'Off', starting: 'Starting', on: 'On' },
-  input: 'Input',
+  turnOff: 'Turn Boost off',
   inputLevel: 'Input level',
   gain: {
-    label: 'Gain',
+    label: 'Loudness',
     value: '{{gainDb}} dB',
-    decrease: 'Decrease gain',
-    increase: 'Increase gain',
+    decrease: 'Quieter',
+    increase: 'Louder',
     safetyNote:
-      'Loud sound can harm your hearing. Use the lowest gain that works.',
+      'Loud sound can harm your hearing. Use the lowest loudness that works.',
+  },
+  volume: {
+    mutedTitle: 'Your phone’s volume is at zero',
+    mutedBody: 'Turn it up slowly with the side buttons.',
+    raise:
+      'Still too quiet? Turn up your phone’s volume with the side buttons.',
   },
   balance: {
     label: 'Balance',
@@ -28,8 +40,8 @@ export const boost = {
   },
   noiseReduction: 'Noise reduction',
   noiseReductionDetail: 'Softens fans and traffic',
-  headphonesNote:
-    'Boost plays through headphones, earbuds or hearing aids, never the speaker.',
+  startingPointNote:
+    'Headphones that you have not adjusted yet start with these settings.',
   bluetoothNote:
     'Bluetooth adds a delay that can sound like an echo. Wired headphones avoid it.',
   microphoneDenied: 'Turn it on in your phone’s settings to use Boost.',
@@ -42,32 +54,71 @@ export const boost = {
   devices: {
     title: 'Devices',
     explanation:
-      'You confirmed that you wear these devices. If you forget one, Boost asks again.',
+      'Boost remembers each device and its settings. If you forget one, it starts afresh.',
+    loudspeaker: 'Speaker',
     unnamed: 'Unnamed device',
     connected: 'Connected',
     notConnected: 'Not connected',
     forget: 'Forget this device',
   },
-  stopped: {
-    disconnected: {
-      title: 'Boost turned off',
-      body: 'Your headphones were disconnected.',
+  stoppedTitle: 'Boost turned off',
+  startFailedTitle: 'Boost can’t start',
+  stopReasons: {
+    disconnected: 'Your headphones were disconnected.',
+    outputChanged: 'The sound moved to another device.',
+    interrupted: 'A call or another app is using the sound.',
+    microphoneFailed: 'The microphone isn’t working.',
+    outputFailed: 'The sound could not be played on your headphones.',
+    permissionRevoked: 'Microphone access was turned off.',
+  },
+  howl: {
+    title: 'Boost turned itself down',
+    body: 'It was whistling. Keep your phone away from your headphones.',
+    note: 'Turned down by {{reductionDb}} dB to stop the whistling.',
+  },
+  tuning: {
+    title: 'Tune for my ears',
+    duration: 'Takes two minutes',
+    tunedTitle: 'Tuned for my ears',
+    summary: 'Left: {{left}} · Right: {{right}}',
+    profiles: {
+      slope: 'balanced',
+      flat: 'natural',
+      midrange: 'crisper',
+      treble: 'brighter',
     },
-    interrupted: {
-      title: 'Boost turned off',
-      body: 'A call or another app interrupted it.',
+    progress: '{{number}} of {{total}}',
+    next: 'Next',
+    off: {
+      title: 'Put on your headphones',
+      body: 'You will compare a few sounds, one ear at a time. It finds what you prefer, and is not a hearing test.',
+      start: 'Turn on Boost',
     },
-    outputChanged: {
-      title: 'Boost turned off',
-      body: 'The sound moved to another device.',
+    loudness: {
+      title: 'Make the voice comfortable',
+      body: 'Ask someone to talk, or turn on the TV.',
     },
-    microphoneFailed: {
-      title: 'Boost turned off',
-      body: 'The microphone stopped working.',
+    ears: { left: 'Left ear', right: 'Right ear' },
+    comparison: {
+      title: 'Which sounds clearer?',
+      body: 'Keep the voice going. Tap each one and listen.',
+      option: 'Sound {{option}}',
+      hearSecond: 'Now hear 2',
+      choose: '{{option}} is clearer',
+      same: 'They sound the same',
     },
-    outputFailed: {
-      title: 'Boost turned off',
-      body: 'The sound could not be played on your headphones.',
+    playing: 'Playing',
+    tapToHear: 'Tap to hear',
+    balance: {
+      title: 'Move the voice to the middle',
+      body: 'It should seem equally loud in both ears.',
+    },
+    result: {
+      title: 'Keep the new sound?',
+      body: 'Tap each one to compare. It is saved for these headphones only.',
+      before: 'Before',
+      after: 'Tuned',
+      keep: 'Keep',
     },
   },
 } as const;

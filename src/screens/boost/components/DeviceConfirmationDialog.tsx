@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { confirmationDeclined } from '../../../features/boost/boost-slice';
-import { confirmDeviceAndStart } from '../../../features/boost/boost-thunks';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/overlay/Dialog';
+import {
+  confirmationDeclined,
+  confirmationDismissed,
+} from '../../../features/boost/boost-slice';
+import { confirmDeviceAndStart } from '../../../features/boost/boost-thunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 
 export function DeviceConfirmationDialog(): ReactElement | null {
@@ -16,17 +19,21 @@ export function DeviceConfirmationDialog(): ReactElement | null {
   if (!isOpen) {
     return null;
   }
-  const declineDevice = () => dispatch(confirmationDeclined());
   return (
-    <Dialog title={t('boost.confirmation.title')} onClose={declineDevice}>
-      <View className="rounded-card bg-control px-4 py-3">
-        <AppText variant="heading">
-          {name || t('boost.devices.unnamed')}
-        </AppText>
-      </View>
-      <AppText color="textMuted" className="mb-1">
-        {t('boost.confirmation.body')}
-      </AppText>
+    <Dialog
+      title={t('boost.confirmation.title')}
+      content={
+        <>
+          <View className="rounded-card bg-control px-4 py-3">
+            <AppText variant="heading">
+              {name || t('boost.devices.unnamed')}
+            </AppText>
+          </View>
+          <AppText color="textMuted">{t('boost.confirmation.body')}</AppText>
+        </>
+      }
+      onClose={() => dispatch(confirmationDismissed())}
+    >
       <Button
         label={t('boost.confirmation.confirm')}
         onPress={() => dispatch(confirmDeviceAndStart())}
@@ -34,7 +41,7 @@ export function DeviceConfirmationDialog(): ReactElement | null {
       <Button
         label={t('boost.confirmation.decline')}
         variant="secondary"
-        onPress={declineDevice}
+        onPress={() => dispatch(confirmationDeclined())}
       />
     </Dialog>
   );

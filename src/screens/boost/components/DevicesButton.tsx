@@ -1,9 +1,13 @@
 import Headphones from 'lucide-react-native/icons/headphones';
+import Speaker from 'lucide-react-native/icons/speaker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ConfirmedDevice } from '../../../features/boost/boost-settings';
-import { deviceForgotten } from '../../../features/boost/boost-slice';
+import {
+  selectKnownDevices,
+  type KnownDevice,
+} from '../../../features/boost/boost-selectors';
+import { forgetDevice } from '../../../features/boost/boost-thunks';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/overlay/Sheet';
@@ -11,25 +15,32 @@ import { ROW_CLASS_NAME, RowContent } from '../../../components/RowContent';
 import { Section } from '../../../components/Section';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 
-function DeviceRow({ deviceId, name }: ConfirmedDevice): ReactElement {
+function DeviceRow({
+  deviceId,
+  name,
+  isLoudspeaker,
+}: KnownDevice): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isConnected = useAppSelector(
     state => state.boost.route.deviceId === deviceId,
+  );
+  const connectionText = t(
+    isConnected ? 'boost.devices.connected' : 'boost.devices.notConnected',
   );
   const displayName = name || t('boost.devices.unnamed');
   return (
     <View className="py-1">
       <View className={ROW_CLASS_NAME}>
         <RowContent
-          icon={Headphones}
+          icon={isLoudspeaker ? Speaker : Headphones}
           accent={isConnected ? 'green' : 'gray'}
           label={displayName}
-          description={t(
-            isConnected
-              ? 'boost.devices.connected'
-              : 'boost.devices.notConnected',
-          )}
+          description={
+            isLoudspeaker
+              ? `${t('boost.devices.loudspeaker')} · ${connectionText}`
+              : connectionText
+          }
         />
       </View>
       <Button
@@ -38,13 +49,13 @@ function DeviceRow({ deviceId, name }: ConfirmedDevice): ReactElement {
         variant="secondary"
         isCompact
         className="mx-4 mb-3"
-        onPress={() => dispatch(deviceForgotten(deviceId))}
+        onPress={() => dispatch(forgetDevice(deviceId))}
       />
     </View>
   );
 }
 
-function DeviceList({ devices }: { devices: ConfirmedDevice[] }): ReactElement {
+function DeviceList({ devices }: { devices: KnownDevice[] }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -74,10 +85,8 @@ function DeviceList({ devices }: { devices: ConfirmedDevice[] }): ReactElement {
   );
 }
 
-/** Opens the confirmed devices. Forgetting the last one unmounts the button and its sheet. */
+/** Opens the known devices. Forgetting the last one unmounts the button and its sheet. */
 export function DevicesButton(): ReactElement | null {
-  const devices = useAppSelector(
-    state => state.boost.settings.confirmedDevices,
-  );
+  const devices = useAppSelector(selectKnownDevices);
   return devices.length > 0 ? <DeviceList devices={devices} /> : null;
 }

@@ -17,7 +17,7 @@ it('renders nothing again while the level changes', async () => {
     <Provider store={store}>
       <ServicesContext.Provider value={services}>
         <Profiler id="meter" onRender={onRender}>
-          <LevelMeter />
+          <LevelMeter variant="input" />
         </Profiler>
       </ServicesContext.Provider>
     </Provider>,

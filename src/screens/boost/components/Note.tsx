@@ -18,7 +18,7 @@ export function Note({
 }: NoteProps): ReactElement {
   const { isNarrow } = useViewport();
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-center gap-3 px-1">
       {!isNarrow && <Icon icon={icon} color={color} />}
       <AppText variant="secondary" color={color} className="flex-1">
         {text}

@@ -1,34 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Touchable } from '../../../components/Touchable';
-import { useOutline } from '../../../theme/use-outline';
 import { SliderTrack, type SliderRange } from './SliderTrack';
+import { StepButton, type StepControl } from './StepButton';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-interface StepControl {
-  label: string;
-  symbol: ReactElement;
-}
-
-interface StepButtonProps extends StepControl {
-  disabled: boolean;
-  onPress(): void;
-}
-
-function StepButton({ symbol, ...props }: StepButtonProps): ReactElement {
-  const outline = useOutline();
-  return (
-    <Touchable
-      className="items-center justify-center rounded-full bg-control"
-      style={outline}
-      {...props}
-    >
-      {symbol}
-    </Touchable>
-  );
-}
 
 interface SliderRowProps {
   label: string;

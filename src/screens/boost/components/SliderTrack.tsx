@@ -1,7 +1,13 @@
 import Slider from '@react-native-community/slider';
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import {
+  StyleSheet,
+  View,
+  type DimensionValue,
+  type GestureResponderEvent,
+} from 'react-native';
+import { useGuardedPress } from '../../../components/input-guard/use-guarded-press';
 import { useOutline } from '../../../theme/use-outline';
 
 const THUMB_DIAMETER_PT = 32;
@@ -40,11 +46,32 @@ export function SliderTrack({
   onDrag,
 }: SliderTrackProps): ReactElement {
   const outline = useOutline();
+  const { beginPress, endPress } = useGuardedPress({ isRepeatable: true });
+  const isTouchIgnoredRef = useRef(false);
+  const [gestureCount, setGestureCount] = useState(0);
+
+  /** Returns false, which leaves the touch to the native slider. */
+  function applyInputGuard(event: GestureResponderEvent): boolean {
+    beginPress(event);
+    isTouchIgnoredRef.current = !endPress();
+    return false;
+  }
+
+  function handleValueChange(newValue: number): void {
+    if (!isTouchIgnoredRef.current) {
+      onDrag(newValue);
+    }
+  }
+
   const convertToPercent = (distance: number): DimensionValue =>
     `${(100 * distance) / (maximum - minimum)}%`;
 
   return (
-    <View aria-hidden className="h-14 justify-center">
+    <View
+      aria-hidden
+      className="h-14 justify-center"
+      onStartShouldSetResponderCapture={applyInputGuard}
+    >
       <View
         className="absolute inset-x-0 h-2.5 rounded-full bg-control"
         style={outline}
@@ -66,12 +93,15 @@ export function SliderTrack({
         />
       </View>
       <Slider
+        // The native thumb stays where the finger left it, even if `value` did not follow.
+        key={gestureCount}
         style={styles.nativeSlider}
         minimumValue={minimum}
         maximumValue={maximum}
         step={step}
         value={value}
-        onValueChange={onDrag}
+        onValueChange={handleValueChange}
+        onSlidingComplete={() => setGestureCount(count => count + 1)}
         thumbSize={THUMB_DIAMETER_PT}
         thumbTintColor="transparent"
         minimumTrackTintColor="transparent"
