@@ -8,20 +8,17 @@ interface HighlightedTextProps {
   text: string;
   /** In any order; they may overlap. */
   ranges: TextRange[];
-  /** Swaps the highlight's colors, for text on the accent color. */
-  isOnPrimary?: boolean;
 }
 
-/** The content of an `AppText`, with `ranges` in bold on the accent color. */
+/** The content of an `AppText`, with `ranges` in bold on the highlight color. */
 export function HighlightedText({
   text,
   ranges,
-  isOnPrimary = false,
 }: HighlightedTextProps): ReactElement {
-  const { primary, onPrimary } = useTheme().palette;
+  const { highlight, onHighlight } = useTheme().palette;
   const highlightStyle = {
-    backgroundColor: isOnPrimary ? onPrimary : primary,
-    color: isOnPrimary ? primary : onPrimary,
+    backgroundColor: highlight,
+    color: onHighlight,
     fontFamily: FONT_FAMILIES.bold,
   };
 

@@ -7,7 +7,7 @@ import History from 'lucide-react-native/icons/history';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconComponent } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -27,6 +27,7 @@ const TAB_ICONS: Record<keyof TabRoutes, IconComponent> = {
 /** A bar at the bottom, or a rail at the left on a phone in landscape. */
 export function TabBar({
   state,
+  descriptors,
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement | null {
@@ -34,7 +35,10 @@ export function TabBar({
   const labelSizePt = useBarLabelSizePt();
   const { isShort } = useViewport();
   const isKeyboardVisible = useIsKeyboardVisible();
-  if (isKeyboardVisible) {
+  const { tabBarStyle } = descriptors[state.routes[state.index].key].options;
+  const isHiddenByScreen =
+    StyleSheet.flatten(tabBarStyle as ViewStyle)?.display === 'none';
+  if (isKeyboardVisible || isHiddenByScreen) {
     return null;
   }
 

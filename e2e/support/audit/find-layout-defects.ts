@@ -92,6 +92,7 @@ function findOverlaps({ texts }: MeasuredScreen): string[] {
         const box = intersectBoxes(boxes[firstIndex], boxes[secondIndex]);
         return (
           !isSameParagraph(first, second) &&
+          first.isSticky === second.isSticky &&
           AXES.every(({ start, end }) => box[end] - box[start] > TOLERANCE_PT)
         );
       })

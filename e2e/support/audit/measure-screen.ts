@@ -18,6 +18,8 @@ export interface MeasuredText {
   fontSizePt: number;
   /** Equal for the text nodes of one paragraph. */
   paragraphIndex: number;
+  /** On an opaque header, under which other text scrolls. */
+  isSticky: boolean;
   brokenWords: string[];
   /** From its parent outward. */
   containers: Container[];
@@ -70,9 +72,10 @@ export function measureScreen(): MeasuredScreen {
       paragraph.getBoundingClientRect().height / paragraph.offsetHeight;
     const fontSizePt = parseFloat(getComputedStyle(parent).fontSize) * scale;
     // A caption keeps the size that the user chose, so a word wider than its bubble has to break.
-    const isCaption = paragraph.matches(
-      '[data-testid=caption-text], [data-testid=partial-text]',
-    );
+    const isCaption =
+      parent.closest(
+        '[data-testid=caption-text], [data-testid=partial-text]',
+      ) !== null;
     const range = document.createRange();
     const words = [...node.data.matchAll(wordPattern)].map(match => {
       range.setStart(node, match.index);
@@ -92,6 +95,7 @@ export function measureScreen(): MeasuredScreen {
       },
       fontSizePt,
       paragraphIndex: elements.indexOf(paragraph),
+      isSticky: parent.closest('[data-testid=sticky-header]') !== null,
       brokenWords: words
         .filter(word =>
           word.rects.some(
@@ -119,6 +123,7 @@ export function measureScreen(): MeasuredScreen {
       box: { left, right: left + widthPt, top, bottom },
       fontSizePt: parseFloat(style.fontSize),
       paragraphIndex: elements.indexOf(input),
+      isSticky: false,
       brokenWords: [],
       containers: listContainers(input),
     };

@@ -36,11 +36,7 @@ export function CaptionText({
       selectable={isSelectable}
       style={isRightToLeft(text) && styles.rightToLeft}
     >
-      <HighlightedText
-        text={text}
-        ranges={highlights}
-        isOnPrimary={isOnPrimary}
-      />
+      <HighlightedText text={text} ranges={highlights} />
     </AppText>
   );
 }
