@@ -1,10 +1,15 @@
 import { createNanoEvents } from 'nanoevents';
+import { convertMsToSamples } from '../../src/audio/audio-format';
 import type { RecognitionLanguage } from '../../src/audio/speech/platform-recognizer';
 import type {
+  RecognizedWord,
   RecognizerErrorReason,
+  SpeechProblem,
   SpeechRecognizer,
   SpeechRecognizerEvents,
 } from '../../src/audio/speech/speech-recognizer';
+import type { SampleRange } from '../../src/audio/speech/voice-activity';
+import { splitTokens } from '../../src/audio/speech/word-alignment';
 import type { Clock } from '../../src/services/clock';
 import type { DeviceInfo } from '../../src/services/device';
 import { createVoiceAudio } from './fake-speaker-embedder';
@@ -13,8 +18,18 @@ import { createRecognitionLanguages } from './recognition-languages';
 const DOWNLOAD_DURATION_MS = 3_000;
 const DEFAULT_VOICE = 1;
 const DEFAULT_DURATION_MS = 2_000;
+const UTTERANCE_GAP_SAMPLE_COUNT = convertMsToSamples(1_000);
 
-/** Emits the results that it is told to, and only between `start` and `stop`. */
+interface Utterance extends SampleRange {
+  text: string;
+  voice: number;
+  wordIds: number[];
+}
+
+/**
+ * Emits the results that it is told to, and only between `start` and `stop`.
+ * Each utterance has its own range of samples, whether or not the clock moves.
+ */
 export class FakeSpeechRecognizer implements SpeechRecognizer {
   /** The arguments of `start`, or null while stopped. */
   activeRequest: { language: string; biasingPhrases: string[] } | null = null;
@@ -29,11 +44,15 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
   private readonly emitter = createNanoEvents<SpeechRecognizerEvents>();
   private startedAtMs = 0;
   private lastEndMs = 0;
-  private pendingPartial = { text: '', voice: DEFAULT_VOICE };
+  private nextId = 1;
+  private nextSampleIndex = 0;
+  private pendingUtterance?: Utterance;
 
   constructor(
     private readonly clock: Clock,
     private readonly deviceInfo: DeviceInfo,
+    /** Learns whose voice each range holds, before its words are emitted. */
+    private readonly onVoice?: (range: SampleRange, voice: number) => void,
   ) {}
 
   on: SpeechRecognizer['on'] = (event, listener) =>
@@ -69,6 +88,7 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
   }
 
   async start(language: string, biasingPhrases: string[] = []): Promise<void> {
+    this.finishRecognition();
     this.startCount += 1;
     this.activeRequest = { language, biasingPhrases };
     this.startedAtMs = this.clock.getMonotonicMs();
@@ -84,8 +104,8 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
 
   emitPartial(text: string, voice = DEFAULT_VOICE): void {
     if (this.activeRequest !== null) {
-      this.pendingPartial = { text, voice };
-      this.emitter.emit('partial', { text });
+      const words = this.createWords(text, voice, DEFAULT_DURATION_MS);
+      this.emitter.emit('partial', { text, words });
     }
   }
 
@@ -101,9 +121,17 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
     const endMs = Math.round(this.clock.getMonotonicMs() - this.startedAtMs);
     const startMs = Math.max(this.lastEndMs, endMs - durationMs);
     this.lastEndMs = endMs;
-    this.pendingPartial = { text: '', voice };
+    const words = this.createWords(text, voice, durationMs);
+    this.pendingUtterance = undefined;
+    const id = this.nextId++;
     const audio = createVoiceAudio(voice, durationMs);
-    this.emitter.emit('final', { text, startMs, endMs, audio });
+    this.emitter.emit('final', { id, text, words, startMs, endMs, audio });
+  }
+
+  emitProblem(problem: SpeechProblem | null): void {
+    if (this.activeRequest !== null) {
+      this.emitter.emit('problemChanged', problem);
+    }
   }
 
   emitError(reason: RecognizerErrorReason = 'failure'): void {
@@ -114,10 +142,46 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
   }
 
   private finishRecognition(): void {
-    const { text, voice } = this.pendingPartial;
-    if (text !== '') {
-      this.emitFinal(text, voice);
+    if (this.pendingUtterance?.text) {
+      this.emitFinal(this.pendingUtterance.text, this.pendingUtterance.voice);
     }
     this.activeRequest = null;
+  }
+
+  private openUtterance(voice: number, durationMs: number): Utterance {
+    const startSampleIndex = this.nextSampleIndex;
+    const endSampleIndex = startSampleIndex + convertMsToSamples(durationMs);
+    this.nextSampleIndex = endSampleIndex + UTTERANCE_GAP_SAMPLE_COUNT;
+    this.onVoice?.({ startSampleIndex, endSampleIndex }, voice);
+    const wordIds = this.pendingUtterance?.wordIds ?? [];
+    return { startSampleIndex, endSampleIndex, text: '', voice, wordIds };
+  }
+
+  /** Spreads the words of `text` over the pending utterance. A word keeps the identifier of its index. */
+  private createWords(
+    text: string,
+    voice: number,
+    durationMs: number,
+  ): RecognizedWord[] {
+    const utterance =
+      this.pendingUtterance?.voice === voice
+        ? this.pendingUtterance
+        : this.openUtterance(voice, durationMs);
+    this.pendingUtterance = { ...utterance, text };
+    const tokens = splitTokens(text);
+    const wordSampleCount = Math.floor(
+      (utterance.endSampleIndex - utterance.startSampleIndex) / tokens.length,
+    );
+    return tokens.map((token, index) => {
+      const startSampleIndex =
+        utterance.startSampleIndex + index * wordSampleCount;
+      const endSampleIndex = startSampleIndex + wordSampleCount;
+      return {
+        id: (utterance.wordIds[index] ??= this.nextId++),
+        text: token.text,
+        arrivalSampleIndex: endSampleIndex,
+        range: { startSampleIndex, endSampleIndex },
+      };
+    });
   }
 }

@@ -51,6 +51,7 @@ export function createDeviceServices(): Services {
       platformRecognizer: createPlatformRecognizer(),
       microphone,
       clock,
+      diagnostics,
       platform: deviceInfo.platform,
     }),
     speechSynthesizer: createSpeechSynthesizer(

@@ -340,3 +340,87 @@ describe('replacing the task', () => {
     expect(resumeMs).toBeLessThanOrEqual(finishMs);
   });
 });
+
+describe('continuity of the audio', () => {
+  it('resumes where the audio ended when the last result takes 1 s', async () => {
+    const { platformRecognizer, speakPartials, playSpeech, clock } =
+      await startRecognizer('ios');
+    const words = [];
+    while (platformRecognizer.finishedTaskIds.length === 0) {
+      words.push(`word${words.length}`);
+      speakPartials(words.join(' '));
+    }
+    const finishMs = clock.getMonotonicMs();
+
+    playSpeech(1_000);
+    platformRecognizer.emitFinal([...words, 'last'].join(' '));
+
+    expect(platformRecognizer.getCurrentTask().fromSampleIndex / 16).toBe(
+      finishMs,
+    );
+  });
+
+  it('resumes after the last word when a language change gets no answer', async () => {
+    const { recognizer, platformRecognizer, speakPartials, capture, clock } =
+      await startRecognizer('ios');
+    speakPartials('good', 'good morning');
+    capture.setInput('speech');
+
+    recognizer.start('es-ES');
+    await clock.advanceMsAsync(2_000);
+
+    const { language, fromSampleIndex } = platformRecognizer.getCurrentTask();
+    expect(language).toBe('es-ES');
+    expect(fromSampleIndex / 16).toBeLessThanOrEqual(1_600);
+  });
+
+  it('resumes after the last word when it is restarted after a failure', async () => {
+    const { recognizer, platformRecognizer, speakPartials, clock } =
+      await startRecognizer('android');
+    speakPartials('good', 'good morning');
+    clock.advanceMs(2_000);
+    platformRecognizer.emitError({ domain: 'android', code: 11 });
+
+    await recognizer.start('en-US');
+
+    expect(platformRecognizer.getCurrentTask().fromSampleIndex / 16).toBe(
+      1_600,
+    );
+  });
+
+  it('omits the audio between stop and start', async () => {
+    const { recognizer, platformRecognizer, stopAndGetTexts, clock } =
+      await startRecognizer('ios');
+    await stopAndGetTexts();
+
+    await recognizer.start('en-US');
+
+    expect(platformRecognizer.getCurrentTask().fromSampleIndex / 16).toBe(
+      clock.getMonotonicMs(),
+    );
+  });
+});
+
+describe('language queries', () => {
+  it('starts an installed language without another query', async () => {
+    const { recognizer, platformRecognizer } = await setUpRecognizer('ios');
+    await recognizer.getLanguages();
+    const getLanguages = jest.spyOn(platformRecognizer, 'getLanguages');
+
+    await recognizer.isAvailable('en-US');
+    await recognizer.start('en-US');
+
+    expect(getLanguages).not.toHaveBeenCalled();
+  });
+
+  it('finds a language that was installed after the last query', async () => {
+    const { recognizer, platformRecognizer } = await setUpRecognizer('ios');
+    await recognizer.getLanguages();
+
+    platformRecognizer.languages = platformRecognizer.languages.map(
+      language => ({ ...language, status: 'installed' }),
+    );
+
+    expect(await recognizer.isAvailable('fr-FR')).toBe(true);
+  });
+});

@@ -20,6 +20,14 @@ export interface RecognitionTask {
   fromSampleIndex: number;
 }
 
+/** Unvalidated offsets from the task's first sample. */
+export interface WordTime {
+  text: string;
+  startOffsetMs: number;
+  /** iOS only. */
+  endOffsetMs?: number;
+}
+
 export interface RecognitionResult {
   taskId: number;
   /**
@@ -29,10 +37,8 @@ export interface RecognitionResult {
    */
   kind: 'partial' | 'utterance' | 'final';
   text: string;
-  /** Unvalidated offset of the first word from the task's first sample. */
-  startOffsetMs?: number;
-  /** Unvalidated offset of the last word's end. iOS only. */
-  endOffsetMs?: number;
+  /** From iOS, except for a `partial`, and from Android 14 or later. */
+  wordTimes?: WordTime[];
 }
 
 /**

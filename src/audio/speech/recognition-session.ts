@@ -5,16 +5,20 @@ import { convertSamplesToMs } from '../audio-format';
 import type { RecognitionTask } from './platform-recognizer';
 import { RestartPolicy } from './restart-policy';
 import type {
+  RecognizedWord,
   RecognizerErrorReason,
   SpeechRecognizerEvents,
 } from './speech-recognizer';
+import { StallDetector } from './stall-detector';
 import {
   TaskRunner,
   type RecognizerDependencies,
   type TaskOutcome,
 } from './task-runner';
 import { TaskTranscriber } from './task-transcriber';
-import { VoiceActivity, type SampleRange } from './voice-activity';
+import { VoiceActivity } from './voice-activity';
+import { joinWords } from './word-alignment';
+import { findSpeechEnd, findSpeechStart } from './word-timing';
 
 type TaskSettings = Pick<RecognitionTask, 'language' | 'biasingPhrases'>;
 
@@ -22,6 +26,7 @@ type TaskSettings = Pick<RecognitionTask, 'language' | 'biasingPhrases'>;
 export class RecognitionSession {
   private readonly voiceActivity = new VoiceActivity();
   private readonly restartPolicy = new RestartPolicy();
+  private readonly stallDetector: StallDetector;
   private readonly originIndex: number;
   private readonly unsubscribeFromChunks: Unsubscribe;
   private readonly endPromise: Promise<void>;
@@ -29,6 +34,7 @@ export class RecognitionSession {
   private state: 'running' | 'stopping' | 'ended' = 'running';
   private settings?: TaskSettings;
   private resumeIndex: number;
+  private lastFinalEndIndex = 0;
   private task?: TaskRunner;
   /** The task that receives the audio up to the stop. */
   private lastTask?: TaskRunner;
@@ -38,20 +44,42 @@ export class RecognitionSession {
     private readonly dependencies: RecognizerDependencies,
     private readonly emitter: Emitter<SpeechRecognizerEvents>,
   ) {
-    const { microphone } = dependencies;
+    const { microphone, diagnostics } = dependencies;
     this.originIndex = microphone.getEndSampleIndex();
     this.resumeIndex = this.originIndex;
-    this.unsubscribeFromChunks = microphone.on('chunk', chunk =>
-      this.voiceActivity.addChunk(chunk),
+    this.stallDetector = new StallDetector(
+      this.voiceActivity,
+      {
+        onStall: () => {
+          diagnostics.recordMeasurement('recognizer.stallCount', 1);
+          this.task?.finishStalledAudio();
+        },
+        onProblemChanged: problem => emitter.emit('problemChanged', problem),
+      },
+      this.originIndex,
     );
+    this.unsubscribeFromChunks = microphone.on('chunk', chunk => {
+      this.voiceActivity.addChunk(chunk);
+      this.stallDetector.checkAudio(microphone.getEndSampleIndex());
+    });
     this.endPromise = new Promise(resolve => {
       this.resolveEnd = resolve;
     });
   }
 
+  /** The first sample that no task has recognized. */
+  getResumeIndex(): number {
+    return this.resumeIndex;
+  }
+
   /** Does nothing if the session was stopped first. */
-  async startSession(settings: TaskSettings): Promise<void> {
+  async startSession(
+    settings: TaskSettings,
+    fromSampleIndex = this.originIndex,
+  ): Promise<void> {
     this.settings = settings;
+    this.resumeIndex = fromSampleIndex;
+    this.lastFinalEndIndex = fromSampleIndex;
     await this.startNextTask();
   }
 
@@ -104,11 +132,23 @@ export class RecognitionSession {
       ...this.dependencies,
       voiceActivity: this.voiceActivity,
       fromSampleIndex,
-      onPartial: text => this.emitter.emit('partial', { text }),
-      onUtterance: (text, range) => this.emitFinal(text, range),
+      onPartial: words => {
+        this.recordText();
+        this.emitter.emit('partial', { text: joinWords(words), words });
+      },
+      onFinal: (id, words) => this.emitFinal(id, words),
+      onRevision: (finalId, words) =>
+        this.emitter.emit('revision', {
+          finalId,
+          text: joinWords(words),
+          words,
+        }),
     });
-    this.task = new TaskRunner(this.dependencies, transcriber, outcome =>
-      this.handleTaskEnded(outcome),
+    this.task = new TaskRunner(
+      this.dependencies,
+      transcriber,
+      this.voiceActivity,
+      outcome => this.handleTaskEnded(outcome),
     );
     await this.task.startTask({ ...this.settings, fromSampleIndex });
   }
@@ -151,10 +191,27 @@ export class RecognitionSession {
     }
   }
 
-  private emitFinal(text: string, { startIndex, endIndex }: SampleRange): void {
+  private recordText(): void {
+    const { microphone } = this.dependencies;
     this.restartPolicy.recordRecognizedText();
+    this.stallDetector.recordText(microphone.getEndSampleIndex());
+  }
+
+  private emitFinal(id: number, words: RecognizedWord[]): void {
+    const startIndex = Math.max(
+      this.lastFinalEndIndex,
+      findSpeechStart(words[0], this.voiceActivity),
+    );
+    const endIndex = Math.max(
+      startIndex,
+      findSpeechEnd(words[words.length - 1], this.voiceActivity),
+    );
+    this.lastFinalEndIndex = endIndex;
+    this.recordText();
     this.emitter.emit('final', {
-      text,
+      id,
+      text: joinWords(words),
+      words,
       startMs: convertSamplesToMs(startIndex - this.originIndex),
       endMs: convertSamplesToMs(endIndex - this.originIndex),
       audio: this.dependencies.microphone.readSamples(startIndex, endIndex),

@@ -1,7 +1,8 @@
 import type { CancelTimeout, Clock } from '../../services/clock';
 import type { PlatformName } from '../../services/device';
+import type { Diagnostics } from '../../services/diagnostics/diagnostics';
 import type { Unsubscribe } from '../../services/events';
-import { convertMsToSamples } from '../audio-format';
+import { convertMsToSamples, convertSamplesToMs } from '../audio-format';
 import type { Microphone } from '../microphone/microphone';
 import {
   classifyError,
@@ -10,25 +11,32 @@ import {
 } from './error-classification';
 import type {
   PlatformRecognizer,
+  RecognitionError,
   RecognitionResult,
   RecognitionTask,
 } from './platform-recognizer';
 import type { TaskTranscriber } from './task-transcriber';
+import type { VoiceActivity } from './voice-activity';
+import { findSpeechEnd } from './word-timing';
 
 const FINISH_TIMEOUT_MS = 1_500;
-const POLL_INTERVAL_MS = 200;
-/** A task that holds text is replaced after this idle time, which the next task replays. */
-const IDLE_REPLACEMENT_MS = 4_000;
-/** Cumulative text is cut off at a pause beyond the first size, and anywhere beyond the second. */
-const SOFT_MAX_TOKEN_COUNT = 150;
-const HARD_MAX_TOKEN_COUNT = 300;
+/** Unchanged text for this long is a pause. Android usually ends its utterances itself. */
+const PAUSE_MS: Record<PlatformName, number> = { ios: 1_000, android: 1_800 };
+/** While a voice continues, the recognizer may only be late, so the partial waits this long. */
+const MAX_PAUSE_MS = 3_000;
+/** A task that holds text is replaced after a pause this long. */
+const IDLE_REPLACEMENT_MS = 10_000;
+/** Cumulative text is ended at a pause beyond the first size, and anywhere beyond the second. */
+const SOFT_MAX_WORD_COUNT = 150;
+const HARD_MAX_WORD_COUNT = 300;
 /** A word that began this long before a task ended by itself may be unrecognized. */
-const UNRECOGNIZED_TAIL_MS = 1_500;
+const UNRECOGNIZED_TAIL_SAMPLE_COUNT = convertMsToSamples(1_500);
 
 export interface RecognizerDependencies {
   platformRecognizer: PlatformRecognizer;
   microphone: Microphone;
   clock: Clock;
+  diagnostics: Diagnostics;
   platform: PlatformName;
 }
 
@@ -48,13 +56,15 @@ export class TaskRunner {
   private state: 'starting' | 'running' | 'ended' = 'starting';
   /** The capture's end index when `finishAudio` was called. */
   private finishIndex?: number;
+  private isStalled = false;
   private subscriptions: Unsubscribe[] = [];
-  private cancelPoll?: CancelTimeout;
-  private cancelFinishTimeout?: CancelTimeout;
+  /** Cancels the pause, idle or finish timeout, of which one runs at a time. */
+  private cancelTimeout?: CancelTimeout;
 
   constructor(
     private readonly dependencies: RecognizerDependencies,
     private readonly transcriber: TaskTranscriber,
+    private readonly voiceActivity: VoiceActivity,
     private readonly onEnded: (outcome: TaskOutcome) => void,
   ) {
     this.startMs = dependencies.clock.getMonotonicMs();
@@ -66,7 +76,7 @@ export class TaskRunner {
 
   /** Never rejects: a failure to start is an outcome. */
   async startTask(request: Omit<RecognitionTask, 'taskId'>): Promise<void> {
-    const { platformRecognizer } = this.dependencies;
+    const { platformRecognizer, diagnostics } = this.dependencies;
     const { taskId } = this;
     this.subscribeToEvents();
     try {
@@ -75,6 +85,7 @@ export class TaskRunner {
         taskId,
       });
     } catch (error) {
+      diagnostics.recordError('recognizer.startFailed', error);
       this.endTask(classifyStartRejection(error));
       return;
     }
@@ -91,19 +102,24 @@ export class TaskRunner {
 
   /** Ends the task's audio, and waits up to `FINISH_TIMEOUT_MS` for its last result. */
   finishAudio(): void {
-    const { platformRecognizer, microphone, clock } = this.dependencies;
+    const { platformRecognizer, microphone, diagnostics } = this.dependencies;
     if (this.state === 'ended' || this.isFinishing()) {
       return;
     }
     this.finishIndex = microphone.getEndSampleIndex();
-    this.cancelPoll?.();
-    this.cancelFinishTimeout = clock.setTimeout(
-      () => this.endTask('benign'),
-      FINISH_TIMEOUT_MS,
-    );
+    this.setTimeout(FINISH_TIMEOUT_MS, () => {
+      diagnostics.recordMeasurement('recognizer.finishTimeoutCount', 1);
+      this.endTask('benign');
+    });
     if (this.state === 'running') {
       platformRecognizer.finishTask(this.taskId);
     }
+  }
+
+  /** Like `finishAudio`, but the next task repeats the audio that produced no text. */
+  finishStalledAudio(): void {
+    this.isStalled = true;
+    this.finishAudio();
   }
 
   private subscribeToEvents(): void {
@@ -116,85 +132,140 @@ export class TaskRunner {
       }),
       platformRecognizer.on('error', error => {
         if (error.taskId === this.taskId) {
-          // Both platforms may answer the end of the audio with an error.
-          this.endTask(this.isFinishing() ? 'benign' : classifyError(error));
+          this.handleError(error);
         }
       }),
       platformRecognizer.on('ended', taskId => {
         if (taskId === this.taskId) {
-          this.endTask('benign');
+          this.completeTask();
         }
       }),
     ];
   }
 
   private handleResult(result: RecognitionResult): void {
-    this.transcriber.handleResult(result);
+    const isChanged = this.transcriber.handleResult(result);
+    this.recordLag(result.kind);
     if (result.kind === 'final') {
-      this.endTask('benign');
-    } else {
-      this.schedulePoll();
-    }
-  }
-
-  private schedulePoll(): void {
-    if (
-      !this.cancelPoll &&
-      this.state !== 'ended' &&
-      !this.isFinishing() &&
-      this.transcriber.getOpenTokenCount() > 0
-    ) {
-      this.cancelPoll = this.dependencies.clock.setTimeout(
-        () => this.pollTask(),
-        POLL_INTERVAL_MS,
+      this.completeTask();
+    } else if (this.transcriber.getOpenWordCount() > HARD_MAX_WORD_COUNT) {
+      this.finishAudio();
+    } else if (isChanged && !this.isFinishing()) {
+      this.setTimeout(PAUSE_MS[this.dependencies.platform], () =>
+        this.handlePause(),
       );
     }
   }
 
-  private pollTask(): void {
-    const { transcriber } = this;
-    this.cancelPoll = undefined;
-    const tokenCount = transcriber.getOpenTokenCount();
-    transcriber.commitAfterPause();
-    const isIdle =
-      tokenCount > 0 && transcriber.getIdleMs() >= IDLE_REPLACEMENT_MS;
-    const isLong = tokenCount > SOFT_MAX_TOKEN_COUNT;
-    if (isIdle && !this.isFinishing() && transcriber.isRoomQuiet()) {
-      this.endTask('benign', IDLE_REPLACEMENT_MS);
-    } else if (
-      tokenCount > HARD_MAX_TOKEN_COUNT ||
-      (isLong && transcriber.isRoomQuiet())
-    ) {
-      this.finishAudio();
-    } else {
-      this.schedulePoll();
+  /** The lag from a word's end is known only where the platform gives times. */
+  private recordLag(kind: RecognitionResult['kind']): void {
+    const { diagnostics, microphone } = this.dependencies;
+    const word = this.transcriber.getLastWord();
+    diagnostics.recordMeasurement(`recognizer.${kind}Count`, 1);
+    if (kind === 'partial' || word === undefined) {
+      return;
+    }
+    const { arrivalSampleIndex, range } = word;
+    diagnostics.recordMeasurement(
+      `recognizer.${kind}AfterPartialMs`,
+      convertSamplesToMs(microphone.getEndSampleIndex() - arrivalSampleIndex),
+    );
+    if (range !== undefined) {
+      diagnostics.recordMeasurement(
+        'recognizer.partialLagMs',
+        convertSamplesToMs(arrivalSampleIndex - range.endSampleIndex),
+      );
     }
   }
 
-  private endTask(cause: ErrorClass, replayMs = UNRECOGNIZED_TAIL_MS): void {
-    const { platformRecognizer, microphone, clock } = this.dependencies;
+  private handlePause(): void {
+    const { microphone, platform } = this.dependencies;
+    const pauseSampleCount = convertMsToSamples(PAUSE_MS[platform]);
+    const voicedSampleCount = this.voiceActivity.countVoicedSamples(
+      microphone.getEndSampleIndex() - pauseSampleCount,
+    );
+    this.transcriber.recordPause();
+    if (voicedSampleCount > pauseSampleCount / 2) {
+      this.setTimeout(MAX_PAUSE_MS - PAUSE_MS[platform], () =>
+        this.commitAtPause(),
+      );
+    } else {
+      this.commitAtPause();
+    }
+  }
+
+  private commitAtPause(): void {
+    this.transcriber.commitPartial();
+    if (this.transcriber.getOpenWordCount() > SOFT_MAX_WORD_COUNT) {
+      this.finishAudio();
+      return;
+    }
+    this.setTimeout(IDLE_REPLACEMENT_MS, () => {
+      if (this.transcriber.getOpenWordCount() > 0) {
+        this.finishAudio();
+      }
+    });
+  }
+
+  private handleError(error: RecognitionError): void {
+    const { diagnostics, microphone } = this.dependencies;
+    // Both platforms may answer the end of the audio with an error.
+    const cause = this.isFinishing() ? 'benign' : classifyError(error);
+    if (cause === 'benign') {
+      diagnostics.recordMeasurement('recognizer.benignErrorCount', 1);
+    } else {
+      const { code, underlyingCode = 0 } = error;
+      diagnostics.recordEvent(`recognizer.${cause}`, { code, underlyingCode });
+    }
+    const isSilenceTimeout = cause === 'benign' && !this.isFinishing();
+    this.endTask(
+      cause,
+      isSilenceTimeout
+        ? microphone.getEndSampleIndex() - UNRECOGNIZED_TAIL_SAMPLE_COUNT
+        : 0,
+    );
+  }
+
+  /** The platform has delivered the task's last result. */
+  private completeTask(): void {
+    const endIndex = this.dependencies.microphone.getEndSampleIndex();
+    this.endTask(
+      'benign',
+      this.isStalled
+        ? 0
+        : this.finishIndex ?? endIndex - UNRECOGNIZED_TAIL_SAMPLE_COUNT,
+    );
+  }
+
+  /** `processedIndex` is the end of the audio that is known to hold no further word. */
+  private endTask(cause: ErrorClass, processedIndex = 0): void {
+    const { platformRecognizer, clock } = this.dependencies;
+    const { transcriber, voiceActivity } = this;
     if (this.state === 'ended') {
       return;
     }
     this.state = 'ended';
     this.subscriptions.forEach(unsubscribe => unsubscribe());
-    this.cancelPoll?.();
-    this.cancelFinishTimeout?.();
+    this.cancelTimeout?.();
     platformRecognizer.cancelTask(this.taskId);
-    this.transcriber.commitText();
+    transcriber.commitPartial();
 
-    // A busy service has processed none of the task's audio.
-    const processedIndex =
-      cause === 'busy'
-        ? 0
-        : microphone.getEndSampleIndex() - convertMsToSamples(replayMs);
+    const lastWord = transcriber.getLastWord();
+    const recognizedIndex = Math.max(
+      processedIndex,
+      transcriber.firstSampleIndex,
+      lastWord === undefined ? 0 : findSpeechEnd(lastWord, voiceActivity),
+    );
     this.onEnded({
       cause,
-      resumeIndex: Math.max(
-        this.transcriber.getUtteranceEndIndex(),
-        this.finishIndex ?? processedIndex,
-      ),
+      // The task received no audio after `finishIndex`, however late its last result was.
+      resumeIndex: Math.min(recognizedIndex, this.finishIndex ?? Infinity),
       durationMs: clock.getMonotonicMs() - this.startMs,
     });
+  }
+
+  private setTimeout(delayMs: number, callback: () => void): void {
+    this.cancelTimeout?.();
+    this.cancelTimeout = this.dependencies.clock.setTimeout(callback, delayMs);
   }
 }

@@ -1,212 +1,273 @@
-import type { Clock } from '../../services/clock';
 import type { PlatformName } from '../../services/device';
 import { convertMsToSamples } from '../audio-format';
 import type { Microphone } from '../microphone/microphone';
 import type { RecognitionResult } from './platform-recognizer';
-import { UtteranceSegmenter } from './utterance-segmenter';
+import { isTextReset, type Transition } from './reset-detection';
+import type { RecognizedWord } from './speech-recognizer';
 import {
-  locateUtterance,
-  rewindArrival,
-  type TextArrival,
-} from './utterance-timing';
+  areWordsEqual,
+  groupByFinal,
+  reviseWords,
+  type TaskWord,
+} from './task-words';
 import type { SampleRange, VoiceActivity } from './voice-activity';
+import { alignKeys, getKeys, joinWords, splitTokens } from './word-alignment';
+import { readWordRanges } from './word-timing';
 
-/** Unchanged text for this long is a pause. Android usually ends its utterances itself, with better text. */
-const PAUSE_MS: Record<PlatformName, number> = { ios: 1_000, android: 1_800 };
-/** Unchanged text for this long ends an utterance even in a loud room. */
-const NOISY_PAUSE_MS = 3_000;
-const QUIET_SAMPLE_COUNT = convertMsToSamples(500);
 /** A word can continue for this long after its first partial. */
 const WORD_TAIL_SAMPLE_COUNT = convertMsToSamples(300);
-/** A pause can begin this long before the result that precedes it arrives. */
-const RESULT_LAG_SAMPLE_COUNT = convertMsToSamples(1_000);
-/** Silence earlier than this before the first partial precedes the utterance, and is no pause. */
-const LEAD_IN_SAMPLE_COUNT = convertMsToSamples(700);
-const MAX_UTTERANCE_SAMPLE_COUNT = convertMsToSamples(15_000);
-/** The last tokens of a running monologue stay pending, because they are still revised. */
-const HELD_TOKEN_COUNT = 3;
+/** Two reports of one word's start differ by less. */
+const TIME_TOLERANCE_SAMPLE_COUNT = convertMsToSamples(200);
+const MAX_PARTIAL_SAMPLE_COUNT = convertMsToSamples(15_000);
+/** The last words of a running monologue stay in the partial. */
+const HELD_WORD_COUNT = 3;
+/** Bounds the memory of a task that runs for hours. */
+const MAX_EARLIER_HYPOTHESIS_COUNT = 100;
 
-interface TranscriberOptions {
+export interface TranscriberOptions {
   platform: PlatformName;
-  clock: Clock;
   microphone: Microphone;
   voiceActivity: VoiceActivity;
   fromSampleIndex: number;
-  onPartial(text: string): void;
-  onUtterance(text: string, range: SampleRange): void;
+  onPartial(words: RecognizedWord[]): void;
+  onFinal(finalId: number, words: RecognizedWord[]): void;
+  onRevision(finalId: number, words: RecognizedWord[]): void;
 }
 
-/** Turns one task's raw results into partials and located utterances. */
+/** The words that one result of the platform replaces as a whole. */
+interface Hypothesis {
+  words: TaskWord[];
+  state: Transition['previousState'];
+}
+
+let nextFinalId = 1;
+
+/** Turns one task's raw results, cumulative or not, into partials, finals and revisions. */
 export class TaskTranscriber {
   /** The origin of the platform's offsets. */
   firstSampleIndex: number;
 
-  private readonly segmenter: UtteranceSegmenter;
-  private utteranceEndIndex: number;
-  private arrival?: TextArrival;
-  private reportedRange: Partial<SampleRange> = {};
-  private partialText = '';
-  private lastChangeMs: number;
-  private lastChangeIndex: number;
+  private earlier: Hypothesis[] = [];
+  private current: Hypothesis = { words: [], state: 'closed' };
+  private emittedPartial: TaskWord[] = [];
 
   constructor(private readonly options: TranscriberOptions) {
     this.firstSampleIndex = options.fromSampleIndex;
-    this.utteranceEndIndex = options.fromSampleIndex;
-    this.lastChangeIndex = options.fromSampleIndex;
-    this.lastChangeMs = options.clock.getMonotonicMs();
-    this.segmenter = new UtteranceSegmenter(options.platform, text =>
-      this.emitUtterance(text),
-    );
   }
 
-  /** Index of the first sample after the emitted speech. */
-  getUtteranceEndIndex(): number {
-    return this.utteranceEndIndex;
+  getLastWord(): RecognizedWord | undefined {
+    return this.current.words.at(-1) ?? this.earlier.at(-1)?.words.at(-1);
   }
 
-  getOpenTokenCount(): number {
-    return this.segmenter.getOpenTokenCount();
+  /** Size of the text that the platform may send again with each result. */
+  getOpenWordCount(): number {
+    const { words, state } = this.current;
+    const isReleased =
+      state === 'closed' && this.options.platform === 'android';
+    return isReleased ? 0 : words.length;
   }
 
-  /** Time since the text last changed. */
-  getIdleMs(): number {
-    return this.options.clock.getMonotonicMs() - this.lastChangeMs;
-  }
-
-  isRoomQuiet(): boolean {
-    const { microphone, voiceActivity } = this.options;
-    return !voiceActivity.hasVoiceAfter(
-      microphone.getEndSampleIndex() - QUIET_SAMPLE_COUNT,
-    );
-  }
-
-  handleResult(result: RecognitionResult): void {
-    const { platform, voiceActivity } = this.options;
-    if (result.kind === 'partial') {
-      this.commitAfterPause();
+  /** Returns whether the result changed the text. */
+  handleResult({ kind, text, wordTimes = [] }: RecognitionResult): boolean {
+    const tokens = splitTokens(text);
+    // Both platforms send empty results, which do not retract anything.
+    if (tokens.length === 0) {
+      if (kind !== 'partial') {
+        this.commitPartial();
+      }
+      return false;
     }
-    this.segmenter.acceptResult(result, {
-      isAfterPause: this.getIdleMs() >= PAUSE_MS[platform],
-      hasNewVoice:
-        !this.arrival &&
-        voiceActivity.hasVoiceAfter(
-          this.lastChangeIndex + WORD_TAIL_SAMPLE_COUNT,
-        ),
+    const keys = getKeys(tokens);
+    const captureEndIndex = this.options.microphone.getEndSampleIndex();
+    const ranges = readWordRanges(keys, wordTimes, {
+      originIndex: this.firstSampleIndex,
+      lastArrivalIndex: this.getLastWord()?.arrivalSampleIndex ?? 0,
+      captureEndIndex,
     });
-    this.recordArrival();
-    if (result.kind === 'partial') {
+    this.selectHypothesis(kind, keys, ranges[0]);
+
+    const { words: previousWords, state: previousState } = this.current;
+    const words = reviseWords(previousWords, tokens, {
+      ranges,
+      previousArrivalIndex:
+        this.earlier.at(-1)?.words.at(-1)?.arrivalSampleIndex ??
+        this.firstSampleIndex,
+      captureEndIndex,
+    });
+    const isChanged = joinWords(previousWords) !== joinWords(words);
+    if (kind !== 'partial' && previousState === 'paused') {
+      // A late result completes the text that was committed at the pause.
+      const lastFinalId = previousWords.at(-1)?.finalId;
+      words.forEach(word => (word.finalId ??= lastFinalId));
+    }
+    this.current.words = words;
+    this.emitRevisions(previousWords, words);
+
+    if (kind !== 'partial') {
+      this.current.state = 'closed';
+      this.commitPartial();
+    } else if (isChanged && this.getPartialWords().length > 0) {
+      this.current.state = 'growing';
       this.splitMonologue();
-    } else {
-      this.reportedRange = this.convertOffsets(result);
-      this.segmenter.closeUtterance();
-      this.reportedRange = {};
     }
     this.emitPartial();
+    return isChanged;
   }
 
-  /** Emits the pending text if the speaker has paused. */
-  commitAfterPause(): void {
-    const { platform, microphone, voiceActivity } = this.options;
-    const idleMs = this.getIdleMs();
-    if (!this.arrival || idleMs < PAUSE_MS[platform]) {
+  /** The text has stopped changing, so the next result may be a reset. */
+  recordPause(): void {
+    if (this.current.state === 'growing') {
+      this.current.state = 'paused';
+    }
+  }
+
+  /** Emits the partial as a final, which a later result can still revise. */
+  commitPartial(): void {
+    this.recordPause();
+    this.commitWords(this.getPartialWords());
+  }
+
+  /** Makes `current` the words that a result replaces: none after a reset, or several hypotheses. */
+  private selectHypothesis(
+    kind: RecognitionResult['kind'],
+    keys: string[],
+    firstRange?: SampleRange,
+  ): void {
+    const hypotheses = [...this.earlier, this.current];
+    const restatedIndex =
+      kind === 'partial'
+        ? -1
+        : this.findRestatedIndex(hypotheses, kind, keys, firstRange);
+    if (restatedIndex !== -1) {
+      this.earlier = hypotheses.slice(0, restatedIndex);
+      this.current.words = hypotheses
+        .slice(restatedIndex)
+        .flatMap(({ words }) => words);
       return;
     }
-    // The next speaker may have begun already, so the gap need not be the newest audio.
-    const idleRange = {
-      startIndex: Math.max(
-        this.arrival.firstIndex - LEAD_IN_SAMPLE_COUNT,
-        this.lastChangeIndex - RESULT_LAG_SAMPLE_COUNT,
-      ),
-      endIndex: microphone.getEndSampleIndex(),
-    };
-    if (
-      idleMs >= NOISY_PAUSE_MS ||
-      voiceActivity.hasGap(idleRange, QUIET_SAMPLE_COUNT)
-    ) {
-      this.commitText();
+    const precedingCount = this.countWordsBefore(firstRange);
+    if (precedingCount > 0) {
+      this.splitHypothesis(precedingCount);
+    } else if (this.isReset(kind, keys)) {
+      this.commitPartial();
+      this.splitHypothesis(this.current.words.length);
     }
   }
 
-  commitText(): void {
-    this.segmenter.commitText();
+  /** The words of the finals that were complete before `range`, which a result that starts there cannot restate. */
+  private countWordsBefore(range?: SampleRange): number {
+    const { words } = this.current;
+    const isFinalEnd = words.map(
+      ({ finalId, arrivalSampleIndex }, index) =>
+        finalId !== undefined &&
+        finalId !== words[index + 1]?.finalId &&
+        arrivalSampleIndex < (range?.startSampleIndex ?? 0),
+    );
+    return isFinalEnd.lastIndexOf(true) + 1;
   }
 
-  private recordArrival(): void {
-    const tokenCount = this.segmenter.getPendingTokenCount();
-    if (this.segmenter.getPendingText() === this.partialText) {
-      return;
+  private splitHypothesis(wordCount: number): void {
+    const { words, state } = this.current;
+    this.earlier = [
+      ...this.earlier.slice(1 - MAX_EARLIER_HYPOTHESIS_COUNT),
+      { words: words.slice(0, wordCount), state },
+    ];
+    this.current = { words: words.slice(wordCount), state };
+  }
+
+  /**
+   * The first of the hypotheses that an utterance or final result covers, if
+   * its times or its text show that it covers more than a partial would, or -1.
+   */
+  private findRestatedIndex(
+    hypotheses: Hypothesis[],
+    kind: RecognitionResult['kind'],
+    keys: string[],
+    firstRange?: SampleRange,
+  ): number {
+    const timedIndex = hypotheses.findIndex(
+      ({ words: [word] }) =>
+        word?.range !== undefined &&
+        firstRange !== undefined &&
+        Math.abs(word.range.startSampleIndex - firstRange.startSampleIndex) <
+          TIME_TOLERANCE_SAMPLE_COUNT,
+    );
+    if (timedIndex !== -1) {
+      return timedIndex;
     }
-    const index = this.options.microphone.getEndSampleIndex();
-    this.lastChangeMs = this.options.clock.getMonotonicMs();
-    this.lastChangeIndex = index;
-    if (tokenCount === 0) {
-      this.arrival = undefined;
-    } else if (tokenCount > (this.arrival?.tokenCount ?? 0)) {
-      this.arrival = {
-        firstIndex: index,
-        firstTokenCount: tokenCount,
-        ...this.arrival,
-        lastIndex: index,
-        tokenCount,
-      };
+    // A final may restate the whole task, and an utterance all text since the last one.
+    const firstIndex =
+      kind === 'final'
+        ? 0
+        : this.earlier.map(({ state }) => state).lastIndexOf('closed') + 1;
+    const countEdits = (index: number) =>
+      alignKeys(
+        hypotheses.slice(index).flatMap(({ words }) => getKeys(words)),
+        keys,
+      ).editCount;
+    const isRestated =
+      firstIndex < this.earlier.length &&
+      countEdits(firstIndex) <
+        Math.min(countEdits(this.earlier.length), keys.length / 2);
+    return isRestated ? firstIndex : -1;
+  }
+
+  private isReset(kind: RecognitionResult['kind'], keys: string[]): boolean {
+    const { platform, voiceActivity } = this.options;
+    const { words, state } = this.current;
+    const lastArrivalIndex = words.at(-1)?.arrivalSampleIndex;
+    if (lastArrivalIndex === undefined) {
+      return false;
     }
+    const voiceStartIndex = lastArrivalIndex + WORD_TAIL_SAMPLE_COUNT;
+    return isTextReset({
+      platform,
+      kind,
+      keys,
+      previousKeys: getKeys(words),
+      previousState: state,
+      hasNewVoice:
+        state !== 'growing' && voiceActivity.hasVoiceAfter(voiceStartIndex),
+    });
+  }
+
+  private getPartialWords(): TaskWord[] {
+    return this.current.words.filter(({ finalId }) => finalId === undefined);
   }
 
   private splitMonologue(): void {
-    const { arrival } = this;
-    if (
-      !arrival ||
-      arrival.lastIndex - arrival.firstIndex < MAX_UTTERANCE_SAMPLE_COUNT ||
-      this.segmenter.getPendingTokenCount() <= HELD_TOKEN_COUNT
-    ) {
-      return;
+    const words = this.getPartialWords();
+    const sampleCount =
+      words[words.length - 1].arrivalSampleIndex - words[0].arrivalSampleIndex;
+    if (sampleCount >= MAX_PARTIAL_SAMPLE_COUNT) {
+      this.commitWords(words.slice(0, -HELD_WORD_COUNT));
     }
-    this.arrival = rewindArrival(arrival, HELD_TOKEN_COUNT);
-    this.segmenter.commitText(HELD_TOKEN_COUNT);
-    this.recordArrival();
   }
 
-  /** A platform without timing reports zeros. */
-  private convertOffsets({
-    startOffsetMs,
-    endOffsetMs,
-  }: RecognitionResult): Partial<SampleRange> {
-    if (!startOffsetMs && !endOffsetMs) {
-      return {};
+  private commitWords(words: TaskWord[]): void {
+    if (words.length > 0) {
+      const finalId = nextFinalId++;
+      words.forEach(word => (word.finalId = finalId));
+      this.emittedPartial = [];
+      this.options.onFinal(finalId, words);
     }
-    const convertOffset = (offsetMs?: number) =>
-      offsetMs === undefined
-        ? undefined
-        : this.firstSampleIndex + convertMsToSamples(offsetMs);
-    return {
-      startIndex: convertOffset(startOffsetMs),
-      endIndex: convertOffset(endOffsetMs),
-    };
+  }
+
+  private emitRevisions(previousWords: TaskWord[], words: TaskWord[]): void {
+    const wordsByFinalId = groupByFinal(words);
+    groupByFinal(previousWords).forEach((previousFinalWords, finalId) => {
+      const finalWords = wordsByFinalId.get(finalId) ?? [];
+      if (!areWordsEqual(previousFinalWords, finalWords)) {
+        this.options.onRevision(finalId, finalWords);
+      }
+    });
   }
 
   private emitPartial(): void {
-    const text = this.segmenter.getPendingText();
-    if (text !== this.partialText) {
-      this.partialText = text;
-      this.options.onPartial(text);
+    const words = this.getPartialWords();
+    if (!areWordsEqual(this.emittedPartial, words)) {
+      this.emittedPartial = words;
+      this.options.onPartial(words);
     }
-  }
-
-  private emitUtterance(text: string): void {
-    const { microphone, voiceActivity, onUtterance } = this.options;
-    const range = locateUtterance({
-      // `recordArrival` has run for any text that is pending.
-      arrival: this.arrival as TextArrival,
-      reportedRange: this.reportedRange,
-      bounds: {
-        startIndex: Math.max(this.utteranceEndIndex, this.firstSampleIndex),
-        endIndex: microphone.getEndSampleIndex(),
-      },
-      voiceActivity,
-    });
-    this.utteranceEndIndex = range.endIndex;
-    this.arrival = undefined;
-    this.partialText = '';
-    onUtterance(text, range);
   }
 }

@@ -12,8 +12,8 @@ const MAX_VOICE_MARGIN_DB = 8;
 const SPEECH_RANGE_DB = 30;
 
 export interface SampleRange {
-  startIndex: number;
-  endIndex: number;
+  startSampleIndex: number;
+  endSampleIndex: number;
 }
 
 interface ChunkLevel extends SampleRange {
@@ -26,8 +26,8 @@ export class VoiceActivity {
 
   addChunk({ startSampleIndex, levelDbfs }: AudioChunk): void {
     this.history.push({
-      startIndex: startSampleIndex,
-      endIndex: startSampleIndex + CHUNK_SAMPLE_COUNT,
+      startSampleIndex,
+      endSampleIndex: startSampleIndex + CHUNK_SAMPLE_COUNT,
       levelDbfs,
     });
     if (this.history.length > HISTORY_CHUNK_COUNT) {
@@ -35,17 +35,26 @@ export class VoiceActivity {
     }
   }
 
-  /** The voiced chunks that end after `startIndex`, oldest first. */
-  findVoicedChunks(startIndex: number): SampleRange[] {
-    const chunks = this.getChunksAfter(startIndex);
+  /** Requires a chunk that ends after `sampleIndex`. */
+  measureLevels(sampleIndex: number): { floorDbfs: number; peakDbfs: number } {
+    const levels = this.getChunksAfter(sampleIndex)
+      .map(({ levelDbfs }) => levelDbfs)
+      .sort((first, second) => first - second);
+    return {
+      floorDbfs: levels[Math.floor(levels.length * NOISE_PERCENTILE)],
+      peakDbfs: levels[levels.length - 1],
+    };
+  }
+
+  /** The voiced chunks that end after `sampleIndex`, oldest first. */
+  private findVoicedChunks(sampleIndex: number): SampleRange[] {
+    const chunks = this.getChunksAfter(sampleIndex);
     if (chunks.length === 0) {
       return [];
     }
-    const levels = this.getChunksAfter(startIndex - NOISE_CONTEXT_SAMPLE_COUNT)
-      .map(({ levelDbfs }) => levelDbfs)
-      .sort((first, second) => first - second);
-    const floorDbfs = levels[Math.floor(levels.length * NOISE_PERCENTILE)];
-    const peakDbfs = levels[levels.length - 1];
+    const { floorDbfs, peakDbfs } = this.measureLevels(
+      sampleIndex - NOISE_CONTEXT_SAMPLE_COUNT,
+    );
     // The margin shrinks in a noisy room, where speech barely exceeds the floor.
     const marginDb = Math.min(
       MAX_VOICE_MARGIN_DB,
@@ -59,23 +68,30 @@ export class VoiceActivity {
     return chunks.filter(({ levelDbfs }) => levelDbfs > thresholdDbfs);
   }
 
-  hasVoiceAfter(startIndex: number): boolean {
-    return this.findVoicedChunks(startIndex).length > 0;
+  countVoicedSamples(sampleIndex: number): number {
+    return this.findVoicedChunks(sampleIndex).length * CHUNK_SAMPLE_COUNT;
   }
 
-  /** Whether `range` holds `minSampleCount` consecutive samples without a voice. */
-  hasGap(range: SampleRange, minSampleCount: number): boolean {
-    let gapStartIndex = range.startIndex;
-    for (const chunk of this.findVoicedChunks(range.startIndex)) {
-      if (chunk.startIndex - gapStartIndex >= minSampleCount) {
-        return true;
+  hasVoiceAfter(sampleIndex: number): boolean {
+    return this.findVoicedChunks(sampleIndex).length > 0;
+  }
+
+  /** The runs of consecutive voiced chunks that end after `sampleIndex`, oldest first. */
+  findVoicedRuns(sampleIndex: number): SampleRange[] {
+    const runs: SampleRange[] = [];
+    for (const chunk of this.findVoicedChunks(sampleIndex)) {
+      const lastRun = runs.at(-1);
+      if (lastRun?.endSampleIndex === chunk.startSampleIndex) {
+        lastRun.endSampleIndex = chunk.endSampleIndex;
+      } else {
+        const { startSampleIndex, endSampleIndex } = chunk;
+        runs.push({ startSampleIndex, endSampleIndex });
       }
-      gapStartIndex = chunk.endIndex;
     }
-    return range.endIndex - gapStartIndex >= minSampleCount;
+    return runs;
   }
 
-  private getChunksAfter(startIndex: number): ChunkLevel[] {
-    return this.history.filter(({ endIndex }) => endIndex > startIndex);
+  private getChunksAfter(sampleIndex: number): ChunkLevel[] {
+    return this.history.filter(chunk => chunk.endSampleIndex > sampleIndex);
   }
 }

@@ -91,21 +91,36 @@ it('falls back to arrival times when the levels show no voice', async () => {
   clock.advanceMs(800);
   platformRecognizer.emitUtterance('Take two tablets.');
 
-  expect(getRanges(finals)).toEqual([[350, 1_800]]);
+  expect(getRanges(finals)).toEqual([[380, 1_500]]);
 });
 
+function createWordTimes(text, offsetsMs) {
+  return text.split(' ').map((word, index) => ({
+    text: word,
+    startOffsetMs: offsetsMs[index][0],
+    endOffsetMs: offsetsMs[index][1],
+  }));
+}
+
+function getWordRanges(words) {
+  return words.map(
+    ({ range }) =>
+      range && [range.startSampleIndex / 16, range.endSampleIndex / 16],
+  );
+}
+
+// prettier-ignore
 it.each([
-  ['uses valid offsets', [1_120, 2_950], [1_120, 2_950]],
-  ['uses a start offset alone', [1_120, undefined], [1_120, 3_000]],
-  ['ignores zero offsets', [0, 0], [1_000, 3_000]],
-  ['ignores a start after the first partial', [2_500, 2_950], [1_000, 3_000]],
-  ['ignores an end in the future', [1_120, 9_000], [1_000, 3_000]],
-])('%s', async (_name, [startOffsetMs, endOffsetMs], expectedRange) => {
+  ['uses valid offsets', [[1_120, 1_500], [1_600, 2_000], [2_100, 2_950]], [1_120, 2_950]],
+  ['uses start offsets alone', [[1_120], [1_600], [2_500]], [1_120, 2_820]],
+  ['ignores zero offsets', [[0, 0], [0, 0], [0, 0]], [1_000, 3_000]],
+  ['ignores unordered offsets', [[1_120, 1_500], [300, 700], [2_100, 2_950]], [1_000, 3_000]],
+  ['ignores an end in the future', [[1_120, 1_500], [1_600, 2_000], [2_100, 9_000]], [1_000, 3_000]],
+])('%s', async (_name, offsetsMs, expectedRange) => {
   const { platformRecognizer, finals } = await speakSentence('ios');
 
   platformRecognizer.emitUtterance('Take two tablets.', {
-    startOffsetMs,
-    endOffsetMs,
+    wordTimes: createWordTimes('Take two tablets', offsetsMs),
   });
 
   expect(getRanges(finals)).toEqual([expectedRange]);
@@ -118,11 +133,58 @@ it('ignores offsets that are relative to a batch', async () => {
   speakPartials('hello', 'hello there');
 
   platformRecognizer.emitUtterance('Hello there.', {
-    startOffsetMs: 200,
-    endOffsetMs: 800,
+    wordTimes: createWordTimes('Hello there', [
+      [200, 500],
+      [500, 800],
+    ]),
   });
 
   expect(getRanges(finals)).toEqual([[31_000, 31_600]]);
+});
+
+it('divides the time of a Chinese word among its characters', async () => {
+  const { platformRecognizer, playSpeech, getWords } = await startRecognizer(
+    'ios',
+  );
+  playSpeech(1_000);
+
+  platformRecognizer.emitUtterance('明天见。', {
+    wordTimes: createWordTimes('明天 见', [
+      [1_000, 1_600],
+      [1_600, 1_900],
+    ]),
+  });
+
+  expect(getWordRanges(getWords())).toEqual([
+    [1_000, 1_300],
+    [1_300, 1_600],
+    [1_600, 1_900],
+  ]);
+});
+
+it('keeps the identifier and arrival of a revised word', async () => {
+  const { platformRecognizer, speakPartials, clock, getWords } =
+    await startRecognizer('ios');
+  speakPartials('take', 'take 15', 'take 15 milligrams');
+  clock.advanceMs(2_000);
+  const { id, arrivalSampleIndex } = getWords()[1];
+
+  platformRecognizer.emitUtterance('Now take 50 milligrams');
+
+  expect(getWords()[2]).toMatchObject({ id, arrivalSampleIndex, text: '50 ' });
+});
+
+it('spaces the arrivals of words that appear together', async () => {
+  const { platformRecognizer, playSpeech, getWords } = await startRecognizer(
+    'android',
+  );
+  playSpeech(1_000);
+
+  platformRecognizer.emitUtterance('one two three');
+
+  expect(getWords().map(word => word.arrivalSampleIndex / 16)).toEqual([
+    1_360, 1_680, 2_000,
+  ]);
 });
 
 it('splits a monologue into utterances of at most 16 s', async () => {

@@ -1,0 +1,95 @@
+import { createNoiseChunk } from '../../../dev/fakes/fake-audio-capture';
+import { startRecognizer } from '../../../test/helpers/recognizer-harness';
+
+/** One result, then speech without any. */
+async function stallRecognizer(platform, speechMs) {
+  const harness = await startRecognizer(platform);
+  harness.speakPartials('hello');
+  harness.capture.setInput('speech');
+  await harness.clock.advanceMsAsync(speechMs);
+  return harness;
+}
+
+describe.each(['ios', 'android'])('on %s', platform => {
+  it('replaces a task that produces no text within 15 s of speech', async () => {
+    const { platformRecognizer } = await stallRecognizer(platform, 15_000);
+
+    expect(platformRecognizer.startedTasks).toHaveLength(2);
+  });
+
+  it('reports no problem after the first stall', async () => {
+    const { problems } = await stallRecognizer(platform, 15_000);
+
+    expect(problems).toEqual([]);
+  });
+
+  it('reports that no words are recognized when the new task stalls too', async () => {
+    const { problems } = await stallRecognizer(platform, 20_000);
+
+    expect(problems).toEqual(['noWords']);
+  });
+
+  it('continues without an error through five minutes of sound without words', async () => {
+    const { errors } = await stallRecognizer(platform, 300_000);
+
+    expect(errors).toEqual([]);
+  });
+});
+
+it('repeats the audio that a stalled task received', async () => {
+  const { platformRecognizer } = await stallRecognizer('android', 15_000);
+
+  expect(platformRecognizer.getCurrentTask().fromSampleIndex / 16).toBeLessThan(
+    1_600,
+  );
+});
+
+it('clears the problem at the next text', async () => {
+  const { platformRecognizer, problems } = await stallRecognizer('ios', 20_000);
+
+  platformRecognizer.emitPartial('again');
+
+  expect(problems).toEqual(['noWords', null]);
+});
+
+it('clears the problem when the sound ends', async () => {
+  const { capture, clock, problems } = await stallRecognizer('ios', 20_000);
+
+  capture.setInput('quietRoom');
+  await clock.advanceMsAsync(15_000);
+
+  expect(problems).toEqual(['noWords', null]);
+});
+
+it('reports no problem in a silent room', async () => {
+  const { clock, problems } = await startRecognizer('ios');
+
+  await clock.advanceMsAsync(60_000);
+
+  expect(problems).toEqual([]);
+});
+
+it('reports loud steady noise without words as too noisy', async () => {
+  const { capture, problems } = await startRecognizer('android');
+
+  for (let index = 0; index < 100; index++) {
+    capture.emitSamples(createNoiseChunk(-30 + (index % 2)));
+  }
+
+  expect(problems).toEqual(['tooNoisy']);
+});
+
+it('reports no problem in loud noise while words are recognized', async () => {
+  const { capture, platformRecognizer, problems } = await startRecognizer(
+    'android',
+  );
+
+  for (let index = 0; index < 200; index++) {
+    capture.emitSamples(createNoiseChunk(-30 + (index % 2)));
+    if (index % 20 === 0) {
+      platformRecognizer.emitUtterance(`word${index}`);
+    }
+  }
+
+  expect(problems).toEqual([]);
+});
