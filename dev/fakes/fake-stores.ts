@@ -5,7 +5,6 @@ import type { SecretStore } from '../../src/services/secret-store';
 export type StringRecord = Record<string, string | undefined>;
 
 const SETTINGS_PREFIX = 'settings:';
-const SECRET_KEY = 'keychain';
 
 export class FakeKeyValueStore implements KeyValueStore {
   isFull = false;
@@ -36,17 +35,25 @@ export class FakeKeyValueStore implements KeyValueStore {
 }
 
 export class FakeSecretStore implements SecretStore {
-  constructor(private readonly items: StringRecord) {}
+  shouldFailToRead = false;
+
+  constructor(
+    private readonly items: StringRecord,
+    private readonly key = 'keychain',
+  ) {}
 
   async readSecret(): Promise<string | null> {
-    return this.items[SECRET_KEY] ?? null;
+    if (this.shouldFailToRead) {
+      throw new Error(`readSecret failed for key=${this.key}`);
+    }
+    return this.items[this.key] ?? null;
   }
 
   async writeSecret(secret: string): Promise<void> {
-    this.items[SECRET_KEY] = secret;
+    this.items[this.key] = secret;
   }
 
   async deleteSecret(): Promise<void> {
-    delete this.items[SECRET_KEY];
+    delete this.items[this.key];
   }
 }

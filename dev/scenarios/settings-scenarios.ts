@@ -1,6 +1,6 @@
 import { recordingProgressed } from '../../src/features/speakers/calibration/calibration-slice';
 import { openDatabase } from '../../src/storage/database';
-import { seedPreferences } from '../fakes/seed-data';
+import { seedPreferences, seedVoiceProfile } from '../fakes/seed-data';
 import { resetPermissions } from '../reset-permissions';
 import type { Scenario, Scenarios } from './scenario';
 
@@ -40,6 +40,12 @@ export const settingsScenarios: Scenarios = {
     },
   },
 
+  'calibration-unreadable': {
+    async beforeLaunch(services) {
+      await seedVoiceProfile(services);
+      services.secretStore.shouldFailToRead = true;
+    },
+  },
   'calibration-denied': {
     beforeLaunch({ permissions }) {
       permissions.statuses.microphone = 'blocked';

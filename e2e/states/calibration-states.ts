@@ -27,6 +27,10 @@ export const calibrationStates: ScreenStates = {
     scenario: 'calibrated',
     navigate: openVoiceSettings,
   },
+  'calibration-unreadable': {
+    scenario: 'calibration-unreadable',
+    navigate: openVoiceSettings,
+  },
   'calibration-delete': {
     scenario: 'calibrated',
     async navigate(page, texts) {

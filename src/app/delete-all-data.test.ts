@@ -1,4 +1,4 @@
-import { createVoiceEmbedding } from '../../dev/fakes/fake-speaker-embedder';
+import { createVoiceBlocks } from '../../dev/fakes/fake-speaker-embedder';
 import { seedVoiceProfile } from '../../dev/fakes/seed-data';
 import {
   openCalibration,
@@ -153,12 +153,12 @@ it('drops the pending writes of a full disk', async () => {
 
 it('drops a speaker label that arrives during the deletion', async () => {
   const app = await launchPopulatedApp();
-  let resolveEmbedding = (_embedding: number[]) => {};
-  app.speakerEmbedder.computeEmbedding = () =>
+  let resolveEmbedding = (_blocks: unknown) => {};
+  app.speakerEmbedder.embedRecording = () =>
     new Promise(resolve => (resolveEmbedding = resolve));
   app.speechRecognizer.emitFinal('After dinner');
   app.shareSheet.deleteSharedFiles = async () => {
-    resolveEmbedding(createVoiceEmbedding(2));
+    resolveEmbedding(createVoiceBlocks(2, 0, 20));
     await app.settlePromises();
   };
 

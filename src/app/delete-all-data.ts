@@ -31,6 +31,7 @@ export function deleteAllData(): AppThunk<Promise<void>> {
     // A late write, such as a speaker label, fails from here on, and relaunchApp drops it.
     await eraseDatabase(context.database);
     await context.secretStore.deleteSecret();
+    await context.peopleSecretStore.deleteSecret();
     await context.shareSheet.deleteSharedFiles();
     context.diagnostics.clearLog();
     // Last, so that onboarding never appears while other data remains.

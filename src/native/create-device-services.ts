@@ -44,7 +44,8 @@ export function createDeviceServices(): Services {
 
     database: createSqlDatabase(),
     keyValueStore,
-    secretStore: createSecretStore(),
+    secretStore: createSecretStore('voice-profile'),
+    peopleSecretStore: createSecretStore('people'),
 
     microphone,
     speechRecognizer: createSpeechRecognizer({
@@ -58,9 +59,11 @@ export function createDeviceServices(): Services {
       createPlatformSynthesizer(),
       clock,
     ),
-    speakerEmbedder: createSpeakerEmbedder(
-      createModelRunner('speaker-embedder.tflite'),
-    ),
+    speakerEmbedder: createSpeakerEmbedder({
+      runner: createModelRunner('speaker-embedder.tflite'),
+      clock,
+      diagnostics,
+    }),
     soundClassifier: createSoundClassifier({
       microphone,
       runner: createModelRunner('sound-classifier.tflite'),

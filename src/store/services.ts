@@ -29,7 +29,9 @@ export interface Services extends AlertServices {
 
   database: SqlDatabase;
   keyValueStore: KeyValueStore;
+  /** Holds the voice profile. */
   secretStore: SecretStore;
+  peopleSecretStore: SecretStore;
 
   microphone: Microphone;
   speechRecognizer: SpeechRecognizer;

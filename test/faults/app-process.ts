@@ -53,7 +53,7 @@ export function createAppProcess(
   delayMethods(database, ['execute', 'executeBatch', 'deleteFiles'], storageMs);
   delayMethods(fakes.keyValueStore, ['setItem', 'clear'], storageMs);
   delayMethods(fakes.secretStore, ['writeSecret', 'deleteSecret'], storageMs);
-  delayMethods(fakes.speakerEmbedder, ['computeEmbedding'], modelMs);
+  delayMethods(fakes.speakerEmbedder, ['embedRecording'], modelMs);
 
   const services = {
     ...fakes,

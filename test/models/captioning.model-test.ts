@@ -17,10 +17,7 @@ import {
   stopCaptions,
 } from '../../src/features/captions/caption-thunks';
 import type { PlatformName } from '../../src/services/device';
-import {
-  checkCalibrationSample,
-  computeVoiceProfile,
-} from '../../src/features/speakers/calibration/calibration-rules';
+import { checkCalibrationSample } from '../../src/features/speakers/calibration/calibration-rules';
 import { openDatabase } from '../../src/storage/database';
 import { readTranscript } from '../../src/features/transcripts/transcript-repository';
 import { writeVoiceProfile } from '../../src/features/speakers/voice-profile-repository';
@@ -30,6 +27,7 @@ import { decodeAudio } from '../../tools/audio/decode-audio';
 import { readManifest, resolveAudioDataPath } from '../../tools/audio/manifest';
 import { SPEAKER_MODEL_PATH } from '../../tools/models/model-paths';
 import { createNodeModelRunner } from '../../tools/models/node-model-runner';
+import { calibrateVoice } from '../../tools/speakers/calibrate-voice';
 
 const USER = 'ls1272';
 /** Voices that the model tells apart. docs/speaker-labels.md gives how often it does not. */
@@ -66,14 +64,12 @@ async function calibrateUser(embedder: SpeakerEmbedder) {
     .map(row => decodeAudio(row.path))
     .filter(audio => checkCalibrationSample(audio) === 'accepted')
     .slice(0, 3);
-  const embeddings = await Promise.all(
-    samples.map(audio => embedder.computeEmbedding(audio)),
-  );
+  const { profile } = await calibrateVoice(embedder, samples);
   return {
     id: 'profile',
     createdAt: new Date(0).toISOString(),
     sampleCount: samples.length,
-    ...computeVoiceProfile(embeddings),
+    ...profile!,
   };
 }
 
@@ -85,9 +81,10 @@ async function launchOnRealModel(platform: PlatformName) {
     items: {},
   });
   const platformRecognizer = new FakePlatformRecognizer();
-  const speakerEmbedder = createSpeakerEmbedder(
-    createNodeModelRunner(SPEAKER_MODEL_PATH),
-  );
+  const speakerEmbedder = createSpeakerEmbedder({
+    ...fakes,
+    runner: createNodeModelRunner(SPEAKER_MODEL_PATH),
+  });
   const speechRecognizer = createSpeechRecognizer({
     ...fakes,
     platformRecognizer,

@@ -1,14 +1,11 @@
 import assert from 'node:assert/strict';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { after, test } from 'node:test';
-import { WINDOW_SAMPLE_COUNT } from '../../src/audio/embedding/audio-windows';
+import { test } from 'node:test';
 import { computeCosineSimilarity } from '../../src/audio/embedding/vector-math';
 import { decodeAudio } from '../../tools/audio/decode-audio';
 import { resolveAudioDataPath } from '../../tools/audio/manifest';
-import { convertSpeakerModel } from '../../tools/models/conversion/convert-speaker-model';
-import { SPEAKER_MODEL_PATH } from '../../tools/models/model-paths';
+import { convertPublishedModel } from '../../tools/models/conversion/convert-speaker-model';
 import {
   fetchModelSource,
   SPEAKER_CHECKPOINT_SOURCE,
@@ -32,28 +29,6 @@ assert.ok(
 const references: Reference[] = JSON.parse(
   readFileSync(path.join(mirrorDirectory, 'reference_embeddings.json'), 'utf8'),
 );
-const outputDirectory = mkdtempSync(path.join(tmpdir(), 'speaker-conversion-'));
-after(() => rmSync(outputDirectory, { recursive: true }));
-
-async function assertMatchesReference(modelPath: string, reference: Reference) {
-  const audio = decodeAudio(
-    resolveAudioDataPath(path.relative('data', reference.path)),
-  );
-  const embedding = await createNodeModelRunner(modelPath).runModel(
-    audio.slice(0, reference.sample_count),
-  );
-  const similarity = computeCosineSimilarity(embedding, reference.embedding);
-  assert.ok(similarity >= MIN_COSINE_SIMILARITY, `cosine is ${similarity}`);
-}
-
-test('the bundled speaker model matches the reference embedding', async () => {
-  const reference = references.find(
-    ({ sample_count }) => sample_count === WINDOW_SAMPLE_COUNT,
-  );
-  assert.ok(reference);
-
-  await assertMatchesReference(SPEAKER_MODEL_PATH, reference);
-});
 
 for (const reference of references) {
   test(`a conversion for ${reference.sample_count} samples matches the reference embedding`, async () => {
@@ -61,13 +36,16 @@ for (const reference of references) {
       SPEAKER_CHECKPOINT_SOURCE,
       mirrorDirectory,
     );
-    const modelPath = path.join(outputDirectory, 'model.tflite');
-
-    writeFileSync(
-      modelPath,
-      convertSpeakerModel(checkpoint, reference.sample_count),
+    const model = convertPublishedModel(checkpoint, reference.sample_count);
+    const audio = decodeAudio(
+      resolveAudioDataPath(path.relative('data', reference.path)),
     );
 
-    await assertMatchesReference(modelPath, reference);
+    const embedding = await createNodeModelRunner(model).runModel(
+      audio.slice(0, reference.sample_count),
+    );
+
+    const similarity = computeCosineSimilarity(embedding, reference.embedding);
+    assert.ok(similarity >= MIN_COSINE_SIMILARITY, `cosine is ${similarity}`);
   });
 }

@@ -1,17 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { convertMsToSamples } from '../../src/audio/audio-format';
-import { createSpeakerEmbedder } from '../../src/audio/embedding/create-speaker-embedder';
 import { applyRoomResponse, mixNoise } from '../../tools/audio/augmentation';
 import { decodeAudio } from '../../tools/audio/decode-audio';
 import { readManifest, resolveAudioDataPath } from '../../tools/audio/manifest';
-import { SPEAKER_MODEL_PATH } from '../../tools/models/model-paths';
-import { createNodeModelRunner } from '../../tools/models/node-model-runner';
+import { createNodeSpeakerEmbedder } from '../../tools/speakers/node-speaker-embedder';
 import { labelConversation } from '../../tools/speakers/label-conversation';
 
-const embedder = createSpeakerEmbedder(
-  createNodeModelRunner(SPEAKER_MODEL_PATH),
-);
+const embedder = createNodeSpeakerEmbedder();
 const rows = readManifest('speech', 'validation').filter(
   row => Number(row.duration_s) > 4,
 );

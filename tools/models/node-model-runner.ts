@@ -4,24 +4,31 @@ import type { CompiledModel } from '@litertjs/core';
 import type { ModelRunner } from '../../src/audio/model-runner';
 import { loadLiteRtRuntime } from './litert-runtime';
 
-async function compileModel(modelPath: string): Promise<CompiledModel> {
+function readModelFile(modelPath: string): Uint8Array {
   if (!existsSync(modelPath)) {
     throw new Error(
       `Model file ${modelPath} does not exist. Run "npm run models:prepare".`,
     );
   }
-  const runtime = await loadLiteRtRuntime();
-  return runtime.loadAndCompile(readFileSync(modelPath), {
-    accelerator: 'wasm',
-  });
+  return readFileSync(modelPath);
 }
 
-/** Runs the phone's model file in Node, on LiteRT's WebAssembly build. */
-export function createNodeModelRunner(modelPath: string): ModelRunner {
+async function compileModel(
+  model: string | Uint8Array,
+): Promise<CompiledModel> {
+  const bytes = typeof model === 'string' ? readModelFile(model) : model;
+  const runtime = await loadLiteRtRuntime();
+  return runtime.loadAndCompile(bytes, { accelerator: 'wasm' });
+}
+
+/** Runs a TFLite model, given by its path or its bytes, on LiteRT's WebAssembly build. */
+export function createNodeModelRunner(
+  source: string | Uint8Array,
+): ModelRunner {
   let modelPromise: Promise<CompiledModel> | undefined;
 
   function getModel(): Promise<CompiledModel> {
-    modelPromise ??= compileModel(modelPath).catch(error => {
+    modelPromise ??= compileModel(source).catch(error => {
       modelPromise = undefined;
       throw error;
     });

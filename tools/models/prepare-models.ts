@@ -1,5 +1,6 @@
 import path from 'node:path';
-import { WINDOW_SAMPLE_COUNT } from '../../src/audio/embedding/audio-windows';
+import projection from '../../src/audio/embedding/speaker-projection.generated.json';
+import blockMap from './conversion/block-embedding-map.generated.json';
 import { convertSpeakerModel } from './conversion/convert-speaker-model';
 import { SOUND_MODEL_PATH, SPEAKER_MODEL_PATH } from './model-paths';
 import { SOUND_MODEL_SOURCE, SPEAKER_CHECKPOINT_SOURCE } from './model-sources';
@@ -13,7 +14,7 @@ const MODEL_TARGETS: ModelTarget[] = [
     outputPath: SPEAKER_MODEL_PATH,
     conversion: {
       convertSource: checkpoint =>
-        convertSpeakerModel(checkpoint, WINDOW_SAMPLE_COUNT),
+        convertSpeakerModel(checkpoint, { ...blockMap, ...projection }),
       outputSha256:
         '1012bc82633276a076f71632e392ad0b005cee4869cd72a6811452c7658d3d55',
     },

@@ -9,8 +9,6 @@ const BABBLE_SAMPLE_COUNT = 15 * SAMPLE_RATE_HZ;
 const RECORDED_ROOM_PROBABILITY = 0.25;
 const SYNTHETIC_ROOM_PROBABILITY = 0.65;
 
-export type NoiseType = 'babble' | 'environment' | 'crowd';
-
 /** A direct path followed by exponentially decaying noise. */
 function synthesizeRoomResponse(random: SeededRandom): Float32Array {
   const rt60SampleCount = Math.round(
@@ -51,7 +49,8 @@ export class AcousticConditions {
   private readonly recordedRooms = readManifest('speech', 'rir_train').map(
     row => decodeAudio(row.path),
   );
-  private readonly noiseTracks: Record<NoiseType, Float32Array[]>;
+  /** The tracks of each noise type. */
+  private readonly noiseTracks: Float32Array[][];
 
   constructor(
     utterances: Float32Array[],
@@ -70,20 +69,16 @@ export class AcousticConditions {
         random.drawFloat(0, 10),
       ),
     );
-    this.noiseTracks = { babble, environment, crowd };
+    this.noiseTracks = [babble, environment, crowd];
   }
 
-  degradeSpeech(speech: Float32Array, noiseType: NoiseType): Float32Array {
-    const noise = this.random.drawItem(this.noiseTracks[noiseType]);
-    return mixNoise(
-      this.addRoom(speech),
-      noise,
-      this.random.drawFloat(5, 18),
-      this.random.drawIndex(noise.length),
-    );
+  /** Adds one noise track of a random type. */
+  addNoise(speech: Float32Array, snrDb: number): Float32Array {
+    const noise = this.random.drawItem(this.random.drawItem(this.noiseTracks));
+    return mixNoise(speech, noise, snrDb, this.random.drawIndex(noise.length));
   }
 
-  private addRoom(audio: Float32Array): Float32Array {
+  addRoom(audio: Float32Array): Float32Array {
     const choice = this.random.drawFloat();
     if (choice < RECORDED_ROOM_PROBABILITY) {
       return applyRoomResponse(audio, this.random.drawItem(this.recordedRooms));

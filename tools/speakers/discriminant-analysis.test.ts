@@ -2,7 +2,7 @@ import { normalizeVector } from '../../src/audio/embedding/vector-math';
 import { fitDiscriminants } from './discriminant-analysis';
 
 function fitFirstDirection(classes) {
-  return normalizeVector(fitDiscriminants(classes, 1).matrix[0]).map(Math.abs);
+  return Array.from(normalizeVector(fitDiscriminants(classes, 1)[0]), Math.abs);
 }
 
 describe('fitDiscriminants', () => {

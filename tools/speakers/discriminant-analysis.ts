@@ -10,13 +10,16 @@ import { computeMeanVector } from '../../src/audio/embedding/vector-math';
 const REGULARIZATION = 0.5;
 
 export interface SpeakerClass {
-  vectors: number[][];
+  vectors: Float32Array[];
   corpus: string;
   weight: number;
 }
 
-function computeScatter(vectors: number[][], center: number[]): Matrix {
-  const centered = new Matrix(vectors).subRowVector(center);
+function computeScatter(
+  vectors: ArrayLike<number>[],
+  center: ArrayLike<number>,
+): Matrix {
+  const centered = new Matrix(vectors).subRowVector(Array.from(center));
   return centered.transpose().mmul(centered).div(vectors.length);
 }
 
@@ -53,13 +56,13 @@ function computeCorpusScatter(classes: SpeakerClass[], mean: number[]): Matrix {
 }
 
 /**
- * Regularized linear discriminant analysis. Each row of `matrix` is a direction,
+ * Regularized linear discriminant analysis. Each row is a direction,
  * in descending order of between-speaker to nuisance variance.
  */
 export function fitDiscriminants(
   classes: SpeakerClass[],
   directionCount: number,
-): { mean: number[]; matrix: number[][] } {
+): number[][] {
   const mean = computeCentroid(classes);
   const between = computeWeightedMean(classes, ({ vectors }) =>
     computeScatter([computeMeanVector(vectors)], mean),
@@ -84,8 +87,5 @@ export function fitDiscriminants(
     .transpose()
     .mmul(whitening)
     .to2DArray();
-  return {
-    mean,
-    matrix: ascendingDirections.toReversed().slice(0, directionCount),
-  };
+  return ascendingDirections.toReversed().slice(0, directionCount);
 }

@@ -1,3 +1,4 @@
+import { FakeClock } from '../../dev/fakes/fake-clock';
 import {
   createVoiceAudio,
   FakeSpeakerEmbedder,
@@ -5,12 +6,12 @@ import {
 import { labelConversation } from './label-conversation';
 
 const createRecording = (voice: number) =>
-  createVoiceAudio(voice, 4_000).fill(0.1);
+  createVoiceAudio(voice, 4_000).fill(0.1, 32_000);
 
 it('uses no profile after a weak calibration, as the app does', async () => {
   const result = await labelConversation(
-    new FakeSpeakerEmbedder(),
-    [1, 1, 2].map(createRecording),
+    new FakeSpeakerEmbedder(new FakeClock()),
+    [1, 2, 3].map(createRecording),
     [createRecording(1)],
   );
 

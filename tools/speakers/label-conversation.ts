@@ -1,49 +1,20 @@
-import { convertSamplesToMs } from '../../src/audio/audio-format';
-import type {
-  Embedding,
-  SpeakerEmbedder,
-} from '../../src/audio/embedding/speaker-embedder';
-import {
-  checkCalibrationSample,
-  computeVoiceProfile,
-  isWeakCalibration,
-} from '../../src/features/speakers/calibration/calibration-rules';
-import type { CalibrationSampleResult } from '../../src/features/speakers/calibration/calibration-rules';
-import {
-  describeSpeaker,
-  SpeakerTracker,
-} from '../../src/features/speakers/speaker-assignment';
+import { CHUNK_SAMPLE_COUNT } from '../../src/audio/audio-format';
+import type { SpeakerEmbedder } from '../../src/audio/embedding/speaker-embedder';
+import { BlockLabeler } from '../../src/features/speakers/timeline/block-labeler';
+import { USER_VOICE_ID } from '../../src/features/speakers/timeline/speaker-timeline';
+import { findWordVoice } from '../../src/features/speakers/timeline/word-votes';
+import { calibrateVoice, type CalibrationStatus } from './calibrate-voice';
+
+/** Silence between consecutive segments. */
+const GAP_BLOCK_COUNT = 30;
 
 export interface LabelledConversation {
-  labels: string[];
-  calibration: 'skipped' | 'weak' | CalibrationSampleResult;
+  /** Null for a segment without speech. */
+  labels: (string | null)[];
+  calibration: CalibrationStatus;
 }
 
-async function calibrateVoice(
-  embedder: SpeakerEmbedder,
-  recordings: Float32Array[],
-): Promise<{
-  status: LabelledConversation['calibration'];
-  profile: Embedding | null;
-}> {
-  if (recordings.length === 0) {
-    return { status: 'skipped', profile: null };
-  }
-  const embeddings: Embedding[] = [];
-  for (const audio of recordings) {
-    const status = checkCalibrationSample(audio);
-    if (status !== 'accepted') {
-      return { status, profile: null };
-    }
-    embeddings.push(await embedder.computeEmbedding(audio));
-  }
-  const { embedding, quality } = computeVoiceProfile(embeddings);
-  return isWeakCalibration(quality)
-    ? { status: 'weak', profile: null }
-    : { status: 'accepted', profile: embedding };
-}
-
-/** Calibrates and labels one conversation by the app's rules. */
+/** Labels separate recordings with the app's `BlockLabeler`, as if they were spoken in turn. */
 export async function labelConversation(
   embedder: SpeakerEmbedder,
   calibrationRecordings: Float32Array[],
@@ -53,15 +24,43 @@ export async function labelConversation(
     embedder,
     calibrationRecordings,
   );
-  const tracker = new SpeakerTracker(profile);
-  const labels: string[] = [];
+  const labeler = new BlockLabeler(
+    profile && embedder.projectEmbedding(profile.embedding),
+  );
+  const positions = [];
+  let startIndex = 0;
   for (const audio of segments) {
-    const colorIndex = tracker.assignSpeaker(
-      await embedder.computeEmbedding(audio),
-      convertSamplesToMs(audio.length),
+    const blockCount = Math.floor(audio.length / CHUNK_SAMPLE_COUNT);
+    labeler.addBlocks(
+      (await embedder.embedRecording(audio)).map(block => ({
+        ...block,
+        blockIndex: startIndex + block.blockIndex,
+      })),
     );
-    const { isUser, number } = describeSpeaker(colorIndex, tracker.hasProfile);
-    labels.push(isUser ? 'You' : `Speaker ${number}`);
+    labeler.markSpoken(startIndex, startIndex + blockCount);
+    positions.push({
+      center: startIndex + blockCount / 2,
+      deviation: blockCount / 4,
+    });
+    startIndex += blockCount + GAP_BLOCK_COUNT;
+    labeler.updateLabels(startIndex);
   }
+  labeler.finish(startIndex);
+
+  const voiceIds = positions.map(position =>
+    findWordVoice(labeler.blocks, position),
+  );
+  const otherIds = [...new Set(voiceIds)].filter(
+    id => id !== null && id !== USER_VOICE_ID,
+  );
+  const firstNumber = profile === null ? 1 : 2;
+  const labels = voiceIds.map(id => {
+    if (id === null) {
+      return null;
+    }
+    return id === USER_VOICE_ID
+      ? 'You'
+      : `Speaker ${firstNumber + otherIds.indexOf(id)}`;
+  });
   return { labels, calibration: status };
 }

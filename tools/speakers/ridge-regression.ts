@@ -1,16 +1,29 @@
-import { Matrix, solve } from 'ml-matrix';
+import { CholeskyDecomposition, Matrix } from 'ml-matrix';
+import { accumulateVector } from '../../src/audio/embedding/vector-math';
 
-/** Least squares with a unit L2 penalty on `weights`, and none on `bias`. */
+/** The mean of `first[n] * second[n]ᵀ`. */
+function computeMoments(first: Float32Array[], second: Float32Array[]): Matrix {
+  const rows = Array.from(first[0], () => new Float32Array(second[0].length));
+  first.forEach((vector, index) =>
+    vector.forEach((value, row) =>
+      accumulateVector(rows[row], second[index], value),
+    ),
+  );
+  return new Matrix(rows).div(first.length);
+}
+
+/**
+ * Least squares without a bias, with one row per target value. `penalty` is the L2
+ * penalty on each weight, as a fraction of its input's mean square.
+ */
 export function fitRidgeRegression(
-  inputs: number[][],
-  targets: number[],
-): { weights: number[]; bias: number } {
-  const design = new Matrix(inputs.map(input => [1, ...input]));
-  const transposed = design.transpose();
-  const penalty = Matrix.eye(design.columns).set(0, 0, 0);
-  const [bias, ...weights] = solve(
-    transposed.mmul(design).add(penalty),
-    transposed.mmul(Matrix.columnVector(targets)),
-  ).getColumn(0);
-  return { weights, bias };
+  inputs: Float32Array[],
+  targets: Float32Array[],
+  penalty: number,
+): Matrix {
+  const moments = computeMoments(inputs, inputs);
+  moments.add(Matrix.diag(moments.diag()).mul(penalty));
+  return new CholeskyDecomposition(moments)
+    .solve(computeMoments(inputs, targets))
+    .transpose();
 }

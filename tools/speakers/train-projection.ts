@@ -1,98 +1,37 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { EMBEDDING_LENGTH } from '../../src/audio/embedding/speaker-embedder';
-import { poolWindowEmbeddings } from '../../src/audio/embedding/speaker-projection';
-import type { SpeakerProjection } from '../../src/audio/embedding/speaker-projection';
-import { SPEAKER_MODEL_PATH } from '../models/model-paths';
+import { deserialize, serialize } from 'node:v8';
+import {
+  convertOutputLayer,
+  convertPublishedModel,
+  convertStatisticsModel,
+} from '../models/conversion/convert-speaker-model';
+import {
+  fetchModelSource,
+  SPEAKER_CHECKPOINT_SOURCE,
+} from '../models/model-sources';
 import { createNodeModelRunner } from '../models/node-model-runner';
 import { runCommand } from '../models/run-command';
-import { fitDiscriminants } from './discriminant-analysis';
-import type { SpeakerClass } from './discriminant-analysis';
-import { fitRidgeRegression } from './ridge-regression';
-import { extractExamples, readTrainingUtterances } from './training-examples';
-import type { TrainingExample, Utterance, Variant } from './training-examples';
+import { measureOutputColumns, POOLED_LENGTH } from './block-embedding-map';
+import { fitProjection } from './fit-projection';
+import {
+  CLEAN_WINDOW_SAMPLE_COUNT,
+  extractCleanEmbeddings,
+  extractTurns,
+  readTrainingUtterances,
+  type TrainingTurn,
+} from './training-examples';
 
-const OUTPUT_PATH = path.resolve(
-  __dirname,
-  '../../src/audio/embedding/speaker-projection.generated.json',
-);
-const SIGNIFICANT_DIGIT_COUNT = 5;
+const PROJECTION_PATH =
+  '../../src/audio/embedding/speaker-projection.generated.json';
+const BLOCK_MAP_PATH =
+  '../models/conversion/block-embedding-map.generated.json';
+/** One pass over the training utterances for each. */
+const SEEDS = [1, 2, 3, 4, 5];
+const SIGNIFICANT_DIGIT_COUNT = 4;
 const CREDIT =
   'Written by npm run train:speakers. Trained on LibriSpeech (Panayotov, Chen, Povey, Khudanpur) and speechocean762 (Zhang et al.), both CC BY 4.0, with the noise and room recordings credited in docs/speaker-labels.md.';
-
-const VARIANTS: Variant[] = [
-  { seed: 1, durationRangeMs: [6_000, 6_000] },
-  { seed: 2, durationRangeMs: [1_000, 4_500] },
-  { seed: 3, durationRangeMs: [1_000, 6_000], noiseType: 'babble' },
-  { seed: 4, durationRangeMs: [1_000, 6_000], noiseType: 'crowd' },
-  { seed: 5, durationRangeMs: [1_000, 6_000], noiseType: 'environment' },
-  { seed: 6, durationRangeMs: [1_000, 3_000], noiseType: 'babble' },
-];
-
-/** A speaker's weight grows with their utterance count, up to this count. */
-const MAX_WEIGHTED_UTTERANCE_COUNT = 5;
-
-interface PooledExample {
-  speaker: string;
-  corpus: string;
-  isNoisy: boolean;
-  vector: number[];
-}
-
-async function loadExamples(cacheDirectory?: string): Promise<PooledExample[]> {
-  const runner = createNodeModelRunner(SPEAKER_MODEL_PATH);
-  let utterances: Utterance[] | undefined;
-
-  async function loadVariant(variant: Variant): Promise<TrainingExample[]> {
-    const cachePath =
-      cacheDirectory &&
-      path.join(cacheDirectory, `variant-${variant.seed}.json`);
-    if (cachePath && existsSync(cachePath)) {
-      return JSON.parse(readFileSync(cachePath, 'utf8'));
-    }
-    utterances ??= readTrainingUtterances();
-    const examples = await extractExamples(runner, utterances, variant);
-    if (cachePath) {
-      mkdirSync(cacheDirectory, { recursive: true });
-      writeFileSync(cachePath, JSON.stringify(examples));
-    }
-    return examples;
-  }
-
-  const pooledExamples: PooledExample[] = [];
-  for (const variant of VARIANTS) {
-    console.log(`Variant ${variant.seed} of ${VARIANTS.length}`);
-    for (const { speaker, source, windowEmbeddings } of await loadVariant(
-      variant,
-    )) {
-      pooledExamples.push({
-        speaker,
-        // A source such as "librispeech-dev-clean" names a corpus and its subset.
-        corpus: source.split('-')[0],
-        isNoisy: variant.noiseType !== undefined,
-        vector: poolWindowEmbeddings(windowEmbeddings),
-      });
-    }
-  }
-  return pooledExamples;
-}
-
-function groupBySpeaker(examples: PooledExample[]): SpeakerClass[] {
-  return [...new Set(examples.map(example => example.speaker))].map(speaker => {
-    const speakerExamples = examples.filter(
-      example => example.speaker === speaker,
-    );
-    return {
-      vectors: speakerExamples.map(example => example.vector),
-      corpus: speakerExamples[0].corpus,
-      weight: Math.min(
-        speakerExamples.length / VARIANTS.length,
-        MAX_WEIGHTED_UTTERANCE_COUNT,
-      ),
-    };
-  });
-}
 
 function roundNumber(_key: string, value: unknown): unknown {
   return typeof value === 'number'
@@ -100,26 +39,71 @@ function roundNumber(_key: string, value: unknown): unknown {
     : value;
 }
 
+function writeParameters(relativePath: string, parameters: object): void {
+  const outputPath = path.resolve(__dirname, relativePath);
+  const json = JSON.stringify({ credit: CREDIT, ...parameters }, roundNumber);
+  writeFileSync(outputPath, `${json}\n`);
+  console.log(`Wrote ${path.relative('.', outputPath)}`);
+}
+
 runCommand(async () => {
-  const { values } = parseArgs({
+  const { 'cache-directory': cacheDirectory } = parseArgs({
     options: { 'cache-directory': { type: 'string' } },
-  });
-  const examples = await loadExamples(values['cache-directory']);
-  const speakers = groupBySpeaker(examples);
-  const projection: SpeakerProjection = {
-    ...fitDiscriminants(speakers, EMBEDDING_LENGTH - 1),
-    noiseEstimator: fitRidgeRegression(
-      examples.map(example => example.vector),
-      examples.map(example => Number(example.isNoisy)),
-    ),
-  };
-  writeFileSync(
-    OUTPUT_PATH,
-    `${JSON.stringify({ credit: CREDIT, ...projection }, roundNumber)}\n`,
+  }).values;
+
+  async function runStep<Result>(
+    name: string,
+    computeResult: () => Result | Promise<Result>,
+  ): Promise<Result> {
+    console.log(`Step ${name}`);
+    if (cacheDirectory === undefined) {
+      return computeResult();
+    }
+    const cachePath = path.join(cacheDirectory, `${name}.bin`);
+    if (!existsSync(cachePath)) {
+      mkdirSync(cacheDirectory, { recursive: true });
+      writeFileSync(cachePath, serialize(await computeResult()));
+    }
+    return deserialize(readFileSync(cachePath));
+  }
+
+  const checkpoint = await fetchModelSource(
+    SPEAKER_CHECKPOINT_SOURCE,
+    process.env.MODEL_MIRROR_DIRECTORY,
   );
+  const utterances = await runStep('utterances', readTrainingUtterances);
+  const cleanEmbeddings = await runStep('clean-embeddings', () =>
+    extractCleanEmbeddings(
+      createNodeModelRunner(
+        convertPublishedModel(checkpoint, CLEAN_WINDOW_SAMPLE_COUNT),
+      ),
+      utterances,
+    ),
+  );
+  const statisticsModel = createNodeModelRunner(
+    convertStatisticsModel(checkpoint),
+  );
+  const turns: TrainingTurn[] = [];
+  for (const seed of SEEDS) {
+    turns.push(
+      ...(await runStep(`turns-${seed}`, () =>
+        extractTurns(statisticsModel, utterances, seed),
+      )),
+    );
+  }
+  const outputColumns = await measureOutputColumns(
+    createNodeModelRunner(convertOutputLayer(checkpoint, POOLED_LENGTH)),
+  );
+
+  const { statisticsToEmbedding, ...projection } = fitProjection({
+    utterances,
+    cleanEmbeddings,
+    turns,
+    outputColumns,
+  });
+  writeParameters(PROJECTION_PATH, projection);
+  writeParameters(BLOCK_MAP_PATH, { statisticsToEmbedding });
   console.log(
-    `Wrote ${path.relative('.', OUTPUT_PATH)} from ${
-      examples.length
-    } examples of ${speakers.length} speakers.`,
+    `Trained on ${turns.length} turns. Update outputSha256 in tools/models/prepare-models.ts.`,
   );
 });

@@ -88,13 +88,12 @@ describe('speaker labels', () => {
   it('bounds the audio that waits for a stalled model', async () => {
     const app = await startCaptioning();
     const { speakerEmbedder } = app;
-    const computeEmbedding =
-      speakerEmbedder.computeEmbedding.bind(speakerEmbedder);
+    const embedRecording = speakerEmbedder.embedRecording.bind(speakerEmbedder);
     const stall = new Promise<void>(resolve =>
       app.clock.setTimeout(resolve, 1_000),
     );
-    speakerEmbedder.computeEmbedding = audio =>
-      stall.then(() => computeEmbedding(audio));
+    speakerEmbedder.embedRecording = audio =>
+      stall.then(() => embedRecording(audio));
 
     for (let index = 0; index < 20; index += 1) {
       await app.speakText('Hello');

@@ -1,5 +1,5 @@
 import { convertSamplesToMs } from '../../audio/audio-format';
-import type { Embedding } from '../../audio/embedding/speaker-embedder';
+import { sumVectors } from '../../audio/embedding/vector-math';
 import {
   MAX_SPEAKER_COUNT,
   SpeakerTracker,
@@ -26,9 +26,12 @@ export class SpeakerLabeler {
   constructor(
     private readonly api: FeatureApi,
     private readonly sessionId: string,
-    profileEmbedding: Embedding | null,
+    profileEmbedding: number[] | null,
   ) {
-    this.tracker = new SpeakerTracker(profileEmbedding);
+    this.tracker = new SpeakerTracker(
+      profileEmbedding &&
+        api.context.speakerEmbedder.projectEmbedding(profileEmbedding),
+    );
   }
 
   /** Resolves to null if the segment keeps the neutral label. Never rejects. */
@@ -53,7 +56,8 @@ export class SpeakerLabeler {
   ): Promise<Speaker | null> {
     const { sessionId, tracker } = this;
     const { context, dispatch, getState } = this.api;
-    const embedding = await context.speakerEmbedder.computeEmbedding(audio);
+    const blocks = await context.speakerEmbedder.embedRecording(audio);
+    const embedding = sumVectors(blocks.map(block => block.voiceVector));
     const transcript = selectTranscript(getState(), sessionId);
     if (transcript === undefined) {
       return null;

@@ -1,8 +1,9 @@
-import type { Embedding } from '../../audio/embedding/speaker-embedder';
 import {
-  addVectors,
+  sumVectors,
   computeCosineSimilarity,
 } from '../../audio/embedding/vector-math';
+
+type Embedding = ArrayLike<number>;
 
 /** Speakers per session, including the user. Color indexes are below this value. */
 export const MAX_SPEAKER_COUNT = 6;
@@ -146,7 +147,7 @@ export class SpeakerTracker {
   }
 
   private updateMean(speaker: TrackedSpeaker, embedding: Embedding): number {
-    speaker.embeddingSum = addVectors(speaker.embeddingSum, embedding);
+    speaker.embeddingSum = sumVectors([speaker.embeddingSum, embedding]);
     return speaker.colorIndex;
   }
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import {
   EMBEDDING_LENGTH,
-  type Embedding,
+  LEGACY_EMBEDDING_LENGTH,
 } from '../../audio/embedding/speaker-embedder';
 import type { SecretStore } from '../../services/secret-store';
 import type { SqlDatabase } from '../../services/sql-database';
@@ -14,10 +14,16 @@ const metadataSchema = z.object({
   quality: z.number().min(0).max(1),
 });
 
-const embeddingSchema = z.array(z.number()).length(EMBEDDING_LENGTH);
+const embeddingSchema = z
+  .array(z.number())
+  .refine(
+    ({ length }) =>
+      length === EMBEDDING_LENGTH || length === LEGACY_EMBEDDING_LENGTH,
+  );
 
 export interface VoiceProfile extends z.infer<typeof metadataSchema> {
-  embedding: Embedding;
+  /** For `SpeakerEmbedder.projectEmbedding`. */
+  embedding: number[];
 }
 
 interface VoiceProfileStorage {

@@ -11,7 +11,7 @@ const BATCH_NORM_EPSILON = 1e-5;
 export class CheckpointLayers {
   constructor(
     readonly graph: GraphBuilder,
-    private readonly readWeights: WeightReader,
+    readonly readWeights: WeightReader,
   ) {}
 
   /** A Conv1d layer, or a Linear layer as a convolution with kernel size 1. */

@@ -1,126 +1,127 @@
+import {
+  WINDOW_BLOCK_COUNT,
+  WINDOW_SAMPLE_COUNT,
+} from '../../../src/audio/embedding/speaker-model';
 import { createWeightReader } from './checkpoint';
 import { CheckpointLayers } from './checkpoint-layers';
-import { CHANNEL_AXIS, GraphBuilder } from './graph-builder';
+import { GraphBuilder } from './graph-builder';
 import { addLogMelFeatures } from './log-mel-features';
 import { serializeTflite } from './serialize-tflite';
+import {
+  addAttentivePooling,
+  addBackbone,
+  addBlockStatistics,
+  addOutputLayer,
+} from './speaker-network';
 import type { GraphTensor } from './tflite-schema';
 
-const STAGE_COUNT = 3;
-const BLOCKS_PER_STAGE = 3;
-const VARIANCE_FLOOR = 1e-5;
+/** -26 dBFS. Far below it, the floor of the log-mel features hides the high bands. */
+const INPUT_RMS = 0.05;
+const MEAN_SQUARE_FLOOR = 1e-12;
 
-function addTemporalBranch(
-  layers: CheckpointLayers,
-  blockName: string,
+/** The trained linear maps of the bundled model, with one row per output value. */
+export interface BlockMaps {
+  statisticsToEmbedding: number[][];
+  embeddingToVoice: number[][];
+}
+
+function convertGraph(
+  checkpoint: Uint8Array,
+  inputShape: number[],
+  addLayers: (layers: CheckpointLayers, input: GraphTensor) => GraphTensor,
+): Uint8Array {
+  const graph = new GraphBuilder();
+  const layers = new CheckpointLayers(graph, createWeightReader(checkpoint));
+  const input = graph.addTensor(inputShape);
+  const result = addLayers(layers, input);
+  const output = graph.reshapeTensor(result, result.shape.slice(-2));
+  const { tensors, operators } = graph;
+  return serializeTflite({ tensors, operators, input, output });
+}
+
+function addFrames(layers: CheckpointLayers, waveform: GraphTensor) {
+  return addBackbone(
+    layers,
+    addLogMelFeatures(layers.graph, layers.readWeights, waveform),
+  );
+}
+
+function normalizeLevel(graph: GraphBuilder, waveform: GraphTensor) {
+  const samples = graph.reshapeTensor(waveform, [1, 1, ...waveform.shape]);
+  const meanSquare = graph.applyBinary(
+    'ADD',
+    graph.computeMean(graph.computeSquare(samples), samples.shape.length - 1),
+    graph.addConstant([MEAN_SQUARE_FLOOR]),
+  );
+  const gain = graph.applyBinary(
+    'DIV',
+    graph.addConstant([INPUT_RMS]),
+    graph.applyUnary('SQRT', meanSquare),
+  );
+  return graph.reshapeTensor(
+    graph.applyBinary('MUL', samples, gain),
+    waveform.shape,
+  );
+}
+
+function addStatistics(layers: CheckpointLayers, waveform: GraphTensor) {
+  const frames = addFrames(layers, normalizeLevel(layers.graph, waveform));
+  return addBlockStatistics(layers, frames, WINDOW_BLOCK_COUNT);
+}
+
+function applyMatrix(
+  graph: GraphBuilder,
   input: GraphTensor,
+  matrix: number[][],
 ): GraphTensor {
-  let hidden = layers.applyConvolution(`${blockName}.projection_linear`, input);
-  hidden = layers.applyMultiScaleConvolution(`${blockName}.mscconv`, hidden);
-  hidden = layers.graph.applyUnary('GELU', hidden);
-  hidden = layers.applyConvolution(`${blockName}.pwconv_1stage`, hidden);
-  return layers.graph.applyBinary('ADD', input, hidden);
-}
-
-function addFeedForwardBranch(
-  layers: CheckpointLayers,
-  blockName: string,
-  input: GraphTensor,
-): GraphTensor {
-  let hidden = layers.applyLayerNorm(`${blockName}.norm`, input);
-  hidden = layers.applyConvolution(`${blockName}.pwconv1`, hidden);
-  hidden = layers.graph.applyUnary('GELU', hidden);
-  hidden = layers.applyGlobalResponseNorm(`${blockName}.grn`, hidden);
-  hidden = layers.applyConvolution(`${blockName}.pwconv2`, hidden);
-  return layers.graph.applyBinary('ADD', input, hidden);
-}
-
-function addBackbone(
-  layers: CheckpointLayers,
-  features: GraphTensor,
-): GraphTensor {
-  let hidden = layers.applyConvolution('model.stem.0.0', features);
-  hidden = layers.applyLayerNorm('model.stem.0.1', hidden);
-  const stageOutputs: GraphTensor[] = [];
-  for (let stage = 0; stage < STAGE_COUNT; stage++) {
-    for (let block = 0; block < BLOCKS_PER_STAGE; block++) {
-      const blockName = `model.stages.${stage}.${block}`;
-      hidden = addTemporalBranch(layers, blockName, hidden);
-      hidden = addFeedForwardBranch(layers, blockName, hidden);
-    }
-    stageOutputs.push(hidden);
-  }
-  hidden = layers.graph.concatenateChannels(stageOutputs);
-  hidden = layers.applyConvolution('model.MFA.0', hidden);
-  return layers.applyLayerNorm('model.MFA.1', hidden);
-}
-
-/** Returns the attention-weighted mean and standard deviation of `frames` over time. */
-function addAttentivePooling(
-  layers: CheckpointLayers,
-  frames: GraphTensor,
-): GraphTensor {
-  const { graph } = layers;
-  let scores = layers.applyConvolution('aggregate.conv_1', frames);
-  scores = graph.applyUnary(
-    'TANH',
-    layers.applyBatchNorm('aggregate.bn1', scores),
-  );
-  scores = layers.applyConvolution('aggregate.conv_2', scores);
-
-  const weightedFrames = graph.applyBinary(
-    'MUL',
-    frames,
-    graph.applySoftmaxOverTime(scores),
-  );
-  const mean = graph.computeSumOverTime(weightedFrames);
-  const meanSquare = graph.computeSumOverTime(
-    graph.applyBinary('MUL', weightedFrames, frames),
-  );
-  const variance = graph.applyBinary(
-    'SUB',
-    meanSquare,
-    graph.computeSquare(mean),
-  );
-  const deviation = graph.applyUnary(
-    'SQRT',
-    graph.applyBinary('MAXIMUM', variance, graph.addConstant([VARIANCE_FLOOR])),
-  );
-  return graph.concatenateChannels([mean, deviation]);
+  return graph.applyConvolution(input, {
+    filter: Float32Array.from(matrix.flat()),
+    bias: new Float32Array(matrix.length),
+  });
 }
 
 /**
- * Converts the NeXt-TDNN (C=128, B=3) checkpoint to a TFLite model from a
- * [1, sampleCount] waveform to a [1, 192] embedding. `sampleCount` must be a
- * multiple of 80.
+ * The bundled model. It maps a window at any level to one row per block: the
+ * voice vector, then the unprojected embedding.
  */
 export function convertSpeakerModel(
   checkpoint: Uint8Array,
+  { statisticsToEmbedding, embeddingToVoice }: BlockMaps,
+): Uint8Array {
+  return convertGraph(checkpoint, [1, WINDOW_SAMPLE_COUNT], (layers, input) => {
+    const { graph } = layers;
+    const statistics = addStatistics(layers, input);
+    const embeddings = applyMatrix(graph, statistics, statisticsToEmbedding);
+    const voices = applyMatrix(graph, embeddings, embeddingToVoice);
+    return graph.concatenateChannels([voices, embeddings]);
+  });
+}
+
+/** For training: the bundled model without its `BlockMaps`. */
+export function convertStatisticsModel(checkpoint: Uint8Array): Uint8Array {
+  return convertGraph(checkpoint, [1, WINDOW_SAMPLE_COUNT], addStatistics);
+}
+
+/** For training: the output layer alone, from 768 pooled values to the embedding. */
+export function convertOutputLayer(
+  checkpoint: Uint8Array,
+  pooledLength: number,
+): Uint8Array {
+  return convertGraph(checkpoint, [1, 1, 1, pooledLength], addOutputLayer);
+}
+
+/**
+ * NeXt-TDNN (C=128, B=3) as published, from `sampleCount` samples to one
+ * 192-value embedding. `sampleCount` must be a multiple of 80.
+ */
+export function convertPublishedModel(
+  checkpoint: Uint8Array,
   sampleCount: number,
 ): Uint8Array {
-  const readWeights = createWeightReader(checkpoint);
-  const graph = new GraphBuilder();
-  const layers = new CheckpointLayers(graph, readWeights);
-
-  const input = graph.addTensor([1, sampleCount]);
-  const frames = addBackbone(
-    layers,
-    addLogMelFeatures(graph, readWeights, input),
+  return convertGraph(checkpoint, [1, sampleCount], (layers, input) =>
+    addOutputLayer(
+      layers,
+      addAttentivePooling(layers, addFrames(layers, input)),
+    ),
   );
-  let embedding = layers.applyBatchNorm(
-    'aggregate.bn2',
-    addAttentivePooling(layers, frames),
-  );
-  embedding = layers.applyConvolution('aggregate.fc', embedding);
-  embedding = layers.applyBatchNorm('aggregate.bn3', embedding);
-  const output = graph.reshapeTensor(embedding, [
-    1,
-    embedding.shape[CHANNEL_AXIS],
-  ]);
-
-  return serializeTflite({
-    tensors: graph.tensors,
-    operators: graph.operators,
-    input,
-    output,
-  });
 }

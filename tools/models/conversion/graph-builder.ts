@@ -34,7 +34,7 @@ export class GraphBuilder {
   }
 
   applyUnary(
-    name: 'GELU' | 'LOG' | 'SQRT' | 'TANH',
+    name: 'EXP' | 'GELU' | 'LOG' | 'SQRT' | 'TANH',
     input: GraphTensor,
   ): GraphTensor {
     return this.addOperator(name, [input], input.shape);
@@ -71,6 +71,23 @@ export class GraphBuilder {
       this.computeMean(input, TIME_AXIS),
       this.addConstant([input.shape[TIME_AXIS]]),
     );
+  }
+
+  /** Divides the time axis into `blockCount` equal parts, and averages each. */
+  computeBlockMeans(input: GraphTensor, blockCount: number): GraphTensor {
+    const [, , frameCount, channelCount] = input.shape;
+    const blocks = this.reshapeTensor(input, [
+      1,
+      blockCount,
+      frameCount / blockCount,
+      channelCount,
+    ]);
+    return this.reshapeTensor(this.computeMean(blocks, TIME_AXIS), [
+      1,
+      1,
+      blockCount,
+      channelCount,
+    ]);
   }
 
   subtractMean(input: GraphTensor, axis: number): GraphTensor {

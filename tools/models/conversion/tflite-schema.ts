@@ -14,6 +14,7 @@ export const OPERATORS = {
   MEAN: { code: 40, optionsType: 27 },
   SUB: { code: 41, optionsType: 28 },
   DIV: { code: 42, optionsType: 29 },
+  EXP: { code: 47, optionsType: 0 },
   MAXIMUM: { code: 55, optionsType: 0 },
   LOG: { code: 73, optionsType: 0 },
   SQRT: { code: 75, optionsType: 0 },

@@ -1,10 +1,6 @@
-import { readVoiceProfile } from '../voice-profile-repository';
 import type { Feature, RootState } from '../../../store/types';
-import {
-  calibrationClosed,
-  isCalibrationBusy,
-  voiceProfileChanged,
-} from './calibration-slice';
+import { calibrationClosed, isCalibrationBusy } from './calibration-slice';
+import { loadVoiceProfile } from './calibration-thunks';
 import { recordSentence } from './record-sentence';
 
 function selectIsBusy(state: RootState): boolean {
@@ -26,11 +22,7 @@ export const calibrationFeature: Feature = {
     });
   },
 
-  async loadRecords(dispatch, _getState, context) {
-    // An unreadable profile only disables the "You" label, so it must not fail the launch.
-    const voiceProfile = await readVoiceProfile(context).catch(() => null);
-    dispatch(voiceProfileChanged(voiceProfile));
-  },
+  loadRecords: loadVoiceProfile(),
 
   async shutDown(dispatch) {
     dispatch(calibrationClosed());

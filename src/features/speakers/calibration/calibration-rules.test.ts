@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { FakeClock } from '../../../../dev/fakes/fake-clock';
+import { FakeSpeakerEmbedder } from '../../../../dev/fakes/fake-speaker-embedder';
 import {
   checkCalibrationSample,
   computeVoiceProfile,
@@ -7,14 +9,20 @@ import {
 
 const FOUR_SECOND_SAMPLE_COUNT = 64_000;
 
+const embedder = new FakeSpeakerEmbedder(new FakeClock());
+
+/** Sound in the second half only, at an overall RMS level of `levelDbfs`. */
 function createAudio(sampleCount, levelDbfs) {
-  return new Float32Array(sampleCount).fill(10 ** (levelDbfs / 20));
+  return new Float32Array(sampleCount).fill(
+    Math.SQRT2 * 10 ** (levelDbfs / 20),
+    sampleCount / 2,
+  );
 }
 
 describe('checkCalibrationSample', () => {
-  it('accepts exactly 4 s just above -40 dBFS', () => {
+  it('accepts exactly 4 s just above -40 dBFS after 20 dB of gain', () => {
     expect(
-      checkCalibrationSample(createAudio(FOUR_SECOND_SAMPLE_COUNT, -39.9)),
+      checkCalibrationSample(createAudio(FOUR_SECOND_SAMPLE_COUNT, -59.9)),
     ).toBe('accepted');
   });
 
@@ -24,9 +32,17 @@ describe('checkCalibrationSample', () => {
     ).toBe('tooShort');
   });
 
-  it('rejects audio just below -40 dBFS', () => {
+  it('rejects audio just below -40 dBFS after 20 dB of gain', () => {
     expect(
-      checkCalibrationSample(createAudio(FOUR_SECOND_SAMPLE_COUNT, -40.1)),
+      checkCalibrationSample(createAudio(FOUR_SECOND_SAMPLE_COUNT, -60.1)),
+    ).toBe('tooQuiet');
+  });
+
+  it('rejects a loud but steady sound', () => {
+    expect(
+      checkCalibrationSample(
+        new Float32Array(FOUR_SECOND_SAMPLE_COUNT).fill(0.1),
+      ),
     ).toBe('tooQuiet');
   });
 
@@ -38,7 +54,7 @@ describe('checkCalibrationSample', () => {
 
   it('measures the average level, not the peak', () => {
     const audio = new Float32Array(FOUR_SECOND_SAMPLE_COUNT);
-    audio[0] = 1;
+    audio.fill(0.002, 0, 8_000);
 
     expect(checkCalibrationSample(audio)).toBe('tooQuiet');
   });
@@ -52,11 +68,15 @@ describe('computeVoiceProfile', () => {
   ];
 
   it('averages the embeddings', () => {
-    expect(computeVoiceProfile(embeddings).embedding).toEqual([2 / 3, 1 / 3]);
+    expect(computeVoiceProfile(embedder, embeddings).embedding).toEqual([
+      0.6667, 0.3333,
+    ]);
   });
 
   it('reports the mean pairwise similarity as quality', () => {
-    expect(computeVoiceProfile(embeddings).quality).toBeCloseTo(1 / 3);
+    expect(computeVoiceProfile(embedder, embeddings).quality).toBeCloseTo(
+      (1 + 0.5 + 0.5) / 3,
+    );
   });
 
   it('keeps quality between 0 and 1 for any embeddings', () => {
@@ -67,7 +87,7 @@ describe('computeVoiceProfile', () => {
 
     fc.assert(
       fc.property(fc.tuple(embedding, embedding, embedding), samples => {
-        const { quality } = computeVoiceProfile(samples);
+        const { quality } = computeVoiceProfile(embedder, samples);
 
         expect(quality).toBeGreaterThanOrEqual(0);
         expect(quality).toBeLessThanOrEqual(1);
@@ -77,7 +97,7 @@ describe('computeVoiceProfile', () => {
   });
 
   it('throws unless there are three embeddings', () => {
-    expect(() => computeVoiceProfile(embeddings.slice(1))).toThrow(
+    expect(() => computeVoiceProfile(embedder, embeddings.slice(1))).toThrow(
       'needs 3 embeddings, received 2',
     );
   });

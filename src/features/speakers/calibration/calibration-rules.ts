@@ -1,23 +1,47 @@
-import { convertMsToSamples } from '../../../audio/audio-format';
-import type { Embedding } from '../../../audio/embedding/speaker-embedder';
 import {
-  computeCosineSimilarity,
-  computeMeanVector,
-} from '../../../audio/embedding/vector-math';
+  CHUNK_SAMPLE_COUNT,
+  convertMsToSamples,
+} from '../../../audio/audio-format';
+import type { SpeakerEmbedder } from '../../../audio/embedding/speaker-embedder';
+import { computeMeanVector } from '../../../audio/embedding/vector-math';
+import { computeVoiceThreshold } from '../../../audio/embedding/voice-threshold';
 import { computeLevelDbfs } from '../../../audio/level';
+import { roundEmbedding } from '../round-embedding';
+import { computeSimilarity } from '../timeline/similarity';
 
 /** Recordings per voice profile. */
 export const CALIBRATION_SAMPLE_COUNT = 3;
 export const MIN_CALIBRATION_DURATION_MS = 4_000;
+/** A voice exceeds the room's noise floor by this much. */
+export const MIN_VOICE_MARGIN_DB = 6;
 const MIN_CALIBRATION_LEVEL_DBFS = -40;
+/** The capture is unprocessed, and gives a normal voice at -52 to -42 dBFS. */
+const MICROPHONE_GAIN_DB = 20;
 const MIN_CALIBRATION_QUALITY = 0.6;
+const RECORDING_OFFSET = 0.5;
 
 export type CalibrationSampleResult = 'accepted' | 'tooShort' | 'tooQuiet';
 
 export interface CalibrationResult {
-  embedding: Embedding;
-  /** Mean pairwise cosine similarity of the recordings, limited to [0, 1]. */
+  /** The mean of the recordings' unprojected embeddings. */
+  embedding: number[];
+  /** Mean pairwise similarity of the recordings, from 0 to 1. */
   quality: number;
+}
+
+function hasVoice(audio: Float32Array): boolean {
+  const levelsDbfs = Array.from(
+    { length: Math.floor(audio.length / CHUNK_SAMPLE_COUNT) },
+    (_, index) =>
+      computeLevelDbfs(
+        audio.subarray(
+          index * CHUNK_SAMPLE_COUNT,
+          (index + 1) * CHUNK_SAMPLE_COUNT,
+        ),
+      ),
+  );
+  const { floorDbfs, peakDbfs } = computeVoiceThreshold(levelsDbfs);
+  return peakDbfs - floorDbfs >= MIN_VOICE_MARGIN_DB;
 }
 
 /** `audio` is 16 kHz mono in [-1, 1]. Its level is the RMS of the whole recording. */
@@ -27,29 +51,45 @@ export function checkCalibrationSample(
   if (audio.length < convertMsToSamples(MIN_CALIBRATION_DURATION_MS)) {
     return 'tooShort';
   }
-  return computeLevelDbfs(audio) > MIN_CALIBRATION_LEVEL_DBFS
+  const levelDbfs = computeLevelDbfs(audio) + MICROPHONE_GAIN_DB;
+  return levelDbfs > MIN_CALIBRATION_LEVEL_DBFS && hasVoice(audio)
     ? 'accepted'
     : 'tooQuiet';
 }
 
+/** The unprojected embedding of a recording that `checkCalibrationSample` accepts. */
+export async function embedCalibrationSample(
+  embedder: SpeakerEmbedder,
+  audio: Float32Array,
+): Promise<number[]> {
+  const blocks = await embedder.embedRecording(audio);
+  return Array.from(computeMeanVector(blocks.map(block => block.embedding)));
+}
+
 export function computeVoiceProfile(
-  embeddings: Embedding[],
+  embedder: SpeakerEmbedder,
+  embeddings: number[][],
 ): CalibrationResult {
   if (embeddings.length !== CALIBRATION_SAMPLE_COUNT) {
     throw new RangeError(
       `A voice profile needs ${CALIBRATION_SAMPLE_COUNT} embeddings, received ${embeddings.length}.`,
     );
   }
-  const similarities = embeddings.flatMap((first, index) =>
-    embeddings
+  const vectors = embeddings.map(embedding =>
+    embedder.projectEmbedding(embedding),
+  );
+  const similarities = vectors.flatMap((first, index) =>
+    vectors
       .slice(index + 1)
-      .map(second => computeCosineSimilarity(first, second)),
+      .map(second =>
+        computeSimilarity(first, RECORDING_OFFSET, second, RECORDING_OFFSET),
+      ),
   );
   const meanSimilarity =
     similarities.reduce((sum, similarity) => sum + similarity) /
     similarities.length;
   return {
-    embedding: computeMeanVector(embeddings),
+    embedding: roundEmbedding(computeMeanVector(embeddings)),
     quality: Math.min(1, Math.max(0, meanSimilarity)),
   };
 }

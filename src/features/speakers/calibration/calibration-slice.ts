@@ -4,7 +4,6 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import { foregroundChanged } from '../../../store/app-slice';
-import type { Embedding } from '../../../audio/embedding/speaker-embedder';
 import type { VoiceProfile } from '../voice-profile-repository';
 
 /** Each sentence goes from `ready` to `processing`. The third ends in `completed` or `weak`. */
@@ -26,9 +25,11 @@ export type CalibrationProblem =
 
 interface CalibrationState {
   voiceProfile: VoiceProfile | null;
+  /** A profile is stored, but the keychain did not return it. */
+  isProfileUnreadable: boolean;
   status: CalibrationStatus;
   /** One per accepted sentence, so the length is the index of the current one. */
-  embeddings: Embedding[];
+  embeddings: number[][];
   /** Audio captured since the user began to read the current sentence. */
   capturedMs: number;
   problem: CalibrationProblem | null;
@@ -36,6 +37,7 @@ interface CalibrationState {
 
 const initialState: CalibrationState = {
   voiceProfile: null,
+  isProfileUnreadable: false,
   status: 'closed',
   embeddings: [],
   capturedMs: 0,
@@ -50,10 +52,10 @@ export function isCalibrationBusy(status: CalibrationStatus): boolean {
 }
 
 function resetAttempt(
-  { voiceProfile }: CalibrationState,
+  { voiceProfile, isProfileUnreadable }: CalibrationState,
   status: CalibrationStatus,
 ): CalibrationState {
-  return { ...initialState, voiceProfile, status };
+  return { ...initialState, voiceProfile, isProfileUnreadable, status };
 }
 
 function returnToReady(
@@ -83,6 +85,10 @@ const calibrationSlice = createSlice({
       { payload }: PayloadAction<VoiceProfile | null>,
     ) {
       state.voiceProfile = payload;
+      state.isProfileUnreadable = false;
+    },
+    voiceProfileReadFailed(state) {
+      state.isProfileUnreadable = true;
     },
 
     calibrationOpened: state => resetAttempt(state, 'ready'),
@@ -105,7 +111,7 @@ const calibrationSlice = createSlice({
     recordingFinished(state) {
       state.status = 'processing';
     },
-    sentenceAccepted(state, { payload }: PayloadAction<Embedding>) {
+    sentenceAccepted(state, { payload }: PayloadAction<number[]>) {
       state.embeddings.push(payload);
       returnToReady(state, null);
     },
@@ -127,6 +133,7 @@ const calibrationSlice = createSlice({
 export const calibrationReducer = calibrationSlice.reducer;
 export const {
   voiceProfileChanged,
+  voiceProfileReadFailed,
   calibrationOpened,
   calibrationClosed,
   calibrationCompleted,

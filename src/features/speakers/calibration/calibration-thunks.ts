@@ -1,5 +1,4 @@
 import uuid from 'react-native-uuid';
-import type { Embedding } from '../../../audio/embedding/speaker-embedder';
 import { ensurePermission } from '../../../permissions/permission-thunks';
 import {
   CALIBRATION_SAMPLE_COUNT,
@@ -8,6 +7,7 @@ import {
 } from './calibration-rules';
 import {
   eraseVoiceProfile,
+  readVoiceProfile,
   writeVoiceProfile,
   type VoiceProfile,
 } from '../voice-profile-repository';
@@ -18,6 +18,7 @@ import {
   recordingRequested,
   sentenceAccepted,
   voiceProfileChanged,
+  voiceProfileReadFailed,
 } from './calibration-slice';
 
 const WRITE_SCOPE = 'voiceProfile';
@@ -32,6 +33,18 @@ function replaceVoiceProfile(voiceProfile: VoiceProfile | null): AppThunk {
         ? eraseVoiceProfile(context)
         : writeVoiceProfile(context, voiceProfile),
     );
+  };
+}
+
+/** An unreadable profile only disables the "You" label, so this never rejects. */
+export function loadVoiceProfile(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, context) => {
+    try {
+      dispatch(voiceProfileChanged(await readVoiceProfile(context)));
+    } catch (error) {
+      context.diagnostics.recordError('calibration.profileUnreadable', error);
+      dispatch(voiceProfileReadFailed());
+    }
   };
 }
 
@@ -50,14 +63,14 @@ export function requestRecording(): AppThunk<Promise<void>> {
 }
 
 /** Moves to the next sentence. After the last one, saves the profile unless it is weak. */
-export function acceptSentence(embedding: Embedding): AppThunk {
-  return (dispatch, getState, { clock }) => {
+export function acceptSentence(embedding: number[]): AppThunk {
+  return (dispatch, getState, { clock, speakerEmbedder }) => {
     const embeddings = [...getState().calibration.embeddings, embedding];
     if (embeddings.length < CALIBRATION_SAMPLE_COUNT) {
       dispatch(sentenceAccepted(embedding));
       return;
     }
-    const result = computeVoiceProfile(embeddings);
+    const result = computeVoiceProfile(speakerEmbedder, embeddings);
     if (isWeakCalibration(result.quality)) {
       dispatch(calibrationRejected());
       return;

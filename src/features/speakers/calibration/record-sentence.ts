@@ -1,7 +1,10 @@
 import type { ListenerEffectAPI } from '@reduxjs/toolkit';
 import { isCaptureLost } from '../../../audio/microphone/capture-status';
 import type { MicrophoneStatus } from '../../../audio/microphone/microphone';
-import { checkCalibrationSample } from './calibration-rules';
+import {
+  checkCalibrationSample,
+  embedCalibrationSample,
+} from './calibration-rules';
 import type {
   AppDispatch,
   RootState,
@@ -63,13 +66,17 @@ async function captureSentence({
 /** Records and embeds one sentence. Cancelling the listener ends it at the next `await`. */
 export async function recordSentence(api: ListenerApi): Promise<void> {
   const { dispatch, throwIfCancelled } = api;
-  const { microphone, speakerEmbedder } = api.extra;
+  const { microphone, speakerEmbedder, diagnostics } = api.extra;
 
   dispatch(recordingPreparationStarted());
   await api.take(recordingPermitted.match);
   throwIfCancelled();
   // The status reports a rejected start, and a shared capture that delivers no sound.
-  await microphone.acquireCapture('calibration').catch(() => {});
+  await microphone
+    .acquireCapture('calibration')
+    .catch(error =>
+      diagnostics.recordError('calibration.captureFailed', error),
+    );
   throwIfCancelled();
   if (isCaptureLost(microphone.getStatus())) {
     dispatch(sentenceFailed(getCaptureProblem(microphone.getStatus())));
@@ -90,9 +97,12 @@ export async function recordSentence(api: ListenerApi): Promise<void> {
 
   dispatch(recordingFinished());
   await microphone.releaseCapture('calibration');
-  const embedding = await speakerEmbedder
-    .computeEmbedding(audio)
-    .catch(() => null);
+  const embedding = await embedCalibrationSample(speakerEmbedder, audio).catch(
+    error => {
+      diagnostics.recordError('calibration.embeddingFailed', error);
+      return null;
+    },
+  );
   throwIfCancelled();
   if (embedding === null) {
     dispatch(sentenceFailed('modelFailed'));

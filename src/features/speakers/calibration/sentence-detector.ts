@@ -4,11 +4,11 @@ import {
   convertSamplesToMs,
 } from '../../../audio/audio-format';
 import type { AudioChunk } from '../../../audio/microphone/microphone';
+import { computeVoiceThreshold } from '../../../audio/embedding/voice-threshold';
 import {
-  VoiceActivity,
-  type SampleRange,
-} from '../../../audio/speech/voice-activity';
-import { MIN_CALIBRATION_DURATION_MS } from './calibration-rules';
+  MIN_CALIBRATION_DURATION_MS,
+  MIN_VOICE_MARGIN_DB,
+} from './calibration-rules';
 
 export const ONSET_TIMEOUT_MS = 8_000;
 export const MAX_SENTENCE_DURATION_MS = 12_000;
@@ -19,10 +19,28 @@ const MIN_VOICED_DURATION_MS = 1_500;
 const ONSET_CHUNK_COUNT = 3;
 const ONSET_WINDOW_SAMPLE_COUNT = convertMsToSamples(500);
 
+interface SampleRange {
+  startIndex: number;
+  endIndex: number;
+}
+
 export type SentenceProgress =
   | { status: 'pending'; capturedMs: number }
   | { status: 'ended'; range: SampleRange }
   | { status: 'noSpeech' };
+
+function findVoicedChunks(chunks: AudioChunk[]): SampleRange[] {
+  const { floorDbfs, thresholdDbfs } = computeVoiceThreshold(
+    chunks.map(({ levelDbfs }) => levelDbfs),
+  );
+  const minLevelDbfs = Math.max(thresholdDbfs, floorDbfs + MIN_VOICE_MARGIN_DB);
+  return chunks
+    .filter(({ levelDbfs }) => levelDbfs > minLevelDbfs)
+    .map(({ startSampleIndex }) => ({
+      startIndex: startSampleIndex,
+      endIndex: startSampleIndex + CHUNK_SAMPLE_COUNT,
+    }));
+}
 
 /** Drops the voiced chunks before the onset of speech. */
 function trimToOnset(chunks: SampleRange[]): SampleRange[] {
@@ -41,22 +59,18 @@ function trimToOnset(chunks: SampleRange[]): SampleRange[] {
  * it is left out, so that a slow start does not lower the average level.
  */
 export class SentenceDetector {
-  private readonly voiceActivity = new VoiceActivity();
-  private firstSampleIndex: number | undefined;
+  private readonly chunks: AudioChunk[] = [];
 
   addChunk(chunk: AudioChunk): SentenceProgress {
-    this.firstSampleIndex ??= chunk.startSampleIndex;
-    this.voiceActivity.addChunk(chunk);
+    this.chunks.push(chunk);
     const getElapsedMs = (sampleIndex: number) =>
       convertSamplesToMs(
         chunk.startSampleIndex + chunk.samples.length - sampleIndex,
       );
 
-    const voicedChunks = trimToOnset(
-      this.voiceActivity.findVoicedChunks(this.firstSampleIndex),
-    );
+    const voicedChunks = trimToOnset(findVoicedChunks(this.chunks));
     if (voicedChunks.length === 0) {
-      return getElapsedMs(this.firstSampleIndex) < ONSET_TIMEOUT_MS
+      return getElapsedMs(this.chunks[0].startSampleIndex) < ONSET_TIMEOUT_MS
         ? { status: 'pending', capturedMs: 0 }
         : { status: 'noSpeech' };
     }

@@ -13,6 +13,11 @@ export const calibration: Translation<'calibration'> = {
     redo: 'Neu aufnehmen',
     delete: 'Stimme löschen',
   },
+  unreadable: {
+    status: 'Nicht lesbar',
+    title: 'Ihr Stimmprofil ist nicht lesbar',
+    body: 'Es ist noch gespeichert, aber das Telefon hat es nicht freigegeben. Bis dahin werden Ihre eigenen Worte nicht markiert.',
+  },
   captionsNotice:
     'Die Aufnahme pausiert das Mitlesen. Ändert sich Ihr Stimmprofil, endet das laufende Gespräch.',
   deleteDialog: {

@@ -11,6 +11,11 @@ export const calibration = {
     redo: 'Record again',
     delete: 'Delete my voice',
   },
+  unreadable: {
+    status: 'Can’t be read',
+    title: 'Your voice can’t be read',
+    body: 'Your voice profile is still stored, but this phone didn’t let Saylight open it. Until it does, your words are not marked “You”.',
+  },
   captionsNotice:
     'Recording pauses your captions. A change to your voice profile ends the current conversation.',
   deleteDialog: {

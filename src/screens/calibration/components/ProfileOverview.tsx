@@ -1,8 +1,12 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteVoiceProfile } from '../../../features/speakers/calibration/calibration-thunks';
+import {
+  deleteVoiceProfile,
+  loadVoiceProfile,
+} from '../../../features/speakers/calibration/calibration-thunks';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog';
@@ -20,6 +24,31 @@ function OpenSessionNotice(): ReactElement | null {
   ) : null;
 }
 
+function DeleteProfileButton(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        label={t('calibration.profile.delete')}
+        variant="secondary"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('calibration.deleteDialog.title')}
+          body={t('calibration.deleteDialog.body')}
+          confirmLabel={t('common.delete')}
+          isDestructive
+          onConfirm={() => dispatch(deleteVoiceProfile())}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
 /** Offers the first calibration, or to redo or delete the existing one. */
 export function ProfileOverview({
   onStart,
@@ -29,8 +58,32 @@ export function ProfileOverview({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const voiceProfile = useAppSelector(state => state.calibration.voiceProfile);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const isUnreadable = useAppSelector(
+    state => state.calibration.isProfileUnreadable,
+  );
 
+  if (isUnreadable) {
+    return (
+      <StateMessage
+        icon={TriangleAlert}
+        iconColor="warningText"
+        title={t('calibration.unreadable.title')}
+        body={t('calibration.unreadable.body')}
+      >
+        <OpenSessionNotice />
+        <Button
+          label={t('common.tryAgain')}
+          onPress={() => dispatch(loadVoiceProfile())}
+        />
+        <Button
+          label={t('calibration.profile.redo')}
+          variant="secondary"
+          onPress={onStart}
+        />
+        <DeleteProfileButton />
+      </StateMessage>
+    );
+  }
   if (voiceProfile === null) {
     return (
       <StateMessage
@@ -54,21 +107,7 @@ export function ProfileOverview({
     >
       <OpenSessionNotice />
       <Button label={t('calibration.profile.redo')} onPress={onStart} />
-      <Button
-        label={t('calibration.profile.delete')}
-        variant="secondary"
-        onPress={() => setIsConfirmingDeletion(true)}
-      />
-      {isConfirmingDeletion && (
-        <ConfirmDialog
-          title={t('calibration.deleteDialog.title')}
-          body={t('calibration.deleteDialog.body')}
-          confirmLabel={t('common.delete')}
-          isDestructive
-          onConfirm={() => dispatch(deleteVoiceProfile())}
-          onClose={() => setIsConfirmingDeletion(false)}
-        />
-      )}
+      <DeleteProfileButton />
     </StateMessage>
   );
 }

@@ -26,6 +26,9 @@ export function CaptionsSection(): ReactElement {
   const hasProfile = useAppSelector(
     state => state.calibration.voiceProfile !== null,
   );
+  const isProfileUnreadable = useAppSelector(
+    state => state.calibration.isProfileUnreadable,
+  );
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
 
   return (
@@ -42,7 +45,11 @@ export function CaptionsSection(): ReactElement {
           icon={AudioLines}
           label={t('settings.captions.voice')}
           description={t(
-            `settings.captions.${hasProfile ? 'calibrated' : 'notCalibrated'}`,
+            isProfileUnreadable
+              ? 'calibration.unreadable.status'
+              : `settings.captions.${
+                  hasProfile ? 'calibrated' : 'notCalibrated'
+                }`,
           )}
           onPress={() => navigation.navigate('Calibration')}
         />
