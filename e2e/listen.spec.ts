@@ -11,8 +11,9 @@ import { expect, test } from './support/fixtures';
 function readStoredTexts(page: Page) {
   return page.evaluate(() =>
     preview.services.database.execute(
-      `SELECT text FROM segments JOIN sessions ON sessions.id = session_id
-        WHERE status = 'saved' ORDER BY segments.rowid`,
+      `SELECT value ->> 'text' AS text
+        FROM entry_blocks JOIN sessions ON sessions.id = session_id, json_each(entries)
+        WHERE status = 'saved' AND value ->> 'kind' = 'segment' ORDER BY entry_blocks.rowid, key`,
     ),
   );
 }

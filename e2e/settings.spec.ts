@@ -73,7 +73,7 @@ test('Delete all data stops captions and returns to onboarding', async ({
     await page.evaluate(async () => ({
       isCapturing: preview.services.audioCapture.isCapturing,
       segments: await preview.services.database.execute(
-        'SELECT * FROM segments',
+        'SELECT * FROM entry_blocks',
       ),
     })),
   ).toEqual({ isCapturing: false, segments: [] });

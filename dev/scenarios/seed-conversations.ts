@@ -4,7 +4,7 @@ import type {
   Transcript,
   TranscriptEntry,
 } from '../../src/features/transcripts/transcript-records';
-import { createTranscriptStatements } from '../../src/features/transcripts/transcript-statements';
+import { writeTranscript } from '../../src/features/transcripts/storage/write-transcript';
 import { createDefaultTitle } from '../../src/features/transcripts/default-title';
 import { createSegment } from '../../src/features/transcripts/entries';
 import { resolveVoiceSpeaker } from '../../src/features/transcripts/speakers';
@@ -87,12 +87,12 @@ export async function seedConversations(
   // Default speaker labels are stored in the phone's language.
   applyDeviceLocale(deviceInfo);
   await openDatabase(database);
-  await database.executeBatch(
-    samples.flatMap((sample, index) =>
-      createTranscriptStatements(
-        undefined,
-        createTranscript(`session-${index}`, sample, clock.getEpochMs()),
-      ),
-    ),
-  );
+  for (const [index, sample] of samples.entries()) {
+    const current = createTranscript(
+      `session-${index}`,
+      sample,
+      clock.getEpochMs(),
+    );
+    await writeTranscript(database, { stored: undefined, current });
+  }
 }

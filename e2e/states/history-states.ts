@@ -123,7 +123,7 @@ export const historyStates: ScreenStates = {
     waitForRows,
     page =>
       page.evaluate(() =>
-        preview.services.database.execute('DROP TABLE sound_tags'),
+        preview.services.database.execute('DROP TABLE entry_blocks'),
       ),
     clickFirstRow,
     waitForText(({ history }) => history.detail.loadFailed),

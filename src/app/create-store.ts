@@ -6,6 +6,7 @@ import {
 import { writeFailureChanged } from '../store/app-slice';
 import { FEATURES } from './features';
 import type { Services } from '../store/services';
+import { DeferredMigrationDatabase } from '../storage/deferred-migration-database';
 import { WriteQueue } from '../storage/write-queue';
 import { rootReducer } from './root-reducer';
 import { SerialQueue } from '../services/serial-queue';
@@ -16,8 +17,11 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export function createStore(services: Services): AppStore {
   const context: StoreContext = {
     ...services,
-    writeQueue: new WriteQueue(services.clock, hasFailed =>
-      store.dispatch(writeFailureChanged(hasFailed)),
+    database: new DeferredMigrationDatabase(services.database),
+    writeQueue: new WriteQueue(
+      services.clock,
+      hasFailed => store.dispatch(writeFailureChanged(hasFailed)),
+      error => services.diagnostics.recordError('storage.writeFailed', error),
     ),
     captionQueue: new SerialQueue(),
   };

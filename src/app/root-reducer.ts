@@ -9,6 +9,7 @@ import { languagesReducer } from '../features/captions/languages/languages-slice
 import { permissionsReducer } from '../permissions/permissions-slice';
 import { preferencesReducer } from '../features/preferences/preferences-slice';
 import { repliesReducer } from '../features/captions/replies/replies-slice';
+import { pendingWritesReducer } from '../features/transcripts/storage/pending-writes-slice';
 import { transcriptsReducer } from '../features/transcripts/transcripts-slice';
 
 const combinedReducer = combineReducers({
@@ -19,6 +20,7 @@ const combinedReducer = combineReducers({
   captions: captionsReducer,
   history: historyReducer,
   languages: languagesReducer,
+  pendingWrites: pendingWritesReducer,
   permissions: permissionsReducer,
   preferences: preferencesReducer,
   replies: repliesReducer,

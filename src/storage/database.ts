@@ -1,17 +1,61 @@
 import type { z } from 'zod';
-import type {
-  SqlDatabase,
-  SqlRow,
-  SqlStatement,
-} from '../services/sql-database';
-import { migrateDatabase } from './migrations';
+import type { SqlDatabase, SqlStatement } from '../services/sql-database';
+import { migrateDatabase, PAGE_SIZE } from './migrations';
 
+/** VACUUM holds a copy of the content in memory, and blocks other statements meanwhile. */
+const MAX_VACUUM_BYTE_COUNT = 16 * 1024 * 1024;
+const MAX_ERASED_ROW_COUNT = 64;
+
+/** A lack of space during a sync, or an exceeded quota, is reported as an I/O error. */
+export function isDiskFullError(error: unknown): boolean {
+  return /database or disk is full|disk I\/O error/.test(String(error));
+}
+
+async function readPragma(
+  database: SqlDatabase,
+  name: string,
+): Promise<number> {
+  const [row] = await database.execute(`PRAGMA ${name}`);
+  return Number(row[name]);
+}
+
+/** A full disk postpones the migration; see `DeferredMigrationDatabase`. */
 export async function openDatabase(database: SqlDatabase): Promise<void> {
   await database.open();
+  if ((await readPragma(database, 'user_version')) === 0) {
+    await database.execute(`PRAGMA page_size = ${PAGE_SIZE}`);
+    // Returns freed pages to the file system at each commit.
+    await database.execute('PRAGMA auto_vacuum = FULL');
+  }
   await database.execute('PRAGMA journal_mode = WAL');
   // Overwrites deleted content with zeros. The setting lasts for one connection.
   await database.execute('PRAGMA secure_delete = ON');
-  await migrateDatabase(database);
+  try {
+    await migrateDatabase(database);
+  } catch (error) {
+    if (!isDiskFullError(error)) {
+      throw error;
+    }
+  }
+}
+
+/** A format 1 file only reuses its free pages, and changing that takes one VACUUM. A large file is left as it is. */
+export async function enableAutoVacuum(database: SqlDatabase): Promise<void> {
+  if ((await readPragma(database, 'auto_vacuum')) !== 0) {
+    return;
+  }
+  const usedPageCount =
+    (await readPragma(database, 'page_count')) -
+    (await readPragma(database, 'freelist_count'));
+  if (usedPageCount * PAGE_SIZE <= MAX_VACUUM_BYTE_COUNT) {
+    await database.execute('PRAGMA auto_vacuum = FULL');
+    await database.execute('VACUUM');
+  }
+}
+
+/** Lets other tasks run. The database answers from another thread, and unlike a timer also in the background. */
+export async function yieldToEventLoop(database: SqlDatabase): Promise<void> {
+  await database.execute('SELECT 1');
 }
 
 export async function truncateWriteAheadLog(
@@ -25,14 +69,46 @@ export async function eraseRows(
   database: SqlDatabase,
   statements: SqlStatement[],
 ): Promise<void> {
-  await database.executeBatch(statements);
-  await truncateWriteAheadLog(database);
+  try {
+    await database.executeBatch(statements);
+  } finally {
+    // A failed transaction leaves the log at the size that it reached.
+    await truncateWriteAheadLog(database);
+  }
+}
+
+/**
+ * Erases the rows of `table` that belong to a session, in transactions that
+ * shrink until the write-ahead log fits in the free space.
+ */
+export async function eraseSessionRows(
+  database: SqlDatabase,
+  table: string,
+  sessionId: string,
+): Promise<void> {
+  const selection = `SELECT rowid FROM ${table} WHERE session_id = ?1 LIMIT ?2`;
+  let rowCount = MAX_ERASED_ROW_COUNT;
+  while ((await database.execute(selection, [sessionId, 1])).length > 0) {
+    try {
+      await eraseRows(database, [
+        {
+          sql: `DELETE FROM ${table} WHERE rowid IN (${selection})`,
+          parameters: [sessionId, rowCount],
+        },
+      ]);
+    } catch (error) {
+      if (rowCount === 1 || !isDiskFullError(error)) {
+        throw error;
+      }
+      rowCount /= 4;
+    }
+  }
 }
 
 /** Returns the rows that match `schema`. The others are skipped and stay on disk. */
 export function parseValidRows<Parsed>(
   schema: z.ZodType<Parsed>,
-  rows: SqlRow[],
+  rows: unknown[],
 ): Parsed[] {
   return rows.flatMap(row => {
     const result = schema.safeParse(row);

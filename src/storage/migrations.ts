@@ -1,4 +1,14 @@
-import type { SqlDatabase } from '../services/sql-database';
+import type { SqlDatabase, SqlStatement } from '../services/sql-database';
+
+export const PAGE_SIZE = 4096;
+
+/**
+ * When SQLite rebalances a table, it can leave a copy of a row in a live page,
+ * which `secure_delete` misses and only VACUUM removes. The columns after one
+ * page of padding are in overflow pages, which are never rebalanced and are
+ * zeroed when freed. Every column with the user's text follows this one.
+ */
+const PADDING_COLUMN = `padding BLOB NOT NULL DEFAULT (zeroblob(${PAGE_SIZE}))`;
 
 /** Entry N upgrades `user_version` N to N + 1. Never edit a released entry; append one. */
 const MIGRATIONS: string[][] = [
@@ -56,18 +66,37 @@ const MIGRATIONS: string[][] = [
     )`,
   ],
   [
-    'ALTER TABLE sessions ADD COLUMN is_renamed INTEGER NOT NULL DEFAULT 1',
-    'ALTER TABLE sessions ADD COLUMN is_cut_off INTEGER NOT NULL DEFAULT 0',
-    'ALTER TABLE speakers ADD COLUMN number INTEGER NOT NULL DEFAULT 1',
-    'ALTER TABLE speakers ADD COLUMN color_index INTEGER NOT NULL DEFAULT 1',
-    'ALTER TABLE speakers ADD COLUMN is_named INTEGER NOT NULL DEFAULT 0',
-    'ALTER TABLE speakers ADD COLUMN person_id TEXT',
-    "ALTER TABLE speakers ADD COLUMN voice_ids TEXT NOT NULL DEFAULT '[]'",
-    'ALTER TABLE segments ADD COLUMN note TEXT',
-    'ALTER TABLE segments ADD COLUMN is_text_corrected INTEGER NOT NULL DEFAULT 0',
-    'ALTER TABLE segments ADD COLUMN is_speaker_corrected INTEGER NOT NULL DEFAULT 0',
-    'ALTER TABLE sound_tags ADD COLUMN custom_name TEXT',
-    'ALTER TABLE sound_tags ADD COLUMN custom_icon TEXT',
+    // No row is copied, so this entry needs only a few pages of free space.
+    // convertFormat1Session later moves the conversations, one at a time.
+    'ALTER TABLE sessions RENAME TO format1_sessions',
+    'ALTER TABLE speakers RENAME TO format1_speakers',
+    'ALTER TABLE segments RENAME TO format1_segments',
+    'ALTER TABLE sound_tags RENAME TO format1_sound_tags',
+    `CREATE TABLE sessions (
+      id TEXT PRIMARY KEY,
+      started_at TEXT NOT NULL,
+      ended_at TEXT,
+      language TEXT NOT NULL,
+      status TEXT NOT NULL,
+      has_voice_profile INTEGER NOT NULL,
+      is_renamed INTEGER NOT NULL,
+      is_cut_off INTEGER NOT NULL,
+      color_indexes TEXT NOT NULL,
+      ${PADDING_COLUMN},
+      title TEXT NOT NULL,
+      speakers TEXT NOT NULL,
+      search_document BLOB NOT NULL DEFAULT x''
+    )`,
+    'CREATE INDEX sessions_by_start_and_id ON sessions (started_at, id)',
+    `CREATE TABLE entry_blocks (
+      session_id TEXT NOT NULL,
+      block_index INTEGER NOT NULL,
+      segment_count INTEGER NOT NULL,
+      ${PADDING_COLUMN},
+      search_text TEXT NOT NULL,
+      entries TEXT NOT NULL,
+      PRIMARY KEY (session_id, block_index)
+    )`,
     'ALTER TABLE detections ADD COLUMN custom_name TEXT',
     'ALTER TABLE detections ADD COLUMN custom_icon TEXT',
     'ALTER TABLE detections ADD COLUMN last_detected_at TEXT',
@@ -75,7 +104,10 @@ const MIGRATIONS: string[][] = [
   ],
 ];
 
-export async function migrateDatabase(database: SqlDatabase): Promise<void> {
+/** The statements of the entries that are not applied yet, one list for each entry. */
+export async function readPendingMigrations(
+  database: SqlDatabase,
+): Promise<SqlStatement[][]> {
   const [row] = await database.execute('PRAGMA user_version');
   const storedVersion = Number(row.user_version);
   if (storedVersion > MIGRATIONS.length) {
@@ -83,11 +115,15 @@ export async function migrateDatabase(database: SqlDatabase): Promise<void> {
       `Database user_version ${storedVersion} exceeds the supported version ${MIGRATIONS.length}`,
     );
   }
-  for (let version = storedVersion; version < MIGRATIONS.length; version += 1) {
-    const statements = [
-      ...MIGRATIONS[version],
-      `PRAGMA user_version = ${version + 1}`,
-    ];
-    await database.executeBatch(statements.map(sql => ({ sql })));
+  return MIGRATIONS.map((statements, version) =>
+    [...statements, `PRAGMA user_version = ${version + 1}`].map(sql => ({
+      sql,
+    })),
+  ).slice(storedVersion);
+}
+
+export async function migrateDatabase(database: SqlDatabase): Promise<void> {
+  for (const statements of await readPendingMigrations(database)) {
+    await database.executeBatch(statements);
   }
 }

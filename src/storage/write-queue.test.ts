@@ -5,8 +5,10 @@ import { WRITE_RETRY_INTERVAL_MS, WriteQueue } from './write-queue';
 function setUpQueue() {
   const clock = new FakeClock();
   const failureReports: boolean[] = [];
-  const queue = new WriteQueue(clock, hasFailed =>
-    failureReports.push(hasFailed),
+  const queue = new WriteQueue(
+    clock,
+    hasFailed => failureReports.push(hasFailed),
+    () => {},
   );
   return { clock, queue, failureReports };
 }

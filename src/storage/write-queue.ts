@@ -23,6 +23,7 @@ export class WriteQueue {
   constructor(
     private readonly clock: Clock,
     private readonly onFailureChanged: (hasFailed: boolean) => void,
+    private readonly onError: (error: unknown) => void,
   ) {}
 
   enqueueWrite(scopeName: string, write: Write): void {
@@ -75,7 +76,10 @@ export class WriteQueue {
         writes.shift();
       }
       this.scopes.delete(scopeName);
-    } catch {
+    } catch (error) {
+      if (!scope.hasFailed) {
+        this.onError(error);
+      }
       scope.hasFailed = true;
       this.scheduleRetry();
     }

@@ -16,9 +16,11 @@ export type WordStatus =
 
 /** The words of every stored segment, with repetitions. */
 export function readStoredWords(connection: Database): string[] {
-  return readTableNames(connection).includes('segments')
+  return readTableNames(connection).includes('entry_blocks')
     ? connection
-        .selectValues('SELECT text FROM segments')
+        .selectValues(
+          "SELECT value ->> 'text' FROM entry_blocks, json_each(entries) WHERE value ->> 'kind' = 'segment'",
+        )
         .flatMap(text => String(text).split(' '))
     : [];
 }

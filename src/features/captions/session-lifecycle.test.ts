@@ -38,13 +38,17 @@ describe('recovery at launch', () => {
   it('keeps a session whose only segment is invalid on disk', async () => {
     const app = await startCaptioning();
     await app.speakText('Hello');
-    await app.database.execute("UPDATE segments SET start_ms = 'invalid'");
+    await app.database.execute(
+      "UPDATE entry_blocks SET entries = json_set(entries, '$[0].startMs', 'invalid')",
+    );
 
     const { database } = await launchTestApp({ storage: app.storage });
 
-    expect(await database.execute('SELECT text FROM segments')).toEqual([
-      { text: 'Hello' },
-    ]);
+    expect(
+      await database.execute(
+        "SELECT entries ->> '$[0].text' AS text FROM entry_blocks",
+      ),
+    ).toEqual([{ text: 'Hello' }]);
   });
 
   it('asks about the session when auto-save is off', async () => {

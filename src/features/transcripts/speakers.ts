@@ -50,6 +50,12 @@ export function listSpeakersWithSegments({
   );
 }
 
+export function listColorIndexes(transcript: Transcript): number[] {
+  return listSpeakersWithSegments(transcript)
+    .map(({ colorIndex }) => colorIndex)
+    .sort();
+}
+
 /** The lowest number that neither a speaker nor an undo of the last correction needs. */
 function findFreeNumber(transcript: OpenTranscript): number {
   const { session, speakers, lastCorrection } = transcript;

@@ -32,13 +32,13 @@ export const speakerSchema = z.object({
   number: z.int().positive(),
   /** Index into the active palette's `speakers`, derived from `number`. */
   colorIndex: z.int().min(0).max(5),
-  isUser: storedBoolean,
+  isUser: z.boolean(),
   /** Whether the user chose `label`. */
-  isNamed: storedBoolean,
+  isNamed: z.boolean(),
   /** The remembered person whom this speaker was recognized or remembered as. */
   personId: z.string().nullable(),
   /** The timeline's voices that this speaker has: several after a join, none if the user added the speaker. */
-  voiceIds: z.string().transform(text => JSON.parse(text) as number[]),
+  voiceIds: z.array(z.int()),
 });
 
 /** A final result or a typed reply. Partial results are never stored. */
@@ -51,13 +51,13 @@ export const segmentSchema = z.object({
   /** Offsets from the session's `startedAt`. */
   startMs: storedOffsetMs,
   endMs: storedOffsetMs,
-  isTyped: storedBoolean,
-  isBookmarked: storedBoolean,
+  isTyped: z.boolean(),
+  isBookmarked: z.boolean(),
   /** Null unless bookmarked. */
   note: z.string().nullable(),
   /** The user's corrections outrank the recognizer and the speaker timeline. */
-  isTextCorrected: storedBoolean,
-  isSpeakerCorrected: storedBoolean,
+  isTextCorrected: z.boolean(),
+  isSpeakerCorrected: z.boolean(),
 });
 
 export const soundTagSchema = soundSchema.extend({
@@ -65,6 +65,11 @@ export const soundTagSchema = soundSchema.extend({
   id: z.string(),
   startMs: storedOffsetMs,
 });
+
+export const entrySchema = z.discriminatedUnion('kind', [
+  segmentSchema,
+  soundTagSchema,
+]);
 
 export type Session = z.infer<typeof sessionSchema>;
 export type Speaker = z.infer<typeof speakerSchema>;

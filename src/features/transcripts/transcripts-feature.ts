@@ -1,11 +1,34 @@
-import { eraseTranscript } from './transcript-repository';
-import { createTranscriptStatements } from './transcript-statements';
+import { runBestEffort } from '../../services/best-effort';
+import {
+  isReturnToForeground,
+  launchFinished,
+  writeFailureChanged,
+} from '../../store/app-slice';
 import type { Feature } from '../../store/types';
+import { storageShutDown } from './storage/pending-writes-slice';
+import {
+  maintainStorage,
+  queueErasure,
+  queueWrite,
+  retryFailedErasures,
+} from './storage/storage-thunks';
+import type { Transcript } from './transcript-records';
 import { sessionDeleted, transcriptLoaded } from './transcripts-slice';
+
+function hasStoredFieldChanged(
+  previous: Transcript | undefined,
+  current: Transcript,
+): boolean {
+  return (
+    current.session !== previous?.session ||
+    current.speakers !== previous.speakers ||
+    current.entries !== previous.entries
+  );
+}
 
 /** Writes every change to a transcript as it happens. */
 export const transcriptsFeature: Feature = {
-  registerListeners({ startListening, context: { database, writeQueue } }) {
+  registerListeners({ dispatch, startListening, context: { diagnostics } }) {
     startListening({
       predicate: (action, state, previousState) =>
         state.transcripts !== previousState.transcripts &&
@@ -13,13 +36,9 @@ export const transcriptsFeature: Feature = {
       effect: (_action, { getState, getOriginalState }) => {
         const previousTranscripts = getOriginalState().transcripts;
         for (const [id, current] of Object.entries(getState().transcripts)) {
-          const statements = current
-            ? createTranscriptStatements(previousTranscripts[id], current)
-            : [];
-          if (statements.length > 0) {
-            writeQueue.enqueueWrite(id, () =>
-              database.executeBatch(statements),
-            );
+          const stored = previousTranscripts[id];
+          if (current && hasStoredFieldChanged(stored, current)) {
+            dispatch(queueWrite({ stored, current }));
           }
         }
       },
@@ -27,12 +46,28 @@ export const transcriptsFeature: Feature = {
 
     startListening({
       actionCreator: sessionDeleted,
-      effect: ({ payload: { sessionId } }) => {
-        writeQueue.cancelWrites(sessionId);
-        writeQueue.enqueueWrite(sessionId, () =>
-          eraseTranscript(database, sessionId),
-        );
-      },
+      effect: ({ payload }) => dispatch(queueErasure(payload.sessionId)),
     });
+
+    // The user may have freed space in another app, or a write has just shown that there is some.
+    startListening({
+      predicate: action =>
+        isReturnToForeground(action) ||
+        (writeFailureChanged.match(action) && !action.payload),
+      effect: () => dispatch(retryFailedErasures()),
+    });
+
+    startListening({
+      predicate: action =>
+        launchFinished.match(action) && action.payload === 'ready',
+      effect: () =>
+        runBestEffort(diagnostics, 'transcripts.maintenanceFailed', () =>
+          dispatch(maintainStorage()),
+        ),
+    });
+  },
+
+  async shutDown(dispatch) {
+    dispatch(storageShutDown());
   },
 };

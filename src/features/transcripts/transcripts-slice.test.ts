@@ -8,7 +8,11 @@ import {
 import { launchTestApp, type TestApp } from '../../../test/launch-test-app';
 import { readTranscript } from './transcript-repository';
 import { isSegment } from './entries';
-import { createUnusedSpeakers, findOrCreateSpeaker } from './speakers';
+import {
+  createUnusedSpeakers,
+  listSpeakersWithSegments,
+  resolveVoiceSpeaker,
+} from './speakers';
 import { loadTranscript } from './transcript-thunks';
 import {
   bookmarkToggled,
@@ -17,7 +21,12 @@ import {
   segmentCorrected,
   segmentMoved,
   sessionDeleted,
-  speakerAssigned,
+  selectVoiceCorrections,
+  sessionRenamed,
+  noteChanged,
+  recognizedSegmentsChanged,
+  voiceLinked,
+  wordReplaced,
   speakerRenamed,
   speakersMerged,
   transcriptClosed,
@@ -31,8 +40,8 @@ beforeEach(async () => {
 });
 
 const getCurrent = () => getTranscript(app, sessionId);
-const getSpeaker = (colorIndex: number) =>
-  findOrCreateSpeaker(getCurrent(), colorIndex);
+const getSpeaker = (voiceId: number) =>
+  resolveVoiceSpeaker(getCurrent(), voiceId);
 
 function getSegmentLabels() {
   const { entries, speakers } = getCurrent();
@@ -41,8 +50,8 @@ function getSegmentLabels() {
     .map(({ speakerId }) => speakers.find(({ id }) => id === speakerId)?.label);
 }
 
-function moveSegment(index: number, colorIndex: number) {
-  const target = getSpeaker(colorIndex);
+function moveSegment(index: number, voiceId: number) {
+  const target = getSpeaker(voiceId);
   app.store.dispatch(
     segmentMoved({ sessionId, segmentId: `a-${index}`, target }),
   );
@@ -57,6 +66,38 @@ function mergeSpeakers(sourceIndex: number, targetIndex: number) {
     }),
   );
 }
+
+/** Segment N starts at minute N, as in `recordSession`. */
+function reviseSegment(index: number, text: string, voiceId: number | null) {
+  const startMs = index * 60_000;
+  const segment = { id: `a-${index}`, text, startMs, endMs: startMs, voiceId };
+  app.store.dispatch(
+    recognizedSegmentsChanged({ sessionId, segments: [segment] }),
+  );
+}
+
+function removeSegment(segmentId: string) {
+  app.store.dispatch(
+    recognizedSegmentsChanged({
+      sessionId,
+      segments: [],
+      removedSegmentIds: [segmentId],
+    }),
+  );
+}
+
+function correctSegment(segmentId: string, text: string) {
+  app.store.dispatch(segmentCorrected({ sessionId, segmentId, text }));
+}
+
+function renameSpeaker(speakerId: string, label: string) {
+  app.store.dispatch(speakerRenamed({ sessionId, speakerId, label }));
+}
+
+const getTexts = () =>
+  getCurrent()
+    .entries.filter(isSegment)
+    .map(({ text }) => text);
 
 const undoCorrection = () =>
   app.store.dispatch(correctionUndone({ sessionId }));
@@ -88,16 +129,153 @@ it.each([
   expect(getCurrent().session.title).toBe(expectedTitle);
 });
 
-it('keeps a chosen speaker when the automatic label arrives later', () => {
-  recordSession(app, sessionId, { texts: [] });
-  app.store.dispatch(entryAdded({ sessionId, entry: createSegment('a-0') }));
-  moveSegment(0, 2);
+it('updates an automatic title after a correction', async () => {
+  await saveSession(app, sessionId, { texts: ['Take fifty'] });
+
+  correctSegment('a-0', 'Take fifteen');
+
+  expect(getCurrent().session.title).toBe('Take fifteen');
+});
+
+it('keeps a chosen title after a correction', async () => {
+  await saveSession(app, sessionId, { texts: ['Take fifty'] });
+  app.store.dispatch(sessionRenamed({ sessionId, title: 'Take fifty' }));
+
+  correctSegment('a-0', 'Take fifteen');
+
+  expect(getCurrent().session.title).toBe('Take fifty');
+});
+
+describe('a revision', () => {
+  beforeEach(() => recordSession(app, sessionId, { texts: ['Take 15'] }));
+
+  it('replaces the text', () => {
+    reviseSegment(0, 'Take 50', null);
+
+    expect(getTexts()).toEqual(['Take 50']);
+  });
+
+  it('refines the speaker', () => {
+    reviseSegment(0, 'Take 15', 2);
+
+    expect(getSegmentLabels()).toEqual(['Speaker 2']);
+  });
+
+  it('keeps a corrected text', () => {
+    correctSegment('a-0', 'Take 5');
+
+    reviseSegment(0, 'Take 50', 1);
+
+    expect(getTexts()).toEqual(['Take 5']);
+  });
+
+  it('keeps a chosen speaker', () => {
+    moveSegment(0, 2);
+
+    reviseSegment(0, 'Take 50', 1);
+
+    expect(getSegmentLabels()).toEqual(['Speaker 2']);
+  });
+
+  it('keeps a bookmark and its note', () => {
+    app.store.dispatch(
+      noteChanged({ sessionId, segmentId: 'a-0', note: 'Dose' }),
+    );
+
+    reviseSegment(0, 'Take 50', 1);
+
+    expect(getCurrent().entries).toMatchObject([
+      { isBookmarked: true, note: 'Dose' },
+    ]);
+  });
+
+  it('removes a retracted segment', () => {
+    removeSegment('a-0');
+
+    expect(getTexts()).toEqual([]);
+  });
+
+  it('does not remove a bookmarked segment', () => {
+    app.store.dispatch(bookmarkToggled({ sessionId, segmentId: 'a-0' }));
+
+    removeSegment('a-0');
+
+    expect(getTexts()).toEqual(['Take 15']);
+  });
+});
+
+it('replaces a whole word in every spoken segment', () => {
+  recordSession(app, sessionId, { texts: ['Ask Shivon.', 'shivon, Shivonne'] });
 
   app.store.dispatch(
-    speakerAssigned({ sessionId, segmentId: 'a-0', speaker: getSpeaker(1) }),
+    wordReplaced({ sessionId, word: 'Shivon', replacement: 'Siobhán' }),
   );
 
-  expect(getSegmentLabels()).toEqual(['Speaker 2']);
+  expect(getTexts()).toEqual(['Ask Siobhán.', 'Siobhán, Shivonne']);
+});
+
+it('does not give a new voice to a speaker that the user added', () => {
+  recordSession(app, sessionId, { voiceIds: [1, 1] });
+  const [target] = createUnusedSpeakers(getCurrent());
+  app.store.dispatch(segmentMoved({ sessionId, segmentId: 'a-1', target }));
+  renameSpeaker(target.id, 'Carl');
+
+  reviseSegment(2, 'Hello', 2);
+
+  expect(getSegmentLabels()).toEqual(['Speaker 1', 'Carl', 'Speaker 3']);
+});
+
+it('gives a new voice a number that a join has freed', () => {
+  recordSession(app, sessionId, { voiceIds: [1, 2, 3, 4, 5, 6] });
+  [3, 4, 5, 6].forEach(voiceId => mergeSpeakers(voiceId, 2));
+
+  reviseSegment(6, 'Hello', 7);
+
+  expect(getSegmentLabels().at(-1)).toBe('Speaker 3');
+});
+
+it('keeps the name of a speaker whose only segment was moved', () => {
+  recordSession(app, sessionId, { voiceIds: [1, 2] });
+  renameSpeaker(getSpeaker(2).id, 'Ben');
+  moveSegment(1, 1);
+  reviseSegment(2, 'Hello', 2);
+
+  undoCorrection();
+
+  expect(getSegmentLabels()).toEqual(['Speaker 1', 'Ben', 'Ben']);
+});
+
+it('separates on undo what a merged voice has said since the merge', () => {
+  recordSession(app, sessionId, { voiceIds: [1, 2] });
+  mergeSpeakers(2, 1);
+  reviseSegment(2, 'Hello', 2);
+
+  undoCorrection();
+
+  expect(getSegmentLabels()).toEqual(['Speaker 1', 'Speaker 2', 'Speaker 2']);
+});
+
+describe('linking a voice to a remembered person', () => {
+  const linkAction = voiceLinked({
+    sessionId,
+    voiceId: 1,
+    person: { id: 'person', name: 'Anna' },
+  });
+  beforeEach(() => recordSession(app, sessionId));
+
+  it('names the speaker', () => {
+    app.store.dispatch(linkAction);
+
+    expect(getSegmentLabels()).toEqual(['Anna']);
+  });
+
+  it('keeps a name that the user chose', () => {
+    renameSpeaker(getSpeaker(1).id, 'Ben');
+
+    app.store.dispatch(linkAction);
+
+    expect(getSegmentLabels()).toEqual(['Ben']);
+  });
 });
 
 it('merges every segment of the source and no other', () => {
@@ -125,23 +303,23 @@ it('restores the name of a merged speaker on undo', () => {
   expect(getSegmentLabels()).toEqual(['Speaker 1', 'Nurse']);
 });
 
-it('forms no cycle when a merge is reversed', () => {
-  recordSession(app, sessionId, { voiceIds: [1, 2] });
+it('reports merged voices to the speaker timeline', () => {
+  recordSession(app, sessionId, { voiceIds: [1, 2, 3] });
+
   mergeSpeakers(2, 1);
-  moveSegment(1, 2);
 
-  mergeSpeakers(1, 2);
-
-  expect(getCurrent().merges).toEqual({ 1: 2 });
+  expect(
+    selectVoiceCorrections(app.store.getState(), sessionId).joinedVoiceIds,
+  ).toEqual([[1, 2]]);
 });
 
 it.each([
-  [false, [1, 3], ['Speaker 2']],
+  [false, [1, 3], ['Speaker 3']],
   [true, [1], ['You', 'Speaker 3']],
   [false, [1, 2, 3, 4, 5], ['Speaker 6']],
   [true, [0, 1, 2, 3, 4, 5], []],
 ])(
-  'with hasVoiceProfile=%s and speakers %j offers %j',
+  'with hasVoiceProfile=%s and voices %j offers %j',
   (hasVoiceProfile, voiceIds, expectedLabels) => {
     recordSession(app, sessionId, { hasVoiceProfile, voiceIds });
 
@@ -173,7 +351,14 @@ it('does not find a deleted session', async () => {
 describe('after any sequence of edits', () => {
   const indexArbitrary = fc.nat(3);
   const editArbitrary = fc.record({
-    kind: fc.constantFrom('move', 'merge', 'undo', 'bookmark'),
+    kind: fc.constantFrom(
+      'move',
+      'merge',
+      'undo',
+      'bookmark',
+      'revise',
+      'remove',
+    ),
     first: indexArbitrary,
     second: indexArbitrary,
   });
@@ -182,12 +367,17 @@ describe('after any sequence of edits', () => {
     return fc.assert(
       fc.asyncProperty(fc.array(editArbitrary), async edits => {
         app.store.dispatch(sessionDeleted({ sessionId }));
-        await saveSession(app, sessionId, { voiceIds: [1, 2, 3, 1] });
+        await saveSession(app, sessionId, {
+          voiceIds: [1, 2, 3, 1],
+          hasVoiceProfile: true,
+        });
         for (const { kind, first, second } of edits) {
           const applyEdit = {
             move: () => moveSegment(first, second),
             merge: () => mergeSpeakers(first, second),
             undo: undoCorrection,
+            revise: () => reviseSegment(first, `Text ${second}`, second),
+            remove: () => removeSegment(`a-${first}`),
             bookmark: () =>
               app.store.dispatch(
                 bookmarkToggled({ sessionId, segmentId: `a-${first}` }),
@@ -202,9 +392,11 @@ describe('after any sequence of edits', () => {
     );
   }
 
-  it('has exactly the speakers that its segments use', () =>
+  it('has a distinct speaker for the label of each segment', () =>
     assertAfterEdits(() => {
-      const labels = getCurrent().speakers.map(({ label }) => label);
+      const labels = listSpeakersWithSegments(getCurrent()).map(
+        ({ label }) => label,
+      );
 
       expect(labels.sort()).toEqual([...new Set(getSegmentLabels())].sort());
     }));
@@ -222,6 +414,7 @@ describe('after any sequence of edits', () => {
 
   it('returns to the same labels when a move is undone', () =>
     assertAfterEdits(() => {
+      reviseSegment(1, 'Hello', 2);
       const expectedLabels = getSegmentLabels();
       moveSegment(1, 3);
 

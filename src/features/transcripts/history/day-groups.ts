@@ -1,4 +1,4 @@
-import type { SessionSummary } from './history-repository';
+import type { SessionSummary } from './session-summary';
 
 export interface DayGroup {
   /** Identifies the calendar day in the phone's time zone. */

@@ -1,41 +1,29 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { CancelTimeout } from '../../../services/clock';
+import { launchFinished } from '../../../store/app-slice';
 import type { Feature, RootState } from '../../../store/types';
-import { sessionDeleted, sessionSaved } from '../transcripts-slice';
+import { writeFinished, writeQueued } from '../storage/pending-writes-slice';
+import { conversionFinished } from '../storage/storage-thunks';
+import { sessionDeleted } from '../transcripts-slice';
 import { queryChanged } from './history-slice';
 import { deleteSharedFiles, loadHistory } from './history-thunks';
 
 /** A query in progress cannot be cancelled, so one per keystroke would delay the last. */
 export const SEARCH_DEBOUNCE_MS = 150;
 
-function hasSavedTranscriptChanged(
-  { transcripts }: RootState,
-  previousState: RootState,
-): boolean {
-  return Object.entries(previousState.transcripts).some(
-    ([id, previous]) =>
-      previous?.session.status === 'saved' &&
-      id in transcripts &&
-      transcripts[id] !== previous,
-  );
+/** A change is read from the pending writes once it is queued, and from the database once it is written. */
+function isHistoryOutdated(action: UnknownAction, state: RootState): boolean {
+  if (writeQueued.match(action)) {
+    return action.payload.current.session.status !== 'recording';
+  }
+  if (writeFinished.match(action)) {
+    const { id, status } = action.payload.session;
+    return status !== 'recording' && !(id in state.pendingWrites.changes);
+  }
+  return sessionDeleted.match(action) || conversionFinished.match(action);
 }
 
-function isHistoryOutdated(
-  action: UnknownAction,
-  state: RootState,
-  previousState: RootState,
-): boolean {
-  const haveFailedWritesSucceeded =
-    previousState.app.hasWriteFailed && !state.app.hasWriteFailed;
-  return (
-    sessionSaved.match(action) ||
-    sessionDeleted.match(action) ||
-    haveFailedWritesSucceeded ||
-    hasSavedTranscriptChanged(state, previousState)
-  );
-}
-
-/** Keeps the list current. It follows `transcriptsFeature`, whose writes are then already queued. */
+/** Keeps the list current, and removes the files that sharing left before this launch. */
 export const historyFeature: Feature = {
   registerListeners({ dispatch, getState, startListening, context }) {
     function reloadShownHistory(): void {
@@ -60,7 +48,10 @@ export const historyFeature: Feature = {
       predicate: isHistoryOutdated,
       effect: reloadShownHistory,
     });
-  },
 
-  loadRecords: deleteSharedFiles(),
+    startListening({
+      actionCreator: launchFinished,
+      effect: () => dispatch(deleteSharedFiles()),
+    });
+  },
 };

@@ -1,12 +1,18 @@
 import fc from 'fast-check';
 import {
+  getTranscript,
   recordSession,
   saveSession,
   saveSessions,
 } from '../../../../test/helpers/saved-sessions';
 import { launchTestApp, type TestApp } from '../../../../test/launch-test-app';
-import { normalizeForSearch } from '../../../text/search-text';
-import { segmentCorrected } from '../transcripts-slice';
+import { parseSearchQuery } from '../../../text/search-query';
+import {
+  noteChanged,
+  segmentCorrected,
+  sessionLeftUndecided,
+  speakerRenamed,
+} from '../transcripts-slice';
 import {
   HISTORY_PAGE_SIZE,
   readHistoryPage,
@@ -80,7 +86,7 @@ it.each(["'garbage'", "x'ff00'", "''"])(
 
 it('lists a session whose matching segment is corrupt', async () => {
   await saveSession(app, 'a', { title: 'Visit', texts: ['One tablet'] });
-  await app.database.execute("UPDATE segments SET text = x'ff'");
+  await app.database.execute("UPDATE entry_blocks SET entries = x'ff'");
 
   expect(await searchSessions('tablet')).toMatchObject([
     { id: 'a', matchText: null },
@@ -93,7 +99,20 @@ it.each([
   ['图书馆', '明天在图书馆见'],
   ['100%', 'It is 100% wool'],
   ['_', 'snake_case'],
-  ['"', 'He said “no”'],
+  ['dr okafor', 'Ask Dr. Okafor'],
+  ['dont stop', 'Don’t stop now'],
+  ['yes please', 'Yes, please.'],
+  ['x ray', 'An X-ray'],
+  ['xray', 'An X-ray'],
+  ['x-ray', 'An X ray'],
+  ['mueller', 'Herr Müller'],
+  ['muller', 'Herr Müller'],
+  ['Müller', 'Herr Mueller'],
+  ['1200', 'It is 1,200'],
+  ['5550134', 'Call 555-0134'],
+  ['"one tablet"', 'Take one tablet'],
+  ['tablets', 'Take one tablet'],
+  ['first dose', 'The first real dose'],
   ['*', 'Press * twice'],
   ['\\', 'C:\\files'],
   ["'; DROP TABLE sessions; --", "Type '; drop table sessions; -- here"],
@@ -123,17 +142,62 @@ it('finds a session by its title alone', async () => {
   ]);
 });
 
-it('does not match across two segments', async () => {
+it('finds words from different segments', async () => {
   await saveSession(app, 'a', {
     title: 'Visit',
     texts: ['take one', 'tablet'],
   });
 
-  expect(await searchSessions('one\ntablet')).toEqual([]);
+  expect(await searchSessions('tablet\none')).toMatchObject([{ id: 'a' }]);
+});
+
+it('omits a session that lacks one of the words', async () => {
+  await saveSession(app, 'a', { texts: ['One tablet'] });
+
+  expect(await searchSessions('one capsule')).toEqual([]);
+});
+
+it('returns the phrase before an earlier segment with the same words', async () => {
+  await saveSession(app, 'a', {
+    texts: ['A dose comes first', 'Hello', 'First, a dose', 'The first dose'],
+  });
+
+  expect(await searchSessions('first dose')).toMatchObject([
+    { matchId: 'a-3' },
+  ]);
+});
+
+it('finds a session by the name of a speaker', async () => {
+  await saveSession(app, 'a');
+  const speakerId = getTranscript(app, 'a').speakers[0].id;
+  app.store.dispatch(
+    speakerRenamed({ sessionId: 'a', speakerId, label: 'Zoë' }),
+  );
+  await app.settlePromises();
+
+  expect(await searchSessions('zoe')).toMatchObject([{ id: 'a' }]);
+});
+
+it('finds a session by a note', async () => {
+  await saveSession(app, 'a');
+  app.store.dispatch(
+    noteChanged({ sessionId: 'a', segmentId: 'a-0', note: 'Exam' }),
+  );
+  await app.settlePromises();
+
+  expect(await searchSessions('exam')).toMatchObject([{ matchText: 'Exam' }]);
+});
+
+it('omits a session that waits for Save or Discard', async () => {
+  await saveSession(app, 'a');
+  app.store.dispatch(sessionLeftUndecided({ sessionId: 'a' }));
+  await app.settlePromises();
+
+  expect(await searchSessions('')).toEqual([]);
 });
 
 it('no longer finds a word that was corrected', async () => {
-  await saveSession(app, 'a', { title: 'Visit', texts: ['One table'] });
+  await saveSession(app, 'a', { texts: ['One table'] });
   app.store.dispatch(
     segmentCorrected({ sessionId: 'a', segmentId: 'a-0', text: 'One pill' }),
   );
@@ -149,7 +213,7 @@ it('finds any text by itself', async () => {
     fc.asyncProperty(
       fc.string({ unit: 'binary', minLength: 1 }),
       async text => {
-        fc.pre(normalizeForSearch(text) !== '');
+        fc.pre(parseSearchQuery(text).terms.length > 0);
         app.store.dispatch(
           segmentCorrected({ sessionId: 'a', segmentId: 'a-0', text }),
         );

@@ -1,28 +1,30 @@
 import { z } from 'zod';
-import type { SqlDatabase, SqlRow } from '../../../services/sql-database';
-import { normalizeForSearch } from '../../../text/search-text';
+import type {
+  SqlDatabase,
+  SqlRow,
+  SqlStatement,
+  SqlValue,
+} from '../../../services/sql-database';
 import { parseValidRows } from '../../../storage/database';
-import { sessionSchema } from '../transcript-records';
-import { SESSION_COLUMNS } from '../transcript-repository';
+import { parseSearchQuery, type SearchQuery } from '../../../text/search-query';
+import {
+  FORMAT1_COLOR_INDEXES,
+  FORMAT1_SESSION_COLUMNS,
+} from '../storage/format1';
+import { entrySchema, sessionSchema } from '../transcript-records';
+import { selectJsonArray, SESSION_COLUMNS } from '../transcript-repository';
+import {
+  describeMatch,
+  findBestLineIndex,
+  type SessionSummary,
+} from './session-summary';
 
 export const HISTORY_PAGE_SIZE = 20;
-
-const sessionSummarySchema = sessionSchema.extend({
-  colorIndexes: z
-    .string()
-    .transform(indexes => indexes.split(',').map(Number))
-    .catch([]),
-  /** The first segment that contains the query. Null without a query, or if only the title does. */
-  matchId: z.string().nullable().catch(null),
-  matchText: z.string().nullable().catch(null),
-});
-
-export type SessionSummary = z.infer<typeof sessionSummarySchema>;
 
 /** The sort key of the last row read. Unlike an offset, it makes a later page scan only older sessions. */
 export interface HistoryCursor {
   startedAt: string;
-  rowId: number;
+  id: string;
 }
 
 export interface HistoryPage {
@@ -32,56 +34,114 @@ export interface HistoryPage {
 }
 
 export interface HistoryRequest {
-  /** Literal text, as typed. Blank for every saved session. */
+  /** Literal text, as typed. Blank for every listed session. */
   query: string;
   cursor?: HistoryCursor;
   sessionCount?: number;
 }
 
 /** A tilde sorts after every ISO timestamp. */
-const FIRST_CURSOR: HistoryCursor = { startedAt: '~', rowId: 0 };
+const FIRST_CURSOR: HistoryCursor = { startedAt: '~', id: '' };
 
-/** Unlike LIKE, `instr` has no wildcards, so the query (?1) is literal text. */
-const PAGE_SQL = `SELECT page.*, segments.id AS matchId, segments.text AS matchText,
-    (SELECT group_concat(color_index) FROM speakers WHERE session_id = page.id) AS colorIndexes
-  FROM (
-    SELECT ${SESSION_COLUMNS}, rowid AS sessionRowId FROM sessions
-    WHERE status != 'undecided' AND ended_at IS NOT NULL AND (started_at, rowid) < (?2, ?3)
-      AND (?1 = '' OR instr(search_document, CAST(?1 AS BLOB)))
-    ORDER BY started_at DESC, rowid DESC LIMIT ?4
-  ) AS page
-  LEFT JOIN segments ON segments.rowid = (
-    SELECT rowid FROM segments
-    WHERE ?1 != '' AND session_id = page.id AND instr(search_text, ?1)
-    ORDER BY start_ms, rowid LIMIT 1
-  )
-  ORDER BY startedAt DESC, page.sessionRowId DESC`;
+const pageRowSchema = sessionSchema.extend({
+  colorIndexes: z
+    .string()
+    .regex(/^[0-5](,[0-5])*$/)
+    .transform(indexes => indexes.split(',').map(Number))
+    .catch([]),
+  /** The block with the best match, if any. */
+  searchText: z.string().catch(''),
+  entries: z.string(),
+});
 
-function getCursor(row: SqlRow): HistoryCursor {
-  return { startedAt: String(row.startedAt), rowId: Number(row.sessionRowId) };
+/** The query's words are bound as parameters, and unlike LIKE, `instr` has no wildcards. */
+function createPageStatement(
+  { terms }: SearchQuery,
+  cursor: HistoryCursor,
+  rowLimit: number,
+): SqlStatement {
+  const parameters: SqlValue[] = [cursor.startedAt, cursor.id, rowLimit];
+  const createCondition = (column: string, substrings: string[]) => {
+    const conditions = [...new Set(substrings)].map(
+      substring =>
+        `instr(CAST(${column} AS BLOB), CAST(?${parameters.push(
+          substring,
+        )} AS BLOB))`,
+    );
+    return `(${[...conditions, 'FALSE'].join(' OR ')})`;
+  };
+  const createTermConditions = (column: string) =>
+    terms.map(({ substrings }) => createCondition(column, substrings));
+
+  const filter = [
+    '(started_at, id) < (?1, ?2)',
+    ...createTermConditions('search_document'),
+  ].join(' AND ');
+  const phrases = [' ', ''].flatMap(separator => [
+    terms.map(({ substrings }) => substrings[0]).join(separator),
+    terms.map(({ stems }) => stems[0]).join(separator),
+  ]);
+  const blockScore = [
+    ...createTermConditions('search_text'),
+    createCondition('search_text', phrases),
+  ].join(' + ');
+  const sql = `SELECT page.*, search_text AS searchText, ${selectJsonArray(
+    'entries',
+  )} AS entries
+    FROM (
+      SELECT ${SESSION_COLUMNS}, color_indexes AS colorIndexes FROM sessions
+      WHERE status != 'undecided' AND ended_at IS NOT NULL AND ${filter}
+      UNION ALL
+      SELECT ${FORMAT1_SESSION_COLUMNS}, ${FORMAT1_COLOR_INDEXES} FROM format1_sessions
+      WHERE status = 'saved' AND ${filter}
+      ORDER BY startedAt DESC, id DESC LIMIT ?3
+    ) AS page
+    LEFT JOIN entry_blocks ON entry_blocks.rowid = (
+      SELECT rowid FROM entry_blocks WHERE ${
+        terms.length
+      } > 0 AND session_id = page.id
+      ORDER BY ${blockScore} DESC, block_index LIMIT 1
+    )
+    ORDER BY startedAt DESC, id DESC`;
+  return { sql, parameters };
 }
 
-/** Saved sessions, newest first. Invalid rows are skipped and do not count toward `sessionCount`. */
+function createSummary(
+  { searchText, entries, ...session }: z.infer<typeof pageRowSchema>,
+  query: SearchQuery,
+): SessionSummary {
+  const bestIndex = findBestLineIndex(searchText.split('\n'), query);
+  const entry = entrySchema.safeParse(JSON.parse(entries)[bestIndex]).data;
+  return { ...session, ...describeMatch(entry, query) };
+}
+
+function getCursor(row: SqlRow): HistoryCursor {
+  return { startedAt: String(row.startedAt), id: String(row.id) };
+}
+
+/**
+ * The listed sessions that contain every word of the query, newest first.
+ * Invalid rows are skipped and do not count toward `sessionCount`.
+ */
 export async function readHistoryPage(
   database: SqlDatabase,
-  {
-    query,
-    cursor = FIRST_CURSOR,
-    sessionCount = HISTORY_PAGE_SIZE,
-  }: HistoryRequest,
+  request: HistoryRequest,
 ): Promise<HistoryPage> {
-  const searchText = normalizeForSearch(query);
+  const { cursor = FIRST_CURSOR, sessionCount = HISTORY_PAGE_SIZE } = request;
+  const query = parseSearchQuery(request.query);
   const sessions: SessionSummary[] = [];
   let nextCursor: HistoryCursor | null = cursor;
   while (nextCursor !== null && sessions.length < sessionCount) {
     const rowLimit = sessionCount - sessions.length;
-    const rows: SqlRow[] = await database.execute(PAGE_SQL, [
-      searchText,
-      nextCursor.startedAt,
-      nextCursor.rowId,
+    const { sql, parameters } = createPageStatement(
+      query,
+      nextCursor,
       rowLimit,
-    ]);
-    sessions.push(...parseValidRows(sessionSummarySchema, rows));
+    );
+    const rows: SqlRow[] = await database.execute(sql, parameters);
+    for (const row of parseValidRows(pageRowSchema, rows)) {
+      sessions.push(createSummary(row, query));
+    }
     nextCursor = rows.length < rowLimit ? null : getCursor(rows[rowLimit - 1]);
   }
   return { sessions, nextCursor };

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { HistoryPage } from './history-repository';
 import type { RootState } from '../../../store/types';
 import { exceedsGraphemeCount } from '../../../text/graphemes';
-import { normalizeForSearch } from '../../../text/search-text';
+import { parseSearchQuery } from '../../../text/search-query';
 import { sessionDeleted } from '../transcripts-slice';
 
 export const MAX_QUERY_LENGTH = 100;
@@ -79,6 +79,6 @@ export function selectIsHistoryEmpty({ history }: RootState): boolean {
   return (
     status !== 'failed' &&
     results?.sessions.length === 0 &&
-    normalizeForSearch(results.query) === ''
+    parseSearchQuery(results.query).terms.length === 0
   );
 }

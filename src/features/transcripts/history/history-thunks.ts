@@ -1,24 +1,44 @@
 import uuid from 'react-native-uuid';
-import type { SqlDatabase } from '../../../services/sql-database';
-import { HISTORY_PAGE_SIZE, readHistoryPage } from './history-repository';
+import { runBestEffort } from '../../../services/best-effort';
+import {
+  HISTORY_PAGE_SIZE,
+  readHistoryPage,
+  type HistoryRequest,
+} from './history-repository';
+import { applyPendingWrites } from './pending-summaries';
+import type { SessionSummary } from './session-summary';
 import type { AppThunk } from '../../../store/types';
 import { sessionDeleted } from '../transcripts-slice';
 import {
   historyRequested,
   historyRequestFinished,
   selectIsQueryTooLong,
-  type HistoryResults,
 } from './history-slice';
 
-function requestResults(
-  readResults: (database: SqlDatabase) => Promise<HistoryResults>,
+/** The results become `listedSessions`, followed by the requested page. */
+function requestPage(
+  request: HistoryRequest,
+  listedSessions: SessionSummary[] = [],
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database, writeQueue }) => {
+  return async (dispatch, getState, { database, diagnostics }) => {
     const requestId = uuid.v4();
     dispatch(historyRequested(requestId));
-    await writeQueue.flushWrites();
-    const results = await readResults(database).catch(() => null);
-    dispatch(historyRequestFinished({ requestId, results }));
+    try {
+      const storedPage = await readHistoryPage(database, request);
+      const { sessions, nextCursor } = applyPendingWrites(
+        {
+          ...storedPage,
+          sessions: [...listedSessions, ...storedPage.sessions],
+        },
+        request.query,
+        getState().pendingWrites,
+      );
+      const results = { query: request.query, sessions, nextCursor };
+      dispatch(historyRequestFinished({ requestId, results }));
+    } catch (error) {
+      diagnostics.recordError('history.readFailed', error);
+      dispatch(historyRequestFinished({ requestId, results: null }));
+    }
   };
 }
 
@@ -31,12 +51,7 @@ export function loadHistory(): AppThunk<Promise<void>> {
     const { query, results } = getState().history;
     const listedCount = results?.query === query ? results.sessions.length : 0;
     const sessionCount = Math.max(listedCount, HISTORY_PAGE_SIZE);
-    await dispatch(
-      requestResults(async database => ({
-        query,
-        ...(await readHistoryPage(database, { query, sessionCount })),
-      })),
-    );
+    await dispatch(requestPage({ query, sessionCount }));
   };
 }
 
@@ -48,19 +63,16 @@ export function loadNextHistoryPage(): AppThunk<Promise<void>> {
       return;
     }
     const { query, sessions, nextCursor: cursor } = results;
-    await dispatch(
-      requestResults(async database => {
-        const page = await readHistoryPage(database, { query, cursor });
-        return { ...page, query, sessions: [...sessions, ...page.sessions] };
-      }),
-    );
+    await dispatch(requestPage({ query, cursor }, sessions));
   };
 }
 
 /** Never rejects: a file that remains is deleted at the next launch. */
 export function deleteSharedFiles(): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { shareSheet }) =>
-    shareSheet.deleteSharedFiles().catch(() => undefined);
+  return (_dispatch, _getState, { shareSheet, diagnostics }) =>
+    runBestEffort(diagnostics, 'history.sharedFileDeletionFailed', () =>
+      shareSheet.deleteSharedFiles(),
+    );
 }
 
 /** Also deletes the temporary copies that sharing has left. */

@@ -23,7 +23,8 @@ export const common: Translation<'common'> = {
   microphoneOff: 'Mikrofon aus',
   microphoneDenied: 'Mikrofonzugriff ist aus',
   saveFailed: 'Speichern fehlgeschlagen. Geben Sie Speicher frei.',
-  saveFailedDetail: 'Saylight versucht es weiter, solange es geöffnet ist.',
+  saveFailedDetail:
+    'Lassen Sie Saylight geöffnet, sonst gehen ungespeicherte Untertitel und Änderungen verloren.',
   textError: {
     empty: 'Das Feld darf nicht leer sein.',
     tooLong: 'Verwenden Sie höchstens {{maxLength}} Zeichen.',

@@ -21,7 +21,8 @@ export const common = {
   microphoneOff: 'Microphone off',
   microphoneDenied: 'Microphone access is off',
   saveFailed: "Couldn't save; free up space.",
-  saveFailedDetail: 'Saylight keeps trying while it is open.',
+  saveFailedDetail:
+    'Keep Saylight open: closing it would lose the unsaved captions and changes.',
   textError: {
     empty: 'This can’t be empty.',
     tooLong: 'Use at most {{maxLength}} characters.',

@@ -11,7 +11,7 @@ import {
   getSessionDetails,
   getSessionTitle,
 } from '../../../features/transcripts/history/session-labels';
-import type { SessionSummary } from '../../../features/transcripts/history/history-repository';
+import type { SessionSummary } from '../../../features/transcripts/history/session-summary';
 import { createExcerpt } from '../../../text/excerpts';
 import { findSubstringMatches } from '../../../text/text-matches';
 import { getSpeakerColors } from '../../../theme/palettes';
