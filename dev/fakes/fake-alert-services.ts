@@ -1,66 +1,77 @@
 import { createNanoEvents } from 'nanoevents';
-import type {
-  ChannelId,
-  ChannelStatus,
-  DoNotDisturb,
-  DoNotDisturbStatus,
-  Haptics,
-  HapticsEvents,
-  LocalNotification,
-  NotificationChannel,
-  NotificationSchedule,
-  Notifier,
-  NotifierEvents,
-} from '../../src/services/alert-services';
 import {
-  BRIEF_PATTERN,
-  getPatternDurationMs,
-  type VibrationPattern,
-} from '../../src/services/vibration-patterns';
+  UNRESTRICTED_SETTINGS,
+  type AlertDisplay,
+  type AlertDisplayEvents,
+  type BatteryStatus,
+  type ChannelId,
+  type ChannelStatus,
+  type DeliverySettings,
+  type LocalNotification,
+  type LockScreenAlarm,
+  type NotificationChannel,
+  type NotificationSchedule,
+  type Notifier,
+  type NotifierEvents,
+  type SettingsPage,
+  type SnoozeDuration,
+  type SystemSettings,
+} from '../../src/services/alert-services';
 import type { CancelTimeout, Clock } from '../../src/services/clock';
+import { FakeHaptics } from './fake-haptics';
 
 const HOUR_MS = 3_600_000;
 
-export class FakeHaptics implements Haptics {
-  briefVibrationCount = 0;
-  cancelCount = 0;
-  shouldFail = false;
-  readonly playedPatterns: VibrationPattern[] = [];
+export class FakeAlertDisplay implements AlertDisplay {
+  isTorchBlinking = false;
+  wakeCount = 0;
+  lockScreenAlarm: LockScreenAlarm | null = null;
 
-  private readonly emitter = createNanoEvents<HapticsEvents>();
+  private readonly emitter = createNanoEvents<AlertDisplayEvents>();
 
-  on: Haptics['on'] = (event, listener) => this.emitter.on(event, listener);
+  on: AlertDisplay['on'] = (event, listener) =>
+    this.emitter.on(event, listener);
 
-  vibrateBriefly(): void {
-    this.briefVibrationCount += 1;
-    this.emitter.emit('vibrationStarted', getPatternDurationMs(BRIEF_PATTERN));
+  startTorch(): void {
+    this.isTorchBlinking = true;
   }
 
-  playPattern(pattern: VibrationPattern): void {
-    if (this.shouldFail) {
-      throw new Error('playPattern failed: shouldFail=true');
-    }
-    this.playedPatterns.push(pattern);
-    this.emitter.emit('vibrationStarted', getPatternDurationMs(pattern));
+  stopTorch(): void {
+    this.isTorchBlinking = false;
   }
 
-  cancelVibration(): void {
-    this.cancelCount += 1;
+  wakeScreen(): void {
+    this.wakeCount += 1;
+  }
+
+  setLockScreenAlarm(alarm: LockScreenAlarm): void {
+    this.lockScreenAlarm = alarm;
+  }
+
+  clearLockScreenAlarm(): void {
+    this.lockScreenAlarm = null;
+  }
+
+  pressLockScreenButton(): void {
+    this.emitter.emit('lockScreenAcknowledged');
   }
 }
 
-export class FakeDoNotDisturb implements DoNotDisturb {
-  isActive = false;
-  isPolicyAccessGranted = true;
-  openSettingsCount = 0;
+export class FakeSystemSettings implements SystemSettings {
+  readonly delivery = { ...UNRESTRICTED_SETTINGS };
+  battery: BatteryStatus | null = { level: 0.8, isPluggedIn: true };
+  readonly openedPages: SettingsPage[] = [];
 
-  async getStatus(): Promise<DoNotDisturbStatus> {
-    const { isActive, isPolicyAccessGranted } = this;
-    return { isActive, isPolicyAccessGranted };
+  async getDeliverySettings(): Promise<DeliverySettings> {
+    return { ...this.delivery };
   }
 
-  async openSettings(): Promise<void> {
-    this.openSettingsCount += 1;
+  async getBatteryStatus(): Promise<BatteryStatus | null> {
+    return this.battery;
+  }
+
+  async openPage(page: SettingsPage): Promise<void> {
+    this.openedPages.push(page);
   }
 }
 
@@ -69,6 +80,7 @@ export class FakeNotifier implements Notifier {
   shouldFail = false;
   /** Ignores the app's calls, as if its process had ended. Schedules still fire. */
   isProcessEnded = false;
+  criticalRequestCount = 0;
   blockedChannelIds: ChannelId[] = [];
   /** The channels whose Do Not Disturb override the user has turned off. */
   bypassRefusedChannelIds: ChannelId[] = [];
@@ -84,7 +96,7 @@ export class FakeNotifier implements Notifier {
 
   constructor(
     private readonly clock: Clock,
-    private readonly doNotDisturb: FakeDoNotDisturb,
+    private readonly systemSettings: FakeSystemSettings,
   ) {}
 
   on: Notifier['on'] = (event, listener) => this.emitter.on(event, listener);
@@ -95,10 +107,14 @@ export class FakeNotifier implements Notifier {
         id,
         canBypassDoNotDisturb:
           shouldBypassDoNotDisturb &&
-          this.doNotDisturb.isPolicyAccessGranted &&
+          this.systemSettings.delivery.isPolicyAccessGranted &&
           !this.bypassRefusedChannelIds.includes(id),
       }));
     });
+  }
+
+  async requestCriticalAlerts(): Promise<void> {
+    this.criticalRequestCount += 1;
   }
 
   async showNotification(notification: LocalNotification): Promise<void> {
@@ -139,6 +155,17 @@ export class FakeNotifier implements Notifier {
       .forEach(({ id }) => this.emitter.emit('acknowledged', id));
   }
 
+  /** Presses a snooze action of every displayed notification that has one. */
+  pressSnoozeActions(duration: SnoozeDuration): void {
+    [...this.displayed.values()]
+      .filter(({ isSnoozable }) => isSnoozable)
+      .forEach(({ id }) => this.emitter.emit('snoozed', id, duration));
+  }
+
+  pressStopAction(): void {
+    this.emitter.emit('stopRequested');
+  }
+
   private runCall(call: () => void): void {
     if (this.shouldFail) {
       throw new Error('Notifier call failed: shouldFail=true');
@@ -174,17 +201,12 @@ export class FakeNotifier implements Notifier {
   }
 }
 
-export interface FakeAlertServices {
-  haptics: FakeHaptics;
-  notifier: FakeNotifier;
-  doNotDisturb: FakeDoNotDisturb;
-}
-
-export function createFakeAlertServices(clock: Clock): FakeAlertServices {
-  const doNotDisturb = new FakeDoNotDisturb();
+export function createFakeAlertServices(clock: Clock) {
+  const systemSettings = new FakeSystemSettings();
   return {
-    haptics: new FakeHaptics(),
-    notifier: new FakeNotifier(clock, doNotDisturb),
-    doNotDisturb,
+    haptics: new FakeHaptics(clock),
+    notifier: new FakeNotifier(clock, systemSettings),
+    alertDisplay: new FakeAlertDisplay(),
+    systemSettings,
   };
 }

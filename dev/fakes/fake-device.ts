@@ -5,6 +5,7 @@ import type {
   AppLifecycleEvents,
   BackButton,
   DeviceInfo,
+  KeepAwakeHolder,
   PlatformName,
   ScreenLock,
   ScreenReader,
@@ -86,10 +87,18 @@ export class FakeBackButton implements BackButton {
 }
 
 export class FakeScreenLock implements ScreenLock {
-  isKeptAwake = false;
+  private readonly holders = new Set<KeepAwakeHolder>();
 
-  setKeepAwake(isEnabled: boolean): void {
-    this.isKeptAwake = isEnabled;
+  get isKeptAwake(): boolean {
+    return this.holders.size > 0;
+  }
+
+  setKeepAwake(holder: KeepAwakeHolder, isEnabled: boolean): void {
+    if (isEnabled) {
+      this.holders.add(holder);
+    } else {
+      this.holders.delete(holder);
+    }
   }
 }
 

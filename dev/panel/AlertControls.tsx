@@ -1,9 +1,16 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { SOUND_TYPES } from '../../src/audio/sounds/sound-classifier';
 import { checkDelivery } from '../../src/features/alerts/delivery-check';
+import {
+  UNRESTRICTED_SETTINGS,
+  type DeliverySettings,
+} from '../../src/services/alert-services';
 import { startRepeatingTask } from '../../src/services/repeating-task';
 import { Checkbox, ControlGroup, type PanelProps } from './controls';
 
+const SETTING_NAMES = Object.keys(
+  UNRESTRICTED_SETTINGS,
+) as (keyof DeliverySettings)[];
 const CONFIDENCES = [0.94, 0.75, 0.6];
 const REFRESH_INTERVAL_MS = 500;
 
@@ -72,13 +79,15 @@ function CaptureControls({ preview }: PanelProps): ReactElement {
 }
 
 function NotificationControls({ preview }: PanelProps): ReactElement {
-  const { notifier, doNotDisturb, haptics } = preview.services;
+  const { notifier, systemSettings, haptics } = preview.services;
   const [summary, setSummary] = useState('');
   useEffect(
     () =>
       startRepeatingTask(preview.services.clock, REFRESH_INTERVAL_MS, () =>
         setSummary(
-          `Notifications: ${notifier.history.length}. Vibrations: ${haptics.playedPatterns.length}.`,
+          `Notifications: ${notifier.history.length}. Vibrations: ${
+            haptics.playedPatterns.length
+          }. Repeating: ${haptics.motor.repeatingPattern !== null}.`,
         ),
       ),
     [preview, notifier, haptics],
@@ -95,22 +104,20 @@ function NotificationControls({ preview }: PanelProps): ReactElement {
           preview.store.dispatch(checkDelivery());
         }}
       />
-      <Checkbox
-        label="Do Not Disturb"
-        initialValue={doNotDisturb.isActive}
-        onChange={isChecked => {
-          doNotDisturb.isActive = isChecked;
-          preview.store.dispatch(checkDelivery());
-        }}
-      />
-      <Checkbox
-        label="Do Not Disturb access"
-        initialValue={doNotDisturb.isPolicyAccessGranted}
-        onChange={isChecked => {
-          doNotDisturb.isPolicyAccessGranted = isChecked;
-          preview.store.dispatch(checkDelivery());
-        }}
-      />
+      {SETTING_NAMES.map(name => (
+        <Checkbox
+          key={name}
+          label={name}
+          initialValue={systemSettings.delivery[name]}
+          onChange={isChecked => {
+            systemSettings.delivery[name] = isChecked;
+            preview.store.dispatch(checkDelivery());
+          }}
+        />
+      ))}
+      <button onClick={() => notifier.pressStopAction()}>
+        Stop from the notification
+      </button>
       <button onClick={() => notifier.pressAcknowledgeActions()}>
         Acknowledge from the notification
       </button>

@@ -4,7 +4,7 @@ import type {
   SoundType,
 } from '../../src/audio/sounds/sound-classifier';
 import { openDatabase } from '../../src/storage/database';
-import { insertDetection } from '../../src/features/alerts/detection-repository';
+import { writeDetection } from '../../src/features/alerts/detection-repository';
 import type { FakeServices } from '../fakes/fake-services';
 import { seedPreferences } from '../fakes/seed-data';
 import type { Preview } from '../preview';
@@ -13,12 +13,28 @@ import type { Scenario, Scenarios } from './scenario';
 const MINUTE_MS = 60_000;
 
 /** Oldest first. */
-const SAMPLE_DETECTIONS: (SoundScore & { ageMinutes: number })[] = [
+const SAMPLE_DETECTIONS: (SoundScore & {
+  ageMinutes: number;
+  durationMinutes?: number;
+  count?: number;
+})[] = [
   { type: 'carbon_monoxide', confidence: 0.95, ageMinutes: 4_400 },
-  { type: 'dog_bark', confidence: 0.81, ageMinutes: 3_010 },
+  {
+    type: 'dog_bark',
+    confidence: 0.81,
+    ageMinutes: 3_010,
+    durationMinutes: 12,
+    count: 14,
+  },
   { type: 'phone_ring', confidence: 0.88, ageMinutes: 1_700 },
   { type: 'siren', confidence: 0.76, ageMinutes: 1_520 },
-  { type: 'baby_cry', confidence: 0.9, ageMinutes: 310 },
+  {
+    type: 'baby_cry',
+    confidence: 0.9,
+    ageMinutes: 310,
+    durationMinutes: 2,
+    count: 12,
+  },
   { type: 'timer', confidence: 0.84, ageMinutes: 95 },
   { type: 'knock', confidence: 0.73, ageMinutes: 13 },
   { type: 'doorbell', confidence: 0.94, ageMinutes: 12 },
@@ -32,12 +48,21 @@ async function seedAlertsOn(services: FakeServices): Promise<void> {
     JSON.stringify({ hasSeenSafetyNotice: true }),
   );
   await openDatabase(database);
-  for (const { ageMinutes, ...score } of SAMPLE_DETECTIONS) {
+  for (const {
+    ageMinutes,
+    durationMinutes = 0,
+    count = 1,
+    ...score
+  } of SAMPLE_DETECTIONS) {
     const epochMs = clock.getEpochMs() - ageMinutes * MINUTE_MS;
-    await insertDetection(database, {
+    await writeDetection(database, {
       ...score,
       id: `sample-${score.type}`,
       detectedAt: new Date(epochMs).toISOString(),
+      lastDetectedAt: new Date(
+        epochMs + durationMinutes * MINUTE_MS,
+      ).toISOString(),
+      count,
     });
   }
 }
@@ -65,6 +90,9 @@ function createDetectionScenario(...types: SoundType[]): Scenario {
 export const alertsScenarios: Scenarios = {
   'alerts-on': createAlertsOnScenario(),
   'alerts-doorbell': createDetectionScenario('doorbell'),
+  'alerts-baby': createDetectionScenario('baby_cry'),
+  'alerts-several': createDetectionScenario('siren', 'doorbell', 'dog_bark'),
+  'alerts-battery-chirp': createDetectionScenario('smoke_alarm_battery'),
   'alerts-smoke': createDetectionScenario('smoke_detector'),
   'alerts-two-alarms': createDetectionScenario('carbon_monoxide', 'fire_alarm'),
   'alerts-interrupted': createAlertsOnScenario({
@@ -95,13 +123,32 @@ export const alertsScenarios: Scenarios = {
     },
   }),
   'alerts-no-bypass': createAlertsOnScenario({
-    beforeLaunch({ doNotDisturb }) {
-      doNotDisturb.isPolicyAccessGranted = false;
+    beforeLaunch({ systemSettings }) {
+      systemSettings.delivery.isPolicyAccessGranted = false;
+    },
+  }),
+  'alerts-restricted': createAlertsOnScenario({
+    beforeLaunch({ systemSettings }) {
+      systemSettings.battery = { level: 0.12, isPluggedIn: false };
+      Object.assign(systemSettings.delivery, {
+        areAlarmsMuted: true,
+        isBackgroundRestricted: true,
+        isBatterySaverOn: true,
+      });
+    },
+  }),
+  'alerts-ios-restricted': createAlertsOnScenario({
+    beforeLaunch({ systemSettings }) {
+      Object.assign(systemSettings.delivery, {
+        canVibrate: false,
+        isTimeSensitiveAllowed: false,
+        isSummaryOn: true,
+      });
     },
   }),
   'alerts-do-not-disturb': createAlertsOnScenario({
-    beforeLaunch({ doNotDisturb }) {
-      doNotDisturb.isActive = true;
+    beforeLaunch({ systemSettings }) {
+      systemSettings.delivery.isDoNotDisturbActive = true;
     },
   }),
 };

@@ -30,9 +30,9 @@ async function showLog(page: Page, { alerts }: Texts): Promise<void> {
 }
 
 async function openOptions(page: Page, { alerts }: Texts): Promise<void> {
-  const name = `${alerts.soundTypes.smoke_detector}: ${alerts.rule.more}`;
-  await getButton(page, name).click();
-  await page.getByRole('dialog').waitFor();
+  await page
+    .getByRole('button', { name: `${alerts.soundTypes.smoke_detector}: ` })
+    .click();
 }
 
 async function acknowledgeWarning(page: Page, texts: Texts): Promise<void> {
@@ -46,14 +46,6 @@ async function waitForAlarm(page: Page): Promise<void> {
 export const alertsStates: ScreenStates = {
   'alerts-off': createState('ready'),
   'alerts-on': createState('alerts-on', waitForAudio),
-  'alerts-ios-focus': {
-    ...createState('alerts-on', (page, { alerts }) =>
-      page
-        .getByText(alerts.delivery.focus.description)
-        .scrollIntoViewIfNeeded(),
-    ),
-    platform: 'ios',
-  },
   'alerts-safety-notice': createState('ready', async (page, { alerts }) => {
     await page.getByRole('switch', { name: alerts.master.label }).click();
     await page.getByRole('dialog').waitFor();
@@ -83,7 +75,11 @@ export const alertsStates: ScreenStates = {
   'alerts-test-alarm': createState(
     'alerts-on',
     openOptions,
-    (page, { alerts }) => getButton(page, alerts.test.button).click(),
+    (page, { alerts }) =>
+      getButton(
+        page,
+        `${alerts.soundTypes.smoke_detector}: ${alerts.test.button}`,
+      ).click(),
     waitForAlarm,
   ),
   'alerts-interrupted': createState('alerts-interrupted'),

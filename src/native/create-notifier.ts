@@ -4,16 +4,20 @@ import notifee, {
   AndroidImportance,
   AndroidVisibility,
   EventType,
+  IOSNotificationSetting,
   RepeatFrequency,
   TriggerType,
   type AndroidChannel,
   type Event,
   type Notification,
+  type NotificationSettings,
   type TimestampTrigger,
 } from '@notifee/react-native';
 import { createNanoEvents } from 'nanoevents';
+import { Platform } from 'react-native';
 
 import type {
+  ActionLabels,
   LocalNotification,
   NotificationChannel,
   NotificationSchedule,
@@ -22,8 +26,28 @@ import type {
 } from '../services/alert-services';
 import { SerialQueue } from '../services/serial-queue';
 
-/** Names both the action and the iOS category that contains it. */
-const ACKNOWLEDGE_ID = 'acknowledge';
+type ActionId = keyof ActionLabels;
+
+const ALARM_ACTIVITY = 'app.saylight.engine.AlarmActivity';
+const SNOOZE_ACTION_IDS = ['tenMinutes', 'oneHour'] as const;
+/** iOS registers each combination of actions ahead, as a category. */
+const ACTION_SETS: ActionId[][] = [
+  [],
+  ['acknowledge'],
+  [...SNOOZE_ACTION_IDS],
+  ['acknowledge', ...SNOOZE_ACTION_IDS],
+];
+
+function getCategoryId(actionIds: ActionId[]): string {
+  return ['alert', ...actionIds].join('-');
+}
+
+/** Notifee parses texts as HTML on Android, and a title can be a name that the user typed. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
+}
 
 function convertChannel(channel: NotificationChannel): AndroidChannel {
   const { id, name, vibrationPattern, shouldBypassDoNotDisturb } = channel;
@@ -39,30 +63,38 @@ function convertChannel(channel: NotificationChannel): AndroidChannel {
 
 function convertNotification(
   notification: LocalNotification,
-  acknowledgeLabel: string,
+  actionLabels: ActionLabels,
+  canPostCritical: boolean,
 ): Notification {
-  const { id, channelId, title, body, isTimeSensitive, isAcknowledgeable } =
+  const { id, channelId, isTimeSensitive, isUrgent, isFullScreen } =
     notification;
+  const actionIds: ActionId[] = [
+    ...(notification.isAcknowledgeable ? (['acknowledge'] as const) : []),
+    ...(notification.isSnoozable ? SNOOZE_ACTION_IDS : []),
+  ];
   return {
     id,
-    title,
-    body,
+    title: escapeText(notification.title),
+    body: escapeText(notification.body),
     android: {
       channelId,
       smallIcon: 'ic_notification',
       visibility: AndroidVisibility.PUBLIC,
       showTimestamp: true,
-      lightUpScreen: true,
       // Notifee launches the main activity for this ID only.
       pressAction: { id: 'default' },
-      ...(isTimeSensitive && { category: AndroidCategory.ALARM }),
-      ...(isAcknowledgeable && {
-        actions: [
-          { title: acknowledgeLabel, pressAction: { id: ACKNOWLEDGE_ID } },
-        ],
+      actions: actionIds.map(actionId => ({
+        title: actionLabels[actionId],
+        pressAction: { id: actionId },
+      })),
+      // `lightUpScreen` is not used: it never releases its wake locks.
+      ...(isUrgent && { category: AndroidCategory.ALARM }),
+      ...(isFullScreen && {
+        fullScreenAction: { id: 'alarm', launchActivity: ALARM_ACTIVITY },
       }),
     },
     ios: {
+      categoryId: getCategoryId(actionIds),
       interruptionLevel: isTimeSensitive ? 'timeSensitive' : 'active',
       // A visible app shows its own banner. `alert` would override `banner`.
       foregroundPresentationOptions: {
@@ -73,7 +105,8 @@ function convertNotification(
       },
       // An iOS notification vibrates only if it has a sound.
       ...(channelId !== 'silent' && { sound: 'default' }),
-      ...(isAcknowledgeable && { categoryId: ACKNOWLEDGE_ID }),
+      ...(notification.isCritical &&
+        canPostCritical && { interruptionLevel: 'critical', critical: true }),
     },
   };
 }
@@ -90,49 +123,79 @@ function createTrigger(schedule: NotificationSchedule): TimestampTrigger {
   };
 }
 
-export function createNotifier(): Notifier {
+/** `onStopRequested` subscribes to the capture service's notification, which Notifee does not post. */
+export function createNotifier(
+  onStopRequested: (listener: () => void) => unknown,
+): Notifier {
   const emitter = createNanoEvents<NotifierEvents>();
   // Notifee runs calls on a thread pool, where a cancellation could overtake its notification.
   const queue = new SerialQueue();
-  let acknowledgeLabel = '';
+  let actionLabels: ActionLabels;
+  let canPostCritical = false;
+
+  function updateCriticalSetting({ ios }: NotificationSettings): void {
+    canPostCritical =
+      Platform.OS === 'ios' &&
+      ios.criticalAlert === IOSNotificationSetting.ENABLED;
+  }
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
     const id = detail.notification?.id;
-    const isAcknowledgement =
-      type === EventType.ACTION_PRESS &&
-      detail.pressAction?.id === ACKNOWLEDGE_ID;
-    if (isAcknowledgement && id !== undefined) {
-      emitter.emit('acknowledged', id);
-      await queue.runTask(() => notifee.cancelNotification(id));
+    if (type !== EventType.ACTION_PRESS || id === undefined) {
+      return;
     }
+    const actionId = detail.pressAction?.id;
+    const duration = SNOOZE_ACTION_IDS.find(snoozeId => snoozeId === actionId);
+    if (duration !== undefined) {
+      emitter.emit('snoozed', id, duration);
+    } else if (actionId === 'acknowledge') {
+      emitter.emit('acknowledged', id);
+    }
+    await queue.runTask(() => notifee.cancelNotification(id));
   }
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
+  onStopRequested(() => emitter.emit('stopRequested'));
 
   return {
     on: (event, listener) => emitter.on(event, listener),
-    configureNotifications(channels, label) {
-      acknowledgeLabel = label;
+    configureNotifications(channels, labels) {
+      actionLabels = labels;
       return queue.runTask(async () => {
         await notifee.createChannels(channels.map(convertChannel));
-        await notifee.setNotificationCategories([
-          {
-            id: ACKNOWLEDGE_ID,
-            actions: [{ id: ACKNOWLEDGE_ID, title: label }],
-          },
-        ]);
+        await notifee.setNotificationCategories(
+          ACTION_SETS.map(actionIds => ({
+            id: getCategoryId(actionIds),
+            actions: actionIds.map(id => ({ id, title: labels[id] })),
+            // A locked iPhone would otherwise show "Notification" instead of the sound's name.
+            hiddenPreviewsShowTitle: true,
+          })),
+        );
+        updateCriticalSetting(await notifee.getNotificationSettings());
       });
+    },
+    // Not queued: an alarm must not wait for the answer to the prompt.
+    async requestCriticalAlerts() {
+      if (Platform.OS === 'ios') {
+        updateCriticalSetting(
+          await notifee.requestPermission({
+            criticalAlert: true,
+            badge: false,
+            carPlay: false,
+          }),
+        );
+      }
     },
     showNotification: notification =>
       queue.runTask(async () => {
         await notifee.displayNotification(
-          convertNotification(notification, acknowledgeLabel),
+          convertNotification(notification, actionLabels, canPostCritical),
         );
       }),
     scheduleNotification: (notification, schedule) =>
       queue.runTask(async () => {
         await notifee.createTriggerNotification(
-          convertNotification(notification, acknowledgeLabel),
+          convertNotification(notification, actionLabels, canPostCritical),
           createTrigger(schedule),
         );
       }),

@@ -4,22 +4,26 @@ import {
 } from '@sayem314/react-native-keep-awake';
 import { AppState } from 'react-native';
 
-import type { ScreenLock } from '../services/device';
+import type { KeepAwakeHolder, ScreenLock } from '../services/device';
 
 export function createScreenLock(): ScreenLock {
-  let isKeptAwake = false;
+  const holders = new Set<KeepAwakeHolder>();
 
   // Android keeps the flag on the activity's window, and a new activity lacks it.
   AppState.addEventListener('change', state => {
-    if (state === 'active' && isKeptAwake) {
+    if (state === 'active' && holders.size > 0) {
       activateKeepAwake();
     }
   });
 
   return {
-    setKeepAwake(isEnabled) {
-      isKeptAwake = isEnabled;
+    setKeepAwake(holder, isEnabled) {
       if (isEnabled) {
+        holders.add(holder);
+      } else {
+        holders.delete(holder);
+      }
+      if (holders.size > 0) {
         activateKeepAwake();
       } else {
         deactivateKeepAwake();

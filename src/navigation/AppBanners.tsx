@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Banner } from '../components/Banner';
 import { useViewport } from '../components/use-viewport';
-import { AlertBanners } from '../screens/alerts/AlertBanners';
+import { selectHasBoostNotice } from '../features/boost/boost-selectors';
+import {
+  AlertBanner,
+  selectHasAlertBanner,
+} from '../screens/alerts/AlertBanner';
 import { BoostBanner } from '../screens/boost/components/BoostBanner';
 import { useAppSelector } from '../store/hooks';
 
@@ -24,9 +28,23 @@ function SaveFailedBanner(): ReactElement | null {
   ) : null;
 }
 
-/** Notices for every screen. They push the screen down, so they never cover a caption. */
+const MIN_TWO_BANNER_HEIGHT_PT = 800;
+
+/**
+ * Notices for every screen. They push the screen down, so they never cover a
+ * caption. The most urgent show, and the others wait for space.
+ */
 export function AppBanners(): ReactElement {
-  const { isNarrow } = useViewport();
+  const { height, isNarrow } = useViewport();
+  const hasAlert = useAppSelector(selectHasAlertBanner);
+  const hasBoostNotice = useAppSelector(selectHasBoostNotice);
+  const maxCount = height >= MIN_TWO_BANNER_HEIGHT_PT && !isNarrow ? 2 : 1;
+  const banners = [
+    hasAlert && <AlertBanner key="alert" />,
+    hasBoostNotice && <BoostBanner key="boost" />,
+    <SaveFailedBanner key="save" />,
+  ].filter(Boolean);
+
   return (
     <ScrollView
       className="max-h-[40%] shrink-0 grow-0"
@@ -36,9 +54,7 @@ export function AppBanners(): ReactElement {
       )}
       keyboardShouldPersistTaps="handled"
     >
-      <AlertBanners />
-      <BoostBanner />
-      <SaveFailedBanner />
+      {banners.slice(0, maxCount)}
     </ScrollView>
   );
 }

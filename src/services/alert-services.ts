@@ -2,16 +2,19 @@ import type { Subscribable } from './events';
 import type { AlertCategory, VibrationPattern } from './vibration-patterns';
 
 export interface HapticsEvents {
-  /** Emitted for every vibration, whichever method started it. */
+  /** Emitted for every vibration, and for each cycle of a repeating one. */
   vibrationStarted(durationMs: number): void;
 }
 
-/** Works in the background too. A new vibration replaces a running one. */
+/** Works in the background too. */
 export interface Haptics extends Subscribable<HapticsEvents> {
   /** One short pulse, for a word alert. */
   vibrateBriefly(): void;
-  playPattern(pattern: VibrationPattern, isEmergency: boolean): void;
-  cancelVibration(): void;
+  /** Does nothing while a pattern repeats. An urgent pattern uses Android's alarm usage. */
+  playPattern(pattern: VibrationPattern, isUrgent: boolean): void;
+  /** Repeats `pattern` natively, with alarm usage, until `stopRepeating`. */
+  startRepeating(pattern: VibrationPattern, pauseMs: number): void;
+  stopRepeating(): void;
 }
 
 /** Android fixes a channel's vibration at creation, so each pattern has a channel, and `silent` has none. */
@@ -40,6 +43,14 @@ export interface LocalNotification {
   isTimeSensitive: boolean;
   /** Adds the action that emits `acknowledged`. */
   isAcknowledgeable: boolean;
+  /** Adds the actions that emit `snoozed`. */
+  isSnoozable?: boolean;
+  /** Lights the screen, and counts as an alarm for Android's Do Not Disturb. */
+  isUrgent?: boolean;
+  /** Opens the `LockScreenAlarm` on a locked Android phone. */
+  isFullScreen?: boolean;
+  /** Passes the iPhone's ring switch, if the app may post critical alerts. */
+  isCritical?: boolean;
 }
 
 export interface NotificationSchedule {
@@ -47,17 +58,27 @@ export interface NotificationSchedule {
   isRepeatedHourly: boolean;
 }
 
+export const SNOOZE_DURATIONS_MS = { tenMinutes: 600_000, oneHour: 3_600_000 };
+
+export type SnoozeDuration = keyof typeof SNOOZE_DURATIONS_MS;
+export type ActionLabels = Record<'acknowledge' | SnoozeDuration, string>;
+
 export interface NotifierEvents {
   acknowledged(notificationId: string): void;
+  snoozed(notificationId: string, duration: SnoozeDuration): void;
+  /** The Stop action of the Android capture service's notification, which also opens the app. */
+  stopRequested(): void;
 }
 
 /** Local notifications. Calls take effect in order. */
 export interface Notifier extends Subscribable<NotifierEvents> {
-  /** Creates or renames the Android channels and the acknowledge action. */
+  /** Creates or renames the Android channels and the actions. */
   configureNotifications(
     channels: NotificationChannel[],
-    acknowledgeLabel: string,
+    actionLabels: ActionLabels,
   ): Promise<void>;
+  /** Prompts once on an iPhone, if the build has Apple's entitlement. */
+  requestCriticalAlerts(): Promise<void>;
   showNotification(notification: LocalNotification): Promise<void>;
   /** The system shows it even after the process has ended. Replaces a schedule that has the same ID. */
   scheduleNotification(
@@ -72,21 +93,82 @@ export interface Notifier extends Subscribable<NotifierEvents> {
   openChannelSettings(channelId?: ChannelId): Promise<void>;
 }
 
-export interface DoNotDisturbStatus {
-  /** Always false on iOS, which does not report Focus. */
-  isActive: boolean;
-  /** Whether the app may create channels that bypass Do Not Disturb. Always true on iOS. */
-  isPolicyAccessGranted: boolean;
+export interface LockScreenAlarm {
+  title: string;
+  body: string;
+  buttonLabel: string;
+  /** `#RRGGBB`, under white text. */
+  backgroundColor: string;
+  /** How long the alarm is visible before its button works. */
+  buttonDelayMs: number;
 }
 
-export interface DoNotDisturb {
-  getStatus(): Promise<DoNotDisturbStatus>;
-  /** Opens Android's Do Not Disturb access list, or the app's notification settings on iOS. */
-  openSettings(): Promise<void>;
+export interface AlertDisplayEvents {
+  lockScreenAcknowledged(): void;
+}
+
+/** The lights outside the app's own window. iOS offers only the torch, in the foreground. */
+export interface AlertDisplay extends Subscribable<AlertDisplayEvents> {
+  /** Switches the torch every `phaseMs` until `stopTorch`. */
+  startTorch(phaseMs: number): void;
+  stopTorch(): void;
+  wakeScreen(durationMs: number): void;
+  setLockScreenAlarm(alarm: LockScreenAlarm): void;
+  clearLockScreenAlarm(): void;
+}
+
+/** A platform reports these values for the settings that it does not have. */
+export const UNRESTRICTED_SETTINGS = {
+  canVibrate: true,
+
+  // Android
+  isDoNotDisturbActive: false,
+  /** Whether the app may create channels that bypass Do Not Disturb. */
+  isPolicyAccessGranted: true,
+  /** Whether the active Do Not Disturb mode excludes alarms. */
+  areAlarmsMuted: false,
+  isRingerSilent: false,
+  isBatterySaverOn: false,
+  isBackgroundRestricted: false,
+  isFullScreenAllowed: true,
+
+  // iOS
+  /** Whether time-sensitive notifications may pass Focus. */
+  isTimeSensitiveAllowed: true,
+  isSoundAllowed: true,
+  isLockScreenAllowed: true,
+  /** Whether ordinary notifications wait for the Scheduled Summary. */
+  isSummaryOn: false,
+};
+
+export type DeliverySettings = typeof UNRESTRICTED_SETTINGS;
+
+export interface BatteryStatus {
+  /** From 0 to 1. */
+  level: number;
+  isPluggedIn: boolean;
+}
+
+export type SettingsPage =
+  | 'app'
+  | 'notifications'
+  | 'fullScreen'
+  | 'policyAccess'
+  | 'doNotDisturb'
+  | 'sound'
+  | 'batterySaver';
+
+export interface SystemSettings {
+  getDeliverySettings(): Promise<DeliverySettings>;
+  /** Null if the phone does not report a level. */
+  getBatteryStatus(): Promise<BatteryStatus | null>;
+  /** iOS opens the app's notification settings for every page. */
+  openPage(page: SettingsPage): Promise<void>;
 }
 
 export interface AlertServices {
   haptics: Haptics;
   notifier: Notifier;
-  doNotDisturb: DoNotDisturb;
+  alertDisplay: AlertDisplay;
+  systemSettings: SystemSettings;
 }

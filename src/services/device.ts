@@ -21,8 +21,11 @@ export interface AppLifecycle extends Subscribable<AppLifecycleEvents> {
   isForeground(): boolean;
 }
 
+export type KeepAwakeHolder = 'captions' | 'nightScreen';
+
 export interface ScreenLock {
-  setKeepAwake(isEnabled: boolean): void;
+  /** The screen stays on while any holder has it enabled. */
+  setKeepAwake(holder: KeepAwakeHolder, isEnabled: boolean): void;
 }
 
 export interface TextClipboard {

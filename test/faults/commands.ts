@@ -1,6 +1,6 @@
 import { FAKE_ROUTES } from '../../dev/fakes/fake-boost-output';
 import { createVoiceEmbedding } from '../../dev/fakes/fake-speaker-embedder';
-import { alarmAcknowledged } from '../../src/features/alerts/active-alerts-slice';
+import { acknowledgeAlert } from '../../src/features/alerts/alert-delivery';
 import {
   disableAlerts,
   enableAlerts,
@@ -130,7 +130,7 @@ const USER_COMMANDS = {
   acknowledgeAlarm: ({ app }) => {
     const [alarm] = app.store.getState().alerts.active.alarms;
     if (alarm !== undefined) {
-      app.startAction(alarmAcknowledged(alarm));
+      app.startAction(acknowledgeAlert(alarm));
     }
   },
 

@@ -56,6 +56,7 @@ describe('the Android release', () => {
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
+      'USE_FULL_SCREEN_INTENT',
       'VIBRATE',
       'WAKE_LOCK',
     ]);

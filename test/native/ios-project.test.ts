@@ -36,6 +36,8 @@ describe('Info.plist', () => {
 
   it('describes exactly the protected resources that its code links', () => {
     expect(usageKeys).toEqual([
+      // Never requested, but the torch links the camera API.
+      'NSCameraUsageDescription',
       'NSMicrophoneUsageDescription',
       // Never requested, but react-native-share links the Photos framework.
       'NSPhotoLibraryUsageDescription',

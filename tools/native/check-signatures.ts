@@ -4,7 +4,9 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const MODULE_NAMES = ['AudioEngine', 'DeviceSupport', 'SpeechSynthesis'];
+const MODULE_NAMES = ['AlertDevice', 'AudioEngine', 'DeviceSupport', 'SpeechSynthesis'];
+/** iOS has no segmented recognition session, lock-screen activity or service notification. */
+const ANDROID_EMITTERS = ['emitOnRecognitionEnded', 'emitOnUserAction'];
 const KOTLIN_DIRECTORY =
   'modules/audio-engine/android/src/main/java/app/saylight/engine';
 const IOS_DIRECTORY = 'modules/audio-engine/ios';
@@ -53,7 +55,7 @@ function convertToKotlinParameter(javaParameter: string): string {
 
 function checkKotlinModule(moduleName: string): void {
   const spec = readGeneratedFile('android', `Native${moduleName}Spec.java`);
-  const sourcePath = `${KOTLIN_DIRECTORY}/${moduleName}Module.kt`;
+  const sourcePath = `${KOTLIN_DIRECTORY}/${moduleName.replace(/Android$/, '')}Module.kt`;
   const signatures = [
     ...spec.matchAll(/public abstract (\w+) (\w+)\((.*)\);/g),
   ].map(([, returnType, name, parameterList]) => {
@@ -81,14 +83,13 @@ function checkObjectiveCModule(moduleName: string): void {
     ([, method]) => `${method} {`,
   );
   assertImplemented(signatures, sourcePath);
-  // iOS has no segmented session, whose end this event reports.
   const expectedEmitters = listEmitters(baseClass);
-  expectedEmitters.delete('emitOnRecognitionEnded');
+  ANDROID_EMITTERS.forEach(name => expectedEmitters.delete(name));
   assert.deepEqual(
     listEmitters(readFileSync(sourcePath, 'utf8')),
     expectedEmitters,
   );
 }
 
-MODULE_NAMES.forEach(checkKotlinModule);
+[...MODULE_NAMES, 'TimerAndroid'].forEach(checkKotlinModule);
 MODULE_NAMES.forEach(checkObjectiveCModule);

@@ -81,8 +81,6 @@ export class CaptureMonitor {
       this.zeroSampleCount += chunk.samples.length;
       if (this.zeroSampleCount >= SILENCED_SAMPLE_COUNT) {
         this.setStatus('silenced');
-      } else if (this.status === 'starting') {
-        this.setStatus('running');
       }
     }
   }

@@ -14,6 +14,7 @@ import { SampleRingBuffer } from './sample-ring-buffer';
 
 const BUFFER_SAMPLE_COUNT = convertMsToSamples(60_000);
 const RESTART_INTERVAL_MS = 5_000;
+const PLATFORM_CALL_TIMEOUT_MS = 5_000;
 
 interface MicrophoneDependencies {
   capture: AudioCapture;
@@ -42,13 +43,33 @@ export function createMicrophone({
     return status === 'failed' || status === 'interrupted';
   }
 
+  /** A call that never settles would block the queue, and with it every restart and warning. */
+  function awaitPlatformCall(call: Promise<void>): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const cancelTimeout = clock.setTimeout(
+        () =>
+          reject(
+            new Error(
+              `The capture call did not settle within ${PLATFORM_CALL_TIMEOUT_MS} ms`,
+            ),
+          ),
+        PLATFORM_CALL_TIMEOUT_MS,
+      );
+      call.then(resolve, reject).finally(cancelTimeout);
+    });
+  }
+
+  function reportError(error: unknown): void {
+    emitter.emit('callFailed', error);
+  }
+
   async function startCapture(): Promise<void> {
     try {
       if (monitor.getStatus() === 'failed') {
         // A stalled capture still counts as running, and would ignore the start.
-        await capture.stopCapture();
+        await awaitPlatformCall(capture.stopCapture());
       }
-      await capture.startCapture(getCaptureNotice());
+      await awaitPlatformCall(capture.startCapture(getCaptureNotice()));
     } catch (error) {
       monitor.handleStartRejected();
       throw error;
@@ -70,7 +91,8 @@ export function createMicrophone({
           await startCapture();
         }
       })
-      .then(scheduleRestart, scheduleRestart);
+      .catch(reportError)
+      .finally(scheduleRestart);
   }
 
   async function startForConsumers(): Promise<void> {
@@ -93,7 +115,7 @@ export function createMicrophone({
     }
     buffer.eraseSamples();
     monitor.handleCaptureEnded('stopped');
-    await capture.stopCapture();
+    await awaitPlatformCall(capture.stopCapture());
   }
 
   capture.on('chunk', pcmChunk => {
@@ -133,7 +155,7 @@ export function createMicrophone({
     releaseCapture(consumer) {
       consumers.delete(consumer);
       // A caller that is shutting down cannot act on a rejected stop.
-      return queue.runTask(stopWithoutConsumers).catch(() => {});
+      return queue.runTask(stopWithoutConsumers).catch(reportError);
     },
     getStatus: () => monitor.getStatus(),
     getEndSampleIndex: () => buffer.getEndIndex(),

@@ -9,7 +9,7 @@ export type MicrophoneConsumer =
   | 'boost';
 
 /**
- * - `running`: audio is arriving.
+ * - `running`: audio other than exact zeros has arrived.
  * - `interrupted`: a call or another app has the microphone.
  * - `silenced`: chunks arrive, but have held exact zeros for 10 s.
  * - `failed`: the capture ended, could not start, or stopped delivering chunks.
@@ -30,6 +30,8 @@ export interface AudioChunk extends PcmChunk {
 export interface MicrophoneEvents {
   chunk(chunk: AudioChunk): void;
   statusChanged(status: MicrophoneStatus): void;
+  /** A restart or a stop was rejected, and no caller receives the error. */
+  callFailed(error: unknown): void;
 }
 
 /** Shares one capture among its consumers and keeps its last 60 s. */

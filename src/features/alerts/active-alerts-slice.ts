@@ -1,54 +1,109 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Detection } from './detection-repository';
 import { monitoringStopped } from './monitoring-slice';
-
-const MAX_BANNER_COUNT = 3;
+import type { SoundId } from './sound';
+import { isAlarmType, isEmergencyType } from './sound-rules';
 
 export interface SoundAlert extends Detection {
-  /** Started by "Test this alert". */
+  /** Started by "Test" or "Test my phone". */
   isTest: boolean;
+  /** Repeats until it is acknowledged. */
+  isPersistent: boolean;
 }
 
+export type AlertKey = Pick<SoundAlert, 'type' | 'isTest'>;
+
 interface ActiveAlertsState {
-  /** Newest first, one per type. */
+  /** The alert cards, most urgent first, then newest first. Only the first is on screen. */
   banners: SoundAlert[];
-  /** Unacknowledged alarms, one per type. The first one is on screen. */
+  /** Unacknowledged alarms, oldest first. Only the first is on screen. */
   alarms: SoundAlert[];
+  /** Monotonic time at which the persistent alert of each sound was last acknowledged. */
+  acknowledgementTimesMs: Partial<Record<SoundId, number>>;
+  /** Not stored: after a restart, every sound alerts again. */
+  snoozeEndEpochsMs: Partial<Record<SoundId, number>>;
   isFlashing: boolean;
 }
 
 const initialState: ActiveAlertsState = {
   banners: [],
   alarms: [],
+  acknowledgementTimesMs: {},
+  snoozeEndEpochsMs: {},
   isFlashing: false,
 };
+
+export function isSameAlert(first: AlertKey, second: AlertKey): boolean {
+  return first.type === second.type && first.isTest === second.isTest;
+}
+
+function getPriority({ type, isPersistent }: SoundAlert): number {
+  return (isEmergencyType(type) ? 2 : 0) + (isPersistent ? 1 : 0);
+}
+
+function addAlarm(state: ActiveAlertsState, alarm: SoundAlert): void {
+  // A test must never cover a real alarm.
+  state.alarms = state.alarms.filter(({ isTest }) => !isTest);
+  const index = state.alarms.findIndex(({ type }) => type === alarm.type);
+  if (index === -1) {
+    state.alarms.push(alarm);
+  } else if (!alarm.isTest) {
+    state.alarms[index] = alarm;
+  }
+  state.banners = state.banners.filter(banner => !isSameAlert(banner, alarm));
+}
+
+function addBanner(state: ActiveAlertsState, banner: SoundAlert): void {
+  const others = state.banners.filter(other => !isSameAlert(other, banner));
+  state.banners = [banner, ...others].sort(
+    (first, second) => getPriority(second) - getPriority(first),
+  );
+}
+
+function removeAlert(state: ActiveAlertsState, key: AlertKey): void {
+  state.alarms = state.alarms.filter(alarm => !isSameAlert(alarm, key));
+  state.banners = state.banners.filter(banner => !isSameAlert(banner, key));
+}
 
 const activeAlertsSlice = createSlice({
   name: 'activeAlerts',
   initialState,
   reducers: {
-    bannerRaised(state, { payload }: PayloadAction<SoundAlert>) {
-      const others = state.banners.filter(({ type }) => type !== payload.type);
-      state.banners = [payload, ...others].slice(0, MAX_BANNER_COUNT);
-    },
-    bannerDismissed(state, { payload }: PayloadAction<string>) {
-      state.banners = state.banners.filter(({ id }) => id !== payload);
-    },
-    alarmRaised(state, { payload }: PayloadAction<SoundAlert>) {
-      // A test must never cover a real alarm.
-      state.alarms = state.alarms.filter(({ isTest }) => !isTest);
-      const index = state.alarms.findIndex(({ type }) => type === payload.type);
-      if (index === -1) {
-        state.alarms.push(payload);
-      } else if (!payload.isTest) {
-        state.alarms[index] = payload;
+    alertRaised(state, { payload: alert }: PayloadAction<SoundAlert>) {
+      if (alert.isPersistent && isAlarmType(alert.type)) {
+        addAlarm(state, alert);
+      } else {
+        addBanner(state, alert);
       }
     },
-    alarmAcknowledged(state, { payload }: PayloadAction<SoundAlert>) {
-      state.alarms = state.alarms.filter(
-        ({ type, isTest }) =>
-          type !== payload.type || isTest !== payload.isTest,
-      );
+    /** The alert expired, or was snoozed or renamed. */
+    alertRemoved(state, { payload }: PayloadAction<AlertKey>) {
+      removeAlert(state, payload);
+    },
+    alertAcknowledged(
+      state,
+      {
+        payload: { alert, timeMs },
+      }: PayloadAction<{ alert: SoundAlert; timeMs: number }>,
+    ) {
+      removeAlert(state, alert);
+      if (alert.isPersistent && !alert.isTest) {
+        state.acknowledgementTimesMs[alert.type] = timeMs;
+      }
+    },
+    snoozeStarted(
+      state,
+      {
+        payload: { type, endEpochMs },
+      }: PayloadAction<{ type: SoundId; endEpochMs: number }>,
+    ) {
+      if (!isAlarmType(type)) {
+        state.snoozeEndEpochsMs[type] = endEpochMs;
+        removeAlert(state, { type, isTest: false });
+      }
+    },
+    snoozeEnded(state, { payload: type }: PayloadAction<SoundId>) {
+      delete state.snoozeEndEpochsMs[type];
     },
     flashStarted(state) {
       state.isFlashing = true;
@@ -58,18 +113,16 @@ const activeAlertsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(monitoringStopped, state => {
-      state.banners = [];
-      state.alarms = [];
-    }),
+    builder.addCase(monitoringStopped, () => initialState),
 });
 
 export const activeAlertsReducer = activeAlertsSlice.reducer;
 export const {
-  bannerRaised,
-  bannerDismissed,
-  alarmRaised,
-  alarmAcknowledged,
+  alertRaised,
+  alertRemoved,
+  alertAcknowledged,
+  snoozeStarted,
+  snoozeEnded,
   flashStarted,
   flashEnded,
 } = activeAlertsSlice.actions;

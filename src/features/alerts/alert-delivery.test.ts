@@ -140,7 +140,7 @@ describe('a failing output', () => {
 
   it('leaves the notification when the vibration throws', async () => {
     const app = await launchWithAlerts();
-    app.haptics.shouldFail = true;
+    app.haptics.motor.shouldFail = true;
 
     app.emitSound('fire_alarm');
 
@@ -229,13 +229,19 @@ describe('own noise', () => {
     expect(app.soundClassifier.ownNoiseDurationsMs).toHaveLength(1);
   });
 
-  it('is reported again for each repetition of an alarm', async () => {
+  it('is reported again for each cycle of an alarm', async () => {
     const app = await launchWithAlerts();
     app.emitSound('fire_alarm');
 
-    app.clock.advanceMs(10_000);
+    app.clock.advanceMs(9_000);
 
-    expect(app.soundClassifier.ownNoiseDurationsMs).toHaveLength(4);
+    const cycleMs = getPatternDurationMs(VIBRATION_PATTERNS.alarm);
+    expect(app.soundClassifier.ownNoiseDurationsMs).toEqual([
+      cycleMs,
+      2_000,
+      cycleMs,
+      cycleMs,
+    ]);
   });
 
   it('is not reported for an alert without vibration and sound', async () => {

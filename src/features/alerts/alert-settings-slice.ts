@@ -24,6 +24,9 @@ const alertSettingsSlice = createSlice({
     safetyNoticeSeen(state) {
       state.hasSeenSafetyNotice = true;
     },
+    phoneTestRecorded(state, { payload }: PayloadAction<number | null>) {
+      state.phoneTestEpochMs = payload;
+    },
   },
 });
 
@@ -33,4 +36,5 @@ export const {
   ruleChanged,
   customRuleRemoved,
   safetyNoticeSeen,
+  phoneTestRecorded,
 } = alertSettingsSlice.actions;

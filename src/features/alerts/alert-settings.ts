@@ -11,6 +11,9 @@ import {
   type SoundRules,
 } from './sound-rules';
 
+/** The limit of `Date`, beyond which formatting throws. */
+const MAX_EPOCH_MS = 8.64e15;
+
 export const SENSITIVITIES = ['low', 'normal', 'high'] as const;
 
 export type Sensitivity = (typeof SENSITIVITIES)[number];
@@ -31,6 +34,8 @@ export function getSensitivity({ minConfidence }: SoundRule): Sensitivity {
 export interface AlertSettings {
   rules: SoundRules;
   hasSeenSafetyNotice: boolean;
+  /** When "Test my phone" passed. Null if it never did, or failed since. */
+  phoneTestEpochMs: number | null;
 }
 
 function createRuleSchema(defaultRule: SoundRule): z.ZodType<SoundRule> {
@@ -57,5 +62,6 @@ export const STORED_ALERT_SETTINGS: StoredSettings<AlertSettings> = {
       .catchall(createRuleSchema(DEFAULT_CUSTOM_RULE))
       .catch(DEFAULT_SOUND_RULES),
     hasSeenSafetyNotice: z.boolean().catch(false),
+    phoneTestEpochMs: z.int().min(0).max(MAX_EPOCH_MS).nullable().catch(null),
   }),
 };

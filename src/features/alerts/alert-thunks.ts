@@ -4,11 +4,24 @@ import {
 } from '../../permissions/permission-thunks';
 import { selectIsPermissionDenied } from '../../permissions/permissions-slice';
 import { preferencesChanged } from '../preferences/preferences-slice';
+import { runBestEffort } from '../../services/best-effort';
 import type { PermissionName } from '../../services/permissions';
 import type { AppThunk } from '../../store/types';
-import { alertFired } from './alert-delivery';
-import { createDetection } from './monitoring';
+import { deliverAlert } from './alert-delivery';
+import { createDetection } from './episodes';
 import type { Sound } from './sound';
+
+export function requestCriticalAlerts(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { notifier, diagnostics }) => {
+    if (getState().permissions.notifications === 'granted') {
+      await runBestEffort(
+        diagnostics,
+        'notification.criticalRequestFailed',
+        () => notifier.requestCriticalAlerts(),
+      );
+    }
+  };
+}
 
 /** Alerts stay off without the microphone, but work without notifications. */
 export function enableAlerts(): AppThunk<Promise<void>> {
@@ -16,6 +29,7 @@ export function enableAlerts(): AppThunk<Promise<void>> {
     if (await dispatch(ensurePermission('microphone'))) {
       dispatch(preferencesChanged({ alertsEnabled: true }));
       await dispatch(ensurePermission('notifications'));
+      await dispatch(requestCriticalAlerts());
     }
   };
 }
@@ -42,7 +56,10 @@ export function restorePermission(
 /** Delivers one alert by the rule of `sound`, with no log entry and no cooldown. */
 export function testAlert(sound: Sound): AppThunk {
   return (dispatch, _getState, { clock }) => {
-    const detection = createDetection({ ...sound, confidence: 1 }, clock);
-    dispatch(alertFired({ ...detection, isTest: true }));
+    const detection = createDetection(
+      { ...sound, confidence: 1 },
+      clock.getEpochMs(),
+    );
+    dispatch(deliverAlert(detection, { isTest: true }));
   };
 }

@@ -1,4 +1,3 @@
-import { isReturnToForeground } from '../../store/app-slice';
 import { readSettings } from '../../storage/stored-settings';
 import { persistSettings } from '../../store/persist-settings';
 import type { Feature } from '../../store/types';
@@ -6,11 +5,18 @@ import { registerAlertDelivery } from './alert-delivery';
 import { STORED_ALERT_SETTINGS } from './alert-settings';
 import { alertSettingsLoaded } from './alert-settings-slice';
 import { disableAlerts } from './alert-thunks';
-import { checkDelivery } from './delivery-check';
+import { checkDelivery, registerDeliveryChecks } from './delivery-check';
 import { loadDetections, persistDetections } from './detection-log';
 import { registerMonitoring, releaseCapture } from './monitoring';
 import { registerWarnings } from './monitoring-warnings';
+import {
+  registerPersistentAlerts,
+  restorePendingAlerts,
+} from './persistent-alerts';
+import { registerPhoneTest } from './phone-test';
 import { registerProcessWatchdog } from './process-watchdog';
+import { registerTorch } from './screen-flash';
+import { registerSnoozeActions } from './snooze';
 
 export const alertsFeature: Feature = {
   registerListeners(api) {
@@ -24,10 +30,11 @@ export const alertsFeature: Feature = {
     registerAlertDelivery(api);
     registerWarnings(api);
     registerProcessWatchdog(api);
-    api.startListening({
-      predicate: isReturnToForeground,
-      effect: () => api.dispatch(checkDelivery()),
-    });
+    registerPersistentAlerts(api);
+    registerTorch(api);
+    registerSnoozeActions(api);
+    registerDeliveryChecks(api);
+    registerPhoneTest(api);
   },
 
   /** Monitoring resumes here, so it does not depend on the database. */
@@ -36,6 +43,7 @@ export const alertsFeature: Feature = {
     dispatch(checkDelivery());
     const settings = await readSettings(keyValueStore, STORED_ALERT_SETTINGS);
     dispatch(alertSettingsLoaded(settings));
+    await dispatch(restorePendingAlerts());
   },
 
   loadRecords: loadDetections(),

@@ -3,10 +3,12 @@ import { activeAlertsReducer } from './active-alerts-slice';
 import { alertSettingsReducer } from './alert-settings-slice';
 import { detectionLogReducer } from './detection-log-slice';
 import { monitoringReducer } from './monitoring-slice';
+import { phoneTestReducer } from './phone-test-slice';
 
 export const alertsReducer = combineReducers({
   settings: alertSettingsReducer,
   monitoring: monitoringReducer,
   active: activeAlertsReducer,
   log: detectionLogReducer,
+  phoneTest: phoneTestReducer,
 });

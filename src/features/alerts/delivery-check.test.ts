@@ -1,14 +1,14 @@
 import { launchWithAlerts } from '../../../test/helpers/alert-harness';
-import { openDeliverySettings } from './delivery-check';
+import { openDeliverySettings, selectDeliveryProblems } from './delivery-check';
 
 function getProblems({ store }) {
-  return store.getState().alerts.monitoring.deliveryProblems;
+  return selectDeliveryProblems(store.getState());
 }
 
 function launchWithoutPolicyAccess() {
   return launchWithAlerts({
-    beforeLaunch: ({ doNotDisturb }) =>
-      (doNotDisturb.isPolicyAccessGranted = false),
+    beforeLaunch: ({ systemSettings }) =>
+      (systemSettings.delivery.isPolicyAccessGranted = false),
   });
 }
 
@@ -31,13 +31,13 @@ it('opens Do Not Disturb access when no channel can bypass it', async () => {
 
   await app.store.dispatch(openDeliverySettings(getProblems(app)[0]));
 
-  expect(app.doNotDisturb.openSettingsCount).toBe(1);
+  expect(app.systemSettings.openedPages).toEqual(['policyAccess']);
 });
 
 it('clears the problem on return from granting Do Not Disturb access', async () => {
   const app = await launchWithoutPolicyAccess();
 
-  app.doNotDisturb.isPolicyAccessGranted = true;
+  app.systemSettings.delivery.isPolicyAccessGranted = true;
   app.appLifecycle.setForeground(true);
   await app.settlePromises();
 
@@ -55,7 +55,8 @@ it('names the channel whose bypass the user turned off', async () => {
 
 it('reports that Do Not Disturb is on', async () => {
   const app = await launchWithAlerts({
-    beforeLaunch: ({ doNotDisturb }) => (doNotDisturb.isActive = true),
+    beforeLaunch: ({ systemSettings }) =>
+      (systemSettings.delivery.isDoNotDisturbActive = true),
   });
 
   expect(getProblems(app)).toEqual([{ kind: 'doNotDisturbOn' }]);

@@ -1,72 +1,137 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { t } from '../../i18n';
-import type { AppThunk } from '../../store/types';
-import type {
-  ChannelId,
-  ChannelStatus,
-  DoNotDisturbStatus,
-} from '../../services/alert-services';
-import { runBestEffort } from '../../services/best-effort';
-import { deliveryChecked, type DeliveryProblem } from './monitoring-slice';
+import { createChannels } from '../../notifications/channels';
 import {
-  BYPASSING_CHANNEL_IDS,
-  CHANNEL_IDS,
-  createChannels,
-} from '../../notifications/channels';
+  cancelNotifications,
+  notifyUser,
+} from '../../notifications/notify-user';
+import { runBestEffort } from '../../services/best-effort';
+import type { CancelTimeout } from '../../services/clock';
+import { startRepeatingTask } from '../../services/repeating-task';
+import { isReturnToForeground } from '../../store/app-slice';
+import { listenForChange } from '../../store/listen-for-change';
+import type { AppThunk, FeatureApi, RootState } from '../../store/types';
+import { selectMonitoringMode } from './alert-selectors';
+import { restorePermission } from './alert-thunks';
+import {
+  countLowBatteryLevels,
+  DELIVERY_PROBLEMS,
+  findDeliveryProblems,
+  type DeliveryProblem,
+} from './delivery-problems';
+import { phoneStatusRead } from './monitoring-slice';
+import {
+  BATTERY_NOTIFICATION_ID,
+  createBatteryNotification,
+} from './notifications';
 
-function findDeliveryProblems(
-  channels: ChannelStatus[],
-  { isActive, isPolicyAccessGranted }: DoNotDisturbStatus,
-): DeliveryProblem[] {
-  const findChannel = (channelId: ChannelId) =>
-    channels.find(({ id }) => id === channelId);
-  const problems: DeliveryProblem[] = CHANNEL_IDS.filter(
-    channelId => findChannel(channelId)?.isBlocked,
-  ).map(channelId => ({ kind: 'channelBlocked', channelId }));
+/** The battery drains, and a schedule starts Do Not Disturb, without the app changing state. */
+const POLL_INTERVAL_MS = 60_000;
 
-  const mutedChannelId = BYPASSING_CHANNEL_IDS.find(
-    channelId => findChannel(channelId)?.canBypassDoNotDisturb === false,
-  );
-  if (mutedChannelId !== undefined) {
-    problems.push(
-      isPolicyAccessGranted
-        ? { kind: 'bypassOff', channelId: mutedChannelId }
-        : { kind: 'policyAccessOff' },
-    );
-  } else if (isActive) {
-    problems.push({ kind: 'doNotDisturbOn' });
-  }
-  return problems;
+export const selectDeliveryProblems = createSelector(
+  [
+    ({ alerts }: RootState) => alerts.monitoring.phoneStatus,
+    ({ permissions }: RootState) => permissions.notifications === 'granted',
+  ],
+  (status, canNotify) =>
+    status ? findDeliveryProblems(status, canNotify) : [],
+);
+
+function selectLowBatteryCount(state: RootState): number {
+  return selectMonitoringMode(state) === 'on'
+    ? countLowBatteryLevels(
+        state.alerts.monitoring.phoneStatus?.battery ?? null,
+      )
+    : 0;
 }
 
-/**
- * Creates the channels, then reads the system settings that can hide a
- * notification. Creating a channel again applies the current language and a
- * newly granted Do Not Disturb access. Never rejects.
- */
-export function checkDelivery(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { notifier, doNotDisturb, diagnostics }) =>
+/** Never rejects. */
+export function readPhoneStatus(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { notifier, systemSettings, diagnostics }) =>
     runBestEffort(diagnostics, 'delivery.checkFailed', async () => {
-      await notifier.configureNotifications(
-        createChannels(),
-        t('alerts.acknowledge'),
-      );
-      const [channels, status] = await Promise.all([
+      const [channels, settings, battery] = await Promise.all([
         notifier.getChannelStatuses(),
-        doNotDisturb.getStatus(),
+        systemSettings.getDeliverySettings(),
+        systemSettings.getBatteryStatus(),
       ]);
-      dispatch(deliveryChecked(findDeliveryProblems(channels, status)));
+      dispatch(phoneStatusRead({ channels, settings, battery }));
     });
 }
 
-export function openDeliverySettings(
-  problem: DeliveryProblem,
-): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { notifier, doNotDisturb, diagnostics }) =>
-    runBestEffort(diagnostics, 'delivery.openSettingsFailed', () =>
-      problem.kind === 'policyAccessOff'
-        ? doNotDisturb.openSettings()
-        : notifier.openChannelSettings(
-            'channelId' in problem ? problem.channelId : undefined,
-          ),
+/**
+ * Creates the channels, then reads the phone's status. Creating a channel again
+ * applies the current language and a newly granted Do Not Disturb access.
+ * Never rejects.
+ */
+export function checkDelivery(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { notifier, diagnostics }) => {
+    await runBestEffort(diagnostics, 'delivery.configureFailed', () =>
+      notifier.configureNotifications(createChannels(), {
+        acknowledge: t('alerts.acknowledge'),
+        tenMinutes: t('alerts.snooze.actions.tenMinutes'),
+        oneHour: t('alerts.snooze.actions.oneHour'),
+      }),
     );
+    await dispatch(readPhoneStatus());
+  };
+}
+
+export function openDeliverySettings({
+  kind,
+  channelId,
+}: DeliveryProblem): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { notifier, systemSettings, diagnostics }) =>
+    runBestEffort(diagnostics, 'delivery.openSettingsFailed', async () => {
+      const { remedy } = DELIVERY_PROBLEMS[kind];
+      if (remedy === 'permission') {
+        await dispatch(restorePermission('notifications'));
+      } else if (remedy === 'channel') {
+        await notifier.openChannelSettings(channelId);
+      } else if (remedy !== null) {
+        await systemSettings.openPage(remedy);
+      }
+    });
+}
+
+export function registerDeliveryChecks(api: FeatureApi): void {
+  const { dispatch, getState, startListening, context } = api;
+  let cancelPolling: CancelTimeout | undefined;
+
+  startListening({
+    predicate: isReturnToForeground,
+    effect: () => dispatch(checkDelivery()),
+  });
+
+  listenForChange(api, selectMonitoringMode, mode => {
+    cancelPolling?.();
+    if (mode === 'on') {
+      cancelPolling = startRepeatingTask(context.clock, POLL_INTERVAL_MS, () =>
+        dispatch(readPhoneStatus()),
+      );
+    }
+  });
+
+  listenForChange(api, selectLowBatteryCount, levelCount => {
+    const battery = getState().alerts.monitoring.phoneStatus?.battery;
+    dispatch(
+      levelCount > 0 && battery
+        ? notifyUser(createBatteryNotification(battery.level))
+        : cancelNotifications([BATTERY_NOTIFICATION_ID]),
+    );
+  });
+
+  listenForChange(
+    api,
+    state =>
+      selectDeliveryProblems(state)
+        .map(({ kind }) => kind)
+        .join(),
+    () =>
+      context.diagnostics.recordEvent(
+        'delivery.problemsChanged',
+        Object.fromEntries(
+          selectDeliveryProblems(getState()).map(({ kind }) => [kind, true]),
+        ),
+      ),
+  );
 }

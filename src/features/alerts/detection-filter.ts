@@ -1,5 +1,6 @@
 import type { SoundScore } from '../../audio/sounds/sound-classifier';
 import { isCustomSoundId, type CustomSoundId, type SoundId } from './sound';
+import { getSoundDefinition } from './sound-catalog';
 import { getRule, isUrgentSound, type SoundRules } from './sound-rules';
 
 export const COOLDOWN_MS = 10_000;
@@ -96,7 +97,8 @@ export class DetectionFilter {
     nowMs: number,
   ): Candidate | undefined {
     const state = this.groupStates.get(group);
-    if (state && nowMs - state.alertTimeMs < COOLDOWN_MS) {
+    const { cooldownMs = COOLDOWN_MS } = getSoundDefinition(group);
+    if (state && nowMs - state.alertTimeMs < cooldownMs) {
       state.scoreTimeMs = nowMs;
       return undefined;
     }

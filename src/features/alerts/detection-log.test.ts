@@ -3,6 +3,7 @@ import { launchApp } from '../../app/launch-app';
 import { WRITE_RETRY_INTERVAL_MS } from '../../storage/write-queue';
 import { selectDetections } from './alert-selectors';
 import { detectionDeleted, logCleared } from './detection-log-slice';
+import { MAX_EPISODE_GAP_MS } from './episodes';
 
 async function relaunchApp({ storage, settlePromises }) {
   await settlePromises();
@@ -21,10 +22,11 @@ it('lists stored detections newest first after a relaunch', async () => {
 
 it('keeps the last 200 entries in memory and in the database', async () => {
   const app = await launchWithAlerts();
+  app.audioCapture.setInput('none');
   app.emitSound('knock');
   for (let count = 0; count < 200; count++) {
     app.emitSound('doorbell');
-    app.clock.advanceMs(10_000);
+    app.clock.advanceMs(MAX_EPISODE_GAP_MS + 1);
     await app.settlePromises();
   }
 
@@ -90,7 +92,7 @@ it('skips an invalid row and loads the others', async () => {
   const app = await launchWithAlerts();
   app.emitSound('doorbell');
   await app.database.execute(
-    "INSERT INTO detections VALUES ('invalid', 'unknown_type', 7, 'yesterday')",
+    "INSERT INTO detections (id, type, confidence, detected_at) VALUES ('invalid', 'unknown_type', 7, 'yesterday')",
   );
 
   expect((await relaunchApp(app)).getLoggedTypes()).toEqual(['doorbell']);

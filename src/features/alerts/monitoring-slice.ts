@@ -1,20 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { isCaptureLost } from '../../audio/microphone/capture-status';
 import type { MicrophoneStatus } from '../../audio/microphone/microphone';
-import type { ChannelId } from '../../services/alert-services';
 import { alertSettingsLoaded } from './alert-settings-slice';
+import type { PhoneStatus } from './delivery-problems';
 
 type CaptureProblem = 'interrupted' | 'silenced' | 'failed' | 'denied';
 
 /** Why alerts are on, but sounds can go undetected. */
 export type MonitoringProblem = CaptureProblem | 'modelFailed';
-
-/** A system setting that can hide a notification. */
-export type DeliveryProblem =
-  | { kind: 'channelBlocked'; channelId: ChannelId }
-  | { kind: 'bypassOff'; channelId: ChannelId }
-  | { kind: 'policyAccessOff' }
-  | { kind: 'doNotDisturbOn' };
 
 interface MonitoringState {
   /** Monitoring waits for the stored rules and permissions. */
@@ -27,7 +20,10 @@ interface MonitoringState {
   acknowledgedProblem: MonitoringProblem | null;
   /** While the user records a custom sound, only emergency types alert. */
   isEnrolling: boolean;
-  deliveryProblems: DeliveryProblem[];
+  /** The user is being asked whether to turn all alerts off. */
+  isConfirmingTurnOff: boolean;
+  /** Null until it has been read. */
+  phoneStatus: PhoneStatus | null;
 }
 
 const STOPPED_STATE = {
@@ -35,13 +31,14 @@ const STOPPED_STATE = {
   captureProblem: null,
   hasModelFailed: false,
   acknowledgedProblem: null,
+  isConfirmingTurnOff: false,
 };
 
 const initialState: MonitoringState = {
   ...STOPPED_STATE,
   areSettingsLoaded: false,
   isEnrolling: false,
-  deliveryProblems: [],
+  phoneStatus: null,
 };
 
 export function getProblem(state: MonitoringState): MonitoringProblem | null {
@@ -84,8 +81,14 @@ const monitoringSlice = createSlice({
     enrollmentChanged(state, { payload }: PayloadAction<boolean>) {
       state.isEnrolling = payload;
     },
-    deliveryChecked(state, { payload }: PayloadAction<DeliveryProblem[]>) {
-      state.deliveryProblems = payload;
+    turnOffRequested(state) {
+      state.isConfirmingTurnOff = true;
+    },
+    turnOffQuestionClosed(state) {
+      state.isConfirmingTurnOff = false;
+    },
+    phoneStatusRead(state, { payload }: PayloadAction<PhoneStatus>) {
+      state.phoneStatus = payload;
     },
   },
   extraReducers: builder =>
@@ -103,5 +106,7 @@ export const {
   modelStatusChanged,
   warningAcknowledged,
   enrollmentChanged,
-  deliveryChecked,
+  turnOffRequested,
+  turnOffQuestionClosed,
+  phoneStatusRead,
 } = monitoringSlice.actions;

@@ -1,8 +1,10 @@
 import type { CancelTimeout } from '../../services/clock';
 import type { FeatureApi } from '../../store/types';
-import { notifyUser } from '../../notifications/notify-user';
+import {
+  cancelNotifications,
+  notifyUser,
+} from '../../notifications/notify-user';
 import { selectWarning } from './alert-selectors';
-import { runBestEffort } from '../../services/best-effort';
 import { listenForChange } from '../../store/listen-for-change';
 import { monitoringStarted, warningAcknowledged } from './monitoring-slice';
 import {
@@ -16,13 +18,11 @@ const WARNING_REPEAT_INTERVAL_MS = 30_000;
 /** Repeats a warning until the user acknowledges it or its problem ends. */
 export function registerWarnings(api: FeatureApi): void {
   const { dispatch, startListening, context } = api;
-  const { clock, notifier, diagnostics } = context;
+  const { clock, notifier } = context;
   let cancelRepetition: CancelTimeout | undefined;
 
-  function removeNotification(): Promise<void> {
-    return runBestEffort(diagnostics, 'notification.cancelFailed', () =>
-      notifier.cancelNotifications([WARNING_NOTIFICATION_ID]),
-    );
+  function removeNotification(): void {
+    dispatch(cancelNotifications([WARNING_NOTIFICATION_ID]));
   }
 
   // Removes a warning that the previous process left behind.

@@ -118,7 +118,7 @@ describe('beside captions', () => {
       startCount: 1,
       isCapturing: true,
     });
-    expect(app.getLoggedTypes()).toEqual(['doorbell', 'doorbell']);
+    expect(app.getNotificationTitles()).toEqual(['Doorbell', 'Doorbell']);
   });
 
   it('reports listening when it joins their running capture', async () => {

@@ -1,35 +1,21 @@
-import uuid from 'react-native-uuid';
+import { recordMicrophoneDiagnostics } from '../../audio/microphone/microphone-diagnostics';
+import { runBestEffort } from '../../services/best-effort';
 import { isReturnToForeground } from '../../store/app-slice';
-import { pickSound, type Sound } from './sound';
-import { customSoundMatched } from './sound-events';
-import type { Clock } from '../../services/clock';
-import type { Detection } from './detection-repository';
+import { listenForChange } from '../../store/listen-for-change';
 import type { AppThunk, FeatureApi } from '../../store/types';
-import { alertFired } from './alert-delivery';
 import { selectMonitoringMode } from './alert-selectors';
 import { DetectionFilter } from './detection-filter';
-import { detectionLogged } from './detection-log-slice';
-import { listenForChange } from '../../store/listen-for-change';
+import { reportCustomSound, reportSound } from './detection-thunks';
 import {
   captureStatusChanged,
   microphoneDenied,
   modelStatusChanged,
   monitoringStarted,
   monitoringStopped,
+  turnOffRequested,
 } from './monitoring-slice';
-
-export function createDetection(
-  score: Sound & { confidence: number },
-  clock: Clock,
-): Detection {
-  const detectedAt = new Date(clock.getEpochMs()).toISOString();
-  return {
-    ...pickSound(score),
-    id: uuid.v4(),
-    confidence: score.confidence,
-    detectedAt,
-  };
-}
+import { customSoundMatched } from './sound-events';
+import { isEmergencyType } from './sound-rules';
 
 function readCaptureStatus(): AppThunk {
   return (dispatch, getState, { microphone }) => {
@@ -41,10 +27,12 @@ function readCaptureStatus(): AppThunk {
 
 /** Starts or restarts the capture, if alerts are on and permitted. */
 export function acquireCapture(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { microphone }) => {
+  return async (dispatch, getState, { microphone, diagnostics }) => {
     if (selectMonitoringMode(getState()) === 'on') {
       // A rejected start also shows in the microphone's status.
-      await microphone.acquireCapture('alerts').catch(() => {});
+      await runBestEffort(diagnostics, 'alerts.captureFailed', () =>
+        microphone.acquireCapture('alerts'),
+      );
       dispatch(readCaptureStatus());
     }
   };
@@ -60,7 +48,7 @@ export function releaseCapture(): AppThunk<Promise<void>> {
 /** Runs the classifier on the shared capture while alerts are on, and fires its alerts. */
 export function registerMonitoring(api: FeatureApi): void {
   const { dispatch, getState, startListening, context } = api;
-  const { clock, microphone, soundClassifier } = context;
+  const { clock, diagnostics, microphone, notifier, soundClassifier } = context;
   let filter = new DetectionFilter();
 
   listenForChange(api, selectMonitoringMode, mode => {
@@ -81,29 +69,42 @@ export function registerMonitoring(api: FeatureApi): void {
     effect: () => dispatch(acquireCapture()),
   });
 
-  startListening({
-    actionCreator: customSoundMatched,
-    effect: ({ payload: score }) => {
-      const { rules } = getState().alerts.settings;
-      if (filter.filterCustomScore(score, rules, clock.getMonotonicMs())) {
-        const detection = createDetection(score, clock);
-        dispatch(alertFired({ ...detection, isTest: false }));
-        dispatch(detectionLogged(detection));
-      }
-    },
+  notifier.on('stopRequested', () => {
+    if (getState().preferences.alertsEnabled) {
+      dispatch(turnOffRequested());
+    }
   });
 
+  recordMicrophoneDiagnostics(microphone, diagnostics);
   microphone.on('statusChanged', () => dispatch(readCaptureStatus()));
   soundClassifier.on('modelStatusChanged', status =>
     dispatch(modelStatusChanged(status)),
   );
+
   soundClassifier.on('detection', scores => {
-    const { rules } = getState().alerts.settings;
-    const nowMs = clock.getMonotonicMs();
-    for (const score of filter.filterScores(scores, rules, nowMs)) {
-      const detection = createDetection(score, clock);
-      dispatch(alertFired({ ...detection, isTest: false }));
-      dispatch(detectionLogged(detection));
-    }
+    const { settings, monitoring } = getState().alerts;
+    const candidates = scores.filter(
+      ({ type }) => !monitoring.isEnrolling || isEmergencyType(type),
+    );
+    filter
+      .filterScores(candidates, settings.rules, clock.getMonotonicMs())
+      .forEach(score => dispatch(reportSound(score)));
+  });
+
+  startListening({
+    actionCreator: customSoundMatched,
+    effect: ({ payload: score }) => {
+      const { settings, monitoring } = getState().alerts;
+      const match = monitoring.isEnrolling
+        ? null
+        : filter.filterCustomScore(
+            score,
+            settings.rules,
+            clock.getMonotonicMs(),
+          );
+      if (match !== null) {
+        dispatch(reportCustomSound(score, match.replacedTypes));
+      }
+    },
   });
 }

@@ -15,6 +15,10 @@ export interface SoundDefinition {
   urgency: 'alarm' | 'emergency' | 'ordinary';
   vibration: SoundCategory;
   isEnabledByDefault: boolean;
+  /** Names the text `alerts.advice.<advice>`. */
+  advice?: 'fire' | 'gas' | 'battery';
+  /** Replaces the usual cooldown. */
+  cooldownMs?: number;
 }
 
 const ALARM = {
@@ -33,9 +37,9 @@ const OTHER = { ...HOME, group: 'other', vibration: 'other' } as const;
 
 /** In display order. The name of a sound is the text `alerts.soundTypes.<type>`. */
 export const SOUND_CATALOG: Record<SoundType, SoundDefinition> = {
-  fire_alarm: { ...ALARM, icon: 'flame' },
-  smoke_detector: { ...ALARM, icon: 'smokeAlarm' },
-  carbon_monoxide: { ...ALARM, icon: 'gas' },
+  fire_alarm: { ...ALARM, icon: 'flame', advice: 'fire' },
+  smoke_detector: { ...ALARM, icon: 'smokeAlarm', advice: 'fire' },
+  carbon_monoxide: { ...ALARM, icon: 'gas', advice: 'gas' },
   // Sirens are common in a city, so they do not persist.
   siren: { ...ALARM, icon: 'siren', urgency: 'emergency', vibration: 'siren' },
   baby_cry: { ...HOME, icon: 'baby', color: 'pink', vibration: 'baby' },
@@ -48,6 +52,9 @@ export const SOUND_CATALOG: Record<SoundType, SoundDefinition> = {
     icon: 'battery',
     color: 'orange',
     vibration: 'other',
+    advice: 'battery',
+    // It chirps every minute for days.
+    cooldownMs: 3_600_000,
   },
   dog_bark: { ...OTHER, icon: 'dog', color: 'orange' },
   water_running: {

@@ -133,7 +133,7 @@ export const captionsFeature: Feature = {
     });
 
     listenForChange(api, selectShouldKeepAwake, isEnabled =>
-      context.screenLock.setKeepAwake(isEnabled),
+      context.screenLock.setKeepAwake('captions', isEnabled),
     );
 
     startListening({

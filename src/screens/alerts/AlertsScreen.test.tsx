@@ -1,69 +1,99 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { renderTestApp } from '../../../test/render-test-app';
-import { FLASH_DURATION_MS } from '../../features/alerts/screen-flash';
+import { act, screen } from '@testing-library/react-native';
+import { renderAlertsTab } from '../../../test/helpers/alert-screen-harness';
 import { SOUND_TYPES } from '../../audio/sounds/sound-classifier';
+import { selectRule } from '../../features/alerts/alert-selectors';
 import { getSoundLabel } from '../../features/alerts/sound-labels';
 
-const ALERTS_ON = { preferences: { alertsEnabled: true } };
-const HIDDEN = { includeHiddenElements: true };
+const HOUR_MS = 3_600_000;
 
-function emitSound({ soundClassifier }, type) {
-  act(() => soundClassifier.emitDetection({ type, confidence: 0.9 }));
-}
-
-function advanceMs({ clock }, durationMs) {
-  return act(() => clock.advanceMsAsync(durationMs));
+function areAlertsEnabled({ store }) {
+  return store.getState().preferences.alertsEnabled;
 }
 
 it('has a switch for every sound type', async () => {
-  await renderTestApp();
-
-  await userEvent.press(screen.getByRole('tab', { name: 'Alerts' }));
+  await renderAlertsTab();
 
   for (const type of SOUND_TYPES) {
     expect(screen.getByLabelText(getSoundLabel({ type }))).toBeOnTheScreen();
   }
 });
 
-it('shows the alarm screen after the flash', async () => {
-  const app = await renderTestApp(ALERTS_ON);
+it('turns all alerts off only after the confirmation', async () => {
+  const app = await renderAlertsTab();
 
-  emitSound(app, 'fire_alarm');
-  expect(screen.getByTestId('screen-flash', HIDDEN)).toHaveProp(
-    'pointerEvents',
-    'none',
-  );
-  expect(screen.queryByText('I’ve seen this')).toBeNull();
+  await app.tapWhenSettled('Listen for sounds');
+  expect(areAlertsEnabled(app)).toBe(true);
 
-  await advanceMs(app, FLASH_DURATION_MS);
-  expect(screen.getByText('I’ve seen this')).toBeOnTheScreen();
+  await app.tapWhenSettled('Turn off');
+  expect(areAlertsEnabled(app)).toBe(false);
 });
 
-it('keeps the alarm screen when Back is pressed', async () => {
-  const app = await renderTestApp(ALERTS_ON);
-  emitSound(app, 'fire_alarm');
-  await advanceMs(app, FLASH_DURATION_MS);
+it('turns an alarm type off only after the confirmation', async () => {
+  const app = await renderAlertsTab();
+  const isEnabled = () => selectRule(app.store.getState(), 'carbon_monoxide').enabled;
 
-  act(() => app.backButton.pressBack());
+  await app.tapWhenSettled('Carbon monoxide alarm');
+  expect(isEnabled()).toBe(true);
 
-  expect(screen.getByText('I’ve seen this')).toBeOnTheScreen();
+  await app.tapWhenSettled('Turn off');
+  expect(isEnabled()).toBe(false);
 });
 
-it('removes a banner after 30 s', async () => {
-  const app = await renderTestApp(ALERTS_ON);
-  emitSound(app, 'doorbell');
+it('ignores a second tap that lands on the master switch after the warning closes', async () => {
+  const app = await renderAlertsTab();
+  app.audioCapture.shouldFailToStart = true;
+  await act(async () => app.audioCapture.failCapture());
 
-  await advanceMs(app, 30_000);
+  await app.tapWhenSettled('I’ve seen this');
+  await app.advanceMs(200);
+  app.tap('Listen for sounds');
 
-  expect(screen.queryByText('Doorbell')).toBeNull();
+  expect(screen.queryByText('Stop listening for sounds?')).toBeNull();
+  expect(areAlertsEnabled(app)).toBe(true);
 });
 
-it('keeps a banner from the background until the app is visible', async () => {
-  const app = await renderTestApp(ALERTS_ON);
-  act(() => app.appLifecycle.setForeground(false));
-  emitSound(app, 'doorbell');
+it('ignores a tap aimed at “Try again” as the warning disappears', async () => {
+  const app = await renderAlertsTab();
+  await act(async () => app.audioCapture.failCapture());
+  await app.advanceMs(5_000);
+  expect(screen.getByText('Try again')).toBeOnTheScreen();
 
-  await advanceMs(app, 40_000);
+  await app.advanceMs(100);
+  app.tap('Listen for sounds');
 
-  expect(screen.getByText('Doorbell')).toBeOnTheScreen();
+  expect(screen.queryByText('Try again')).toBeNull();
+  expect(screen.queryByText('Stop listening for sounds?')).toBeNull();
+});
+
+it('ignores a second tap that lands on a sound’s switch after the safety notice closes', async () => {
+  const app = await renderAlertsTab({ preferences: { alertsEnabled: false }, hasSeenSafetyNotice: false });
+  await app.tapWhenSettled('Listen for sounds');
+
+  await app.tapWhenSettled('I understand');
+  await app.advanceMs(200);
+  app.tap('Carbon monoxide alarm');
+
+  expect(screen.queryByText(/^Turn off/)).toBeNull();
+  expect(selectRule(app.store.getState(), 'carbon_monoxide').enabled).toBe(true);
+});
+
+it('labels an entry as yesterday’s once midnight has passed', async () => {
+  const app = await renderAlertsTab();
+  app.emitSound('doorbell');
+  const nowEpochMs = app.clock.getEpochMs();
+
+  jest.spyOn(app.clock, 'getEpochMs').mockReturnValue(nowEpochMs + 24 * HOUR_MS);
+  await app.advanceMs(10_000);
+
+  expect(screen.getByText(/^Last: Doorbell, Yesterday, /)).toBeOnTheScreen();
+});
+
+it('keeps the screen awake only while the night screen is open', async () => {
+  const app = await renderAlertsTab();
+
+  await app.tapWhenSettled('Night screen');
+  expect(app.screenLock.isKeptAwake).toBe(true);
+
+  await app.tapWhenSettled('Good morning');
+  expect(app.screenLock.isKeptAwake).toBe(false);
 });

@@ -8,9 +8,11 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { useLayoutShift } from '../../components/input-guard/InputGuardProvider';
 import {
   FLASH_DURATION_MS,
   FLASH_PHASE_MS,
+  selectIsScreenFlashing,
 } from '../../features/alerts/screen-flash';
 import { useAppSelector } from '../../store/hooks';
 
@@ -19,6 +21,7 @@ function FlashSequence(): ReactElement {
   const phaseCount = useReducedMotion()
     ? 2
     : FLASH_DURATION_MS / FLASH_PHASE_MS;
+  useLayoutShift();
   const phase = useSharedValue(0);
   useEffect(() => {
     phase.set(
@@ -37,7 +40,8 @@ function FlashSequence(): ReactElement {
     <View
       aria-hidden
       testID="screen-flash"
-      pointerEvents="none"
+      // A tap must not reach a control that the flash hides.
+      onStartShouldSetResponder={() => true}
       className="absolute inset-0 bg-white"
     >
       <Animated.View style={[StyleSheet.absoluteFill, blackLayerStyle]}>
@@ -48,6 +52,6 @@ function FlashSequence(): ReactElement {
 }
 
 export function ScreenFlash(): ReactElement | null {
-  const isFlashing = useAppSelector(state => state.alerts.active.isFlashing);
+  const isFlashing = useAppSelector(selectIsScreenFlashing);
   return isFlashing ? <FlashSequence /> : null;
 }

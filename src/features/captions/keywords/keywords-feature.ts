@@ -1,4 +1,3 @@
-import { selectIsAlarmVibrating } from '../../../notifications/notify-user';
 import { selectLiveTranscript } from '../caption-selectors';
 import {
   captionLabelled,
@@ -21,16 +20,10 @@ export const keywordsFeature: Feature = {
       selectLiveTranscript(getState())?.session.hasVoiceProfile === true;
     let hasVibratedForUtterance = false;
 
-    function vibratePhone(): void {
-      if (!selectIsAlarmVibrating(getState())) {
-        haptics.vibrateBriefly();
-      }
-    }
-
     function vibrateOnce(): void {
       if (!hasVibratedForUtterance) {
         hasVibratedForUtterance = true;
-        vibratePhone();
+        haptics.vibrateBriefly();
       }
     }
 
@@ -64,7 +57,7 @@ export const keywordsFeature: Feature = {
       effect: ({ payload: { text, speaker } }) => {
         const isOtherSpeaker = canIdentifyUser() && !speaker?.isUser;
         if (isOtherSpeaker && findKeywords(text).length > 0) {
-          vibratePhone();
+          haptics.vibrateBriefly();
         }
       },
     });

@@ -19,7 +19,96 @@ export const alerts = {
   ok: 'OK',
   percentage: '{{percent}}%',
   confidence: '{{percentage}}\u00a0sure',
-  heardAt: '{{time}} · {{confidence}}',
+  batteryLevel: 'Battery at {{percentage}}',
+  waiting_one: '{{count}} more alert',
+  waiting_other: '{{count}} more alerts',
+  episode: {
+    duration_one: 'For {{count}} minute',
+    duration_other: 'For {{count}} minutes',
+    count: '{{count}}\u00a0times',
+  },
+  advice: {
+    fire: 'Get everyone out, then contact emergency services.',
+    gas: 'Get everyone into fresh air, then contact emergency services.',
+    battery: 'Change the battery of your smoke alarm.',
+  },
+  snooze: {
+    button: 'Snooze',
+    title: 'Snooze “{{sound}}”?',
+    body: 'Saylight keeps listing this sound, but won’t alert you.',
+    tenMinutes: '10 minutes',
+    oneHour: '1 hour',
+    until: 'Snoozed until {{time}}',
+    end: 'End snooze',
+    actions: {
+      tenMinutes: 'Snooze 10 min',
+      oneHour: 'Snooze 1 hour',
+    },
+  },
+  turnOff: {
+    allTitle: 'Stop listening for sounds?',
+    allBody: 'You won’t be told about a smoke alarm, or any other sound.',
+    soundTitle: 'Turn off “{{sound}}”?',
+    soundBody: 'Saylight won’t warn you or wake you when this alarm sounds.',
+    confirm: 'Turn off',
+  },
+  night: {
+    title: 'Night screen',
+    close: 'Good morning',
+    charging: 'Charging',
+    notCharging: 'Not charging',
+    alarmsPass: 'Nothing found that blocks alarms',
+    tested: 'Vibration and light tested on {{date}}',
+    notTested: 'Vibration and light not tested yet',
+    wakes: 'Wakes you for: {{sounds}}',
+    wakesNothing: 'No sound is set to wake you',
+  },
+  phoneTest: {
+    button: 'Test my phone',
+    start: 'Start the test',
+    again: 'Test again',
+    done: 'Done',
+    seconds: '{{count}} s',
+    intro: {
+      title: 'Would an alarm wake you?',
+      body: 'Start the test, lock your phone and put it where it spends the night. A test alarm follows after 10 seconds, and may be loud.',
+    },
+    waiting: {
+      title: 'Lock your phone now',
+      body: 'Leave it locked until the test alarm starts.',
+    },
+    question: {
+      title: 'Did you feel it and see it?',
+      body: 'The phone should have kept vibrating, and its screen should have lit up.',
+    },
+    answers: {
+      passed: 'Yes, both',
+      notFelt: 'I didn’t feel it',
+      notSeen: 'I didn’t see it',
+    },
+    notLocked: {
+      title: 'The phone wasn’t locked',
+      body: 'Only a test on the locked phone shows whether an alarm gets through at night.',
+    },
+    passed: {
+      title: 'Alarms reach you',
+      body: 'Test again after a system update, or when you change your phone’s settings.',
+    },
+    notFelt: {
+      title: 'Make it vibrate',
+      ruleOff: 'Turn on Vibrate for “{{sound}}” on the Alerts tab.',
+      android:
+        'In the sound settings, turn on vibration and set alarm vibration to its strongest. Then keep the phone against the bed.',
+      ios: 'In Settings, turn on Accessibility > Touch > Vibration, and set Sounds & Haptics > Haptics to Always Play. Allow Saylight in your Sleep Focus.',
+    },
+    notSeen: {
+      title: 'Make it light up',
+      ruleOff: 'Turn on Flash for “{{sound}}” on the Alerts tab.',
+      android:
+        'Allow Saylight’s notifications on the lock screen, and keep the phone uncovered. Or leave the night screen open.',
+      ios: 'In Settings, turn on Accessibility > Audio & Visual > LED Flash for Alerts. Or leave the night screen open.',
+    },
+  },
   status: {
     off: 'Off',
     starting: 'Starting…',
@@ -36,16 +125,22 @@ export const alerts = {
     label: 'Listen for sounds',
     description: 'Even when locked',
     lastSound: 'Last: {{sound}}, {{time}}',
-    turnOff: 'Turn off',
+    offTitle: 'Saylight isn’t listening',
+    offBody: 'You won’t be told about alarms or the doorbell.',
     deniedBody: 'Turn it on in your phone’s settings to get sound alerts.',
   },
   groups: { emergency: 'Emergency', home: 'At home', other: 'Other sounds' },
   rule: {
     vibrate: 'Vibrate',
     flash: 'Flash',
-    more: 'More',
+    repeat: 'Repeat',
+    off: 'Off',
+    inactive: 'When listening is on',
+    notificationOnly: 'Notification only',
+    alwaysRepeats: 'Repeats until you’ve seen it.',
+    repeatHint: 'Repeats until you’ve seen it, to wake you',
+    sensitivity: 'Sensitivity: {{level}}',
     optionLabel: '{{sound}}: {{option}}',
-    moreHint: 'Sensitivity and test',
     vibration: 'Vibration',
     vibrationOff: 'Off for this sound',
     shortPulse: 'short',
@@ -64,7 +159,7 @@ export const alerts = {
     },
   },
   test: {
-    button: 'Test this alert',
+    button: 'Test',
     title: 'Test: {{sound}}',
     body: 'This is only a test.',
   },
@@ -79,6 +174,9 @@ export const alerts = {
     emptyTitle: 'Nothing heard yet',
     emptyBody: 'The sounds that Saylight hears are listed here.',
     emptyBodyOff: 'Turn on “Listen for sounds” to see them here.',
+    yesterday: 'Yesterday',
+    lastTime: 'Last heard',
+    count: 'Times heard',
     date: 'Date',
     time: 'Time',
     confidence: 'Confidence',
@@ -120,7 +218,51 @@ export const alerts = {
   },
   delivery: {
     allow: 'Allow',
-    allowNotifications: 'Allow notifications',
+    title: 'Needs attention',
+    alarmsMuted: {
+      title: 'Do Not Disturb is blocking alarms',
+      body: 'Allow alarms in this mode, or Saylight can’t wake you.',
+    },
+    backgroundRestricted: {
+      title: 'Battery use is restricted',
+      body: 'The phone can stop Saylight while locked. Set its battery use to Unrestricted.',
+    },
+    lowBattery: {
+      title: 'The battery is low',
+      body: 'Charge the phone, or sound alerts will stop.',
+    },
+    noVibrator: {
+      title: 'This device can’t vibrate',
+      body: 'Alerts can only be seen. Turn on Flash, and don’t rely on it to wake you.',
+    },
+    timeSensitiveOff: {
+      title: 'Focus can hide alarms',
+      body: 'Turn on Time Sensitive Notifications.',
+    },
+    soundOff: {
+      title: 'Notifications can’t vibrate',
+      body: 'Turn on Sounds. An iPhone vibrates only for notifications that have one.',
+    },
+    lockScreenOff: {
+      title: 'Alerts are hidden while locked',
+      body: 'Allow notifications on the Lock Screen.',
+    },
+    fullScreenOff: {
+      title: 'Alarms can’t fill the lock screen',
+      body: 'Allow full-screen notifications.',
+    },
+    ringerSilent: {
+      title: 'The phone is on silent',
+      body: 'Only emergencies and sounds set to Repeat vibrate. Switch the phone to vibrate.',
+    },
+    batterySaver: {
+      title: 'Battery Saver is on',
+      body: 'Only emergencies and sounds set to Repeat vibrate.',
+    },
+    summaryOn: {
+      title: 'Everyday sounds arrive late',
+      body: 'Choose Immediate Delivery instead of Scheduled Summary.',
+    },
     notificationsOff: {
       title: 'Notifications are off',
       body: 'Alerts still vibrate, but you see them only while Saylight is open.',
@@ -140,11 +282,6 @@ export const alerts = {
     doNotDisturbOn: {
       title: 'Do Not Disturb is on',
       body: 'Emergencies get through. For other sounds, let their notifications override it.',
-    },
-    focus: {
-      label: 'Focus',
-      description:
-        'Allow Time Sensitive Notifications, so emergencies get through.',
     },
   },
   channels: {

@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SoundAlert } from '../../../features/alerts/active-alerts-slice';
 import {
+  getAlertAdvice,
   getAlertBody,
   getAlertTitle,
 } from '../../../features/alerts/alert-texts';
@@ -14,6 +15,10 @@ import { Icon } from '../../../components/Icon';
 import { ScrollRegion } from '../../../components/ScrollRegion';
 import { getSoundIcon } from '../../../features/alerts/sound-icons';
 import { Touchable } from '../../../components/Touchable';
+import { MIN_ALARM_VISIBLE_MS } from '../../../features/alerts/persistent-alerts';
+import { useAppSelector } from '../../../store/hooks';
+import { useServices } from '../../../store/services-context';
+import { useToday } from '../../../components/use-today';
 import { useViewport } from '../../../components/use-viewport';
 
 const MAX_SYMBOL_DIAMETER_PT = 260;
@@ -26,9 +31,23 @@ interface AlarmScreenProps {
   onAcknowledge(): void;
 }
 
+/** True once the alarm has been on screen for `MIN_ALARM_VISIBLE_MS` without a break. */
+function useHasBeenVisible(): boolean {
+  const { clock } = useServices();
+  const isForeground = useAppSelector(state => state.app.isForeground);
+  const [hasBeenVisible, setHasBeenVisible] = useState(false);
+  useEffect(() => {
+    setHasBeenVisible(false);
+    return isForeground
+      ? clock.setTimeout(() => setHasBeenVisible(true), MIN_ALARM_VISIBLE_MS)
+      : undefined;
+  }, [clock, isForeground]);
+  return hasBeenVisible;
+}
+
 function AlarmSymbol({ type }: Pick<SoundAlert, 'type'>): ReactElement {
   const { height, isShort, isNarrow } = useViewport();
-  const heightRatio = isShort ? 0.5 : isNarrow ? 0.22 : 0.31;
+  const heightRatio = isShort ? 0.5 : isNarrow ? 0.16 : 0.26;
   const diameterPt = Math.min(MAX_SYMBOL_DIAMETER_PT, height * heightRatio);
   return (
     <View
@@ -54,8 +73,11 @@ export function AlarmScreen({
 }: AlarmScreenProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { isShort } = useViewport();
+  const { isShort, isNarrow } = useViewport();
+  const todayEpochMs = useToday();
+  const hasBeenVisible = useHasBeenVisible();
   const title = getAlertTitle(alarm);
+  const advice = getAlertAdvice(alarm);
   return (
     <View
       role="alertdialog"
@@ -91,8 +113,17 @@ export function AlarmScreen({
             color="onDanger"
             className="text-center"
           >
-            {getAlertBody(alarm)}
+            {getAlertBody(alarm, todayEpochMs)}
           </AppText>
+          {advice !== undefined && (
+            <AppText
+              variant={isNarrow ? 'compactLabel' : 'headline'}
+              color="onDanger"
+              className="max-w-lg pt-2 text-center"
+            >
+              {advice}
+            </AppText>
+          )}
           {remainingCount > 0 && (
             <AppText variant="heading" color="onDanger" className="text-center">
               {t('alerts.alarm.remaining', { count: remainingCount })}
@@ -104,6 +135,9 @@ export function AlarmScreen({
         <Touchable
           role="button"
           label={t('alerts.acknowledge')}
+          disabled={!hasBeenVisible}
+          // The delay above is the guard: the button works as soon as it looks enabled.
+          isRepeatable
           onPress={onAcknowledge}
           className="items-center justify-center rounded-[36px] bg-on-danger px-4 py-5"
         >

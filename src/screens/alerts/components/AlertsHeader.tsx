@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
@@ -6,22 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ScreenHeader, StatusLine } from '../../../components/ScreenHeader';
 import { Touchable } from '../../../components/Touchable';
 import { useViewport } from '../../../components/use-viewport';
 import { useOutline } from '../../../theme/use-outline';
-import { AlertsStatus } from './AlertsStatus';
+import { useStatusText } from '../hooks/use-status-text';
 
-const MIN_PILL_WINDOW_WIDTH_PT = 375;
-/** The margins and the stacked shortcut, at its largest text size. */
+/** The margins, the shortcut at its largest text size, and the gap before it. */
 const RESERVED_WIDTH_PT = 124;
+/** The brand mark and its gap, which a narrow window omits. */
+const BRAND_WIDTH_PT = 44;
 
 interface AlertsHeaderProps {
   isLogVisible: boolean;
   onToggleSection(): void;
 }
 
-/** Where a pill would wrap below the status, the shortcut stacks its icon over its word. */
 export function AlertsHeader({
   isLogVisible,
   onToggleSection,
@@ -29,14 +28,19 @@ export function AlertsHeader({
   const { t } = useTranslation();
   const outline = useOutline();
   const { width, isNarrow } = useViewport();
-  const isStacked = isNarrow || width < MIN_PILL_WINDOW_WIDTH_PT;
+  const status = useStatusText();
   const label = t(isLogVisible ? 'alerts.log.showRules' : 'alerts.log.showLog');
   return (
     <ScreenHeader
       title={t('common.tabs.Alerts')}
       status={
-        <View style={{ maxWidth: width - RESERVED_WIDTH_PT }}>
-          <AlertsStatus />
+        <View
+          style={{
+            maxWidth:
+              width - RESERVED_WIDTH_PT - (isNarrow ? 0 : BRAND_WIDTH_PT),
+          }}
+        >
+          <StatusLine {...status} />
         </View>
       }
     >
@@ -44,16 +48,11 @@ export function AlertsHeader({
         role="button"
         label={label}
         onPress={onToggleSection}
-        className={clsx(
-          'items-center justify-center bg-card',
-          isStacked
-            ? 'rounded-card px-1.5'
-            : 'flex-row gap-2 rounded-[28px] px-4',
-        )}
+        className="items-center justify-center rounded-card bg-card px-1.5"
         style={outline}
       >
         <Icon icon={isLogVisible ? ArrowUp : ArrowDown} size={22} />
-        <AppText variant={isStacked ? 'toolbar' : 'label'}>{label}</AppText>
+        <AppText variant="toolbar">{label}</AppText>
       </Touchable>
     </ScreenHeader>
   );

@@ -1,21 +1,18 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  formatConfidence,
-  formatDetectionTime,
-} from '../../../features/alerts/alert-texts';
+import { formatLogEntry } from '../../../features/alerts/alert-texts';
 import { getSoundLabel } from '../../../features/alerts/sound-labels';
-import { isEmergencyType } from '../../../features/alerts/sound-rules';
+import { getSoundDefinition } from '../../../features/alerts/sound-catalog';
 import { Row } from '../../../components/Row';
 import { Separator } from '../../../components/Section';
 import { getSoundIcon } from '../../../features/alerts/sound-icons';
-import { useServices } from '../../../store/services-context';
 import type { Detection } from '../../../features/alerts/detection-repository';
 import { useOutline } from '../../../theme/use-outline';
 
 interface DetectionRowProps {
   detection: Detection;
+  todayEpochMs: number;
   isFirst: boolean;
   isLast: boolean;
   onOpen(detection: Detection): void;
@@ -24,6 +21,7 @@ interface DetectionRowProps {
 /** The list is virtualized, so each row draws its part of one card. */
 export function DetectionRow({
   detection,
+  todayEpochMs,
   isFirst,
   isLast,
   onOpen,
@@ -33,9 +31,6 @@ export function DetectionRow({
     borderTopWidth: isFirst ? outline.borderWidth : 0,
     borderBottomWidth: isLast ? outline.borderWidth : 0,
   };
-  const { clock } = useServices();
-  const { type, confidence } = detection;
-  const time = formatDetectionTime(detection, clock.getEpochMs());
   return (
     <View
       className={clsx(
@@ -53,10 +48,10 @@ export function DetectionRow({
       >
         {!isFirst && <Separator />}
         <Row
-          label={getSoundLabel({ type })}
-          description={`${time} · ${formatConfidence(confidence)}`}
-          icon={getSoundIcon({ type })}
-          accent={isEmergencyType(type) ? 'red' : 'blue'}
+          label={getSoundLabel(detection)}
+          description={formatLogEntry(detection, todayEpochMs)}
+          icon={getSoundIcon(detection)}
+          accent={getSoundDefinition(detection.type).color}
           onPress={() => onOpen(detection)}
         />
       </View>

@@ -35,11 +35,12 @@ interface DetectionSheetProps {
 }
 
 export function DetectionSheet({
-  detection: { id, type, confidence, detectedAt },
+  detection,
   onClose,
 }: DetectionSheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { id, confidence, detectedAt, lastDetectedAt, count } = detection;
   const epochMs = Date.parse(detectedAt);
 
   function deleteEntry(): void {
@@ -48,7 +49,7 @@ export function DetectionSheet({
   }
 
   return (
-    <Sheet title={getSoundLabel({ type })} onClose={onClose}>
+    <Sheet title={getSoundLabel(detection)} onClose={onClose}>
       <Section>
         <DetailRow
           label={t('alerts.log.date')}
@@ -58,6 +59,15 @@ export function DetectionSheet({
           label={t('alerts.log.time')}
           value={formatDate(epochMs, 'timeWithSeconds')}
         />
+        {count > 1 && (
+          <DetailRow
+            label={t('alerts.log.lastTime')}
+            value={formatDate(Date.parse(lastDetectedAt), 'timeWithSeconds')}
+          />
+        )}
+        {count > 1 && (
+          <DetailRow label={t('alerts.log.count')} value={String(count)} />
+        )}
         <DetailRow
           label={t('alerts.log.confidence')}
           value={formatPercentage(confidence)}

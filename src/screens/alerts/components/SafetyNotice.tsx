@@ -11,7 +11,9 @@ export function SafetyNotice(): ReactElement | null {
   const dispatch = useAppDispatch();
   const isDue = useAppSelector(
     ({ preferences, alerts }) =>
-      preferences.alertsEnabled && !alerts.settings.hasSeenSafetyNotice,
+      preferences.onboardingDone &&
+      preferences.alertsEnabled &&
+      !alerts.settings.hasSeenSafetyNotice,
   );
   const closeNotice = () => dispatch(safetyNoticeSeen());
 

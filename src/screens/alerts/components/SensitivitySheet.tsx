@@ -1,5 +1,4 @@
 import { clsx } from 'clsx';
-import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +8,7 @@ import {
   SENSITIVITIES,
 } from '../../../features/alerts/alert-settings';
 import { ruleChanged } from '../../../features/alerts/alert-settings-slice';
-import { testAlert } from '../../../features/alerts/alert-thunks';
+import { selectRule } from '../../../features/alerts/alert-selectors';
 import { getSoundLabel } from '../../../features/alerts/sound-labels';
 import {
   getPulses,
@@ -17,16 +16,15 @@ import {
   VIBRATION_PATTERNS,
 } from '../../../services/vibration-patterns';
 import { getSoundDefinition } from '../../../features/alerts/sound-catalog';
-import type { SoundType } from '../../../audio/sounds/sound-classifier';
+import type { Sound, SoundId } from '../../../features/alerts/sound';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { Section } from '../../../components/Section';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 
 /** Draws the pattern as dots and dashes, and says it in words. */
-function VibrationDiagram({ type }: { type: SoundType }): ReactElement {
+function VibrationDiagram({ type }: { type: SoundId }): ReactElement {
   const { t } = useTranslation();
   const pulseNames = getPulses(
     VIBRATION_PATTERNS[getSoundDefinition(type).vibration],
@@ -53,25 +51,23 @@ function VibrationDiagram({ type }: { type: SoundType }): ReactElement {
   );
 }
 
-interface RuleSheetProps {
-  type: SoundType;
+interface SensitivitySheetProps {
+  sound: Sound;
   onClose(): void;
 }
 
-export function RuleSheet({ type, onClose }: RuleSheetProps): ReactElement {
+export function SensitivitySheet({
+  sound,
+  onClose,
+}: SensitivitySheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const rule = useAppSelector(state => state.alerts.settings.rules[type]);
+  const { type } = sound;
+  const rule = useAppSelector(state => selectRule(state, type));
   const sensitivity = getSensitivity(rule);
 
-  function startTest(): void {
-    // The sheet would cover the test's banner.
-    onClose();
-    dispatch(testAlert({ type }));
-  }
-
   return (
-    <Sheet title={getSoundLabel({ type })} onClose={onClose}>
+    <Sheet title={getSoundLabel(sound)} onClose={onClose}>
       <Section title={t('alerts.sensitivity.label')}>
         <View className="gap-3 p-3">
           <SegmentedControl
@@ -106,7 +102,6 @@ export function RuleSheet({ type, onClose }: RuleSheetProps): ReactElement {
           )}
         </View>
       </Section>
-      <Button label={t('alerts.test.button')} icon={Play} onPress={startTest} />
     </Sheet>
   );
 }
