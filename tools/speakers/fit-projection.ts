@@ -10,7 +10,8 @@ import { fitBlockEmbeddingMap } from './block-embedding-map';
 import { fitDiscriminants, type SpeakerClass } from './discriminant-analysis';
 import legacyProjection from './legacy-projection.json';
 import { fitRidgeRegression } from './ridge-regression';
-import type { TrainingTurn, Utterance } from './training-examples';
+import type { TrainingTurn } from './training-examples';
+import type { Utterance } from './utterances';
 
 const MIN_TURN_BLOCK_COUNT = 8;
 /** A speaker's weight grows with their utterance count, up to this count. */

@@ -2,6 +2,7 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { deserialize, serialize } from 'node:v8';
+import { readManifest } from '../audio/manifest';
 import {
   convertOutputLayer,
   convertPublishedModel,
@@ -19,9 +20,9 @@ import {
   CLEAN_WINDOW_SAMPLE_COUNT,
   extractCleanEmbeddings,
   extractTurns,
-  readTrainingUtterances,
   type TrainingTurn,
 } from './training-examples';
+import { readUtterance } from './utterances';
 
 const PROJECTION_PATH =
   '../../src/audio/embedding/speaker-projection.generated.json';
@@ -71,7 +72,9 @@ runCommand(async () => {
     SPEAKER_CHECKPOINT_SOURCE,
     process.env.MODEL_MIRROR_DIRECTORY,
   );
-  const utterances = await runStep('utterances', readTrainingUtterances);
+  const utterances = await runStep('utterances', () =>
+    readManifest('speech', 'train').map(readUtterance),
+  );
   const cleanEmbeddings = await runStep('clean-embeddings', () =>
     extractCleanEmbeddings(
       createNodeModelRunner(

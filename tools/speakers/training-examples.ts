@@ -7,13 +7,10 @@ import {
   WINDOW_MARGIN_SAMPLE_COUNT,
   WINDOW_SAMPLE_COUNT,
 } from '../../src/audio/embedding/speaker-model';
-import { computeLevelDbfs } from '../../src/audio/level';
 import type { ModelRunner } from '../../src/audio/model-runner';
-import { scaleToRms } from '../audio/augmentation';
-import { decodeAudio } from '../audio/decode-audio';
-import { readManifest } from '../audio/manifest';
 import { SeededRandom } from '../audio/seeded-random';
 import { AcousticConditions } from './acoustic-conditions';
+import { sliceBlocks, type Utterance } from './utterances';
 
 /** w, w * x and w * x² for each of 384 channels. */
 export const STATISTICS_LENGTH = 1_152;
@@ -21,22 +18,11 @@ export const STATISTICS_LENGTH = 1_152;
 export const CLEAN_WINDOW_SAMPLE_COUNT = 3 * SAMPLE_RATE_HZ;
 
 const MAX_CLEAN_WINDOW_COUNT = 2;
-const UTTERANCE_RMS = 0.05;
-/** A block this far below an utterance's loudest is not voiced. */
-const VOICED_RANGE_DB = 22;
 const UTTERANCE_BLOCKS_PER_TURN = 50;
 const SCENE_TURN_COUNT = 8;
 const MIN_TURN_BLOCK_COUNT = 12;
 const MAX_TURN_BLOCK_COUNT = 40;
 const MAX_GAP_BLOCK_COUNT = 5;
-
-export interface Utterance {
-  speaker: string;
-  corpus: string;
-  /** From the first voiced block to the last. */
-  audio: Float32Array;
-  isBlockVoiced: boolean[];
-}
 
 /** One turn of a simulated conversation. */
 export interface TrainingTurn {
@@ -45,31 +31,6 @@ export interface TrainingTurn {
   voicedBlockCount: number;
   /** The mean of the voiced blocks' statistics. */
   statistics: Float32Array;
-}
-
-function sliceBlocks(audio: Float32Array, start: number, end: number) {
-  return audio.slice(start * CHUNK_SAMPLE_COUNT, end * CHUNK_SAMPLE_COUNT);
-}
-
-export function readTrainingUtterances(): Utterance[] {
-  return readManifest('speech', 'train').map(({ path, speaker, source }) => {
-    const audio = scaleToRms(decodeAudio(path), UTTERANCE_RMS);
-    const levelsDbfs = Array.from(
-      { length: Math.floor(audio.length / CHUNK_SAMPLE_COUNT) },
-      (_, index) => computeLevelDbfs(sliceBlocks(audio, index, index + 1)),
-    );
-    const thresholdDbfs = Math.max(...levelsDbfs) - VOICED_RANGE_DB;
-    const isBlockVoiced = levelsDbfs.map(level => level > thresholdDbfs);
-    const start = isBlockVoiced.indexOf(true);
-    const end = isBlockVoiced.lastIndexOf(true) + 1;
-    return {
-      speaker,
-      // A source such as "librispeech-dev-clean" names a corpus and its subset.
-      corpus: source.split('-')[0],
-      audio: sliceBlocks(audio, start, end),
-      isBlockVoiced: isBlockVoiced.slice(start, end),
-    };
-  });
 }
 
 /** The published model's output for each 3 s window of each utterance. Short audio is repeated. */
