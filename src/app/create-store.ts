@@ -24,6 +24,8 @@ export function createStore(services: Services): AppStore {
       error => services.diagnostics.recordError('storage.writeFailed', error),
     ),
     captionQueue: new SerialQueue(),
+    peopleQueue: new SerialQueue(),
+    liveVoices: { timeline: null },
   };
   const { middleware, startListening } = createListenerMiddleware<
     RootState,

@@ -5,6 +5,7 @@ import { captionsFeature } from '../features/captions/captions-feature';
 import { historyFeature } from '../features/transcripts/history/history-feature';
 import { keywordsFeature } from '../features/captions/keywords/keywords-feature';
 import { languagesFeature } from '../features/captions/languages/languages-feature';
+import { peopleFeature } from '../features/speakers/people/people-feature';
 import { permissionsFeature } from '../permissions/permissions-feature';
 import { preferencesFeature } from '../features/preferences/preferences-feature';
 import { repliesFeature } from '../features/captions/replies/replies-feature';
@@ -22,6 +23,7 @@ export const FEATURES: Feature[] = [
   languagesFeature,
   transcriptsFeature,
   calibrationFeature,
+  peopleFeature,
   captionsFeature,
   keywordsFeature,
   repliesFeature,

@@ -6,6 +6,7 @@ import { calibrationReducer } from '../features/speakers/calibration/calibration
 import { captionsReducer } from '../features/captions/captions-slice';
 import { historyReducer } from '../features/transcripts/history/history-slice';
 import { languagesReducer } from '../features/captions/languages/languages-slice';
+import { peopleReducer } from '../features/speakers/people/people-slice';
 import { permissionsReducer } from '../permissions/permissions-slice';
 import { preferencesReducer } from '../features/preferences/preferences-slice';
 import { repliesReducer } from '../features/captions/replies/replies-slice';
@@ -21,6 +22,7 @@ const combinedReducer = combineReducers({
   history: historyReducer,
   languages: languagesReducer,
   pendingWrites: pendingWritesReducer,
+  people: peopleReducer,
   permissions: permissionsReducer,
   preferences: preferencesReducer,
   replies: repliesReducer,

@@ -97,6 +97,7 @@ const MIGRATIONS: string[][] = [
       entries TEXT NOT NULL,
       PRIMARY KEY (session_id, block_index)
     )`,
+    'CREATE TABLE keychain_items (name TEXT PRIMARY KEY)',
     'ALTER TABLE detections ADD COLUMN custom_name TEXT',
     'ALTER TABLE detections ADD COLUMN custom_icon TEXT',
     'ALTER TABLE detections ADD COLUMN last_detected_at TEXT',

@@ -7,6 +7,7 @@ import type {
 import type { Services } from './services';
 import type { WriteQueue } from '../storage/write-queue';
 import type { RootState } from '../app/root-reducer';
+import type { SpeakerTimeline } from '../features/speakers/timeline/speaker-timeline';
 import type { SerialQueue } from '../services/serial-queue';
 
 export type { RootState };
@@ -16,6 +17,10 @@ export interface StoreContext extends Services {
   writeQueue: WriteQueue;
   /** Orders the start, pause and stop of captions, each of which awaits the phone. */
   captionQueue: SerialQueue;
+  /** Orders changes to the remembered people. */
+  peopleQueue: SerialQueue;
+  /** The voices of the latest session. They exist only in memory. */
+  liveVoices: { timeline: SpeakerTimeline | null };
 }
 
 export type AppDispatch = ThunkDispatch<RootState, StoreContext, UnknownAction>;
