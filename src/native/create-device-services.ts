@@ -5,7 +5,6 @@ import { createSoundClassifier } from '../audio/sounds/create-sound-classifier';
 import { createSpeechRecognizer } from '../audio/speech/create-speech-recognizer';
 import { createSpeechSynthesizer } from '../audio/synthesis/create-speech-synthesizer';
 import { getCaptureNotice } from '../i18n/capture-notice';
-import { systemClock as clock } from '../services/clock';
 import { DiagnosticsLog } from '../services/diagnostics/diagnostics-log';
 import type { Services } from '../store/services';
 import { createAlertServices } from './create-alert-services';
@@ -26,6 +25,7 @@ import { createShareSheet } from './create-share-sheet';
 import { createSqlDatabase } from './create-sql-database';
 import { createTextClipboard } from './create-text-clipboard';
 import { createTextScale } from './create-text-scale';
+import { deviceClock as clock } from './device-clock';
 
 /** Call it once: the services subscribe to native events for the life of the process. */
 export function createDeviceServices(): Services {
