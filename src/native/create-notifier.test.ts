@@ -29,14 +29,24 @@ function getDisplayedCategory() {
 }
 
 function createSoundNotification(type, isPersistent) {
-  const alert = { ...createDetection({ type, confidence: 0.9 }, 0), isTest: false, isPersistent };
+  const alert = {
+    ...createDetection({ type, confidence: 0.9 }, 0),
+    isTest: false,
+    isPersistent,
+  };
   return createAlertNotification(alert, DEFAULT_SOUND_RULES[type], 0);
 }
 
 async function createConfiguredNotifier({ criticalAlert = -1 } = {}) {
-  nativeModule.getNotificationSettings.mockResolvedValue({ ios: { criticalAlert } });
+  nativeModule.getNotificationSettings.mockResolvedValue({
+    ios: { criticalAlert },
+  });
   const notifier = require('./create-notifier').createNotifier(() => {});
-  await notifier.configureNotifications(createChannels(), { acknowledge: 'Seen', tenMinutes: '10 min', oneHour: '1 hour' });
+  await notifier.configureNotifications(createChannels(), {
+    acknowledge: 'Seen',
+    tenMinutes: '10 min',
+    oneHour: '1 hour',
+  });
   return notifier;
 }
 
@@ -45,7 +55,10 @@ it('shows a time-sensitive notification with a sound and the acknowledge action'
 
   await notifier.showNotification(createWarningNotification('failed'));
 
-  expect(getDisplayedOptions()).toMatchObject({ interruptionLevel: 'timeSensitive', sound: 'default' });
+  expect(getDisplayedOptions()).toMatchObject({
+    interruptionLevel: 'timeSensitive',
+    sound: 'default',
+  });
   expect(getDisplayedCategory().actions).toMatchObject([{ title: 'Seen' }]);
 });
 
@@ -54,7 +67,10 @@ it('offers both snooze durations for an everyday sound', async () => {
 
   await notifier.showNotification(createSoundNotification('doorbell', false));
 
-  expect(getDisplayedCategory().actions).toMatchObject([{ title: '10 min' }, { title: '1 hour' }]);
+  expect(getDisplayedCategory().actions).toMatchObject([
+    { title: '10 min' },
+    { title: '1 hour' },
+  ]);
 });
 
 it('uses a category that shows the title while previews are hidden', async () => {
@@ -69,13 +85,18 @@ it.each([
   ['critical', 'enabled', 1],
   ['timeSensitive', 'disabled', 0],
   ['timeSensitive', 'not supported', -1],
-])('posts an alarm as %s when critical alerts are %s', async (interruptionLevel, _name, criticalAlert) => {
-  const notifier = await createConfiguredNotifier({ criticalAlert });
+])(
+  'posts an alarm as %s when critical alerts are %s',
+  async (interruptionLevel, _name, criticalAlert) => {
+    const notifier = await createConfiguredNotifier({ criticalAlert });
 
-  await notifier.showNotification(createSoundNotification('fire_alarm', true));
+    await notifier.showNotification(
+      createSoundNotification('fire_alarm', true),
+    );
 
-  expect(getDisplayedOptions()).toMatchObject({ interruptionLevel });
-});
+    expect(getDisplayedOptions()).toMatchObject({ interruptionLevel });
+  },
+);
 
 it('schedules with an inexact alarm, which needs no permission', async () => {
   const { AlarmType } = require('@notifee/react-native');

@@ -4,7 +4,12 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const MODULE_NAMES = ['AlertDevice', 'AudioEngine', 'DeviceSupport', 'SpeechSynthesis'];
+const MODULE_NAMES = [
+  'AlertDevice',
+  'AudioEngine',
+  'DeviceSupport',
+  'SpeechSynthesis',
+];
 /** iOS has no segmented recognition session, lock-screen activity or service notification. */
 const ANDROID_EMITTERS = ['emitOnRecognitionEnded', 'emitOnUserAction'];
 const KOTLIN_DIRECTORY =
@@ -55,7 +60,10 @@ function convertToKotlinParameter(javaParameter: string): string {
 
 function checkKotlinModule(moduleName: string): void {
   const spec = readGeneratedFile('android', `Native${moduleName}Spec.java`);
-  const sourcePath = `${KOTLIN_DIRECTORY}/${moduleName.replace(/Android$/, '')}Module.kt`;
+  const sourcePath = `${KOTLIN_DIRECTORY}/${moduleName.replace(
+    /Android$/,
+    '',
+  )}Module.kt`;
   const signatures = [
     ...spec.matchAll(/public abstract (\w+) (\w+)\((.*)\);/g),
   ].map(([, returnType, name, parameterList]) => {

@@ -30,7 +30,8 @@ it('turns all alerts off only after the confirmation', async () => {
 
 it('turns an alarm type off only after the confirmation', async () => {
   const app = await renderAlertsTab();
-  const isEnabled = () => selectRule(app.store.getState(), 'carbon_monoxide').enabled;
+  const isEnabled = () =>
+    selectRule(app.store.getState(), 'carbon_monoxide').enabled;
 
   await app.tapWhenSettled('Carbon monoxide alarm');
   expect(isEnabled()).toBe(true);
@@ -66,7 +67,10 @@ it('ignores a tap aimed at “Try again” as the warning disappears', async () 
 });
 
 it('ignores a second tap that lands on a sound’s switch after the safety notice closes', async () => {
-  const app = await renderAlertsTab({ preferences: { alertsEnabled: false }, hasSeenSafetyNotice: false });
+  const app = await renderAlertsTab({
+    preferences: { alertsEnabled: false },
+    hasSeenSafetyNotice: false,
+  });
   await app.tapWhenSettled('Listen for sounds');
 
   await app.tapWhenSettled('I understand');
@@ -74,7 +78,9 @@ it('ignores a second tap that lands on a sound’s switch after the safety notic
   app.tap('Carbon monoxide alarm');
 
   expect(screen.queryByText(/^Turn off/)).toBeNull();
-  expect(selectRule(app.store.getState(), 'carbon_monoxide').enabled).toBe(true);
+  expect(selectRule(app.store.getState(), 'carbon_monoxide').enabled).toBe(
+    true,
+  );
 });
 
 it('labels an entry as yesterday’s once midnight has passed', async () => {
@@ -82,7 +88,9 @@ it('labels an entry as yesterday’s once midnight has passed', async () => {
   app.emitSound('doorbell');
   const nowEpochMs = app.clock.getEpochMs();
 
-  jest.spyOn(app.clock, 'getEpochMs').mockReturnValue(nowEpochMs + 24 * HOUR_MS);
+  jest
+    .spyOn(app.clock, 'getEpochMs')
+    .mockReturnValue(nowEpochMs + 24 * HOUR_MS);
   await app.advanceMs(10_000);
 
   expect(screen.getByText(/^Last: Doorbell, Yesterday, /)).toBeOnTheScreen();

@@ -41,7 +41,7 @@ export function OptionChip({
       className={clsx(
         'max-w-full grow flex-row items-center justify-center gap-1.5 rounded-card border-2 px-2 py-1',
         isOn ? 'border-blue bg-blue-tint' : 'bg-control',
- !isOn && (isOutlined ? 'border-border' : 'border-control'),
+        !isOn && (isOutlined ? 'border-border' : 'border-control'),
       )}
       {...touchableProps}
     >
