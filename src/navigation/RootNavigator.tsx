@@ -13,6 +13,8 @@ import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
 import { KeywordsScreen } from '../screens/keywords/KeywordsScreen';
 import { LicensesScreen } from '../screens/licenses/LicensesScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PeopleScreen } from '../screens/people/PeopleScreen';
+import { PhrasesScreen } from '../screens/phrases/PhrasesScreen';
 import { PrivacyPolicyScreen } from '../screens/privacy-policy/PrivacyPolicyScreen';
 import { SessionDetailScreen } from '../screens/session-detail/SessionDetailScreen';
 import { useAppSelector } from '../store/hooks';
@@ -68,6 +70,8 @@ export function RootNavigator(): ReactElement {
             />
             <Stack.Screen name="Calibration" component={CalibrationScreen} />
             <Stack.Screen name="Keywords" component={KeywordsScreen} />
+            <Stack.Screen name="People" component={PeopleScreen} />
+            <Stack.Screen name="Phrases" component={PhrasesScreen} />
             <Stack.Screen name="Tuning" component={TuningScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
             <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />

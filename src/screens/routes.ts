@@ -15,6 +15,8 @@ export type RootRoutes = {
   SessionDetail: { sessionId: string; segmentId?: string; query?: string };
   Calibration: undefined;
   Keywords: undefined;
+  People: undefined;
+  Phrases: undefined;
   Tuning: undefined;
   Licenses: undefined;
   Diagnostics: undefined;

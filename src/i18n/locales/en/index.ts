@@ -8,6 +8,7 @@ import { keywords } from './keywords';
 import { languages } from './languages';
 import { listen } from './listen';
 import { onboarding } from './onboarding';
+import { people } from './people';
 import { reply } from './reply';
 import { privacyPolicy } from './privacy-policy';
 import { settings } from './settings';
@@ -24,6 +25,7 @@ export const en = {
   languages,
   listen,
   onboarding,
+  people,
   reply,
   privacyPolicy,
   settings,

@@ -2,6 +2,8 @@ export const reply = {
   fieldLabel: 'Your reply',
   placeholder: 'Type a reply',
   show: 'Show',
+  save: 'Save',
+  saved: 'Saved',
   savePhrase: 'Save as a phrase',
   phraseSaved: 'Saved to your phrases',
   rotate: 'Rotate',
@@ -27,7 +29,8 @@ export const reply = {
     title: 'My phrases',
     edit: 'Edit phrases',
     settingsDetail: 'Replies to show or speak',
-    intro: 'Show or speak these with one tap when you reply.',
+    intro:
+      'These are one tap away when you reply. Tap a phrase to move or remove it.',
     fieldLabel: 'New phrase',
     add: 'Add',
     listTitle: 'Your phrases · {{phraseCount}} of {{maxCount}}',

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Languages from 'lucide-react-native/icons/languages';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import SpellCheck from 'lucide-react-native/icons/spell-check';
 import Sun from 'lucide-react-native/icons/sun';
-import Vibrate from 'lucide-react-native/icons/vibrate';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/Row';
@@ -12,6 +13,7 @@ import { selectRecognitionLanguage } from '../../../features/captions/languages/
 import { preferencesChanged } from '../../../features/preferences/preferences-slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { LanguageSheet } from '../../languages/LanguageSheet';
+import { PeopleSettingsRow } from '../../people/PeopleSettingsRow';
 import { CaptionSizePicker } from '../components/CaptionSizePicker';
 
 export function CaptionsSection(): ReactElement {
@@ -53,8 +55,9 @@ export function CaptionsSection(): ReactElement {
           )}
           onPress={() => navigation.navigate('Calibration')}
         />
+        <PeopleSettingsRow />
         <Row
-          icon={Vibrate}
+          icon={SpellCheck}
           label={t('keywords.title')}
           description={
             keywordCount === 0
@@ -62,6 +65,12 @@ export function CaptionsSection(): ReactElement {
               : t('settings.captions.keywordCount', { count: keywordCount })
           }
           onPress={() => navigation.navigate('Keywords')}
+        />
+        <Row
+          icon={MessageSquareText}
+          label={t('reply.phrases.title')}
+          description={t('reply.phrases.settingsDetail')}
+          onPress={() => navigation.navigate('Phrases')}
         />
         <ToggleRow
           icon={Sun}
