@@ -16,7 +16,7 @@ const MODEL_TARGETS: ModelTarget[] = [
       convertSource: checkpoint =>
         convertSpeakerModel(checkpoint, { ...blockMap, ...projection }),
       outputSha256:
-        '1012bc82633276a076f71632e392ad0b005cee4869cd72a6811452c7658d3d55',
+        'e6749e932fb7e032b68b57e541bbdc06295dfce2372e04f0422e63e9e3fee9b8',
     },
   },
   { source: SOUND_MODEL_SOURCE, outputPath: SOUND_MODEL_PATH },

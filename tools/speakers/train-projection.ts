@@ -29,7 +29,7 @@ const PROJECTION_PATH =
 const BLOCK_MAP_PATH =
   '../models/conversion/block-embedding-map.generated.json';
 /** One pass over the training utterances for each. */
-const SEEDS = [1, 2, 3, 4, 5];
+const SEEDS = [1, 2];
 const SIGNIFICANT_DIGIT_COUNT = 4;
 const CREDIT =
   'Written by npm run train:speakers. Trained on LibriSpeech (Panayotov, Chen, Povey, Khudanpur) and speechocean762 (Zhang et al.), both CC BY 4.0, with the noise and room recordings credited in docs/speaker-labels.md.';
