@@ -55,7 +55,9 @@ async function recordSession(app: TestApp, markers: Markers) {
     }
   }
   store.dispatch(addTypedReply(markers.reply));
-  store.dispatch(addSoundTag(markers.soundType));
+  store.dispatch(
+    addSoundTag({ id: markers.soundType, type: markers.soundType }),
+  );
   await store.dispatch(stopCaptions());
   await app.settlePromises();
 

@@ -14,13 +14,23 @@ interface Timer {
   callback: () => void;
 }
 
+let activityCount = 0;
+
+/** Extends the present wait for promises. A database calls it, because its chains have any length. */
+export function reportActivity(): void {
+  activityCount += 1;
+}
+
 /** A chain of `then` calls is several times faster than Babel's `await` in a loop. */
 function settlePromises(): Promise<void> {
+  const initialActivityCount = activityCount;
   let promise = Promise.resolve();
   for (let turn = 0; turn < SETTLE_TURN_COUNT; turn++) {
     promise = promise.then();
   }
-  return promise;
+  return promise.then(() =>
+    activityCount === initialActivityCount ? undefined : settlePromises(),
+  );
 }
 
 /** A clock that moves only when it is advanced. */

@@ -5,6 +5,7 @@ import type {
   SqlStatement,
   SqlValue,
 } from '../../src/services/sql-database';
+import { reportActivity } from './fake-clock';
 
 const WRITE_STATEMENT = /^\s*(INSERT|UPDATE)/i;
 
@@ -41,6 +42,7 @@ export class WasmDatabase implements SqlDatabase {
   }
 
   private runStatement({ sql, parameters }: SqlStatement): SqlRow[] {
+    reportActivity();
     if (this.isFull && WRITE_STATEMENT.test(sql)) {
       throw new Error('SQLITE_FULL: database or disk is full');
     }

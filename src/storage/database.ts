@@ -4,7 +4,8 @@ import { migrateDatabase, PAGE_SIZE } from './migrations';
 
 /** VACUUM holds a copy of the content in memory, and blocks other statements meanwhile. */
 const MAX_VACUUM_BYTE_COUNT = 16 * 1024 * 1024;
-const MAX_ERASED_ROW_COUNT = 64;
+/** In rows or pages. A power of four, and small enough not to delay the writes of live captions. */
+const MAX_STEP_SIZE = 64;
 
 /** A lack of space during a sync, or an exceeded quota, is reported as an I/O error. */
 export function isDiskFullError(error: unknown): boolean {
@@ -24,8 +25,8 @@ export async function openDatabase(database: SqlDatabase): Promise<void> {
   await database.open();
   if ((await readPragma(database, 'user_version')) === 0) {
     await database.execute(`PRAGMA page_size = ${PAGE_SIZE}`);
-    // Returns freed pages to the file system at each commit.
-    await database.execute('PRAGMA auto_vacuum = FULL');
+    // Enables releaseFreePages. It must precede the first table.
+    await database.execute('PRAGMA auto_vacuum = INCREMENTAL');
   }
   await database.execute('PRAGMA journal_mode = WAL');
   // Overwrites deleted content with zeros. The setting lasts for one connection.
@@ -48,7 +49,7 @@ export async function enableAutoVacuum(database: SqlDatabase): Promise<void> {
     (await readPragma(database, 'page_count')) -
     (await readPragma(database, 'freelist_count'));
   if (usedPageCount * PAGE_SIZE <= MAX_VACUUM_BYTE_COUNT) {
-    await database.execute('PRAGMA auto_vacuum = FULL');
+    await database.execute('PRAGMA auto_vacuum = INCREMENTAL');
     await database.execute('VACUUM');
   }
 }
@@ -78,31 +79,63 @@ export async function eraseRows(
 }
 
 /**
- * Erases the rows of `table` that belong to a session, in transactions that
- * shrink until the write-ahead log fits in the free space.
+ * Calls `runStep` until it resolves to false. Its `size` shrinks until the
+ * step's write-ahead log fits in the free space.
  */
-export async function eraseSessionRows(
+async function runInShrinkingSteps(
+  runStep: (size: number) => Promise<boolean>,
+): Promise<void> {
+  let size = MAX_STEP_SIZE;
+  let hasMore = true;
+  while (hasMore) {
+    try {
+      hasMore = await runStep(size);
+    } catch (error) {
+      if (size === 1 || !isDiskFullError(error)) {
+        throw error;
+      }
+      size /= 4;
+    }
+  }
+}
+
+/** Returns the file's free pages to the file system, if the file allows that. */
+export async function releaseFreePages(database: SqlDatabase): Promise<void> {
+  if ((await readPragma(database, 'auto_vacuum')) === 0) {
+    return;
+  }
+  await runInShrinkingSteps(async pageCount => {
+    const freePageCount = await readPragma(database, 'freelist_count');
+    if (freePageCount > 0) {
+      await eraseRows(database, [
+        { sql: `PRAGMA incremental_vacuum(${pageCount})` },
+      ]);
+    }
+    return freePageCount > pageCount;
+  });
+}
+
+/** Erases the rows of `table` that belong to a session. Each step frees space for the next. */
+export function eraseSessionRows(
   database: SqlDatabase,
   table: string,
   sessionId: string,
 ): Promise<void> {
-  const selection = `SELECT rowid FROM ${table} WHERE session_id = ?1 LIMIT ?2`;
-  let rowCount = MAX_ERASED_ROW_COUNT;
-  while ((await database.execute(selection, [sessionId, 1])).length > 0) {
-    try {
+  const selection = `SELECT rowid FROM ${table} WHERE session_id = ? LIMIT ?`;
+  return runInShrinkingSteps(async rowCount => {
+    await releaseFreePages(database);
+    const hasRows =
+      (await database.execute(selection, [sessionId, 1])).length > 0;
+    if (hasRows) {
       await eraseRows(database, [
         {
           sql: `DELETE FROM ${table} WHERE rowid IN (${selection})`,
           parameters: [sessionId, rowCount],
         },
       ]);
-    } catch (error) {
-      if (rowCount === 1 || !isDiskFullError(error)) {
-        throw error;
-      }
-      rowCount /= 4;
     }
-  }
+    return hasRows;
+  });
 }
 
 /** Returns the rows that match `schema`. The others are skipped and stay on disk. */

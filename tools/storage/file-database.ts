@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { Database } from 'node-sqlite3-wasm';
+import { reportActivity } from '../../dev/fakes/fake-clock';
 import type {
   SqlDatabase,
   SqlRow,
@@ -70,6 +71,7 @@ export class FileDatabase implements SqlDatabase {
   }
 
   private runStatement({ sql, parameters }: SqlStatement): SqlRow[] {
+    reportActivity();
     return this.getConnection().all(sql, parameters);
   }
 }

@@ -1,5 +1,5 @@
 import { shallowEqual } from 'react-redux';
-import type { VoiceId } from './voice-ids';
+import type { VoiceId } from '../speakers/timeline/speaker-timeline';
 import {
   createSegment,
   findLastEntryIndex,

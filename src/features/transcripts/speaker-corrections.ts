@@ -1,5 +1,11 @@
+import type { VoiceIdentity } from '../speakers/people/people-slice';
 import { isSegment } from './entries';
-import { findSpeaker, listSpeakersWithSegments } from './speakers';
+import {
+  findSpeaker,
+  getDefaultLabel,
+  listSpeakersWithSegments,
+  resolveVoiceSpeaker,
+} from './speakers';
 import type { OpenTranscript, Segment, Speaker } from './transcript-records';
 
 /** Adds `speaker`, or replaces the one with its id. */
@@ -18,6 +24,22 @@ export function putSpeaker(
           other === previous ? speaker : other,
         );
   return { ...transcript, speakers };
+}
+
+/** Links a voice's speaker to a remembered person, or unlinks it. A name that the user chose stays. */
+export function linkPerson(
+  transcript: OpenTranscript,
+  { voiceId, personId, name }: VoiceIdentity,
+): OpenTranscript {
+  const speaker = resolveVoiceSpeaker(transcript, voiceId);
+  // A voice that was merged into another speaker does not rename that speaker.
+  if (speaker.isUser || speaker.voiceIds[0] !== voiceId) {
+    return transcript;
+  }
+  const label = speaker.isNamed
+    ? speaker.label
+    : name ?? getDefaultLabel(speaker);
+  return putSpeaker(transcript, { ...speaker, personId, label });
 }
 
 /** A speaker with a voice stays without a segment, so that the name returns with the voice. */

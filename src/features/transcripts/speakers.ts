@@ -5,7 +5,7 @@ import {
   USER_VOICE_ID,
   type VoiceCorrections,
   type VoiceId,
-} from './voice-ids';
+} from '../speakers/timeline/speaker-timeline';
 import { isSegment } from './entries';
 import type { OpenTranscript, Speaker, Transcript } from './transcript-records';
 

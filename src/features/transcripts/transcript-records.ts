@@ -51,13 +51,13 @@ export const segmentSchema = z.object({
   /** Offsets from the session's `startedAt`. */
   startMs: storedOffsetMs,
   endMs: storedOffsetMs,
-  isTyped: z.boolean(),
-  isBookmarked: z.boolean(),
+  isTyped: z.boolean().default(false),
+  isBookmarked: z.boolean().default(false),
   /** Null unless bookmarked. */
-  note: z.string().nullable(),
+  note: z.string().nullable().default(null),
   /** The user's corrections outrank the recognizer and the speaker timeline. */
-  isTextCorrected: z.boolean(),
-  isSpeakerCorrected: z.boolean(),
+  isTextCorrected: z.boolean().default(false),
+  isSpeakerCorrected: z.boolean().default(false),
 });
 
 export const soundTagSchema = soundSchema.extend({

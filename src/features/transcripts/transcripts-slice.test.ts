@@ -6,6 +6,7 @@ import {
   saveSession,
 } from '../../../test/helpers/saved-sessions';
 import { launchTestApp, type TestApp } from '../../../test/launch-test-app';
+import { voiceIdentified } from '../speakers/people/people-slice';
 import { readTranscript } from './transcript-repository';
 import { isSegment } from './entries';
 import {
@@ -25,7 +26,6 @@ import {
   sessionRenamed,
   noteChanged,
   recognizedSegmentsChanged,
-  voiceLinked,
   wordReplaced,
   speakerRenamed,
   speakersMerged,
@@ -256,10 +256,11 @@ it('separates on undo what a merged voice has said since the merge', () => {
 });
 
 describe('linking a voice to a remembered person', () => {
-  const linkAction = voiceLinked({
+  const linkAction = voiceIdentified({
     sessionId,
     voiceId: 1,
-    person: { id: 'person', name: 'Anna' },
+    personId: 'person',
+    name: 'Anna',
   });
   beforeEach(() => recordSession(app, sessionId));
 

@@ -6,11 +6,13 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { RootState } from '../../store/types';
-import type { VoiceId } from './voice-ids';
+import { voiceIdentified } from '../speakers/people/people-slice';
+import type { VoiceId } from '../speakers/timeline/speaker-timeline';
 import { createDefaultTitle } from './default-title';
 import { findLastEntryIndex, getEntryEndMs, insertEntry } from './entries';
 import { applyRevision } from './recognized-segments';
 import {
+  linkPerson,
   mergeSpeakers,
   moveSegment,
   putSpeaker,
@@ -18,7 +20,6 @@ import {
 } from './speaker-corrections';
 import {
   findSpeaker,
-  getDefaultLabel,
   getVoiceCorrections,
   resolveVoiceSpeaker,
 } from './speakers';
@@ -210,24 +211,6 @@ const transcriptsSlice = createSlice({
       (transcript, { voiceId }) =>
         putSpeaker(transcript, resolveVoiceSpeaker(transcript, voiceId)),
     ),
-    /** Links a voice to a remembered person, or with null unlinks it. A name that the user chose stays. */
-    voiceLinked: updateTranscript<{
-      voiceId: VoiceId;
-      person: { id: string; name: string } | null;
-    }>((transcript, { voiceId, person }) => {
-      const speaker = resolveVoiceSpeaker(transcript, voiceId);
-      // A voice that was merged into another speaker does not rename that speaker.
-      if (speaker.isUser || speaker.voiceIds[0] !== voiceId) {
-        return transcript;
-      }
-      return putSpeaker(transcript, {
-        ...speaker,
-        personId: person?.id ?? null,
-        label: speaker.isNamed
-          ? speaker.label
-          : person?.name ?? getDefaultLabel(speaker),
-      });
-    }),
     speakerRenamed: updateTranscript<{ speakerId: string; label: string }>(
       (transcript, { speakerId, label }) => {
         const speaker = findSpeaker(transcript, speakerId);
@@ -260,6 +243,8 @@ const transcriptsSlice = createSlice({
       lastCorrection: null,
     })),
   },
+  extraReducers: builder =>
+    builder.addCase(voiceIdentified, updateTranscript(linkPerson)),
 });
 
 export const transcriptsReducer = transcriptsSlice.reducer;
@@ -279,7 +264,6 @@ export const {
   bookmarkToggled,
   noteChanged,
   voiceHeard,
-  voiceLinked,
   speakerRenamed,
   segmentMoved,
   speakersMerged,

@@ -14,7 +14,7 @@ export interface SessionVoices {
   voiceIds: readonly VoiceId[];
 }
 
-interface VoiceIdentity {
+export interface VoiceIdentity {
   sessionId: string;
   voiceId: VoiceId;
   /** Both are null if the voice no longer matches a person. */

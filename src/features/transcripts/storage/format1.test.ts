@@ -17,6 +17,7 @@ import { loadHistory } from '../history/history-thunks';
 import { readTranscript } from '../transcript-repository';
 import { loadTranscript } from '../transcript-thunks';
 import { bookmarkToggled, sessionDeleted } from '../transcripts-slice';
+import { readOrphanedSessionIds } from './erase-transcript';
 
 const getDatabase = useFileDatabase();
 
@@ -127,16 +128,25 @@ describe.each([0, 50_000])('launching with %i bytes free', freeByteCount => {
   });
 });
 
-it('deletes a session that 50 KB of free space could not convert', async () => {
-  limitFreeSpace(getDatabase(), 50_000);
-  const { store, settlePromises } = await launchOnFiles(getDatabase());
+describe('with too little space for a conversion', () => {
+  async function deleteWithFreeSpace(freeByteCount: number) {
+    limitFreeSpace(getDatabase(), freeByteCount);
+    const app = await launchOnFiles(getDatabase());
+    app.store.dispatch(sessionDeleted({ sessionId: 'a' }));
+    await app.settlePromises();
+  }
 
-  store.dispatch(sessionDeleted({ sessionId: 'a' }));
-  await settlePromises();
+  it('keeps a deleted session out of the next launch with 50 KB free', async () => {
+    await deleteWithFreeSpace(50_000);
 
-  expect(
-    await getDatabase().execute(
-      "SELECT id FROM format1_segments WHERE session_id = 'a'",
-    ),
-  ).toEqual([]);
+    expect(await readListedIds(await launchOnFiles(getDatabase()))).toEqual([
+      'b',
+    ]);
+  });
+
+  it('erases every row of a deleted session with 80 KB free', async () => {
+    await deleteWithFreeSpace(80_000);
+
+    expect(await readOrphanedSessionIds(getDatabase())).toEqual([]);
+  });
 });

@@ -8,7 +8,10 @@ import {
   type Speaker,
   type Transcript,
 } from '../transcript-records';
-import { MAX_SPEAKER_COUNT, USER_VOICE_ID } from '../voice-ids';
+import {
+  MAX_SPEAKER_COUNT,
+  USER_VOICE_ID,
+} from '../../speakers/timeline/speaker-timeline';
 import { writeTranscript } from './write-transcript';
 
 /** The tables in which storage format 1 kept one row for each record of a session. */
@@ -61,9 +64,6 @@ function convertSegment(row: SqlRow): SqlRow {
     kind: 'segment',
     isTyped: row.isTyped === 1,
     isBookmarked: row.isBookmarked === 1,
-    note: null,
-    isTextCorrected: false,
-    isSpeakerCorrected: false,
   };
 }
 

@@ -1,6 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 import {
   enableAutoVacuum,
+  releaseFreePages,
   truncateWriteAheadLog,
 } from '../../../storage/database';
 import type { AppThunk } from '../../../store/types';
@@ -108,6 +109,7 @@ export function maintainStorage(): AppThunk<Promise<void>> {
       }
       await dispatch(convertFormat1Sessions());
       await enableAutoVacuum(database);
+      await releaseFreePages(database);
     } finally {
       await truncateWriteAheadLog(database);
     }

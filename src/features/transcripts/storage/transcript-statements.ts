@@ -87,6 +87,20 @@ function createUpsert(
   };
 }
 
+/** `segmentSchema` restores the defaults, which would take more space than the text. */
+function omitDefaults(entry: TranscriptEntry): object {
+  return isSegment(entry)
+    ? {
+        ...entry,
+        isTyped: entry.isTyped || undefined,
+        isBookmarked: entry.isBookmarked || undefined,
+        note: entry.note ?? undefined,
+        isTextCorrected: entry.isTextCorrected || undefined,
+        isSpeakerCorrected: entry.isSpeakerCorrected || undefined,
+      }
+    : entry;
+}
+
 export function createBlockStatement(
   sessionId: string,
   { blockIndex, entries }: EntryBlock,
@@ -103,7 +117,7 @@ export function createBlockStatement(
     {
       segment_count: entries.filter(isSegment).length,
       search_text: entries.map(getEntrySearchLine).join('\n'),
-      entries: JSON.stringify(entries),
+      entries: JSON.stringify(entries.map(omitDefaults)),
     },
   );
 }
