@@ -29,7 +29,7 @@ export function deleteAllData(): AppThunk<Promise<void>> {
     await context.writeQueue.cancelAllWrites();
 
     // A late write, such as a speaker label, fails from here on, and relaunchApp drops it.
-    await eraseDatabase(context.database);
+    await eraseDatabase(context.database, context.diagnostics);
     await context.secretStore.deleteSecret();
     await context.peopleSecretStore.deleteSecret();
     await context.shareSheet.deleteSharedFiles();

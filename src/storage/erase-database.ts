@@ -1,3 +1,5 @@
+import { runBestEffort } from '../services/best-effort';
+import type { Diagnostics } from '../services/diagnostics/diagnostics';
 import type { SqlDatabase } from '../services/sql-database';
 import { eraseRows } from './database';
 
@@ -13,8 +15,13 @@ async function eraseAllRows(database: SqlDatabase): Promise<void> {
 }
 
 /** Overwrites every row with zeros, then deletes the files. Writes fail until the next `openDatabase`. */
-export async function eraseDatabase(database: SqlDatabase): Promise<void> {
+export async function eraseDatabase(
+  database: SqlDatabase,
+  diagnostics: Diagnostics,
+): Promise<void> {
   // Overwriting is impossible in a corrupt file or on a full disk, where deleting still works.
-  await eraseAllRows(database).catch(() => {});
+  await runBestEffort(diagnostics, 'deletion.overwriteFailed', () =>
+    eraseAllRows(database),
+  );
   await database.deleteFiles();
 }
