@@ -51,6 +51,7 @@ export function createFakeServices<ClockType extends Clock>(
     getCaptureNotice,
   });
   const platformSynthesizer = new FakePlatformSynthesizer(clock);
+  const speakerEmbedder = new FakeSpeakerEmbedder(clock);
   const services = {
     clock,
     diagnostics,
@@ -59,9 +60,13 @@ export function createFakeServices<ClockType extends Clock>(
     secretStore: new FakeSecretStore(items),
     peopleSecretStore: new FakeSecretStore(items, 'keychain:people'),
     microphone,
-    speechRecognizer: new FakeSpeechRecognizer(clock, deviceInfo),
+    speechRecognizer: new FakeSpeechRecognizer(
+      clock,
+      deviceInfo,
+      (range, voice) => speakerEmbedder.emitVoice(range, voice),
+    ),
     speechSynthesizer: createSpeechSynthesizer(platformSynthesizer, clock),
-    speakerEmbedder: new FakeSpeakerEmbedder(clock),
+    speakerEmbedder,
     soundClassifier: new FakeSoundClassifier(),
     appLifecycle: new FakeAppLifecycle(),
     backButton: new FakeBackButton(),

@@ -12,7 +12,6 @@ import type { SampleRange } from '../../src/audio/speech/voice-activity';
 import { splitTokens } from '../../src/audio/speech/word-alignment';
 import type { Clock } from '../../src/services/clock';
 import type { DeviceInfo } from '../../src/services/device';
-import { createVoiceAudio } from './fake-speaker-embedder';
 import { createRecognitionLanguages } from './recognition-languages';
 
 const DOWNLOAD_DURATION_MS = 3_000;
@@ -22,7 +21,7 @@ const UTTERANCE_GAP_SAMPLE_COUNT = convertMsToSamples(1_000);
 
 interface Utterance extends SampleRange {
   text: string;
-  voice: number;
+  voice?: number;
   wordIds: number[];
 }
 
@@ -52,7 +51,7 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
     private readonly clock: Clock,
     private readonly deviceInfo: DeviceInfo,
     /** Learns whose voice each range holds, before its words are emitted. */
-    private readonly onVoice?: (range: SampleRange, voice: number) => void,
+    private readonly onVoice: (range: SampleRange, voice: number) => void,
   ) {}
 
   on: SpeechRecognizer['on'] = (event, listener) =>
@@ -102,7 +101,8 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
     this.finishRecognition();
   }
 
-  emitPartial(text: string, voice = DEFAULT_VOICE): void {
+  /** Without `voice`, the words have no label before their final. */
+  emitPartial(text: string, voice?: number): void {
     if (this.activeRequest !== null) {
       const words = this.createWords(text, voice, DEFAULT_DURATION_MS);
       this.emitter.emit('partial', { text, words });
@@ -124,7 +124,7 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
     const words = this.createWords(text, voice, durationMs);
     this.pendingUtterance = undefined;
     const id = this.nextId++;
-    const audio = createVoiceAudio(voice, durationMs);
+    const audio = new Float32Array(convertMsToSamples(durationMs));
     this.emitter.emit('final', { id, text, words, startMs, endMs, audio });
   }
 
@@ -148,11 +148,16 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
     this.activeRequest = null;
   }
 
-  private openUtterance(voice: number, durationMs: number): Utterance {
+  private openUtterance(
+    voice: number | undefined,
+    durationMs: number,
+  ): Utterance {
     const startSampleIndex = this.nextSampleIndex;
     const endSampleIndex = startSampleIndex + convertMsToSamples(durationMs);
     this.nextSampleIndex = endSampleIndex + UTTERANCE_GAP_SAMPLE_COUNT;
-    this.onVoice?.({ startSampleIndex, endSampleIndex }, voice);
+    if (voice !== undefined) {
+      this.onVoice({ startSampleIndex, endSampleIndex }, voice);
+    }
     const wordIds = this.pendingUtterance?.wordIds ?? [];
     return { startSampleIndex, endSampleIndex, text: '', voice, wordIds };
   }
@@ -160,11 +165,12 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
   /** Spreads the words of `text` over the pending utterance. A word keeps the identifier of its index. */
   private createWords(
     text: string,
-    voice: number,
+    voice: number | undefined,
     durationMs: number,
   ): RecognizedWord[] {
     const utterance =
-      this.pendingUtterance?.voice === voice
+      this.pendingUtterance !== undefined &&
+      this.pendingUtterance.voice === voice
         ? this.pendingUtterance
         : this.openUtterance(voice, durationMs);
     this.pendingUtterance = { ...utterance, text };

@@ -26,6 +26,7 @@ export function createStore(services: Services): AppStore {
     captionQueue: new SerialQueue(),
     peopleQueue: new SerialQueue(),
     liveVoices: { timeline: null },
+    liveCaptions: { pipeline: null },
   };
   const { middleware, startListening } = createListenerMiddleware<
     RootState,

@@ -3,7 +3,6 @@ import { boostFeature } from '../features/boost/boost-feature';
 import { calibrationFeature } from '../features/speakers/calibration/calibration-feature';
 import { captionsFeature } from '../features/captions/captions-feature';
 import { historyFeature } from '../features/transcripts/history/history-feature';
-import { keywordsFeature } from '../features/captions/keywords/keywords-feature';
 import { languagesFeature } from '../features/captions/languages/languages-feature';
 import { peopleFeature } from '../features/speakers/people/people-feature';
 import { permissionsFeature } from '../permissions/permissions-feature';
@@ -25,7 +24,6 @@ export const FEATURES: Feature[] = [
   calibrationFeature,
   peopleFeature,
   captionsFeature,
-  keywordsFeature,
   repliesFeature,
   historyFeature,
   alertsFeature,

@@ -8,6 +8,7 @@ import type { Services } from './services';
 import type { WriteQueue } from '../storage/write-queue';
 import type { RootState } from '../app/root-reducer';
 import type { SpeakerTimeline } from '../features/speakers/timeline/speaker-timeline';
+import type { CaptionPipeline } from '../features/captions/pipeline/caption-pipeline';
 import type { SerialQueue } from '../services/serial-queue';
 
 export type { RootState };
@@ -21,6 +22,8 @@ export interface StoreContext extends Services {
   peopleQueue: SerialQueue;
   /** The voices of the latest session. They exist only in memory. */
   liveVoices: { timeline: SpeakerTimeline | null };
+  /** The open session's pipeline, from Start to Stop. */
+  liveCaptions: { pipeline: CaptionPipeline | null };
 }
 
 export type AppDispatch = ThunkDispatch<RootState, StoreContext, UnknownAction>;

@@ -34,8 +34,15 @@ const ALLOWED_IMPORTS = {
   permissions: INFRASTRUCTURE,
   notifications: INFRASTRUCTURE,
   native: ['audio', 'store/services.ts', ...BASE],
-  // RootState is derived from the root reducer, and imported as a type only.
-  store: ['app/root-reducer.ts', 'audio', 'storage', ...BASE],
+  // The three files are imported for the types of RootState and StoreContext only.
+  store: [
+    'app/root-reducer.ts',
+    'features/captions/pipeline/caption-pipeline.ts',
+    'features/speakers/timeline/speaker-timeline.ts',
+    'audio',
+    'storage',
+    ...BASE,
+  ],
   audio: ['services', 'text'],
   storage: ['services', 'text'],
   i18n: ['audio', 'services', 'text'],

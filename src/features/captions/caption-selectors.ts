@@ -1,8 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { TranscriptEntry } from '../transcripts/transcript-records';
 import type { RootState } from '../../store/types';
-import type { OpenTranscript } from '../transcripts/transcript-records';
+import type {
+  OpenTranscript,
+  Speaker,
+  TranscriptEntry,
+} from '../transcripts/transcript-records';
 import { selectTranscript } from '../transcripts/transcripts-slice';
+
+export interface LabelledRun {
+  speaker: Speaker | null;
+  text: string;
+  startMs: number;
+}
 
 const NO_ENTRIES: TranscriptEntry[] = [];
 
@@ -32,4 +41,25 @@ const selectHiddenEntryIds = createSelector(
 export const selectVisibleEntries = createSelector(
   [selectLiveEntries, selectHiddenEntryIds],
   (entries, hiddenIds) => entries.filter(({ id }) => !hiddenIds.has(id)),
+);
+
+export function selectCanUndoClear(state: RootState): boolean {
+  return state.captions.previousHiddenEntryIds !== null;
+}
+
+/** The partial result by speaker. The newest words have none until their audio is analyzed. */
+export const selectPartialRuns = createSelector(
+  [
+    (state: RootState) => state.captions.partialRuns,
+    (state: RootState) => selectLiveTranscript(state)?.speakers,
+  ],
+  (runs, speakers = []): LabelledRun[] =>
+    runs.map(({ voiceId, text, startMs }) => ({
+      speaker:
+        speakers.find(
+          ({ voiceIds }) => voiceId !== null && voiceIds.includes(voiceId),
+        ) ?? null,
+      text,
+      startMs,
+    })),
 );

@@ -7,20 +7,20 @@ import {
   refreshPermissions,
 } from '../../permissions/permission-thunks';
 import type { AppThunk } from '../../store/types';
-import { selectLiveTranscript } from './caption-selectors';
 import { showCaptionWarning } from './caption-warnings';
 import {
   captionsPaused,
   captionsStopped,
   recognitionStarted,
   recognizerRestarted,
+  speechProblemChanged,
   startFailed,
   startRequested,
   stopRequested,
   type CaptionProblem,
   type CaptionStatus,
+  type PauseReason,
 } from './captions-slice';
-import { getSessionTimeMs } from './live-entries';
 import {
   closeSession,
   openSession,
@@ -49,40 +49,71 @@ function enqueueTransition(
     });
 }
 
+/** Starts the pipeline, or applies the present settings to a running one. */
 function startRecognition(): AsyncThunk {
-  return async (dispatch, getState, { speechRecognizer, clock }) => {
-    const transcript = selectLiveTranscript(getState());
-    const offsetMs = transcript ? getSessionTimeMs(transcript, clock) : 0;
-    dispatch(recognitionStarted(offsetMs));
-    await speechRecognizer.start(
-      selectRecognitionLanguage(getState()).tag,
-      getState().preferences.keywords,
-    );
-  };
-}
-
-/** Collects the last result, then releases the microphone. */
-function stopRecognition(): AsyncThunk {
-  return async (dispatch, _getState, { speechRecognizer, microphone }) => {
-    dispatch(stopRequested());
-    await speechRecognizer.stop();
-    await microphone.releaseCapture('captions');
+  return async (dispatch, getState, { liveCaptions }) => {
+    const state = getState();
+    dispatch(speechProblemChanged(null));
+    if (!state.captions.isAppSpeaking) {
+      await liveCaptions.pipeline?.listen(
+        selectRecognitionLanguage(state).tag,
+        state.preferences.keywords,
+      );
+    }
   };
 }
 
 function endSession(problem: CaptionProblem | null): AsyncThunk {
-  return async dispatch => {
-    await dispatch(stopRecognition());
+  return async (dispatch, _getState, { liveCaptions, microphone }) => {
+    dispatch(stopRequested());
+    await liveCaptions.pipeline?.finish();
+    liveCaptions.pipeline = null;
+    await microphone.releaseCapture('captions');
     dispatch(closeSession());
     dispatch(captionsStopped(problem));
   };
 }
 
-function pauseSession(): AsyncThunk {
-  return async dispatch => {
-    await dispatch(stopRecognition());
+function pauseSession(reason: PauseReason): AsyncThunk {
+  return async (dispatch, _getState, { liveCaptions, microphone }) => {
+    dispatch(stopRequested());
+    await liveCaptions.pipeline?.pause();
+    await microphone.releaseCapture('captions');
     dispatch(savePausedSession());
-    dispatch(captionsPaused());
+    dispatch(captionsPaused(reason));
+  };
+}
+
+/** A query of the languages can take seconds, so one that is known to be installed needs none. */
+function checkLanguage(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { speechRecognizer }) => {
+    const wasInstalled =
+      selectRecognitionLanguage(getState()).status === 'installed';
+    if (!wasInstalled) {
+      await dispatch(refreshLanguages());
+    }
+    const { tag } = selectRecognitionLanguage(getState());
+    const isAvailable = await speechRecognizer.isAvailable(tag);
+    if (wasInstalled && !isAvailable) {
+      await dispatch(refreshLanguages());
+    }
+    return isAvailable;
+  };
+}
+
+function acquireMicrophone(): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, { microphone, diagnostics }) => {
+    try {
+      await microphone.acquireCapture('captions');
+      // A capture that another feature holds may already be delivering no sound.
+      if (!isCaptureLost(microphone.getStatus())) {
+        return true;
+      }
+    } catch (error) {
+      diagnostics.recordError('captions.captureFailed', error);
+    }
+    await microphone.releaseCapture('captions');
+    return false;
   };
 }
 
@@ -90,32 +121,27 @@ function pauseSession(): AsyncThunk {
 function prepareRecognition(): AppThunk<
   Promise<'ready' | 'denied' | CaptionProblem>
 > {
-  return async (dispatch, getState, { speechRecognizer, microphone }) => {
-    const isPermitted =
-      (await dispatch(ensurePermission('microphone'))) &&
-      (await dispatch(ensurePermission('speechRecognition')));
-    if (!isPermitted) {
-      return 'denied';
-    }
-
-    await dispatch(refreshLanguages());
-    const { tag } = selectRecognitionLanguage(getState());
-    if (!(await speechRecognizer.isAvailable(tag))) {
-      return 'languageUnavailable';
-    }
-
+  return async (dispatch, getState, { diagnostics }) => {
     try {
-      await microphone.acquireCapture('captions');
-    } catch {
-      await microphone.releaseCapture('captions');
-      return 'microphoneUnavailable';
+      const isPermitted =
+        (await dispatch(ensurePermission('microphone'))) &&
+        (await dispatch(ensurePermission('speechRecognition')));
+      if (!isPermitted) {
+        return 'denied';
+      }
+      if (!(await dispatch(checkLanguage()))) {
+        return 'languageUnavailable';
+      }
+    } catch (error) {
+      diagnostics.recordError('captions.startFailed', error);
+      return 'recognizerFailed';
     }
-    // A capture that another feature holds may already be delivering no sound.
-    if (isCaptureLost(microphone.getStatus())) {
-      await microphone.releaseCapture('captions');
-      return 'microphoneUnavailable';
+    if (await dispatch(acquireMicrophone())) {
+      return 'ready';
     }
-    return 'ready';
+    return getState().captions.pauseReason === 'captureFailed'
+      ? 'microphoneFailed'
+      : 'microphoneUnavailable';
   };
 }
 
@@ -123,9 +149,7 @@ function prepareRecognition(): AppThunk<
 export function startCaptions(): AsyncThunk {
   return enqueueTransition(['idle', 'paused'], async (dispatch, getState) => {
     dispatch(startRequested());
-    const result = await dispatch(prepareRecognition()).catch(
-      (): CaptionProblem => 'recognizerFailed',
-    );
+    const result = await dispatch(prepareRecognition());
     if (result === 'denied') {
       dispatch(startFailed(null));
       return;
@@ -139,6 +163,7 @@ export function startCaptions(): AsyncThunk {
       return;
     }
     dispatch(openSession(selectRecognitionLanguage(getState()).tag));
+    dispatch(recognitionStarted());
     await dispatch(startRecognition());
   });
 }
@@ -148,8 +173,8 @@ export function stopCaptions(): AsyncThunk {
 }
 
 /** Resolves once no further speech can enter the transcript. */
-export function pauseCaptions(): AsyncThunk {
-  return enqueueTransition(['listening'], pauseSession());
+export function pauseCaptions(reason: PauseReason = 'user'): AsyncThunk {
+  return enqueueTransition(['listening'], pauseSession(reason));
 }
 
 export function handleCaptureLoss(): AsyncThunk {
@@ -157,10 +182,13 @@ export function handleCaptureLoss(): AsyncThunk {
     ['listening'],
     async (dispatch, _getState, { microphone }) => {
       // An earlier transition in the queue may have restarted the capture.
-      if (isCaptureLost(microphone.getStatus())) {
+      const status = microphone.getStatus();
+      if (isCaptureLost(status)) {
         // First, because iOS can suspend the app as soon as its capture is interrupted.
         dispatch(showCaptionWarning('paused'));
-        await dispatch(pauseSession());
+        await dispatch(
+          pauseSession(status === 'failed' ? 'captureFailed' : 'interrupted'),
+        );
       }
     },
   );
@@ -178,15 +206,9 @@ export function handleSessionDeletion(): AsyncThunk {
   );
 }
 
-/** Applies a changed language or word list to the running session. */
-export function reconfigureRecognition(): AsyncThunk {
-  return enqueueTransition(
-    ['listening'],
-    async (dispatch, _getState, { speechRecognizer }) => {
-      await speechRecognizer.stop();
-      await dispatch(startRecognition());
-    },
-  );
+/** Applies a changed language or word list to the running session, or continues after the app's own speech. */
+export function applyRecognitionSettings(): AsyncThunk {
+  return enqueueTransition(['listening'], startRecognition());
 }
 
 /** Restarts once after a failure. Any other error, or a second failure, stops and saves. */

@@ -1,10 +1,11 @@
 import { isCaptureLost } from '../../audio/microphone/capture-status';
 import { selectRecognitionLanguage } from './languages/languages-slice';
+import { isReturnToForeground } from '../../store/app-slice';
 import { listenForChange } from '../../store/listen-for-change';
 import type { Feature, FeatureApi, RootState } from '../../store/types';
 import {
+  selectVoiceCorrections,
   sessionDeleted,
-  sessionStarted,
 } from '../transcripts/transcripts-slice';
 import { detectionLogged } from '../alerts/detection-log-slice';
 import {
@@ -12,61 +13,58 @@ import {
   recordingPreparationStarted,
 } from '../speakers/calibration/calibration-slice';
 import {
+  applyRecognitionSettings,
   handleCaptureLoss,
   pauseCaptions,
   handleRecognizerError,
   handleSessionDeletion,
-  reconfigureRecognition,
   stopCaptions,
 } from './caption-thunks';
 import { registerWarningRemoval } from './caption-warnings';
 import {
-  captionLabelled,
-  captionsStopped,
-  partialReceived,
-  problemDismissed,
+  problemResolved,
+  speechProblemChanged,
+  textRecognized,
 } from './captions-slice';
-import { addFinalResult, addSoundTag } from './live-entries';
+import { addSoundTag } from './live-entries';
+import { ignoreOwnSpeech } from './own-speech';
 import { recoverSessions } from './session-lifecycle';
-import { SpeakerLabeler } from './speaker-labeler';
 
-function forwardRecognizerEvents(api: FeatureApi): void {
-  const { dispatch, getState, startListening, context } = api;
+/** The session's `CaptionPipeline` receives the text; this follows the recognizer's health. */
+function monitorRecognizer({ dispatch, getState, context }: FeatureApi): void {
   const { speechRecognizer } = context;
-  let labeler: SpeakerLabeler | undefined;
-
-  startListening({
-    actionCreator: sessionStarted,
-    effect: ({ payload: session }) => {
-      const { voiceProfile } = getState().calibration;
-      labeler = new SpeakerLabeler(
-        api,
-        session.id,
-        voiceProfile?.embedding ?? null,
-      );
-    },
-  });
-  // The voice embeddings of a session must not outlive it.
-  startListening({
-    actionCreator: captionsStopped,
-    effect: () => {
-      labeler = undefined;
-    },
-  });
-
-  speechRecognizer.on('partial', ({ text }) => dispatch(partialReceived(text)));
-  speechRecognizer.on('final', async result => {
-    const segment = dispatch(addFinalResult(result));
-    if (segment !== null) {
-      const speaker = await labeler?.labelSegment(segment.id, result.audio);
-      dispatch(
-        captionLabelled({ text: result.text, speaker: speaker ?? null }),
-      );
+  function handleText({ text }: { text: string }): void {
+    if (text !== '' && !getState().captions.canRestartRecognizer) {
+      dispatch(textRecognized());
     }
-  });
+  }
+  speechRecognizer.on('partial', handleText);
+  speechRecognizer.on('final', handleText);
+  speechRecognizer.on('problemChanged', problem =>
+    dispatch(speechProblemChanged(problem)),
+  );
   speechRecognizer.on('error', ({ reason }) =>
     dispatch(handleRecognizerError(reason)),
   );
+}
+
+function monitorMicrophone({
+  dispatch,
+  startListening,
+  context,
+}: FeatureApi): void {
+  function resolveProblem(): void {
+    dispatch(problemResolved('microphoneUnavailable'));
+  }
+  context.microphone.on('statusChanged', status => {
+    if (isCaptureLost(status)) {
+      dispatch(handleCaptureLoss());
+    } else if (status === 'running') {
+      resolveProblem();
+    }
+  });
+  // The end of a call is not always reported, but the user then returns from it.
+  startListening({ predicate: isReturnToForeground, effect: resolveProblem });
 }
 
 function selectShouldKeepAwake({ captions, preferences }: RootState): boolean {
@@ -81,7 +79,7 @@ function selectInstalledLanguageTag(state: RootState): string | null {
 /** Keeps a running session consistent with the settings that it started from. */
 function followSettings(api: FeatureApi): void {
   const { dispatch } = api;
-  const reconfigure = () => dispatch(reconfigureRecognition());
+  const reconfigure = () => dispatch(applyRecognitionSettings());
   listenForChange(api, state => state.preferences.language, reconfigure);
   listenForChange(api, state => state.preferences.keywords, reconfigure);
 
@@ -95,7 +93,7 @@ function followSettings(api: FeatureApi): void {
   // A finished download or another language removes the reason for the message.
   listenForChange(api, selectInstalledLanguageTag, tag => {
     if (tag !== null) {
-      dispatch(problemDismissed());
+      dispatch(problemResolved('languageUnavailable'));
     }
   });
 }
@@ -103,15 +101,19 @@ function followSettings(api: FeatureApi): void {
 export const captionsFeature: Feature = {
   registerListeners(api) {
     const { dispatch, startListening, context } = api;
-    forwardRecognizerEvents(api);
+    monitorRecognizer(api);
+    monitorMicrophone(api);
+    ignoreOwnSpeech(api);
     followSettings(api);
     registerWarningRemoval(api);
 
-    context.microphone.on('statusChanged', status => {
-      if (isCaptureLost(status)) {
-        dispatch(handleCaptureLoss());
-      }
-    });
+    listenForChange(
+      api,
+      state => selectVoiceCorrections(state, state.captions.sessionId),
+      corrections => context.liveCaptions.pipeline?.setCorrections(corrections),
+    );
+
+    context.notifier.on('stopRequested', () => dispatch(stopCaptions()));
 
     startListening({
       actionCreator: sessionDeleted,
@@ -127,7 +129,7 @@ export const captionsFeature: Feature = {
     startListening({
       actionCreator: recordingPreparationStarted,
       effect: async () => {
-        await dispatch(pauseCaptions());
+        await dispatch(pauseCaptions('calibration'));
         dispatch(recordingPermitted());
       },
     });
@@ -135,17 +137,6 @@ export const captionsFeature: Feature = {
     listenForChange(api, selectShouldKeepAwake, isEnabled =>
       context.screenLock.setKeepAwake('captions', isEnabled),
     );
-
-    startListening({
-      actionCreator: captionLabelled,
-      effect: ({ payload: { text, speaker } }) => {
-        if (!speaker?.isUser) {
-          context.screenReader.announceMessage(
-            speaker ? `${speaker.label}: ${text}` : text,
-          );
-        }
-      },
-    });
   },
 
   loadRecords: recoverSessions(),

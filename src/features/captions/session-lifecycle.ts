@@ -8,6 +8,7 @@ import { isSegment } from '../transcripts/entries';
 import { loadTranscript } from '../transcripts/transcript-thunks';
 import {
   sessionDeleted,
+  sessionLeftUndecided,
   sessionResumed,
   sessionSaved,
   sessionStarted,
@@ -17,8 +18,9 @@ import {
   selectLiveTranscript,
   selectOpenSessionTranscript,
 } from './caption-selectors';
-import { saveDecisionRequested } from './captions-slice';
+import { cutOffSessionFound, sessionOpened } from './captions-slice';
 import { getSessionTimeMs } from './live-entries';
+import { createCaptionPipeline } from './pipeline/create-caption-pipeline';
 
 /** Frees a transcript's memory unless Listen or the save dialog still shows it. */
 export function releaseTranscript(sessionId: string): AppThunk {
@@ -35,15 +37,16 @@ export function releaseTranscript(sessionId: string): AppThunk {
 
 /** Continues the paused session, or begins a new one. */
 export function openSession(language: string): AppThunk {
-  return (dispatch, getState, { clock }) => {
+  return (dispatch, getState, { clock, liveCaptions }) => {
     const { captions, calibration } = getState();
     if (captions.isSessionOpen && captions.sessionId !== null) {
       dispatch(sessionResumed({ sessionId: captions.sessionId }));
       return;
     }
+    const sessionId = uuid.v4();
     dispatch(
       sessionStarted({
-        id: uuid.v4(),
+        id: sessionId,
         title: '',
         startedAt: new Date(clock.getEpochMs()).toISOString(),
         endedAt: null,
@@ -52,6 +55,8 @@ export function openSession(language: string): AppThunk {
         hasVoiceProfile: calibration.voiceProfile !== null,
       }),
     );
+    dispatch(sessionOpened({ sessionId, originMs: clock.getMonotonicMs() }));
+    liveCaptions.pipeline = dispatch(createCaptionPipeline(sessionId));
     if (captions.sessionId !== null) {
       dispatch(releaseTranscript(captions.sessionId));
     }
@@ -60,32 +65,34 @@ export function openSession(language: string): AppThunk {
 
 /** Puts what the open session has so far into History, if auto-save is on. */
 export function savePausedSession(): AppThunk {
-  return (dispatch, getState, { clock }) => {
+  return (dispatch, getState) => {
     const transcript = selectOpenSessionTranscript(getState());
     if (
       getState().preferences.autoSave &&
       transcript?.entries.some(isSegment)
     ) {
-      const durationMs = getSessionTimeMs(transcript, clock);
+      const durationMs = dispatch(getSessionTimeMs());
       dispatch(sessionSaved({ sessionId: transcript.session.id, durationMs }));
     }
   };
 }
 
 /** Saves a session that has segments, or with auto-save off asks the user. */
-function keepSession(sessionId: string, durationMs?: number): AppThunk {
+function saveSessionOrAsk(
+  sessionEnd: Parameters<typeof sessionSaved>[0],
+): AppThunk {
   return (dispatch, getState) => {
     dispatch(
       getState().preferences.autoSave
-        ? sessionSaved({ sessionId, durationMs })
-        : saveDecisionRequested(sessionId),
+        ? sessionSaved(sessionEnd)
+        : sessionLeftUndecided(sessionEnd),
     );
   };
 }
 
-/** Saves or discards the live session after it has stopped. One that was saved when it paused stays as it is. */
+/** Saves or discards the live session after it has stopped. */
 export function closeSession(): AppThunk {
-  return (dispatch, getState, { clock }) => {
+  return (dispatch, getState) => {
     const transcript = selectLiveTranscript(getState());
     if (transcript === undefined) {
       return;
@@ -93,9 +100,12 @@ export function closeSession(): AppThunk {
     const { id: sessionId, status } = transcript.session;
     if (!transcript.entries.some(isSegment)) {
       dispatch(sessionDeleted({ sessionId }));
-    } else if (status === 'recording') {
-      dispatch(keepSession(sessionId, getSessionTimeMs(transcript, clock)));
+      return;
     }
+    // A session that was saved when it paused ended at that pause.
+    const durationMs =
+      status === 'recording' ? dispatch(getSessionTimeMs()) : undefined;
+    dispatch(saveSessionOrAsk({ sessionId, durationMs }));
   };
 }
 
@@ -106,16 +116,25 @@ export function saveUndecidedSession(sessionId: string): AppThunk {
   };
 }
 
-/** Closes the sessions that were still recording when the process ended. */
+/** Closes the session that was recording when the process ended, and repeats unanswered save questions. */
 export function recoverSessions(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database }) => {
-    for (const { id: sessionId } of await readRecordingSessions(database)) {
+  return async (dispatch, getState, { database }) => {
+    for (const session of await readRecordingSessions(database)) {
+      const sessionId = session.id;
       if ((await countStoredSegments(database, sessionId)) === 0) {
         dispatch(sessionDeleted({ sessionId }));
-      } else {
-        await dispatch(loadTranscript(sessionId));
-        dispatch(keepSession(sessionId));
-        dispatch(releaseTranscript(sessionId));
+        continue;
+      }
+      await dispatch(loadTranscript(sessionId));
+      if (session.status === 'undecided') {
+        dispatch(sessionLeftUndecided({ sessionId }));
+        continue;
+      }
+      const previousId = getState().captions.sessionId;
+      dispatch(saveSessionOrAsk({ sessionId, isCutOff: true }));
+      dispatch(cutOffSessionFound(sessionId));
+      if (previousId !== null) {
+        dispatch(releaseTranscript(previousId));
       }
     }
   };

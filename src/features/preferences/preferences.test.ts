@@ -20,6 +20,7 @@ it.each(['{}', '{"theme":', 'null', '[]', '7'])(
       language: null,
       recentLanguages: [],
       keywords: [],
+      silentKeywords: [],
       keepAwake: true,
       autoSave: true,
       alertsEnabled: false,

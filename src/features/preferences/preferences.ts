@@ -12,8 +12,10 @@ const preferencesSchema = z.object({
   language: z.string().min(1).nullable().catch(null),
   /** Most recent first. */
   recentLanguages: z.array(z.string()).catch([]),
-  /** The words and names that vibrate the phone when someone says them. */
+  /** The names and terms that bias recognition. */
   keywords: z.array(z.string().min(1)).catch([]),
+  /** The `keywords` that do not vibrate the phone when someone says them. */
+  silentKeywords: z.array(z.string()).catch([]),
   keepAwake: z.boolean().catch(true),
   autoSave: z.boolean().catch(true),
   alertsEnabled: z.boolean().catch(false),
