@@ -1,148 +1,258 @@
 import type { Page } from '@playwright/test';
-import { emitFinal, getButton, openApp, startListening } from './support/app';
-import { expect, test } from './support/fixtures';
 import {
-  clickDialogButton,
-  getBubble,
-  getSessionRows,
-  openHistory,
-  openSession,
-  searchHistory,
-} from './support/history';
-
-async function openCheckUp(page: Page) {
-  await openApp(page, { scenario: 'history' });
-  await openHistory(page);
-  await openSession(page, 'check-up');
-}
-
-async function startTwoSpeakerSession(page: Page) {
-  await openApp(page, { scenario: 'ready' });
-  await startListening(page);
-  await emitFinal(page, 'First remark', 1);
-  await emitFinal(page, 'Second remark', 2);
-  await expectLabel(page, 'Second remark', 'Speaker 2');
-}
-
-/** Opens the options of the bubble with `text`, then taps each of `buttonNames`. */
-async function chooseOptions(
-  page: Page,
-  text: string,
-  ...buttonNames: string[]
-) {
-  await getBubble(page, text).click();
-  for (const name of buttonNames) {
-    await clickDialogButton(page, name);
-  }
-}
+  emitFinal,
+  getButton,
+  openApp,
+  openTab,
+  startListening,
+} from './support/app';
+import {
+  chooseRadio,
+  getLiveBubble,
+  openSentenceOptions,
+} from './support/captions';
+import { expect, test } from './support/fixtures';
+import { clickDialogButton } from './support/history';
 
 function expectLabel(page: Page, text: string, label: string) {
-  return expect(getBubble(page, text).getByTestId('speaker-label')).toHaveText(
-    label,
-  );
+  return expect(
+    getLiveBubble(page, text).getByTestId('speaker-label'),
+  ).toHaveText(label);
 }
 
-test('a live segment moves to a new speaker', async ({ page }) => {
-  await startTwoSpeakerSession(page);
+async function openWhoIsThis(page: Page, text: string) {
+  await openSentenceOptions(page, text);
+  await clickDialogButton(page, 'Who is this?');
+}
 
-  await chooseOptions(
-    page,
-    'First remark',
-    'Someone else said this',
-    'Someone new',
-  );
-
-  await expectLabel(page, 'First remark', 'Speaker 3');
-});
-
-test('a live merge applies to the segments that follow', async ({ page }) => {
-  await startTwoSpeakerSession(page);
-  await chooseOptions(
-    page,
-    'Second remark',
-    'Same person as another speaker',
-    'Speaker 1',
-  );
-
-  await emitFinal(page, 'Third remark', 2);
-
-  await expectLabel(page, 'Second remark', 'Speaker 1');
-  await expectLabel(page, 'Third remark', 'Speaker 1');
-});
-
-test('Undo reverts a move in a saved transcript', async ({ page }) => {
-  await openCheckUp(page);
-  await chooseOptions(page, 'Good morning', 'Someone else said this', 'You');
-  await expectLabel(page, 'Good morning', 'You');
-
-  await getButton(page, 'Undo').click();
-
-  await expectLabel(page, 'Good morning', 'Doctor');
-});
-
-test('a saved merge lowers the speaker count in History', async ({ page }) => {
-  await openCheckUp(page);
-
-  await chooseOptions(
-    page,
-    'Good morning',
-    'Same person as another speaker',
-    'Speaker 3',
-  );
-  await getButton(page, 'Back').click();
-
-  await expect(
-    getSessionRows(page).filter({ hasText: 'check-up' }),
-  ).toContainText('2 speakers');
-});
-
-test('a renamed speaker keeps the name when reopened', async ({ page }) => {
-  await openCheckUp(page);
-  await getButton(page, 'Rename Doctor').click();
-  await page.getByLabel('Name', { exact: true }).fill('My GP');
+async function saveName(page: Page, name: string) {
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await clickDialogButton(page, 'Save');
+}
 
-  await getButton(page, 'Back').click();
-  await openSession(page, 'check-up');
-
-  await expectLabel(page, 'Good morning', 'My GP');
-});
-
-test('the filter shows only a segment that was bookmarked live', async ({
-  page,
-}) => {
-  await startTwoSpeakerSession(page);
-  await chooseOptions(page, 'Second remark', 'Bookmark');
-  await getButton(page, 'Stop').click();
-  await openHistory(page);
-  await openSession(page, 'First remark');
-
-  await page.getByRole('switch', { name: 'Bookmarks' }).click();
-
-  await expect(
-    page.getByTestId('transcript-list').getByTestId('caption-text'),
-  ).toHaveText(['Second remark']);
-});
-
-test('search finds a corrected word', async ({ page }) => {
-  await openCheckUp(page);
-  await chooseOptions(page, 'Good morning', 'Correct the text');
-  await page.getByLabel('What was said').fill('How is the insomnia?');
+async function correctSentence(
+  page: Page,
+  text: string,
+  correctedText: string,
+) {
+  await openSentenceOptions(page, text);
+  await clickDialogButton(page, 'Correct the text');
+  await page.getByLabel('What was said').fill(correctedText);
   await clickDialogButton(page, 'Save');
-  await getButton(page, 'Back').click();
+}
 
-  await searchHistory(page, 'insomnia');
+test.describe('with two speakers', () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, { scenario: 'calibrated' });
+    await startListening(page);
+    await emitFinal(page, 'First remark.', 1);
+    await emitFinal(page, 'Second remark.', 2);
+    await emitFinal(page, 'Third remark.', 2);
+    await expectLabel(page, 'Third remark', 'Speaker 3');
+  });
 
-  await expect(getSessionRows(page)).toHaveText([/How is the insomnia\?/]);
+  test('a long press opens "Who is this?", which renames the speaker', async ({
+    page,
+  }) => {
+    await page.getByText('Speaker 2').click({ delay: 1_000 });
+    await saveName(page, '  Mom ');
+
+    await expectLabel(page, 'First remark', 'Mom');
+  });
+
+  test('the back action asks before it discards a typed name', async ({
+    page,
+  }) => {
+    await openWhoIsThis(page, 'First');
+    await page.getByRole('textbox').fill('Mom');
+
+    await page.keyboard.press('Escape');
+    await getButton(
+      page.getByRole('dialog', { name: 'Discard your changes?' }),
+      'Cancel',
+    ).click();
+
+    await expect(page.getByRole('textbox')).toHaveValue('Mom');
+  });
+
+  test('one sentence moves to a new speaker', async ({ page }) => {
+    await openWhoIsThis(page, 'Third');
+    await chooseRadio(page, 'Someone new');
+    await clickDialogButton(page, 'Save');
+
+    await expect(page.getByTestId('speaker-label')).toHaveText([
+      'Speaker 2',
+      'Speaker 3',
+      'Speaker 4',
+    ]);
+  });
+
+  test('a name for only one sentence leaves the others with their speaker', async ({
+    page,
+  }) => {
+    await openWhoIsThis(page, 'Third');
+    await chooseRadio(page, 'Only this caption');
+    await saveName(page, 'Carl');
+
+    await expect(page.getByTestId('speaker-label')).toHaveText([
+      'Speaker 2',
+      'Speaker 3',
+      'Carl',
+    ]);
+  });
+
+  test('a join applies to the segments that follow', async ({ page }) => {
+    await openWhoIsThis(page, 'Second');
+    await chooseRadio(page, 'Speaker 2');
+    await clickDialogButton(page, 'Save');
+
+    await emitFinal(page, 'Fourth remark.', 2);
+
+    await expectLabel(page, 'Fourth remark', 'Speaker 2');
+  });
+
+  test('the name of another speaker joins the two', async ({ page }) => {
+    await openWhoIsThis(page, 'First');
+    await saveName(page, 'Anna');
+
+    await openWhoIsThis(page, 'Second');
+    await saveName(page, 'anna');
+
+    await expect(page.getByTestId('speaker-label')).toHaveText(['Anna']);
+  });
+
+  test('a speaker can be joined with a user who has not spoken', async ({
+    page,
+  }) => {
+    await openWhoIsThis(page, 'Second');
+    await chooseRadio(page, 'You');
+    await clickDialogButton(page, 'Save');
+
+    await expectLabel(page, 'Third remark', 'You');
+  });
+
+  test('Undo reverts a join', async ({ page }) => {
+    await openWhoIsThis(page, 'Second');
+    await chooseRadio(page, 'Speaker 2');
+    await clickDialogButton(page, 'Save');
+
+    await getButton(page, 'Undo').click();
+
+    await expectLabel(page, 'Second remark', 'Speaker 3');
+  });
+
+  test('a name alone remembers no voice', async ({ page }) => {
+    await openWhoIsThis(page, 'Second');
+    await saveName(page, 'Priya');
+
+    await openTab(page, 'Settings');
+
+    await expect(page.getByText('No remembered voices')).toBeVisible();
+  });
+
+  test('a remembered voice is named in the next conversation', async ({
+    page,
+  }) => {
+    for (const text of ['One.', 'Two.', 'Three.', 'Four.', 'Five.', 'Six.']) {
+      await emitFinal(page, text, 2);
+    }
+    await openWhoIsThis(page, 'Second');
+    await page.getByRole('switch', { name: 'Remember this voice' }).click();
+    await saveName(page, 'Priya');
+    await getButton(page, 'Stop').click();
+
+    await startListening(page);
+    await emitFinal(page, 'Hello again, everyone.', 2);
+    await emitFinal(page, 'It is good to be back.', 2);
+
+    await expectLabel(page, 'good to be back', 'Priya');
+  });
+
+  test('Copy text copies only the tapped sentence', async ({ page }) => {
+    await openSentenceOptions(page, 'Third');
+
+    await clickDialogButton(page, 'Copy text');
+
+    expect(await page.evaluate(() => preview.services.clipboard.text)).toBe(
+      'Third remark.',
+    );
+  });
+
+  test('the options step to the next sentence of the paragraph', async ({
+    page,
+  }) => {
+    await openSentenceOptions(page, 'Second');
+
+    await clickDialogButton(page, 'Next sentence');
+
+    await expect(page.getByTestId('segment-quote')).toHaveText(
+      '“Third remark.”',
+    );
+  });
+
+  test('a bookmark marks only its sentence', async ({ page }) => {
+    await openSentenceOptions(page, 'Third');
+
+    await clickDialogButton(page, 'Bookmark');
+
+    await expect(page.getByText('Third remark.')).toHaveCSS(
+      'text-decoration-line',
+      'underline',
+    );
+    await expect(page.getByText('Second remark.')).toHaveCSS(
+      'text-decoration-line',
+      'none',
+    );
+  });
+
+  test('a note appears in the bubble', async ({ page }) => {
+    await openSentenceOptions(page, 'Third');
+    await clickDialogButton(page, 'Add a note');
+
+    await page.getByRole('textbox').fill('Ask again');
+    await clickDialogButton(page, 'Save');
+
+    await expect(getLiveBubble(page, 'Third remark')).toContainText(
+      'Ask again',
+    );
+  });
 });
 
-test('Copy text puts the segment on the clipboard', async ({ page }) => {
-  await openCheckUp(page);
+test.describe('after the correction of a name', () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, { scenario: 'listen-silent' });
+    await emitFinal(page, 'Shivon is here.');
+    await emitFinal(page, 'Ask Shivon.');
+    await correctSentence(page, 'is here', 'Siobhán is here.');
+  });
 
-  await chooseOptions(page, 'Much better', 'Copy text');
+  test('no other sentence changes by itself', async ({ page }) => {
+    await clickDialogButton(page, 'Close');
 
-  await expect(getButton(page, 'Copied')).toBeVisible();
-  expect(await page.evaluate(() => preview.services.clipboard.text)).toBe(
-    'Much better, thank you.',
-  );
+    await expect(page.getByTestId('caption-text')).toHaveText([
+      'Siobhán is here.',
+      'Ask Shivon.',
+    ]);
+  });
+
+  test('the name is replaced throughout on request', async ({ page }) => {
+    await page.getByRole('button', { name: 'Replace it everywhere' }).click();
+
+    await expect(page.getByTestId('caption-text')).toHaveText([
+      'Siobhán is here.',
+      'Ask Siobhán.',
+    ]);
+  });
+
+  test('the name is passed to the recognizer on request', async ({ page }) => {
+    await page.getByRole('button', { name: 'Add it to My words' }).click();
+
+    await expect
+      .poll(() =>
+        page.evaluate(
+          () => preview.services.speechRecognizer.activeRequest?.biasingPhrases,
+        ),
+      )
+      .toEqual(['Siobhán']);
+  });
 });

@@ -4,53 +4,56 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
-import { useTypedText } from '../../components/use-typed-text';
 import {
-  addKeyword,
+  addKeywords,
   MAX_KEYWORD_COUNT,
   MAX_KEYWORD_LENGTH,
   type KeywordError,
 } from '../../features/captions/keywords/keyword-list';
 import { useAppDispatch } from '../../store/hooks';
 
+/** Adds one entry or a pasted list. What could not be added stays in the field. */
 export function KeywordForm(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const field = useTypedText('', MAX_KEYWORD_LENGTH);
-  const [listError, setListError] = useState<KeywordError | null>(null);
+  const [text, setText] = useState('');
+  const [error, setError] = useState<KeywordError | null>(null);
 
-  function submitKeyword(): void {
-    const keyword = field.submitValue();
-    if (keyword === null) {
-      return;
-    }
-    const error = dispatch(addKeyword(keyword));
-    setListError(error);
-    if (error === null) {
-      field.setValue('');
-    }
+  function submitText(): void {
+    const result = dispatch(addKeywords(text, { shouldVibrate: true }));
+    setText(result.remainingText);
+    setError(result.error);
   }
 
   return (
     <View className="gap-3">
       <TextField
         label={t('keywords.fieldLabel')}
-        value={field.value}
+        value={text}
         error={
-          listError === null
-            ? field.error
-            : t(`keywords.${listError}`, { maxCount: MAX_KEYWORD_COUNT })
+          error &&
+          t(`keywords.error.${error}`, {
+            maxCount: MAX_KEYWORD_COUNT,
+            maxLength: MAX_KEYWORD_LENGTH,
+          })
         }
-        onChangeText={text => {
-          field.setValue(text);
-          setListError(null);
+        onChangeText={newText => {
+          setText(newText);
+          setError(null);
         }}
-        onSubmitEditing={submitKeyword}
+        onSubmitEditing={submitText}
+        // A single-line field would join the lines of a pasted list.
+        multiline
         submitBehavior="submit"
         returnKeyType="done"
         autoCorrect={false}
       />
-      <Button label={t('keywords.add')} icon={Plus} onPress={submitKeyword} />
+      <Button
+        label={t('keywords.add')}
+        icon={Plus}
+        isCompact
+        onPress={submitText}
+      />
     </View>
   );
 }

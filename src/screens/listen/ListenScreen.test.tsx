@@ -13,7 +13,7 @@ async function renderCaption(options?) {
   return app;
 }
 
-it('changes no element outside the partial bubble for a partial result', async () => {
+it('changes no element outside the partial text for a partial result', async () => {
   const app = await renderCaption();
   act(() => app.speechRecognizer.emitPartial('How'));
   const getAllProps = () =>
@@ -34,15 +34,16 @@ it('uses the system text size as the minimum caption size, without scaling twice
     beforeLaunch: ({ textScale }) => textScale.setScale(2),
   });
 
-  expect(screen.getByText('Hello there')).toHaveStyle({ fontSize: 34 });
-  expect(screen.getByText('Hello there')).toHaveProp('allowFontScaling', false);
+  const paragraph = screen.getByTestId('caption-paragraph');
+  expect(paragraph).toHaveStyle({ fontSize: 34 });
+  expect(paragraph).toHaveProp('allowFontScaling', false);
 });
 
 it('resolves theme tokens with the native style runtime', async () => {
   await renderCaption({ preferences: { theme: 'darkHighContrast' } });
 
   expect(screen.getByRole('button', { name: 'Stop' })).toHaveStyle({
-    backgroundColor: PALETTES.darkHighContrast.danger,
+    backgroundColor: PALETTES.darkHighContrast.text,
     minHeight: 64,
   });
 });

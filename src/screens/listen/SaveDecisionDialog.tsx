@@ -18,7 +18,9 @@ export function SaveDecisionDialog(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const transcript = useAppSelector(state =>
-    selectTranscript(state, state.captions.undecidedSessionIds[0] ?? null),
+    state.captions.isSaveDecisionPostponed
+      ? undefined
+      : selectTranscript(state, state.captions.undecidedSessionIds[0] ?? null),
   );
   if (transcript === undefined) {
     return null;
@@ -34,7 +36,7 @@ export function SaveDecisionDialog(): ReactElement | null {
         time: formatDate(startEpochMs, 'time'),
         excerpt: createDefaultTitle(transcript.entries.filter(isSegment)),
       })}
-      onClose={() => dispatch(saveDecisionPostponed(sessionId))}
+      onClose={() => dispatch(saveDecisionPostponed())}
     >
       <Button
         label={t('common.save')}

@@ -7,7 +7,7 @@ export const listen: Translation<'listen'> = {
   status: {
     ready: 'Bereit',
     starting: 'Startet …',
-    listening: 'Hört zu · {{elapsedTime}}',
+    listening: 'Hört zu',
     paused: 'Pausiert',
     stopping: 'Endet …',
     saved: 'Gespeichert',
@@ -18,10 +18,13 @@ export const listen: Translation<'listen'> = {
     started: 'Untertitel sind an',
     stopped: 'Untertitel sind aus',
   },
-  welcome: {
+  ready: {
     title: 'Lesen, was andere sagen',
-    body: 'Tippen Sie auf „Start“ und richten Sie das Telefon auf die Person, die spricht.',
-    privacy: 'Funktioniert offline. Ihre Gespräche bleiben auf diesem Telefon.',
+    body: 'Richten Sie das Telefon auf die Person.',
+    type: 'Nachricht tippen',
+    typeDetail: 'Zeigen oder vorlesen',
+    alertsOff: 'Signale sind aus',
+    turnOn: 'Einschalten',
   },
   silence: {
     title: 'Hört zu …',
@@ -33,6 +36,7 @@ export const listen: Translation<'listen'> = {
     clear: 'Leeren',
     pin: 'Folgen',
     pinHint: 'Hält die neuesten Worte im Blick',
+    pause: 'Pause',
     reply: 'Antwort',
   },
   jumpToLatest: 'Zum Neuesten',
@@ -44,9 +48,6 @@ export const listen: Translation<'listen'> = {
       'Erlauben Sie sie in den Einstellungen Ihres Telefons, um Untertitel zu sehen. Sie läuft nur auf diesem Telefon.',
     languageUnavailableTitle:
       'Diese Sprache ist auf diesem Gerät nicht offline verfügbar',
-    languageUnavailable:
-      'Installieren Sie {{language}} oder wählen Sie eine andere Sprache.',
-    languageAction: 'Laden oder ändern',
     dictationDisabledTitle: 'Diktierfunktion ist aus',
     dictationDisabled:
       'Untertitel brauchen sie. Öffnen Sie Einstellungen, Allgemein, Tastatur und aktivieren Sie die Diktierfunktion.',
@@ -54,29 +55,34 @@ export const listen: Translation<'listen'> = {
     microphoneUnavailable:
       'Beenden Sie den Anruf oder die App, die es gerade nutzt.',
     recognizerFailedTitle: 'Untertitel beendet',
-    recognizerFailed:
-      'Die Spracherkennung des Telefons ist ausgefallen. Ihre bisherigen Untertitel bleiben erhalten.',
+    recognizerFailed: 'Die Spracherkennung des Telefons ist ausgefallen.',
+    captionsKept: 'Ihre bisherigen Untertitel bleiben erhalten.',
+    microphoneFailedTitle: 'Das Mikrofon ist ausgefallen',
+    microphoneFailed:
+      'Versuchen Sie es erneut. Hilft das nicht, starten Sie das Telefon neu.',
+    noWordsTitle: 'Keine Worte erkannt',
+    noWords: 'Gehen Sie näher heran und prüfen Sie die Sprache: {{language}}.',
+    tooNoisyTitle: 'Hier ist es zu laut',
+    tooNoisy:
+      'Es können Worte fehlen. Halten Sie das Telefon näher an die Person, die spricht.',
+    interruptedTitle: 'Zuhören pausiert',
+    interrupted:
+      'Ein Anruf oder eine andere App kam dazwischen. Tippen Sie auf „Weiter“.',
     pausedTitle: 'Zuhören pausiert',
     paused: 'Neue Untertitel gibt es erst, wenn Sie auf „Weiter“ tippen.',
+  },
+  cleared: 'Anzeige geleert',
+  cutOff: {
+    title: 'Untertitel abgebrochen',
+    body: 'Saylight wurde beim Zuhören beendet. Die letzten Worte können fehlen.',
+  },
+  undecided: {
+    title: 'Ein Gespräch ist noch nicht gespeichert',
+    action: 'Entscheiden',
   },
   saveDecision: {
     title: 'Gespräch speichern?',
     body: 'Vom {{date}}, {{time}}: „{{excerpt}}“',
     discard: 'Verwerfen',
-  },
-  reply: {
-    fieldLabel: 'Ihre Antwort',
-    placeholder: 'Ihre Antwort',
-    show: 'Zeigen',
-    phrasesLabel: 'Fertige Sätze',
-    phrases: {
-      slowly: 'Bitte sprechen Sie langsamer',
-      captions: 'Ich lese Untertitel auf diesem Telefon',
-      repeat: 'Können Sie das wiederholen?',
-      oneAtATime: 'Bitte nacheinander sprechen',
-      write: 'Können Sie das aufschreiben?',
-      thanks: 'Danke',
-    },
-    rotate: 'Drehen',
   },
 };

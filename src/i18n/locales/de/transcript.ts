@@ -17,16 +17,53 @@ export const transcript: Translation<'transcript'> = {
   textField: 'Was gesagt wurde',
   renameSpeaker: 'Namen ändern',
   nameField: 'Name',
-  move: {
-    action: 'Das hat jemand anderes gesagt',
-    title: 'Wer hat das gesagt?',
-    body: 'Nur dieser Beitrag ändert sich.',
-    newSpeaker: 'Eine neue Person',
+  addNote: 'Notiz hinzufügen',
+  editNote: 'Notiz ändern',
+  removeNote: 'Notiz entfernen',
+  noteField: 'Notiz',
+  stepper: {
+    previous: 'Voriger',
+    previousLabel: 'Voriger Satz',
+    next: 'Nächster',
+    nextLabel: 'Nächster Satz',
+    position: '{{position}} von {{total}}',
   },
-  merge: {
-    action: 'Dieselbe Person wie eine andere',
-    title: 'Wer ist „{{label}}“?',
-    body: 'Alle Beiträge von „{{label}}“ gehen an die Person, die Sie wählen.',
+  wordOffer: {
+    title: 'Korrigiert',
+    body: 'Aus „{{word}}“ wurde „{{replacement}}“.',
+    replace: 'Überall ersetzen',
+    replaceDetail_one: 'In {{count}} weiteren Beitrag dieses Gesprächs',
+    replaceDetail_other: 'In {{count}} weiteren Beiträgen dieses Gesprächs',
+    replaced_one: 'In {{count}} Beitrag ersetzt',
+    replaced_other: 'In {{count}} Beiträgen ersetzt',
+    add: 'Zu „Meine Wörter“ hinzufügen',
+    addDetail: 'So wird es künftig besser erkannt',
+    added: 'Steht jetzt in „Meine Wörter“',
+  },
+  whoIsThis: {
+    title: 'Wer ist das?',
+    remember: 'Stimme merken',
+    rememberDetail: 'Fragen Sie vorher',
+    remembered: 'Gemerkt. Löschen geht in den Einstellungen.',
+    others: 'Oder jemand von hier',
+    someoneNew: 'Jemand Neues',
+    scope: {
+      title: 'Ändern',
+      speaker: 'Alles von {{label}}',
+      segment: 'Nur diesen Beitrag',
+    },
+    speakerLimit:
+      'Ein Gespräch hat höchstens sechs Personen. Wählen Sie jemanden von hier.',
+    rememberError: {
+      tooLittleSpeech:
+        'Der Name ist gespeichert. Für die Stimme muss die Person noch etwas sprechen. Speichern Sie dann erneut.',
+      limitReached:
+        'Der Name ist gespeichert, aber es sind schon {{maxCount}} Stimmen gemerkt. Löschen Sie eine in den Einstellungen.',
+      invalidName:
+        'Der Name ist gespeichert. Für die Stimme muss er kürzer sein.',
+      failed:
+        'Der Name ist gespeichert, die Stimme aber nicht. Versuchen Sie es erneut.',
+    },
   },
   corrected: {
     move: 'Beitrag gehört jetzt zu „{{label}}“',

@@ -5,7 +5,7 @@ export const listen = {
   status: {
     ready: 'Ready',
     starting: 'Starting…',
-    listening: 'Listening · {{elapsedTime}}',
+    listening: 'Listening',
     paused: 'Paused',
     stopping: 'Finishing…',
     saved: 'Saved to History',
@@ -13,10 +13,13 @@ export const listen = {
     unavailable: 'Not listening',
   },
   announcements: { started: 'Captions are on', stopped: 'Captions are off' },
-  welcome: {
+  ready: {
     title: 'See what people say',
-    body: 'Tap Start and point your phone toward the person talking.',
-    privacy: 'Works offline. Your conversations stay on this phone.',
+    body: 'Point your phone toward them.',
+    type: 'Type a message',
+    typeDetail: 'Show it or speak it',
+    alertsOff: 'Sound alerts are off',
+    turnOn: 'Turn on',
   },
   silence: {
     title: 'Listening…',
@@ -28,6 +31,7 @@ export const listen = {
     clear: 'Clear',
     pin: 'Pin',
     pinHint: 'Keeps the newest words in view',
+    pause: 'Pause',
     reply: 'Reply',
   },
   jumpToLatest: 'Jump to latest',
@@ -38,37 +42,39 @@ export const listen = {
       'Turn it on in your phone’s settings to see captions. It runs only on this phone.',
     languageUnavailableTitle:
       "This language isn't available offline on this device",
-    languageUnavailable: 'Install {{language}}, or choose another language.',
-    languageAction: 'Install or change',
     dictationDisabledTitle: 'Dictation is off',
     dictationDisabled:
       'Captions need it. Open Settings, then General, then Keyboard, and turn on Enable Dictation.',
     microphoneUnavailableTitle: 'The microphone is busy',
     microphoneUnavailable: 'End the call or close the app that is using it.',
     recognizerFailedTitle: 'Captions stopped',
-    recognizerFailed:
-      'This phone’s speech recognition stopped working. Your captions so far are kept.',
+    recognizerFailed: 'This phone’s speech recognition stopped working.',
+    captionsKept: 'Your captions so far are kept.',
+    microphoneFailedTitle: 'The microphone stopped working',
+    microphoneFailed: 'Try again. If that doesn’t help, restart your phone.',
+    noWordsTitle: 'No words recognized',
+    noWords: 'Move closer, and check that people are speaking {{language}}.',
+    tooNoisyTitle: 'It’s too noisy here',
+    tooNoisy:
+      'Words may be missing. Hold your phone closer to the person talking.',
+    interruptedTitle: 'Listening paused',
+    interrupted:
+      'A call or another app interrupted it. Tap Resume to continue.',
     pausedTitle: 'Listening paused',
     paused: 'Nothing is captioned until you tap Resume.',
+  },
+  cleared: 'Screen cleared',
+  cutOff: {
+    title: 'Captions were cut off',
+    body: 'Saylight was closed while listening. The last words may be missing.',
+  },
+  undecided: {
+    title: 'A conversation isn’t saved yet',
+    action: 'Save or discard',
   },
   saveDecision: {
     title: 'Save this conversation?',
     body: 'From {{date}}, {{time}}: “{{excerpt}}”',
     discard: 'Discard',
-  },
-  reply: {
-    fieldLabel: 'Your reply',
-    placeholder: 'Type a reply',
-    show: 'Show',
-    phrasesLabel: 'Ready phrases',
-    phrases: {
-      slowly: 'Please speak more slowly',
-      captions: 'I’m reading captions on this phone',
-      repeat: 'Could you say that again?',
-      oneAtATime: 'One at a time, please',
-      write: 'Could you write that down?',
-      thanks: 'Thank you',
-    },
-    rotate: 'Rotate',
   },
 } as const;

@@ -15,16 +15,52 @@ export const transcript = {
   textField: 'What was said',
   renameSpeaker: 'Rename speaker',
   nameField: 'Name',
-  move: {
-    action: 'Someone else said this',
-    title: 'Who said this?',
-    body: 'Only this caption changes.',
-    newSpeaker: 'Someone new',
+  addNote: 'Add a note',
+  editNote: 'Edit the note',
+  removeNote: 'Remove the note',
+  noteField: 'Note',
+  stepper: {
+    previous: 'Previous',
+    previousLabel: 'Previous sentence',
+    next: 'Next',
+    nextLabel: 'Next sentence',
+    position: '{{position}} of {{total}}',
   },
-  merge: {
-    action: 'Same person as another speaker',
-    title: 'Who is “{{label}}”?',
-    body: 'Every caption from “{{label}}” goes to the person you choose.',
+  wordOffer: {
+    title: 'Corrected',
+    body: '“{{word}}” is now “{{replacement}}”.',
+    replace: 'Replace it everywhere',
+    replaceDetail_one: 'In {{count}} more caption of this conversation',
+    replaceDetail_other: 'In {{count}} more captions of this conversation',
+    replaced_one: 'Replaced in {{count}} caption',
+    replaced_other: 'Replaced in {{count}} captions',
+    add: 'Add it to My words',
+    addDetail: 'Helps captions get it right next time',
+    added: 'Added to My words',
+  },
+  whoIsThis: {
+    title: 'Who is this?',
+    remember: 'Remember this voice',
+    rememberDetail: 'Ask them first',
+    remembered: 'Remembered. You can forget it in Settings.',
+    others: 'Or someone already here',
+    someoneNew: 'Someone new',
+    scope: {
+      title: 'Change',
+      speaker: 'All from {{label}}',
+      segment: 'Only this caption',
+    },
+    speakerLimit:
+      'A conversation has at most six speakers. Choose someone already here.',
+    rememberError: {
+      tooLittleSpeech:
+        'The name is saved. To remember the voice, let them talk a little more, then save again.',
+      limitReached:
+        'The name is saved, but {{maxCount}} voices are already remembered. Forget one in Settings first.',
+      invalidName:
+        'The name is saved. To remember the voice, use a shorter name.',
+      failed: 'The name is saved, but the voice couldn’t be stored. Try again.',
+    },
   },
   corrected: {
     move: 'Caption moved to “{{label}}”',

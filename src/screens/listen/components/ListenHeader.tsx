@@ -1,55 +1,69 @@
-import Languages from 'lucide-react-native/icons/languages';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import { View } from 'react-native';
+import { BrandMark } from '../../../components/BrandMark';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { Touchable } from '../../../components/Touchable';
 import { useViewport } from '../../../components/use-viewport';
-import { getShortLanguageName } from '../../../features/captions/languages/language-groups';
-import { selectRecognitionLanguage } from '../../../features/captions/languages/languages-slice';
-import { useAppSelector } from '../../../store/hooks';
 import { useTheme } from '../../../theme/theme-context';
-import { useOutline } from '../../../theme/use-outline';
+import { FontSizeStepper } from './FontSizeStepper';
+import { LanguageChip } from './LanguageChip';
 import { ListenStatus } from './ListenStatus';
 
-/** Window width per unit of text scale that fits the status beside a language's name. */
-const MIN_WIDTH_FOR_NAME_PT = 350;
+/** Window width per unit of text scale that fits the brand mark and the language's name beside the status. */
+const MIN_FULL_WIDTH_PT = 370;
 
-interface ListenHeaderProps {
+interface HeaderProps {
   onLanguagePress(): void;
 }
 
-export function ListenHeader({
-  onLanguagePress,
-}: ListenHeaderProps): ReactElement {
-  const { t } = useTranslation();
-  const outline = useOutline();
-  const { width } = useViewport();
-  const { textScale } = useTheme();
-  const language = useAppSelector(selectRecognitionLanguage);
-  const name = getShortLanguageName(language);
-  const code = language.tag.split('-')[0].toUpperCase();
-  const text = width / textScale >= MIN_WIDTH_FOR_NAME_PT ? name : code;
+function useHasFullWidth(): boolean {
+  return useViewport().width / useTheme().textScale >= MIN_FULL_WIDTH_PT;
+}
 
+export function ReadyHeader({ onLanguagePress }: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const hasFullWidth = useHasFullWidth();
   return (
     <ScreenHeader
       title={t('common.appName')}
       status={<ListenStatus />}
       isFullWidth
     >
-      <Touchable
-        role="button"
-        label={t('languages.chipLabel', {
-          language: text === name ? name : `${code}, ${name}`,
-        })}
-        className="flex-row items-center gap-2 rounded-full bg-card px-4"
-        style={outline}
-        onPress={onLanguagePress}
-      >
-        <Icon icon={Languages} />
-        <AppText variant="status">{text}</AppText>
-      </Touchable>
+      <LanguageChip isCompact={!hasFullWidth} onPress={onLanguagePress} />
     </ScreenHeader>
+  );
+}
+
+/** Above the captions, or at the top of the control column in landscape. */
+export function ConversationHeader({
+  onLanguagePress,
+}: HeaderProps): ReactElement {
+  const { isShort } = useViewport();
+  const hasFullWidth = useHasFullWidth();
+  return (
+    <View
+      className={
+        isShort
+          ? 'gap-1 py-1'
+          : 'flex-row flex-wrap items-center justify-end gap-x-1 px-3 py-1.5'
+      }
+    >
+      <View
+        className={clsx(
+          'min-h-11 flex-row items-center gap-2',
+          !isShort && 'grow basis-24',
+        )}
+      >
+        {hasFullWidth && <BrandMark sizePt={40} />}
+        <View className="flex-1">
+          <ListenStatus />
+        </View>
+      </View>
+      <View className="flex-row gap-1">
+        <FontSizeStepper />
+        <LanguageChip isCompact onPress={onLanguagePress} />
+      </View>
+    </View>
   );
 }

@@ -1,12 +1,15 @@
-import { useReducer, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { selectLiveTranscript } from '../../../features/captions/caption-selectors';
+import { getSessionTimeMs } from '../../../features/captions/live-entries';
+import { AppText } from '../../../components/AppText';
+import { LevelBars } from '../../../components/LevelBars';
 import { StatusLine } from '../../../components/ScreenHeader';
 import { useInterval } from '../../../components/use-interval';
 import { formatElapsedTime } from '../../../i18n/format';
 import { selectIsPermissionDenied } from '../../../permissions/permissions-slice';
-import { useServices } from '../../../store/services-context';
-import { useAppSelector } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { RootState } from '../../../store/types';
 
 const STATUS_COLORS = {
@@ -18,6 +21,10 @@ const STATUS_COLORS = {
   unsaved: 'warningText',
   unavailable: 'dangerText',
 } as const;
+
+const styles = StyleSheet.create({
+  time: { fontVariant: ['tabular-nums'] },
+});
 
 type StatusName = keyof typeof STATUS_COLORS | 'listening' | 'microphoneOff';
 
@@ -46,22 +53,31 @@ function selectStatusName(state: RootState): StatusName {
 
 function ListeningStatus(): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  const startedAt = useAppSelector(
-    state => selectLiveTranscript(state)?.session.startedAt,
-  );
+  const dispatch = useAppDispatch();
   const isForeground = useAppSelector(state => state.app.isForeground);
-  const [, renderAgain] = useReducer((count: number) => count + 1, 0);
-  useInterval(renderAgain, isForeground ? 1_000 : null);
+  const [elapsedMs, setElapsedMs] = useState(() =>
+    dispatch(getSessionTimeMs()),
+  );
+  useInterval(
+    () => setElapsedMs(dispatch(getSessionTimeMs())),
+    isForeground ? 1_000 : null,
+  );
 
-  const elapsedMs = startedAt ? clock.getEpochMs() - Date.parse(startedAt) : 0;
   return (
-    <StatusLine
-      color="primaryText"
-      text={t('listen.status.listening', {
-        elapsedTime: formatElapsedTime(elapsedMs),
-      })}
-    />
+    <>
+      <StatusLine color="primaryText" text={t('listen.status.listening')} />
+      <View className="flex-row items-center gap-2">
+        <AppText
+          testID="elapsed-time"
+          sizePt={16}
+          color="textMuted"
+          style={styles.time}
+        >
+          {formatElapsedTime(elapsedMs)}
+        </AppText>
+        <LevelBars color="primaryText" heightPt={16} />
+      </View>
+    </>
   );
 }
 

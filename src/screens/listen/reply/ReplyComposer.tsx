@@ -1,115 +1,113 @@
-import { useContext, type ReactElement } from 'react';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import Check from 'lucide-react-native/icons/check';
+import { useContext, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { FocusScopeContext } from '../../../components/accessibility/FocusScope';
-import { AppText } from '../../../components/AppText';
+import { useAnnouncement } from '../../../components/accessibility/use-announcement';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/TextField';
-import { Touchable } from '../../../components/Touchable';
+import { ToolbarButton } from '../../../components/ToolbarButton';
 import { useBackHandler } from '../../../components/use-back-handler';
 import { useIsKeyboardVisible } from '../../../components/use-is-keyboard-visible';
-import type { TypedText } from '../../../components/use-typed-text';
 import { useViewport } from '../../../components/use-viewport';
-import { useOutline } from '../../../theme/use-outline';
+import { selectRecognitionLanguage } from '../../../features/captions/languages/languages-slice';
+import {
+  savePhrase,
+  type PhraseError,
+} from '../../../features/captions/replies/phrases';
+import { MAX_PHRASE_COUNT } from '../../../features/captions/replies/reply-settings';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { PhraseChips } from './PhrasePickers';
+import type { ReplyFlow } from './use-reply';
 
-interface PhraseListProps {
-  onShow(text: string): void;
-}
-
-function PhraseList({ onShow }: PhraseListProps): ReactElement {
+/** Takes the position of the controls, so captions stay visible above it. */
+export function ReplyComposer({ reply }: { reply: ReplyFlow }): ReactElement {
+  const { draft, showReply, close } = reply;
   const { t } = useTranslation();
-  const outline = useOutline();
-  const phrases = Object.values(
-    t('listen.reply.phrases', { returnObjects: true }),
-  );
-  return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={t('listen.reply.phrasesLabel')}
-      className="grow-0"
-      contentContainerClassName="gap-2 px-4"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-    >
-      {phrases.map(phrase => (
-        <Touchable
-          role="button"
-          key={phrase}
-          label={phrase}
-          className="max-w-[200px] justify-center rounded-card bg-card px-4 py-2"
-          style={outline}
-          onPress={() => onShow(phrase)}
-        >
-          <AppText variant="status" color="primaryText">
-            {phrase}
-          </AppText>
-        </Touchable>
-      ))}
-    </ScrollView>
-  );
-}
-
-interface ReplyComposerProps extends PhraseListProps {
-  draft: TypedText;
-  onClose(): void;
-}
-
-/** Takes the toolbar's position, so captions stay visible above it. */
-export function ReplyComposer({
-  draft,
-  onShow,
-  onClose,
-}: ReplyComposerProps): ReactElement {
-  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { isNarrow } = useViewport();
+  const { isNarrow, isShort } = useViewport();
   const scope = useContext(FocusScopeContext);
+  const isSessionOpen = useAppSelector(state => state.captions.isSessionOpen);
+  const languageTag = useAppSelector(selectRecognitionLanguage).tag;
+  const [saveResult, setSaveResult] = useState<PhraseError | 'saved' | null>(
+    null,
+  );
+  const isSaved = saveResult === 'saved' || saveResult === 'duplicate';
   const hasDraft = draft.value !== '';
-  useBackHandler(onClose);
+  useBackHandler(close);
+  useAnnouncement(isSaved ? t('reply.phraseSaved') : null);
 
   function showDraft(): void {
     const text = draft.submitValue();
     if (text !== null) {
       draft.setValue('');
-      onShow(text);
+      showReply({ text, languageTag });
+    }
+  }
+
+  function saveDraft(): void {
+    const text = draft.submitValue();
+    if (text !== null) {
+      setSaveResult(dispatch(savePhrase(text)) ?? 'saved');
     }
   }
 
   return (
     <View className="gap-2 border-t border-border py-2">
-      {!hasDraft && !isKeyboardVisible && <PhraseList onShow={onShow} />}
-      <View className="flex-row flex-wrap items-start gap-2 px-4">
-        <View className="grow-[100] basis-36">
+      {isSessionOpen && !hasDraft && !isKeyboardVisible && (
+        <PhraseChips onSelect={showReply} />
+      )}
+      <View className="flex-row flex-wrap items-start gap-2 px-3">
+        <View
+          className={hasDraft && !isShort ? 'w-full' : 'grow-[100] basis-36'}
+        >
           <TextField
             ref={scope?.setInitialTarget}
-            label={t('listen.reply.fieldLabel')}
+            label={t('reply.fieldLabel')}
             isLabelHidden
             placeholder={t(
-              isNarrow ? 'listen.toolbar.reply' : 'listen.reply.placeholder',
+              isNarrow ? 'listen.toolbar.reply' : 'reply.placeholder',
             )}
             value={draft.value}
-            error={draft.error}
-            onChangeText={draft.setValue}
+            error={
+              saveResult === 'listFull'
+                ? t('reply.phrases.listFull', { maxCount: MAX_PHRASE_COUNT })
+                : draft.error
+            }
+            onChangeText={text => {
+              draft.setValue(text);
+              setSaveResult(null);
+            }}
             onSubmitEditing={showDraft}
             returnKeyType="go"
           />
         </View>
-        {hasDraft && (
-          <Button
-            label={t('listen.reply.show')}
-            isCompact
-            className="grow"
-            onPress={showDraft}
-          />
-        )}
         <Button
           label={t('common.close')}
           variant="card"
           isCompact
           className="grow"
-          onPress={onClose}
+          onPress={close}
         />
+        {hasDraft && (
+          <>
+            <ToolbarButton
+              label={t(isSaved ? 'reply.phraseSaved' : 'reply.savePhrase')}
+              text={t(isSaved ? 'reply.saved' : 'reply.save')}
+              icon={isSaved ? Check : BookmarkPlus}
+              color={isSaved ? 'successText' : 'text'}
+              onPress={saveDraft}
+            />
+            <Button
+              label={t('reply.show')}
+              isCompact
+              className="grow-[3]"
+              onPress={showDraft}
+            />
+          </>
+        )}
       </View>
     </View>
   );

@@ -6,15 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { DashedBubble } from '../../transcript/components/Bubble';
-import { CaptionText } from '../../transcript/components/CaptionText';
-import {
-  CAPTION_SIZE_PT,
-  GlowingIcon,
-  SampleBubble,
-  SoundCard,
-  Waveform,
-} from './shapes';
+import { GlowingIcon, SampleBubble, SoundCard, Waveform } from './shapes';
 
 export function CaptionsIllustration(): ReactElement {
   const { t } = useTranslation();
@@ -22,13 +14,7 @@ export function CaptionsIllustration(): ReactElement {
     <>
       <SampleBubble text={t('onboarding.illustrations.question')} />
       <SampleBubble text={t('onboarding.illustrations.answer')} isOwn />
-      <DashedBubble>
-        <CaptionText
-          text={t('onboarding.illustrations.partial')}
-          sizePt={CAPTION_SIZE_PT}
-          isPartial
-        />
-      </DashedBubble>
+      <SampleBubble text={t('onboarding.illustrations.partial')} isPartial />
     </>
   );
 }

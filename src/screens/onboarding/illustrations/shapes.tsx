@@ -5,12 +5,13 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon, type IconComponent } from '../../../components/Icon';
 import { getSoundIcon } from '../../../features/alerts/sound-icons';
-import { Bubble, getBubbleAlignment } from '../../transcript/components/Bubble';
-import { CaptionText } from '../../transcript/components/CaptionText';
+import { useTheme } from '../../../theme/theme-context';
+import { SpeakerName } from '../../listen/captions/SpeakerName';
+import { createTurnAppearance } from '../../listen/captions/use-turn-appearance';
 import { useTranslation } from 'react-i18next';
 import type { SoundType } from '../../../audio/sounds/sound-classifier';
 
-export const CAPTION_SIZE_PT = 26;
+const CAPTION_SIZE_PT = 26;
 
 /** An icon on the accent color, inside two fading rings. */
 export function GlowingIcon({ icon }: { icon: IconComponent }): ReactElement {
@@ -51,26 +52,45 @@ export function Waveform({
   );
 }
 
+interface SampleBubbleProps {
+  text: string;
+  isOwn?: boolean;
+  isPartial?: boolean;
+}
+
 export function SampleBubble({
   text,
   isOwn = false,
-}: {
-  text: string;
-  isOwn?: boolean;
-}): ReactElement {
+  isPartial = false,
+}: SampleBubbleProps): ReactElement {
   const { t } = useTranslation();
+  const { palette } = useTheme();
   const label = isOwn
     ? t('transcript.you')
     : t('transcript.numberedSpeaker', { number: 2 });
+  const appearance = createTurnAppearance(
+    palette,
+    label,
+    isOwn ? null : 'orange',
+    CAPTION_SIZE_PT,
+  );
+  const { backgroundColor, borderColor, borderWidth } = appearance;
   return (
-    <View className={getBubbleAlignment(isOwn)}>
-      <Bubble
-        label={label}
-        speaker={isOwn ? null : { label, colorIndex: 1 }}
-        isOwn={isOwn}
+    <View
+      className={clsx(
+        'max-w-[94%] rounded-bubble px-4 pb-2 pt-1.5',
+        isOwn ? 'self-end rounded-br' : 'self-start rounded-bl',
+      )}
+      style={{ backgroundColor, borderColor, borderWidth }}
+    >
+      <SpeakerName testID="sample-speaker-label" appearance={appearance} />
+      <AppText
+        sizePt={CAPTION_SIZE_PT}
+        weight={isPartial ? 'italic' : 'regular'}
+        color={isOwn ? 'onPrimary' : 'text'}
       >
-        <CaptionText text={text} sizePt={CAPTION_SIZE_PT} isOnPrimary={isOwn} />
-      </Bubble>
+        {text}
+      </AppText>
     </View>
   );
 }
