@@ -7,6 +7,7 @@ import { addSoundTag } from '../../src/features/captions/live-entries';
 import { getConversation } from '../conversation/scripts';
 import { seedPreferences, seedVoiceProfile } from '../fakes/seed-data';
 import type { Preview } from '../preview';
+import { conversationScenarios } from './conversation-scenarios';
 import { SAMPLE_CONVERSATIONS } from './sample-conversations';
 import type { Scenario, Scenarios } from './scenario';
 import { seedConversations } from './seed-conversations';
@@ -28,8 +29,12 @@ async function startConversation(preview: Preview): Promise<void> {
     speechRecognizer.emitFinal(text, voice);
   }
   store.dispatch(addSoundTag({ id: 'sample-tag', type: 'knock' }));
-  const nextWords = (utterances[3] ?? utterances[0]).text.split(' ');
-  speechRecognizer.emitPartial(nextWords.slice(0, 4).join(' '));
+  const nextUtterance = utterances[3] ?? utterances[0];
+  const nextWords = nextUtterance.text.split(' ');
+  speechRecognizer.emitPartial(
+    nextWords.slice(0, 4).join(' '),
+    nextUtterance.voice,
+  );
 }
 
 function createConversationScenario({
@@ -49,6 +54,7 @@ function createConversationScenario({
 }
 
 export const listenScenarios: Scenarios = {
+  ...conversationScenarios,
   calibrated: { beforeLaunch: seedVoiceProfile },
   'listen-starting': {
     afterLaunch({ store, services }) {

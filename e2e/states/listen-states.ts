@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getButton, type Texts } from '../support/app';
+import { correctionStates } from './correction-states';
+import { replyStates } from './reply-states';
 import type { ScreenStates } from './screen-state';
 
 async function openLanguages(page: Page, { languages }: Texts) {
@@ -22,6 +24,8 @@ function createProblemState(
 }
 
 export const listenStates: ScreenStates = {
+  ...replyStates,
+  ...correctionStates,
   'listen-ready': { scenario: 'ready' },
   'listen-starting': { scenario: 'listen-starting' },
   'listen-silent': { scenario: 'listen-silent' },
