@@ -1,3 +1,10 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import {
+  countdownStarted,
+  phoneTestOpened,
+  testAlarmStarted,
+  testAlarmTimedOut,
+} from '../../src/features/alerts/phone-test-slice';
 import { STORED_ALERT_SETTINGS } from '../../src/features/alerts/alert-settings';
 import type {
   SoundScore,
@@ -87,6 +94,16 @@ function createDetectionScenario(...types: SoundType[]): Scenario {
   });
 }
 
+/** "Test my phone" after `actions`, without its delays. */
+function createPhoneTestScenario(...actions: UnknownAction[]): Scenario {
+  return createAlertsOnScenario({
+    afterLaunch: ({ store }) =>
+      [phoneTestOpened(), countdownStarted(), ...actions].forEach(action =>
+        store.dispatch(action),
+      ),
+  });
+}
+
 export const alertsScenarios: Scenarios = {
   'alerts-on': createAlertsOnScenario(),
   'alerts-doorbell': createDetectionScenario('doorbell'),
@@ -95,6 +112,15 @@ export const alertsScenarios: Scenarios = {
   'alerts-battery-chirp': createDetectionScenario('smoke_alarm_battery'),
   'alerts-smoke': createDetectionScenario('smoke_detector'),
   'alerts-two-alarms': createDetectionScenario('carbon_monoxide', 'fire_alarm'),
+  'alerts-phone-test-waiting': createPhoneTestScenario(),
+  'alerts-phone-test-not-locked': createPhoneTestScenario(
+    testAlarmStarted({ isForeground: true }),
+    testAlarmTimedOut(),
+  ),
+  'alerts-phone-test-question': createPhoneTestScenario(
+    testAlarmStarted({ isForeground: false }),
+    testAlarmTimedOut(),
+  ),
   'alerts-interrupted': createAlertsOnScenario({
     afterLaunch: ({ services }) => services.audioCapture.interruptCapture(),
   }),

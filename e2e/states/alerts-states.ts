@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import type { SoundType } from '../../src/audio/sounds/sound-classifier';
+import type { PhoneTestAnswer } from '../../src/features/alerts/phone-test-slice';
 import { getButton, openTab, type Texts } from '../support/app';
 import type { ScreenState, ScreenStates } from './screen-state';
 
@@ -29,10 +31,34 @@ async function showLog(page: Page, { alerts }: Texts): Promise<void> {
   await getButton(page, alerts.log.showRules).waitFor();
 }
 
-async function openOptions(page: Page, { alerts }: Texts): Promise<void> {
-  await page
-    .getByRole('button', { name: `${alerts.soundTypes.smoke_detector}: ` })
-    .click();
+function expandSound(type: SoundType): Navigate {
+  return async (page, { alerts }) => {
+    const sound = alerts.soundTypes[type];
+    await page.getByRole('button', { name: `${sound}: ` }).click();
+    await getButton(
+      page,
+      `${sound}: ${alerts.test.button}`,
+    ).scrollIntoViewIfNeeded();
+  };
+}
+
+async function openNightScreen(page: Page, { alerts }: Texts): Promise<void> {
+  await getButton(page, alerts.night.title).click();
+  await page.getByRole('dialog').waitFor();
+}
+
+async function openSnooze(page: Page, { alerts }: Texts): Promise<void> {
+  await getButton(page, alerts.snooze.button).click();
+  await page.getByRole('dialog').waitFor();
+}
+
+function pressSwitch(getName: (texts: Texts) => string): Navigate {
+  return async (page, texts) => {
+    await page
+      .getByRole('switch', { name: getName(texts), exact: true })
+      .click();
+    await page.getByRole('dialog').waitFor();
+  };
 }
 
 async function acknowledgeWarning(page: Page, texts: Texts): Promise<void> {
@@ -40,17 +66,71 @@ async function acknowledgeWarning(page: Page, texts: Texts): Promise<void> {
 }
 
 async function waitForAlarm(page: Page): Promise<void> {
-  await page.getByRole('alertdialog').waitFor();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { disabled: false })
+    .waitFor();
+}
+
+function createAnsweredState(answer: PhoneTestAnswer): ScreenState {
+  return {
+    scenario: 'alerts-phone-test-question',
+    navigate: (page, { alerts }) =>
+      getButton(page, alerts.phoneTest.answers[answer]).click(),
+  };
 }
 
 export const alertsStates: ScreenStates = {
   'alerts-off': createState('ready'),
   'alerts-on': createState('alerts-on', waitForAudio),
-  'alerts-safety-notice': createState('ready', async (page, { alerts }) => {
-    await page.getByRole('switch', { name: alerts.master.label }).click();
+  'alerts-safety-notice': createState(
+    'ready',
+    pressSwitch(({ alerts }) => alerts.master.label),
+  ),
+  'alerts-options': createState('alerts-on', expandSound('smoke_detector')),
+  'alerts-options-repeat': createState('alerts-on', expandSound('baby_cry')),
+  'alerts-sensitivity': createState(
+    'alerts-on',
+    expandSound('baby_cry'),
+    async (page, { alerts }) => {
+      await page
+        .getByRole('button', { name: alerts.sensitivity.label })
+        .click();
+      await page.getByRole('dialog').waitFor();
+    },
+  ),
+  'alerts-turn-off': createState(
+    'alerts-on',
+    pressSwitch(({ alerts }) => alerts.master.label),
+  ),
+  'alerts-turn-off-alarm': createState(
+    'alerts-on',
+    pressSwitch(({ alerts }) => alerts.soundTypes.carbon_monoxide),
+  ),
+  'alerts-night': createState('alerts-on', waitForAudio, openNightScreen),
+  'alerts-night-problems': createState(
+    'alerts-restricted',
+    waitForAudio,
+    openNightScreen,
+  ),
+  'alerts-night-card': createState(
+    'alerts-baby',
+    waitForAudio,
+    openNightScreen,
+  ),
+  'alerts-phone-test': createState('alerts-on', async (page, { alerts }) => {
+    await getButton(page, alerts.phoneTest.button).click();
     await page.getByRole('dialog').waitFor();
   }),
-  'alerts-options': createState('alerts-on', openOptions),
+  'alerts-phone-test-waiting': { scenario: 'alerts-phone-test-waiting' },
+  'alerts-phone-test-not-locked': { scenario: 'alerts-phone-test-not-locked' },
+  'alerts-phone-test-question': { scenario: 'alerts-phone-test-question' },
+  'alerts-phone-test-passed': createAnsweredState('passed'),
+  'alerts-phone-test-not-felt': createAnsweredState('notFelt'),
+  'alerts-phone-test-not-seen': {
+    ...createAnsweredState('notSeen'),
+    platform: 'ios',
+  },
   'alerts-log': createState('alerts-on', showLog),
   'alerts-log-empty': createState('ready', showLog),
   'alerts-log-detail': createState(
@@ -67,6 +147,16 @@ export const alertsStates: ScreenStates = {
     await page.getByRole('dialog').waitFor();
   }),
   'alerts-banner': { scenario: 'alerts-doorbell' },
+  'alerts-card-log': createState('alerts-baby', showLog),
+  'alerts-card-several': { scenario: 'alerts-several' },
+  'alerts-card-advice': { scenario: 'alerts-battery-chirp' },
+  'alerts-snooze': { scenario: 'alerts-baby', navigate: openSnooze },
+  'alerts-snoozed': createState(
+    'alerts-baby',
+    openSnooze,
+    (page, { alerts }) => getButton(page, alerts.snooze.oneHour).click(),
+    expandSound('baby_cry'),
+  ),
   'alerts-alarm': { scenario: 'alerts-smoke', navigate: waitForAlarm },
   'alerts-two-alarms': {
     scenario: 'alerts-two-alarms',
@@ -74,7 +164,7 @@ export const alertsStates: ScreenStates = {
   },
   'alerts-test-alarm': createState(
     'alerts-on',
-    openOptions,
+    expandSound('smoke_detector'),
     (page, { alerts }) =>
       getButton(
         page,
@@ -97,5 +187,10 @@ export const alertsStates: ScreenStates = {
   'alerts-notifications-denied': createState('alerts-notifications-denied'),
   'alerts-channel-blocked': createState('alerts-channel-blocked'),
   'alerts-no-bypass': createState('alerts-no-bypass'),
+  'alerts-restricted': createState('alerts-restricted'),
+  'alerts-ios-restricted': {
+    ...createState('alerts-ios-restricted'),
+    platform: 'ios',
+  },
   'alerts-do-not-disturb': createState('alerts-do-not-disturb'),
 };

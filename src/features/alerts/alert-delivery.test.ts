@@ -253,3 +253,29 @@ describe('own noise', () => {
     expect(app.soundClassifier.ownNoiseDurationsMs).toEqual([]);
   });
 });
+
+it('keeps a siren ahead of three later sounds', async () => {
+  const app = await launchWithAlerts();
+
+  ['siren', 'doorbell', 'knock', 'dog_bark'].forEach(type =>
+    app.emitSound(type),
+  );
+
+  expect(app.getActiveAlerts().banners.map(({ type }) => type)).toEqual([
+    'siren',
+    'dog_bark',
+    'knock',
+    'doorbell',
+  ]);
+});
+
+it('alerts once for ten minutes of battery chirps', async () => {
+  const app = await launchWithAlerts();
+
+  for (let chirpIndex = 0; chirpIndex < 10; chirpIndex++) {
+    app.emitSound('smoke_alarm_battery');
+    app.clock.advanceMs(60_000);
+  }
+
+  expect(app.getNotificationTitles()).toEqual(['Smoke alarm battery']);
+});

@@ -61,3 +61,59 @@ it('reports that Do Not Disturb is on', async () => {
 
   expect(getProblems(app)).toEqual([{ kind: 'doNotDisturbOn' }]);
 });
+
+it.each([
+  [
+    'alarmsMuted',
+    { isDoNotDisturbActive: true, areAlarmsMuted: true },
+    ['doNotDisturb'],
+  ],
+  ['backgroundRestricted', { isBackgroundRestricted: true }, ['app']],
+  ['fullScreenOff', { isFullScreenAllowed: false }, ['fullScreen']],
+  ['ringerSilent', { isRingerSilent: true }, ['sound']],
+  ['batterySaver', { isBatterySaverOn: true }, ['batterySaver']],
+  ['timeSensitiveOff', { isTimeSensitiveAllowed: false }, ['notifications']],
+  ['soundOff', { isSoundAllowed: false }, ['notifications']],
+  ['lockScreenOff', { isLockScreenAllowed: false }, ['notifications']],
+  ['summaryOn', { isSummaryOn: true }, ['notifications']],
+  ['noVibrator', { canVibrate: false }, []],
+])('reports %s and opens its remedy', async (kind, settings, expectedPages) => {
+  const app = await launchWithAlerts({
+    beforeLaunch: ({ systemSettings }) =>
+      Object.assign(systemSettings.delivery, settings),
+  });
+
+  await app.store.dispatch(openDeliverySettings(getProblems(app)[0]));
+
+  expect(getProblems(app)).toEqual([{ kind }]);
+  expect(app.systemSettings.openedPages).toEqual(expectedPages);
+});
+
+describe('the battery', () => {
+  async function drainBattery(app, levels, isPluggedIn = false) {
+    for (const level of levels) {
+      app.systemSettings.battery = { level, isPluggedIn };
+      await app.clock.advanceMsAsync(60_000);
+    }
+  }
+
+  it('warns once at each low level', async () => {
+    const app = await launchWithAlerts();
+
+    await drainBattery(app, [0.21, 0.2, 0.15, 0.1, 0.09]);
+
+    expect(app.getNotificationTitles()).toEqual([
+      'Battery at 20%',
+      'Battery at 10%',
+    ]);
+  });
+
+  it('withdraws its warning when the phone is plugged in', async () => {
+    const app = await launchWithAlerts();
+    await drainBattery(app, [0.1]);
+
+    await drainBattery(app, [0.1], true);
+
+    expect(app.notifier.displayed.size).toBe(0);
+  });
+});

@@ -97,3 +97,49 @@ it('skips an invalid row and loads the others', async () => {
 
   expect((await relaunchApp(app)).getLoggedTypes()).toEqual(['doorbell']);
 });
+
+describe('repeated detections', () => {
+  async function launchAndBark(count, intervalMs) {
+    const app = await launchWithAlerts();
+    for (let index = 0; index < count; index++) {
+      app.emitSound('dog_bark', index === 1 ? 0.95 : 0.8);
+      app.clock.advanceMs(intervalMs);
+    }
+    return app;
+  }
+
+  it('are stored as one episode, with their count and highest confidence', async () => {
+    const { store } = await relaunchApp(await launchAndBark(3, 60_000));
+
+    expect(selectDetections(store.getState())).toMatchObject([
+      { count: 3, confidence: 0.95 },
+    ]);
+  });
+
+  it.each([
+    [3, 60_000, /3\stimes$/],
+    [13, 10_000, /For 2 minutes$/],
+  ])(
+    'are described by count or duration: %i at %i ms',
+    async (count, intervalMs, expectedBody) => {
+      const app = await launchAndBark(count, intervalMs);
+
+      expect(app.notifier.history.at(-1).body).toMatch(expectedBody);
+    },
+  );
+});
+
+it('loads a row that has no episode columns as a single detection', async () => {
+  const app = await launchWithAlerts();
+  const detectedAt = '2026-03-01T10:00:00.000Z';
+  await app.database.execute(
+    "INSERT INTO detections (id, type, confidence, detected_at) VALUES ('old', 'knock', 0.8, ?)",
+    [detectedAt],
+  );
+
+  const { store } = await relaunchApp(app);
+
+  expect(selectDetections(store.getState())).toMatchObject([
+    { lastDetectedAt: detectedAt, count: 1 },
+  ]);
+});

@@ -1,6 +1,7 @@
 import { createNoiseChunk } from '../../../dev/fakes/fake-audio-capture';
 import { launchWithAlerts } from '../../../test/helpers/alert-harness';
 import { VIBRATION_PATTERNS } from '../../services/vibration-patterns';
+import { disableAlerts, enableAlerts } from './alert-thunks';
 
 async function launchWithFailedCapture() {
   const app = await launchWithAlerts();
@@ -128,4 +129,31 @@ it('does not cut the vibration of an alarm short', async () => {
   await app.settlePromises();
 
   expect(app.haptics.motor.repeatingPattern).not.toBeNull();
+});
+
+it('warns when the start of the capture never settles', async () => {
+  const app = await launchWithAlerts({
+    beforeLaunch: ({ audioCapture }) =>
+      (audioCapture.startCapture = () => new Promise(() => {})),
+  });
+
+  await app.clock.advanceMsAsync(5_000);
+
+  expect(app.getNotificationTitles()).toEqual(['Sound alerts have stopped']);
+});
+
+it('never reports listening to zeros after alerts are turned off and on', async () => {
+  const app = await launchWithAlerts();
+  app.audioCapture.setInput('zeros');
+  await app.clock.advanceMsAsync(10_000);
+  app.store.dispatch(disableAlerts());
+  await app.settlePromises();
+
+  const statuses = new Set();
+  await app.store.dispatch(enableAlerts());
+  app.store.subscribe(() => statuses.add(app.getStatus()));
+  statuses.add(app.getStatus());
+  await app.clock.advanceMsAsync(11_000);
+
+  expect([...statuses]).toEqual(['starting', 'silenced']);
 });
