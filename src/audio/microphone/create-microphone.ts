@@ -134,6 +134,9 @@ export function createMicrophone({
   capture.on('captureEvent', event => {
     // Queued, so that an event raised during a start is not overwritten by its completion.
     queue.runTask(async () => {
+      if (event === 'interruptionEnded') {
+        emitter.emit('interruptionEnded');
+      }
       if (monitor.getStatus() === 'stopped') {
         return;
       }

@@ -30,6 +30,8 @@ export interface AudioChunk extends PcmChunk {
 export interface MicrophoneEvents {
   chunk(chunk: AudioChunk): void;
   statusChanged(status: MicrophoneStatus): void;
+  /** A call or another app has released the microphone. Also emitted without a consumer. */
+  interruptionEnded(): void;
   /** A restart or a stop was rejected, and no caller receives the error. */
   callFailed(error: unknown): void;
 }

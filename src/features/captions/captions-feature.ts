@@ -63,6 +63,7 @@ function monitorMicrophone({
       resolveProblem();
     }
   });
+  context.microphone.on('interruptionEnded', resolveProblem);
   // The end of a call is not always reported, but the user then returns from it.
   startListening({ predicate: isReturnToForeground, effect: resolveProblem });
 }
