@@ -54,6 +54,7 @@ export function createAppProcess(
   delayMethods(fakes.keyValueStore, ['setItem', 'clear'], storageMs);
   delayMethods(fakes.secretStore, ['writeSecret', 'deleteSecret'], storageMs);
   delayMethods(fakes.speakerEmbedder, ['embedRecording'], modelMs);
+  fakes.speakerEmbedder.inferenceMs = modelMs;
 
   const services = {
     ...fakes,

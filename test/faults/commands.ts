@@ -20,10 +20,12 @@ import {
   requestRecording,
 } from '../../src/features/speakers/calibration/calibration-thunks';
 import {
+  pauseCaptions,
   startCaptions,
   stopCaptions,
 } from '../../src/features/captions/caption-thunks';
 import { addTypedReply } from '../../src/features/captions/live-entries';
+import { speakReply } from '../../src/features/captions/replies/speak-reply';
 import { saveUndecidedSession } from '../../src/features/captions/session-lifecycle';
 import { deleteSavedSession } from '../../src/features/transcripts/history/history-thunks';
 import { chooseLanguage } from '../../src/features/captions/languages/language-thunks';
@@ -63,10 +65,14 @@ function failRecognizer(name: keyof typeof RECOGNIZER_ERRORS.ios) {
   };
 }
 
-function speakWord({ app, ledger, deletionStatus }: SimulatedPhone): void {
+function speakWord({
+  app,
+  expectedWords,
+  deletionStatus,
+}: SimulatedPhone): void {
   if (app.platformRecognizer.hasActiveTask()) {
     const status = deletionStatus === 'pending' ? 'deleted' : 'recognized';
-    app.platformRecognizer.appendWord(ledger.createWord(status));
+    app.platformRecognizer.appendWord(expectedWords.createWord(status));
   }
 }
 
@@ -87,9 +93,12 @@ function setMicrophonePermission(phone: SimulatedPhone, status) {
 const USER_COMMANDS = {
   startCaptions: ({ app }) => app.startAction(startCaptions()),
   stopCaptions: ({ app }) => app.startAction(stopCaptions()),
-  typeReply: ({ app, ledger }) => {
+  pauseCaptions: ({ app }) => app.startAction(pauseCaptions()),
+  speakReply: ({ app }) =>
+    app.startAction(speakReply({ text: 'Thank you', languageTag: 'en-US' })),
+  typeReply: ({ app, expectedWords }) => {
     if (app.store.getState().captions.isSessionOpen) {
-      app.startAction(addTypedReply(ledger.createWord('final')));
+      app.startAction(addTypedReply(expectedWords.createWord('final')));
     }
   },
   switchLanguage: ({ app }) => {
@@ -106,10 +115,10 @@ const USER_COMMANDS = {
       app.startAction(saveUndecidedSession(sessionId));
     }
   },
-  discardSession: ({ app, ledger }) => {
+  discardSession: ({ app, expectedWords }) => {
     const [sessionId] = app.store.getState().captions.undecidedSessionIds;
     if (sessionId !== undefined) {
-      ledger.markSessionDeleted(sessionId);
+      expectedWords.markSessionDeleted(sessionId);
       app.startAction(sessionDeleted({ sessionId }));
     }
   },
@@ -119,7 +128,7 @@ const USER_COMMANDS = {
       "SELECT id FROM sessions WHERE status = 'saved' ORDER BY rowid DESC",
     );
     if (typeof sessionId === 'string') {
-      phone.ledger.markSessionDeleted(sessionId);
+      phone.expectedWords.markSessionDeleted(sessionId);
       phone.app.startAction(deleteSavedSession(sessionId));
     }
   },
@@ -164,6 +173,8 @@ const SYSTEM_COMMANDS = {
     speakWord(phone);
     phone.app.platformRecognizer.endUtterance();
   },
+  startFirstVoice: ({ app }) => app.speakerEmbedder.setVoice(1),
+  startSecondVoice: ({ app }) => app.speakerEmbedder.setVoice(2),
   reportRecognizerSilence: failRecognizer('silence'),
   reportRecognizerBusy: failRecognizer('busy'),
   reportRecognizerFailure: failRecognizer('failure'),

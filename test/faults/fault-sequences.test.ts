@@ -8,7 +8,7 @@ import {
 } from './invariants';
 import { sequenceArbitrary } from './sequences';
 import { SimulatedPhone } from './simulated-phone';
-import { readStoredWords } from './word-ledger';
+import { readStoredWords } from './expected-words';
 
 const SEQUENCE_COUNT_PER_PLATFORM = 500;
 const TEST_TIMEOUT_MS = 300_000;
@@ -20,7 +20,7 @@ const POLL_INTERVAL_MS = 100;
 
 function checkInvariants(phone: SimulatedPhone, invariants: Invariants): void {
   const storedWords = readStoredWords(phone.storage.connection);
-  phone.ledger.markStored(storedWords);
+  phone.expectedWords.markStored(storedWords);
   const violatedNames = Object.keys(invariants).filter(
     name => !invariants[name](phone, storedWords),
   );

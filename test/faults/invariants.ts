@@ -4,7 +4,7 @@ import { isCalibrationBusy } from '../../src/features/speakers/calibration/calib
 import type { AppProcess } from './app-process';
 import { CAR_ROUTE } from './commands';
 import type { SimulatedPhone } from './simulated-phone';
-import { readTableNames } from './word-ledger';
+import { readTableNames } from './expected-words';
 
 /** Each returns whether it holds. `storedWords` are the words in the database. */
 export type Invariants = Record<
@@ -32,8 +32,8 @@ function isMicrophoneNeeded({ store }: AppProcess): boolean {
 
 /** These hold after every command, whatever is still in progress. */
 export const CONTINUOUS_INVARIANTS: Invariants = {
-  'no stored segment is lost': ({ ledger }, storedWords) =>
-    ledger.getWords('stored').every(word => storedWords.includes(word)),
+  'no stored segment is lost': ({ expectedWords }, storedWords) =>
+    expectedWords.getWords('stored').every(word => storedWords.includes(word)),
 
   'no segment is duplicated': (_phone, storedWords) =>
     new Set(storedWords).size === storedWords.length,
@@ -64,20 +64,28 @@ export const SETTLED_INVARIANTS: Invariants = {
   'every command completes': ({ app }) =>
     !app.isBusy() && app.store.getState().app.launchStatus === 'ready',
 
-  'every final result is stored once storage works': ({ app, ledger }) =>
-    app.database.isFull || ledger.getWords('final').length === 0,
+  'every final result is stored once storage works': ({ app, expectedWords }) =>
+    app.database.isFull || expectedWords.getWords('final').length === 0,
 
-  'a partial result becomes final when captions end': ({ app, ledger }) =>
+  'a partial result becomes final when captions end': ({
+    app,
+    expectedWords,
+  }) =>
     app.store.getState().captions.status === 'listening' ||
-    ledger.getWords('recognized').length === 0,
+    expectedWords.getWords('recognized').length === 0,
 
-  'deleted text stays deleted': ({ ledger }, storedWords) =>
-    ledger.getWords('deleted').every(word => !storedWords.includes(word)),
+  'deleted text stays deleted': ({ expectedWords }, storedWords) =>
+    expectedWords
+      .getWords('deleted')
+      .every(word => !storedWords.includes(word)),
 
-  'a failing write is reported, and only a failing one': ({ app, ledger }) =>
+  'a failing write is reported, and only a failing one': ({
+    app,
+    expectedWords,
+  }) =>
     app.store.getState().app.hasWriteFailed
       ? app.database.isFull
-      : ledger.getWords('final').length === 0,
+      : expectedWords.getWords('final').length === 0,
 
   'the microphone is released when nothing uses it': ({ app }) =>
     isMicrophoneNeeded(app) ||

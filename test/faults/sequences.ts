@@ -12,7 +12,21 @@ const COMMON_COMMANDS: CommandName[] = [
 const COMMAND_GROUPS: CommandName[][] = [
   ['failCapture', 'fillStorage', 'freeStorage', 'deleteNewestSession'],
   ['stopCaptions', 'fillStorage', 'freeStorage', 'killProcess', 'typeReply'],
-  ['stopCaptions', 'toggleAutoSave', 'saveSession', 'discardSession'],
+  [
+    'stopCaptions',
+    'pauseCaptions',
+    'toggleAutoSave',
+    'saveSession',
+    'discardSession',
+  ],
+  [
+    'stopCaptions',
+    'pauseCaptions',
+    'speakReply',
+    'startFirstVoice',
+    'startSecondVoice',
+    'killProcess',
+  ],
   [
     'stopCaptions',
     'switchLanguage',

@@ -10,12 +10,12 @@ import {
   type AppProcess,
   type Latencies,
 } from './app-process';
-import { readStoredWords, WordLedger } from './word-ledger';
+import { readStoredWords, ExpectedWords } from './expected-words';
 
 /** Storage, permissions and the audio route, which outlive the app's process. */
 export class SimulatedPhone {
   readonly storage = createTestStorage();
-  readonly ledger = new WordLedger();
+  readonly expectedWords = new ExpectedWords();
   app!: AppProcess;
   /** `finished` lasts from the end of Delete all data until the end of onboarding. */
   deletionStatus: 'none' | 'pending' | 'finished' = 'none';
@@ -55,7 +55,7 @@ export class SimulatedPhone {
 
   startDeletion(): void {
     this.deletionStatus = 'pending';
-    this.ledger.markAllDeleted();
+    this.expectedWords.markAllDeleted();
     this.app.startAction(async dispatch => {
       await dispatch(deleteAllData());
       this.deletionStatus = 'finished';
@@ -64,7 +64,9 @@ export class SimulatedPhone {
 
   restartProcess(): void {
     const { permissions, boostOutput, database } = this.app;
-    this.ledger.markProcessDied(readStoredWords(this.storage.connection));
+    this.expectedWords.markProcessDied(
+      readStoredWords(this.storage.connection),
+    );
     if (this.deletionStatus === 'pending') {
       this.deletionStatus = 'none';
     }
@@ -79,11 +81,11 @@ export class SimulatedPhone {
     const app = createAppProcess(this.platform, this.storage, this.latencies);
     this.app = app;
     app.speechRecognizer.on('final', ({ text }) =>
-      this.ledger.markFinal(text.split(' ')),
+      this.expectedWords.markFinal(text.split(' ')),
     );
     app.store.subscribe(() => {
       const { sessionId } = app.store.getState().captions;
-      this.ledger.sessionId = sessionId ?? this.ledger.sessionId;
+      this.expectedWords.sessionId = sessionId ?? this.expectedWords.sessionId;
     });
     app.clock.setTimeout(() => app.startAction(launchApp()), 0);
   }

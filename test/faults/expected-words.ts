@@ -32,7 +32,7 @@ export function readTableNames(connection: Database): string[] {
 }
 
 /** The model of what the database must hold. Every word of a sequence is unique. */
-export class WordLedger {
+export class ExpectedWords {
   /** The session that new words belong to. */
   sessionId: string | null = null;
 
