@@ -9,6 +9,7 @@ import { systemClock } from '../src/services/clock';
 import { readSettings } from '../src/storage/stored-settings';
 import { createStore } from '../src/app/create-store';
 import { startCalibrationReader } from './conversation/calibration-reader';
+import { startDeviceSimulator } from './conversation/device-simulator';
 import { ConversationPlayer } from './conversation/conversation-player';
 import { createFakeServices, type FakeServices } from './fakes/fake-services';
 import { seedPreferences } from './fakes/seed-data';
@@ -81,6 +82,7 @@ export async function createPreview(
   await store.dispatch(launchApp());
   const preview = { store, services, conversation };
   startCalibrationReader(preview);
+  startDeviceSimulator(preview);
   await scenario?.afterLaunch?.(preview);
   return preview;
 }

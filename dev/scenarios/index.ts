@@ -1,5 +1,6 @@
 import { alertsScenarios } from './alerts-scenarios';
 import { boostScenarios } from './boost-scenarios';
+import { customSoundsScenarios } from './custom-sounds-scenarios';
 import { historyScenarios } from './history-scenarios';
 import { listenScenarios } from './listen-scenarios';
 import type { Scenarios } from './scenario';
@@ -10,6 +11,7 @@ export const SCENARIOS: Scenarios = {
   ...listenScenarios,
   ...boostScenarios,
   ...alertsScenarios,
+  ...customSoundsScenarios,
   ...historyScenarios,
   ...settingsScenarios,
 };

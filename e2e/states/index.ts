@@ -6,6 +6,7 @@ import { waitForStableLayout } from '../support/appearance';
 import { alertsStates } from './alerts-states';
 import { boostStates } from './boost-states';
 import { calibrationStates } from './calibration-states';
+import { customSoundsStates } from './custom-sounds-states';
 import { historyStates } from './history-states';
 import { listenStates } from './listen-states';
 import { onboardingStates } from './onboarding-states';
@@ -16,6 +17,7 @@ export const SCREEN_STATES: ScreenStates = {
   ...listenStates,
   ...boostStates,
   ...alertsStates,
+  ...customSoundsStates,
   ...historyStates,
   ...onboardingStates,
   ...calibrationStates,

@@ -11,6 +11,13 @@ const METER_FLOOR_DBFS = -66;
 const METER_CEILING_DBFS = -12;
 const SMOOTHING_DURATION_MS = 100;
 
+/** From 0 to 1. */
+export function convertToMeterLevel(levelDbfs: number): number {
+  const fraction =
+    (levelDbfs - METER_FLOOR_DBFS) / (METER_CEILING_DBFS - METER_FLOOR_DBFS);
+  return Math.min(1, Math.max(0, fraction));
+}
+
 /** The microphone level from 0 to 1, as a shared value: it changes without a render. */
 export function useInputLevel(isActive = true): SharedValue<number> {
   const { microphone } = useServices();
@@ -23,11 +30,8 @@ export function useInputLevel(isActive = true): SharedValue<number> {
       return undefined;
     }
     return microphone.on('chunk', ({ levelDbfs }) => {
-      const fraction =
-        (levelDbfs - METER_FLOOR_DBFS) /
-        (METER_CEILING_DBFS - METER_FLOOR_DBFS);
       level.set(
-        withTiming(Math.min(1, Math.max(0, fraction)), {
+        withTiming(convertToMeterLevel(levelDbfs), {
           duration: SMOOTHING_DURATION_MS,
         }),
       );

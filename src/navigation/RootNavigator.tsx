@@ -10,6 +10,8 @@ import { useViewport } from '../components/use-viewport';
 import { TuningScreen } from '../screens/boost/tuning/TuningScreen';
 import { CalibrationScreen } from '../screens/calibration/CalibrationScreen';
 import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
+import { EnrollmentScreen } from '../screens/custom-sounds/EnrollmentScreen';
+import { SoundNameScreen } from '../screens/custom-sounds/SoundNameScreen';
 import { KeywordsScreen } from '../screens/keywords/KeywordsScreen';
 import { LicensesScreen } from '../screens/licenses/LicensesScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -73,6 +75,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="People" component={PeopleScreen} />
             <Stack.Screen name="Phrases" component={PhrasesScreen} />
             <Stack.Screen name="Tuning" component={TuningScreen} />
+            <Stack.Screen name="Enrollment" component={EnrollmentScreen} />
+            <Stack.Screen name="SoundName" component={SoundNameScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
             <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
             <Stack.Screen

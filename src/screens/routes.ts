@@ -1,4 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { EnrollmentPurpose } from '../features/alerts/custom-sounds/enrollment-slice';
+import type { CustomSoundId } from '../features/alerts/sound';
 
 export type TabRoutes = {
   Listen: undefined;
@@ -18,6 +20,8 @@ export type RootRoutes = {
   People: undefined;
   Phrases: undefined;
   Tuning: undefined;
+  Enrollment: { purpose: EnrollmentPurpose; soundId?: CustomSoundId };
+  SoundName: { soundId: CustomSoundId };
   Licenses: undefined;
   Diagnostics: undefined;
   PrivacyPolicy: undefined;

@@ -21,7 +21,7 @@ export interface AppLifecycle extends Subscribable<AppLifecycleEvents> {
   isForeground(): boolean;
 }
 
-export type KeepAwakeHolder = 'captions' | 'nightScreen';
+export type KeepAwakeHolder = 'captions' | 'enrollment' | 'nightScreen';
 
 export interface ScreenLock {
   /** The screen stays on while any holder has it enabled. */

@@ -1,4 +1,7 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { SoundType } from '../../audio/sounds/sound-classifier';
+import { convertToSound } from './custom-sounds/custom-sound';
+import { selectCustomSounds } from './custom-sounds/custom-sound-selectors';
 import type { Detection } from './detection-repository';
 import type { RootState } from '../../store/types';
 import { getProblem, type MonitoringProblem } from './monitoring-slice';
@@ -52,9 +55,13 @@ export function selectMonitoringStatus(state: RootState): MonitoringStatus {
 }
 
 /** Every sound that has a rule, in display order. */
-export function selectSounds(_state: RootState): Sound[] {
-  return BUILT_IN_SOUNDS;
-}
+export const selectSounds = createSelector(
+  [selectCustomSounds],
+  (customSounds): Sound[] => [
+    ...BUILT_IN_SOUNDS,
+    ...customSounds.map(convertToSound),
+  ],
+);
 
 export function selectRule({ alerts }: RootState, type: SoundId): SoundRule {
   return getRule(alerts.settings.rules, type);

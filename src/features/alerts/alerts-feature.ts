@@ -5,6 +5,11 @@ import { registerAlertDelivery } from './alert-delivery';
 import { STORED_ALERT_SETTINGS } from './alert-settings';
 import { alertSettingsLoaded } from './alert-settings-slice';
 import { disableAlerts } from './alert-thunks';
+import {
+  loadCustomSounds,
+  registerCustomSounds,
+} from './custom-sounds/custom-sounds-setup';
+import { enrollmentClosed } from './custom-sounds/enrollment-slice';
 import { checkDelivery, registerDeliveryChecks } from './delivery-check';
 import { loadDetections, persistDetections } from './detection-log';
 import { registerMonitoring, releaseCapture } from './monitoring';
@@ -35,6 +40,7 @@ export const alertsFeature: Feature = {
     registerSnoozeActions(api);
     registerDeliveryChecks(api);
     registerPhoneTest(api);
+    registerCustomSounds(api);
   },
 
   /** Monitoring resumes here, so it does not depend on the database. */
@@ -42,6 +48,7 @@ export const alertsFeature: Feature = {
     // Queues the creation of the channels ahead of the first notification.
     dispatch(checkDelivery());
     const settings = await readSettings(keyValueStore, STORED_ALERT_SETTINGS);
+    await dispatch(loadCustomSounds());
     dispatch(alertSettingsLoaded(settings));
     await dispatch(restorePendingAlerts());
   },
@@ -49,6 +56,7 @@ export const alertsFeature: Feature = {
   loadRecords: loadDetections(),
 
   async shutDown(dispatch) {
+    dispatch(enrollmentClosed());
     dispatch(disableAlerts());
     await dispatch(releaseCapture());
   },

@@ -220,6 +220,14 @@ describe('stopping', () => {
     expect(app.audioCapture.isCapturing).toBe(false);
   });
 
+  it('stops on the Stop action of the Android service', async () => {
+    const app = await launchWithBoostOn();
+
+    app.notifier.pressStopAction();
+
+    await expectBoostOff(app);
+  });
+
   it('continues in the background', async () => {
     const app = await launchWithBoostOn();
 

@@ -47,6 +47,7 @@ export const boostFeature: Feature = {
     const { dispatch, startListening } = api;
     connectEngine(api);
     registerBoostNotices(api);
+    api.context.notifier.on('stopRequested', () => dispatch(stopBoost()));
     persistSettings(
       api,
       STORED_BOOST_SETTINGS.key,

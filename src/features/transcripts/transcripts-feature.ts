@@ -5,6 +5,7 @@ import {
   writeFailureChanged,
 } from '../../store/app-slice';
 import type { Feature } from '../../store/types';
+import { registerSoundTagRenaming } from './sound-tag-renaming';
 import { storageShutDown } from './storage/pending-writes-slice';
 import {
   maintainStorage,
@@ -28,7 +29,11 @@ function hasStoredFieldChanged(
 
 /** Writes every change to a transcript as it happens. */
 export const transcriptsFeature: Feature = {
-  registerListeners({ dispatch, startListening, context: { diagnostics } }) {
+  registerListeners(api) {
+    const { dispatch, startListening } = api;
+    const { diagnostics } = api.context;
+    registerSoundTagRenaming(api);
+
     startListening({
       predicate: (action, state, previousState) =>
         state.transcripts !== previousState.transcripts &&

@@ -2,6 +2,7 @@ import { alerts } from './alerts';
 import { boost } from './boost';
 import { calibration } from './calibration';
 import { common } from './common';
+import { customSounds } from './custom-sounds';
 import { diagnostics } from './diagnostics';
 import { history } from './history';
 import { keywords } from './keywords';
@@ -19,6 +20,7 @@ export const en = {
   boost,
   calibration,
   common,
+  customSounds,
   diagnostics,
   history,
   keywords,

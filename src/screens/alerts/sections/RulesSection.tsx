@@ -7,6 +7,7 @@ import {
   type SoundGroup,
 } from '../../../features/alerts/sound-catalog';
 import { useAppSelector } from '../../../store/hooks';
+import { MySoundsSection } from '../../custom-sounds/MySoundsSection';
 import { SoundRow } from '../components/SoundRow';
 
 function GroupSection({
@@ -31,6 +32,7 @@ export function RulesSection(): ReactElement {
   return (
     <>
       <GroupSection group="emergency" />
+      <MySoundsSection />
       <GroupSection group="home" />
       <GroupSection group="other" />
     </>
