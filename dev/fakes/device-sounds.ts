@@ -77,7 +77,7 @@ export function createDeviceScene(
   return samples;
 }
 
-/** A quiet room in which a voice with a gliding pitch speaks for 2 s, after 1 s. */
+/** A quiet room in which a voice speaks eight syllables of falling pitch, after 1 s. */
 export function createVoiceScene(): Int16Array {
   const { sin, PI } = Math;
   const samples = createDeviceScene([0, 0, 0, 0, 0]);
@@ -86,11 +86,13 @@ export function createVoiceScene(): Int16Array {
   let phase = 0;
   for (let index = 0; index < 2 * SAMPLE_RATE_HZ; index++) {
     const seconds = index / SAMPLE_RATE_HZ;
-    const pitchHz = 210 - 35 * seconds + 12 * sin(2 * PI * 1.3 * seconds);
+    const syllableFraction = (4 * seconds) % 1;
+    const pitchHz = 230 - 35 * seconds - 40 * syllableFraction;
+    const envelope = sin(PI * syllableFraction);
     phase += (2 * PI * pitchHz) / SAMPLE_RATE_HZ;
     for (let harmonic = 1; harmonic <= 8; harmonic++) {
       samples[onsetIndex + index] +=
-        (amplitude * sin(harmonic * phase)) / harmonic;
+        (amplitude * envelope * sin(harmonic * phase)) / harmonic;
     }
   }
   return samples;

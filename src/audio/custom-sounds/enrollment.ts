@@ -11,7 +11,8 @@ import { FrameHistory, TemplateScorer } from './template-scorer';
 
 export const REQUIRED_RECORDING_COUNT = 3;
 
-const MIN_PEAK_LEVEL_DB = -65;
+/** About 52 dB SPL at a phone's raw microphone. */
+const MIN_PEAK_LEVEL_DB = -60;
 /** From here a recording is not speech, even without a second one to confirm it. */
 const CLEAR_TONALITY = 1.16;
 /** The most tonal of several matching recordings must reach it: a repeated phrase also matches. */

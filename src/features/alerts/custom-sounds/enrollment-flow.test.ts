@@ -133,6 +133,7 @@ describe('faults', () => {
     const app = await launchRecording();
     await playDevice(app, 2);
     app.audioCapture.interruptCapture();
+    await app.settlePromises();
     expect(getStep(app)).toEqual({ name: 'stopped', cause: 'interrupted' });
 
     app.audioCapture.endInterruption();
