@@ -93,13 +93,12 @@ export class TaskTranscriber {
         this.earlier.at(-1)?.words.at(-1)?.arrivalSampleIndex ??
         this.firstSampleIndex,
       captureEndIndex,
+      isLate:
+        kind !== 'partial' &&
+        previousState === 'paused' &&
+        previousWords.length > 0,
     });
     const isChanged = joinWords(previousWords) !== joinWords(words);
-    if (kind !== 'partial' && previousState === 'paused') {
-      // A late result completes the text that was committed at the pause.
-      const lastFinalId = previousWords.at(-1)?.finalId;
-      words.forEach(word => (word.finalId ??= lastFinalId));
-    }
     this.current.words = words;
     this.emitRevisions(previousWords, words);
 

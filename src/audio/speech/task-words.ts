@@ -1,7 +1,7 @@
 import type { RecognizedWord } from './speech-recognizer';
 import type { SampleRange } from './voice-activity';
 import { alignKeys, getKeys, type Token } from './word-alignment';
-import { spreadArrivals } from './word-timing';
+import { spreadArrivals, TYPICAL_WORD_SAMPLE_COUNT } from './word-timing';
 
 export interface TaskWord extends RecognizedWord, Token {
   /** The final that holds the word. Undefined while it is part of the partial. */
@@ -13,6 +13,8 @@ interface RevisionContext {
   /** The arrival of the word before `previousWords`, or the task's first sample. */
   previousArrivalIndex: number;
   captureEndIndex: number;
+  /** A late result completes earlier speech, so its added words did not arrive now. */
+  isLate: boolean;
 }
 
 let nextWordId = 1;
@@ -20,12 +22,12 @@ let nextWordId = 1;
 /**
  * The words of `tokens`. One that equals or replaces a previous word keeps its
  * identifier, arrival and final. An inserted one takes those of the next word,
- * and an appended one arrives now.
+ * and an appended one arrives now, unless `isLate`.
  */
 export function reviseWords(
   previousWords: TaskWord[],
   tokens: Token[],
-  { ranges, previousArrivalIndex, captureEndIndex }: RevisionContext,
+  { ranges, previousArrivalIndex, captureEndIndex, isLate }: RevisionContext,
 ): TaskWord[] {
   const { sourceIndexes } = alignKeys(getKeys(previousWords), getKeys(tokens));
   const words: TaskWord[] = [];
@@ -49,12 +51,17 @@ export function reviseWords(
       words.push({ ...source, ...tokens[index], range });
     }
   });
+  const appendedCount = tokens.length - words.length;
+  const startIndex = words.at(-1)?.arrivalSampleIndex ?? previousArrivalIndex;
+  const endIndex = isLate
+    ? Math.min(
+        captureEndIndex,
+        startIndex + appendedCount * TYPICAL_WORD_SAMPLE_COUNT,
+      )
+    : captureEndIndex;
   addNewWords(
-    spreadArrivals(
-      tokens.length - words.length,
-      words.at(-1)?.arrivalSampleIndex ?? previousArrivalIndex,
-      captureEndIndex,
-    ),
+    spreadArrivals(appendedCount, startIndex, endIndex),
+    isLate ? previousWords.at(-1)?.finalId : undefined,
   );
   return words;
 }

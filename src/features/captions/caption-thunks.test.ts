@@ -4,7 +4,7 @@ import {
 } from '../../../test/helpers/caption-harness';
 import { deleteSavedSession } from '../transcripts/history/history-thunks';
 import { chooseLanguage } from './languages/language-thunks';
-import { startCaptions, stopCaptions } from './caption-thunks';
+import { pauseCaptions, startCaptions, stopCaptions } from './caption-thunks';
 
 describe('starting', () => {
   it('starts one session for a double tap', async () => {
@@ -197,6 +197,33 @@ describe('interruptions', () => {
     });
   });
 
+  it('stops asking the user to end a call that has ended', async () => {
+    const app = await startCaptioning();
+    app.audioCapture.interruptCapture();
+    await app.settlePromises();
+    await app.store.dispatch(startCaptions());
+    expect(app.getCaptions().problem).toBe('microphoneUnavailable');
+
+    app.audioCapture.endInterruption();
+    await app.settlePromises();
+
+    expect(app.getCaptions()).toMatchObject({
+      status: 'paused',
+      problem: null,
+    });
+  });
+
+  it('does not blame a call for a microphone that has failed', async () => {
+    const app = await startCaptioning();
+    app.audioCapture.failCapture();
+    app.audioCapture.shouldFailToStart = true;
+    await app.settlePromises();
+
+    await app.store.dispatch(startCaptions());
+
+    expect(app.getCaptions().problem).toBe('microphoneFailed');
+  });
+
   it('does not pause for a loss that a queued start has repaired', async () => {
     const app = await interruptCaptions();
     app.microphone.on('statusChanged', status => {
@@ -253,3 +280,30 @@ it('switches the running recognizer to a newly chosen language', async () => {
 
   expect(app.speechRecognizer.activeRequest?.language).toBe('es-ES');
 });
+
+it.each([
+  ['Pause', [], pauseCaptions, 'paused'],
+  ['Resume', [pauseCaptions], startCaptions, 'listening'],
+  ['Stop', [], stopCaptions, 'idle'],
+])(
+  'changes the status once for a double tap on %s',
+  async (_name, earlierThunks, createThunk, expectedStatus) => {
+    const app = await startCaptioning();
+    await app.speakText('Hello');
+    for (const createEarlierThunk of earlierThunks) {
+      await app.store.dispatch(createEarlierThunk());
+    }
+    const statuses = [app.getCaptions().status];
+    app.store.subscribe(() => statuses.push(app.getCaptions().status));
+
+    await Promise.all([
+      app.store.dispatch(createThunk()),
+      app.store.dispatch(createThunk()),
+    ]);
+
+    const changes = statuses.filter(
+      (status, index) => status !== statuses[index - 1],
+    );
+    expect(changes.slice(2)).toEqual([expectedStatus]);
+  },
+);

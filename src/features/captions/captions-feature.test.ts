@@ -13,6 +13,7 @@ import {
   selectVisibleEntries,
 } from './caption-selectors';
 import { stopCaptions } from './caption-thunks';
+import { clearUndone } from './captions-slice';
 import { addTypedReply, clearScreen } from './live-entries';
 
 describe('speaker labels', () => {
@@ -99,13 +100,34 @@ it('hides cleared segments without deleting them', async () => {
   expect((await readStoredSessions(app))[0].texts).toEqual(['first', 'second']);
 });
 
+it('undoes Clear after a double tap', async () => {
+  const app = await startCaptioning();
+  await app.speakText('first');
+  app.store.dispatch(clearScreen());
+  app.store.dispatch(clearScreen());
+
+  app.store.dispatch(clearUndone());
+
+  expect(selectVisibleEntries(app.store.getState())).toHaveLength(1);
+});
+
+it("stops at the Stop action of the service's notification", async () => {
+  const app = await startCaptioning();
+
+  app.notifier.pressStopAction();
+  await app.settlePromises();
+
+  expect(app.getCaptions().status).toBe('idle');
+});
+
 it('does not add a reply to a session that has stopped', async () => {
   const app = await startCaptioning();
   await app.speakText('Hello');
   await app.store.dispatch(stopCaptions());
 
-  app.store.dispatch(addTypedReply('Goodbye'));
+  const isAdded = app.store.dispatch(addTypedReply('Goodbye'));
 
+  expect(isAdded).toBe(false);
   expect((await readStoredSessions(app))[0].texts).toEqual(['Hello']);
 });
 

@@ -133,8 +133,10 @@ const captionsSlice = createSlice({
       },
     ),
     recognitionStarted: acceptIn<void>(['starting'], state => {
-      state.status = 'listening';
-      state.pauseReason = null;
+      if (state.isSessionOpen) {
+        state.status = 'listening';
+        state.pauseReason = null;
+      }
     }),
     recognizerRestarted: acceptIn<void>(['listening'], state => {
       state.canRestartRecognizer = false;

@@ -1,40 +1,13 @@
-import { FakePlatformRecognizer } from '../../../dev/fakes/fake-platform-recognizer';
-import {
-  readStoredSessions,
-  startCaptioning,
-} from '../../../test/helpers/caption-harness';
-import { createSpeechRecognizer } from '../../audio/speech/create-speech-recognizer';
-import type { PlatformName } from '../../services/device';
-import { stopCaptions } from './caption-thunks';
+import { readStoredSessions } from '../../../test/helpers/caption-harness';
+import { startOnPlatform } from '../../../test/helpers/platform-caption-harness';
+import { startCaptions } from './caption-thunks';
+import { chooseLanguage } from './languages/language-thunks';
 
-/** The store on the real recognizer wrapper; only the platform's raw events are scripted. */
-async function startOnPlatform(platform: PlatformName) {
-  const platformRecognizer = new FakePlatformRecognizer();
-  const app = await startCaptioning({
-    beforeLaunch(services) {
-      Object.assign(services, {
-        speechRecognizer: createSpeechRecognizer({
-          ...services,
-          platformRecognizer,
-          platform,
-        }),
-      });
-    },
-  });
-
-  async function speakPartial(text: string) {
-    app.audioCapture.setInput('speech');
-    await app.clock.advanceMsAsync(800);
-    app.audioCapture.setInput('quietRoom');
-    platformRecognizer.emitPartial(text);
-  }
-
-  async function tapStop() {
-    app.store.dispatch(stopCaptions());
-    await app.clock.advanceMsAsync(4_000);
-  }
-
-  return { app, platformRecognizer, speakPartial, tapStop };
+async function readSavedTexts(app) {
+  await app.stopAndReadCaptions();
+  const [{ status, texts }] = await readStoredSessions(app);
+  expect(status).toBe('saved');
+  return texts;
 }
 
 it.each([
@@ -43,21 +16,102 @@ it.each([
 ])(
   'saves both iOS utterances once when the text is %s',
   async (_name, secondPartial) => {
-    const { app, speakPartial, tapStop } = await startOnPlatform('ios');
+    const app = await startOnPlatform('ios');
 
-    await speakPartial('take two tablets');
+    await app.speakPartial('take two tablets');
     await app.clock.advanceMsAsync(2_000);
-    await speakPartial(secondPartial);
-    await tapStop();
+    await app.speakPartial(secondPartial);
 
-    expect(await readStoredSessions(app)).toEqual([
-      { status: 'saved', texts: ['take two tablets', 'after dinner'] },
+    expect(await readSavedTexts(app)).toEqual([
+      'take two tablets',
+      'after dinner',
     ]);
   },
 );
 
+describe.each([
+  ['ios', 1_500],
+  ['android', 2_300],
+] as const)('on %s, after %d ms of silence', (platform, silenceMs) => {
+  async function reviseLate(partial: string, result: string) {
+    const app = await startOnPlatform(platform);
+    await app.speakWords(partial);
+    await app.clock.advanceMsAsync(400 + silenceMs);
+    app.platformRecognizer.emitUtterance(result);
+    return app;
+  }
+
+  const REVISIONS = [
+    ['Take 15 milligrams', 'Take 50 milligrams'],
+    ['You can drive', "You can't drive"],
+    ['can', "can't"],
+    ['It is safe', 'It is not safe'],
+    ['100', '150 euros'],
+    ['It costs 100', 'It costs 150 euros'],
+  ];
+
+  it.each(REVISIONS)('shows "%s" as "%s"', async (partial, result) => {
+    const app = await reviseLate(partial, result);
+
+    expect(app.getSegments()).toMatchObject([{ text: result }]);
+  });
+
+  it.each(REVISIONS)('saves "%s" as "%s"', async (partial, result) => {
+    const app = await reviseLate(partial, result);
+
+    expect(await readSavedTexts(app)).toEqual([result]);
+  });
+});
+
+it('saves a sentence that starts like the one-word utterance before it on iOS', async () => {
+  const app = await startOnPlatform('ios');
+  await app.speakPartial('No');
+  app.platformRecognizer.emitUtterance('No');
+
+  await app.speakPartial('No I');
+  await app.speakPartial('No I cannot come');
+
+  expect(await readSavedTexts(app)).toEqual(['No', 'No I cannot come']);
+});
+
+it('saves a word that is repeated without a result in between on Android', async () => {
+  const app = await startOnPlatform('android');
+
+  await app.speakPartial('No');
+  await app.clock.advanceMsAsync(2_300);
+  await app.speakPartial('No');
+
+  expect(await readSavedTexts(app)).toEqual(['No', 'No']);
+});
+
+it('skips no audio at a language change that the platform does not answer', async () => {
+  const app = await startOnPlatform('android');
+  await app.playVoice(1_000);
+  const changeIndex = app.microphone.getEndSampleIndex();
+
+  app.store.dispatch(chooseLanguage('es-ES'));
+  await app.playVoice(2_000);
+
+  const task = app.platformRecognizer.getCurrentTask();
+  expect(task.language).toBe('es-ES');
+  expect(task.fromSampleIndex).toBeLessThanOrEqual(changeIndex);
+});
+
+it('keeps listening, and says so, when speech produces no words', async () => {
+  const app = await startOnPlatform('android');
+  await app.speakPartial('Hello');
+
+  await app.playVoice(30_000);
+
+  expect(app.getCaptions()).toMatchObject({
+    status: 'listening',
+    speechProblem: 'noWords',
+  });
+});
+
 it('records through five Android silence timeouts', async () => {
-  const { app, platformRecognizer } = await startOnPlatform('android');
+  const app = await startOnPlatform('android');
+  const { platformRecognizer } = app;
 
   platformRecognizer.emitFinal('hello');
   for (let count = 0; count < 5; count += 1) {
@@ -73,28 +127,36 @@ it('records through five Android silence timeouts', async () => {
 });
 
 it('becomes idle, without a retry, when the language is reported as not downloaded', async () => {
-  const { app, platformRecognizer } = await startOnPlatform('android');
+  const app = await startOnPlatform('android');
 
-  platformRecognizer.emitError({ domain: 'android', code: 13 });
+  app.platformRecognizer.emitError({ domain: 'android', code: 13 });
   await app.clock.advanceMsAsync(4_000);
 
   expect(app.getCaptions()).toMatchObject({
     status: 'idle',
     problem: 'languageUnavailable',
   });
-  expect(platformRecognizer.startedTasks).toHaveLength(1);
+  expect(app.platformRecognizer.startedTasks).toHaveLength(1);
 });
 
 it.each(['ios', 'android'] as const)(
   'saves the text on %s when Stop precedes the final result',
   async platform => {
-    const { app, speakPartial, tapStop } = await startOnPlatform(platform);
+    const app = await startOnPlatform(platform);
 
-    await speakPartial('Hello there');
-    await tapStop();
+    await app.speakPartial('Hello there');
 
-    expect(await readStoredSessions(app)).toEqual([
-      { status: 'saved', texts: ['Hello there'] },
-    ]);
+    expect(await readSavedTexts(app)).toEqual(['Hello there']);
   },
 );
+
+it('queries no language list at Start once the language is known', async () => {
+  const app = await startOnPlatform('android');
+  await app.stopAndReadCaptions();
+  const getLanguages = jest.spyOn(app.platformRecognizer, 'getLanguages');
+
+  await app.store.dispatch(startCaptions());
+
+  expect(app.getCaptions().status).toBe('listening');
+  expect(getLanguages).not.toHaveBeenCalled();
+});

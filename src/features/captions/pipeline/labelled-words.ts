@@ -7,17 +7,18 @@ export interface LabelledWord extends RecognizedWord {
   segmentId?: string;
 }
 
-/** Carries the voice and segment of each word over to its revision. An inserted word joins its neighbor's segment. */
+/** Carries the voice and segment of each word over to its revision. A word that is added to a final joins its neighbor. */
 export function inheritLabels(
   words: RecognizedWord[],
   previousWords: LabelledWord[],
 ): LabelledWord[] {
   const previousById = new Map(previousWords.map(word => [word.id, word]));
-  let segmentId = previousWords.at(0)?.segmentId;
+  let neighbor = previousWords.at(0);
   return words.map(({ id, text, arrivalSampleIndex, range }) => {
-    const previous = previousById.get(id);
-    const voiceId = previous?.voiceId ?? null;
-    segmentId = previous?.segmentId ?? segmentId;
+    neighbor = previousById.get(id) ?? neighbor;
+    const isInFinal = neighbor?.segmentId !== undefined;
+    const { voiceId = null, segmentId } =
+      (isInFinal ? neighbor : previousById.get(id)) ?? {};
     return { id, text, arrivalSampleIndex, range, voiceId, segmentId };
   });
 }
