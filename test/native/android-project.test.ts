@@ -47,8 +47,8 @@ function listReleasePermissions() {
     .sort();
 }
 
-describe('the Android release', () => {
-  it('has only the permissions that the app uses, and no INTERNET', () => {
+describe('the Android release configuration', () => {
+  it('declares only the permissions that the app uses, and not INTERNET', () => {
     expect(listReleasePermissions()).toEqual([
       'ACCESS_NOTIFICATION_POLICY',
       'FOREGROUND_SERVICE',
@@ -62,7 +62,7 @@ describe('the Android release', () => {
     ]);
   });
 
-  it('is never signed with the debug key', () => {
+  it('names the release signing config, and not the debug one', () => {
     const [, releaseBlock] = readText('android/app/build.gradle')
       .split('buildTypes')[1]
       .split('release {');
@@ -71,14 +71,14 @@ describe('the Android release', () => {
     expect(releaseBlock).not.toContain('signingConfigs.debug');
   });
 
-  it('aligns the audio library to 16 KB pages', () => {
+  it('passes the CMake flag for 16 KB pages', () => {
     expect(readText('modules/audio-engine/android/build.gradle')).toContain(
       '-DANDROID_SUPPORT_FLEXIBLE_PAGE_SIZES=ON',
     );
   });
 });
 
-describe('Android backups', () => {
+describe('the Android backup rules', () => {
   it('are turned off in the manifest', () => {
     expect(readAndroidXml(APP_MANIFEST).manifest.application).toMatchObject({
       allowBackup: 'false',
@@ -110,7 +110,7 @@ describe('Android backups', () => {
   );
 });
 
-describe('the Android capture service', () => {
+describe('the declaration of the Android capture service', () => {
   const { service } = readAndroidXml(ENGINE_MANIFEST).manifest.application;
 
   it('is a private microphone service', () => {
@@ -120,11 +120,11 @@ describe('the Android capture service', () => {
     });
   });
 
-  it('survives a swipe from the recent apps', () => {
+  it('sets stopWithTask to false', () => {
     expect(service.stopWithTask).toBe('false');
   });
 
-  it('starts the headless task that JavaScript registers', () => {
+  it('uses the same headless task key in Kotlin and TypeScript', () => {
     const [, taskKey] = readText(
       'modules/audio-engine/android/src/main/java/app/saylight/engine/BackgroundExecution.kt',
     ).match(/HEADLESS_TASK_KEY = "(\w+)"/);
@@ -135,14 +135,39 @@ describe('the Android capture service', () => {
   });
 });
 
-describe('the Android keyboard', () => {
-  it('does not pan the window', () => {
+describe('the Android manifests', () => {
+  const activities = [APP_MANIFEST, ENGINE_MANIFEST].flatMap(
+    manifestPath => readAndroidXml(manifestPath).manifest.application.activity,
+  );
+  const lockScreenActivities = activities.filter(
+    ({ showWhenLocked }) => showWhenLocked === 'true',
+  );
+
+  it('set showWhenLocked only on AlarmActivity, which is private and in its own task', () => {
+    expect(lockScreenActivities).toMatchObject([
+      {
+        name: 'app.saylight.engine.AlarmActivity',
+        exported: 'false',
+        taskAffinity: '',
+      },
+    ]);
+  });
+
+  it('declare the activity that create-notifier.ts names for full-screen intents', () => {
+    expect(readText('src/native/create-notifier.ts')).toContain(
+      `'${lockScreenActivities[0].name}'`,
+    );
+  });
+});
+
+describe('the Android keyboard configuration', () => {
+  it('sets windowSoftInputMode to adjustResize', () => {
     expect(
       readAndroidXml(APP_MANIFEST).manifest.application.activity,
     ).toMatchObject({ windowSoftInputMode: 'adjustResize' });
   });
 
-  it('gets no native padding in addition to KeyboardAvoidingView', () => {
+  it('has no WindowInsets reference in the app’s Kotlin source', () => {
     const kotlinPaths = listFiles('android/app/src', /\.kt$/);
 
     expect(kotlinPaths).not.toHaveLength(0);
@@ -150,9 +175,9 @@ describe('the Android keyboard', () => {
   });
 });
 
-describe('the Android recognizer', () => {
+describe('the Kotlin source', () => {
   // Destroying one recognizer disconnects every other one.
-  it('is created only by RecognizerConnection', () => {
+  it('calls createOnDeviceSpeechRecognizer only in RecognizerConnection.kt', () => {
     const kotlinPaths = listFiles('modules/audio-engine/android/src', /\.kt$/);
 
     expect(
@@ -171,11 +196,11 @@ describe('the Android project', () => {
     ).toContainEqual({ action: { name } });
   });
 
-  it('requires Android 13', () => {
+  it('sets minSdkVersion to 33', () => {
     expect(readText('android/build.gradle')).toContain('minSdkVersion = 33');
   });
 
-  it('locks no orientation', () => {
+  it('declares no screenOrientation', () => {
     expect(
       readAndroidXml(APP_MANIFEST).manifest.application.activity,
     ).not.toHaveProperty('screenOrientation');

@@ -34,7 +34,7 @@ describe('Info.plist', () => {
     key.endsWith('UsageDescription'),
   );
 
-  it('describes exactly the protected resources that its code links', () => {
+  it('has exactly the expected usage descriptions', () => {
     expect(usageKeys).toEqual([
       // Never requested, but the torch links the camera API.
       'NSCameraUsageDescription',
@@ -96,7 +96,7 @@ describe('the Xcode project', () => {
     );
   });
 
-  it('bundles the models in a build phase', () => {
+  it('has a build phase that runs bundle-models.sh', () => {
     const { buildPhases } = objects.find(
       object => object.isa === 'PBXNativeTarget',
     );
@@ -120,8 +120,8 @@ describe('the Xcode project', () => {
   });
 });
 
-describe('the iOS app', () => {
-  it('may post time-sensitive notifications', () => {
+describe('the iOS configuration and source', () => {
+  it('has only the time-sensitive entitlement', () => {
     expect(readPlist('ios/Saylight/Saylight.entitlements')).toEqual({
       'com.apple.developer.usernotifications.time-sensitive': true,
     });
@@ -134,26 +134,26 @@ describe('the iOS app', () => {
     });
   });
 
-  it('excludes the directory of its databases from backups', () => {
+  it('sets isExcludedFromBackup on the database directory', () => {
     expect(info.RNNitroSQLite_DatabaseLocation).toBe('ApplicationSupport');
     expect(readText('ios/Saylight/AppDelegate.swift')).toMatch(
       /isExcludedFromBackup = true[^}]*URL\.applicationSupportDirectory/,
     );
   });
 
-  it('allows vibration while it records', () => {
+  it('contains the call that allows haptics during recording', () => {
     expect(readText('modules/audio-engine/ios/SLAudioSession.mm')).toContain(
       'setAllowHapticsAndSystemSoundsDuringRecording:YES',
     );
   });
 
-  it('links a handler for each permission that it requests', () => {
+  it('lists the three permission handlers in the Podfile', () => {
     expect(readText('ios/Podfile')).toContain(
       "setup_permissions(['Microphone', 'Notifications', 'SpeechRecognition'])",
     );
   });
 
-  it('compiles the same C++ directories as Android', () => {
+  it('lists the same C++ directories in the podspec as in CMake', () => {
     const cmakeDirectories = readText(
       'modules/audio-engine/cpp/CMakeLists.txt',
     ).match(/\w+(?=\/\*\.cpp)/g);

@@ -9,11 +9,11 @@ const nativePaths = ['android', 'ios', 'modules/audio-engine']
   .filter(filePath => !/\/cpp\/(tools|tests?)\//.test(filePath));
 
 describe('the TypeScript source', () => {
-  it('is found by this test', () => {
+  it('is listed by the file search of this suite', () => {
     expect(scriptPaths).toContain('src/native/create-device-services.ts');
   });
 
-  it('uses no network API', () => {
+  it('contains no name of a network API', () => {
     expect(
       findFilesContaining(
         scriptPaths,
@@ -22,19 +22,19 @@ describe('the TypeScript source', () => {
     ).toEqual([]);
   });
 
-  it('writes no log', () => {
+  it('contains no logging call', () => {
     expect(findFilesContaining(scriptPaths, /\bconsole\.\w+\(/)).toEqual([]);
   });
 });
 
 describe('the native source', () => {
-  it('is found by this test', () => {
+  it('is listed by the file search of this suite', () => {
     expect(nativePaths).toContain(
       'modules/audio-engine/ios/SLRecognitionTask.mm',
     );
   });
 
-  it('uses no network API', () => {
+  it('contains no name of a network API', () => {
     expect(
       findFilesContaining(
         nativePaths,
@@ -43,7 +43,7 @@ describe('the native source', () => {
     ).toEqual([]);
   });
 
-  it('writes no log', () => {
+  it('contains no logging call', () => {
     expect(
       findFilesContaining(
         nativePaths,
@@ -52,22 +52,22 @@ describe('the native source', () => {
     ).toEqual([]);
   });
 
-  it("never creates Android's default recognizer, which may use a server", () => {
+  it('contains no createSpeechRecognizer call, whose recognizer may use a server', () => {
     expect(
       findFilesContaining(nativePaths, /\bcreateSpeechRecognizer\(/),
     ).toEqual([]);
   });
 });
 
-describe('the iOS recognizer', () => {
+describe('SLRecognitionTask.mm', () => {
   const source = readText('modules/audio-engine/ios/SLRecognitionTask.mm');
 
-  it('requires on-device recognition', () => {
+  it('sets requiresOnDeviceRecognition', () => {
     expect(source).toContain('requiresOnDeviceRecognition = YES');
   });
 
   // iOS ignores that requirement for a language without on-device support.
-  it('is nil for a language without on-device support', () => {
+  it('contains the supportsOnDeviceRecognition check', () => {
     expect(source).toContain(
       'recognizer.supportsOnDeviceRecognition ? recognizer : nil',
     );

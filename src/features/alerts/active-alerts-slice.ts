@@ -33,7 +33,7 @@ const initialState: ActiveAlertsState = {
   isFlashing: false,
 };
 
-export function isSameAlert(first: AlertKey, second: AlertKey): boolean {
+function isSameAlert(first: AlertKey, second: AlertKey): boolean {
   return first.type === second.type && first.isTest === second.isTest;
 }
 
@@ -50,7 +50,12 @@ function addAlarm(state: ActiveAlertsState, alarm: SoundAlert): void {
   } else if (!alarm.isTest) {
     state.alarms[index] = alarm;
   }
-  state.banners = state.banners.filter(banner => !isSameAlert(banner, alarm));
+  // Until it was confirmed, the alarm's sound was announced as beeping.
+  state.banners = state.banners.filter(
+    banner =>
+      !isSameAlert(banner, alarm) &&
+      !isSameAlert(banner, { ...alarm, type: 'timer' }),
+  );
 }
 
 function addBanner(state: ActiveAlertsState, banner: SoundAlert): void {

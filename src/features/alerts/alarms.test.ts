@@ -169,3 +169,12 @@ it('repeats exactly the unacknowledged real alarms after any sequence of events'
 
   await fc.assert(property, { seed: 1, numRuns: 40 });
 });
+
+it('replaces the card of the beeping that preceded it', async () => {
+  const app = await launchWithAlerts();
+  app.emitSound('timer');
+
+  app.emitSound('smoke_detector');
+
+  expect(app.getActiveAlerts().banners).toEqual([]);
+});

@@ -38,21 +38,32 @@ export function formatDetectionTime(
   return `${day}, ${time}`;
 }
 
-export function formatEpisodeDuration(episode: Detection): string {
+function formatEpisodeDuration(episode: Detection): string {
   const count = Math.round(getEpisodeDurationMs(episode) / MINUTE_MS);
   return t('alerts.episode.duration', { count });
 }
 
-/** Such as "11:40 PM – 11:52 PM · 14 times · 90%". */
-export function formatLogEntry(episode: Detection, nowEpochMs: number): string {
-  const { detectedAt, lastDetectedAt, count, confidence } = episode;
+/** Such as "11:40–11:52 PM", with a day period that both times share only once. */
+function formatEpisodeTime(
+  { detectedAt, lastDetectedAt }: Detection,
+  nowEpochMs: number,
+): string {
   const start = formatDetectionTime(detectedAt, nowEpochMs);
   const end = formatDate(Date.parse(lastDetectedAt), 'time');
+  if (end === formatDate(Date.parse(detectedAt), 'time')) {
+    return start;
+  }
+  const startDigits = start.replace(/\s\D+$/, '');
+  const isPeriodShared = end.endsWith(start.slice(startDigits.length));
+  return `${isPeriodShared ? startDigits : start}–${end}`;
+}
+
+/** Such as "11:40–11:52 PM · 14 times · 90%". */
+export function formatLogEntry(episode: Detection, nowEpochMs: number): string {
+  const { count, confidence } = episode;
   const hasCount = count > 1 && !isContinuousEpisode(episode);
   return [
-    end === formatDate(Date.parse(detectedAt), 'time')
-      ? start
-      : `${start}–${end}`,
+    formatEpisodeTime(episode, nowEpochMs),
     ...(hasCount ? [t('alerts.episode.count', { count })] : []),
     formatPercentage(confidence),
   ].join(' · ');

@@ -10,7 +10,7 @@ import { createDetection } from './episodes';
 import { pickSound, type Sound, type SoundId } from './sound';
 import { detectionRenamed } from './sound-events';
 
-/** The log entry that the newest detection of `type` started or extended. */
+/** The log entry that `detection` started or extended. */
 function selectEpisode(state: RootState, detection: Detection): Detection {
   return (
     selectDetections(state).find(({ type }) => type === detection.type) ??

@@ -4,7 +4,7 @@ import { pickSound, type Sound } from './sound';
 
 /** A detection this soon after the previous one of its sound continues that episode. */
 export const MAX_EPISODE_GAP_MS = 180_000;
-/** A sound that never stops is detected once per cooldown of 10 s, give or take a window. */
+/** Twice the cooldown, at which a continuous sound is detected. */
 const MAX_CONTINUOUS_INTERVAL_MS = 20_000;
 const MIN_CONTINUOUS_DURATION_MS = 60_000;
 

@@ -157,3 +157,16 @@ it('never reports listening to zeros after alerts are turned off and on', async 
 
   expect([...statuses]).toEqual(['starting', 'silenced']);
 });
+
+it('warns three times before iOS suspends an app whose capture has failed', async () => {
+  const app = await launchWithAlerts({
+    beforeLaunch: ({ deviceInfo }) => (deviceInfo.platform = 'ios'),
+  });
+  app.appLifecycle.setForeground(false);
+  app.audioCapture.shouldFailToStart = true;
+
+  app.audioCapture.failCapture();
+  await app.clock.advanceMsAsync(15_000);
+
+  expect(app.notifier.history).toHaveLength(3);
+});

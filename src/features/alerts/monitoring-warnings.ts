@@ -14,12 +14,14 @@ import {
 import { startRepeatingTask } from '../../services/repeating-task';
 
 const WARNING_REPEAT_INTERVAL_MS = 30_000;
+/** iOS suspends a background app about 20 s after its capture has failed. */
+const PRE_SUSPENSION_DELAYS_MS = [6_000, 12_000];
 
 /** Repeats a warning until the user acknowledges it or its problem ends. */
 export function registerWarnings(api: FeatureApi): void {
-  const { dispatch, startListening, context } = api;
-  const { clock, notifier } = context;
-  let cancelRepetition: CancelTimeout | undefined;
+  const { dispatch, getState, startListening, context } = api;
+  const { clock, deviceInfo, notifier } = context;
+  let cancellations: CancelTimeout[] = [];
 
   function removeNotification(): void {
     dispatch(cancelNotifications([WARNING_NOTIFICATION_ID]));
@@ -32,17 +34,24 @@ export function registerWarnings(api: FeatureApi): void {
   });
 
   listenForChange(api, selectWarning, problem => {
-    cancelRepetition?.();
+    cancellations.forEach(cancelTimeout => cancelTimeout());
     if (problem === null) {
       removeNotification();
       return;
     }
-    // The first warning has no delay: iOS can suspend the app as soon as its capture is interrupted.
-    cancelRepetition = startRepeatingTask(
-      clock,
-      WARNING_REPEAT_INTERVAL_MS,
-      () => dispatch(notifyUser(createWarningNotification(problem))),
-    );
+    const postWarning = () =>
+      dispatch(notifyUser(createWarningNotification(problem)));
+    const isSuspensionDue =
+      deviceInfo.platform === 'ios' &&
+      problem === 'failed' &&
+      !getState().app.isForeground;
+    cancellations = [
+      // The first warning has no delay: iOS can suspend the app as soon as its capture is interrupted.
+      startRepeatingTask(clock, WARNING_REPEAT_INTERVAL_MS, postWarning),
+      ...(isSuspensionDue ? PRE_SUSPENSION_DELAYS_MS : []).map(delayMs =>
+        clock.setTimeout(postWarning, delayMs),
+      ),
+    ];
   });
 
   notifier.on('acknowledged', notificationId => {

@@ -58,7 +58,11 @@ const phoneTestSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(alertAcknowledged, endAlarm)
+      .addCase(alertAcknowledged, (state, { payload }) => {
+        if (payload.alert.isTest) {
+          endAlarm(state);
+        }
+      })
       .addCase(monitoringStopped, () => initialState),
 });
 

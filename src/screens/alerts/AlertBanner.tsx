@@ -8,7 +8,7 @@ import type { RootState } from '../../store/types';
 import { AlertCard } from './components/AlertCard';
 import { ProblemBanner } from './components/ProblemBanner';
 
-const MIN_LARGE_CARD_WINDOW_HEIGHT_PT = 600;
+const MIN_LARGE_CARD_WINDOW_PT = { width: 350, height: 600 };
 
 export function selectHasAlertBanner(state: RootState): boolean {
   return (
@@ -23,7 +23,7 @@ export function AlertBanner(): ReactElement | null {
   const isCaptioning = useAppSelector(
     state => state.captions.status !== 'idle',
   );
-  const { height, isNarrow } = useViewport();
+  const { width, height, isNarrow } = useViewport();
   const alert = banners.at(0);
   const isAlertUrgent =
     alert !== undefined && (alert.isPersistent || isEmergencyType(alert.type));
@@ -42,7 +42,10 @@ export function AlertBanner(): ReactElement | null {
         alert={alert}
         waitingCount={banners.length - 1}
         isCompact={
-          isCaptioning || isNarrow || height < MIN_LARGE_CARD_WINDOW_HEIGHT_PT
+          isCaptioning ||
+          isNarrow ||
+          width < MIN_LARGE_CARD_WINDOW_PT.width ||
+          height < MIN_LARGE_CARD_WINDOW_PT.height
         }
       />
     </View>

@@ -13,7 +13,7 @@ import { useInterval } from '../../components/use-interval';
 import { useViewport } from '../../components/use-viewport';
 import { readPhoneStatus } from '../../features/alerts/delivery-check';
 import { formatDate } from '../../i18n/format';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useServices } from '../../store/services-context';
 import { PALETTES } from '../../theme/palettes';
 import { ThemeContext, useTheme } from '../../theme/theme-context';
@@ -26,20 +26,24 @@ const REFRESH_INTERVAL_MS = 3_000;
 const CLOCK_WIDTH_RATIO = 0.24;
 const MAX_CLOCK_SIZE_PT = 96;
 /** The part of a formatted time without its day period, such as "2:07" of "2:07 AM". */
-const DIGITS_PATTERN = /\p{Nd}+\D\p{Nd}+/u;
+const DIGITS_PATTERN = /\d+\D\d+/;
 
 function NightClock(): ReactElement {
   const { clock } = useServices();
   const { width } = useViewport();
   const dispatch = useAppDispatch();
+  const isForeground = useAppSelector(state => state.app.isForeground);
   const status = useStatusText();
   const [time, setTime] = useState(() =>
     formatDate(clock.getEpochMs(), 'time'),
   );
-  useInterval(() => {
-    setTime(formatDate(clock.getEpochMs(), 'time'));
-    dispatch(readPhoneStatus());
-  }, REFRESH_INTERVAL_MS);
+  useInterval(
+    () => {
+      setTime(formatDate(clock.getEpochMs(), 'time'));
+      dispatch(readPhoneStatus());
+    },
+    isForeground ? REFRESH_INTERVAL_MS : null,
+  );
 
   return (
     <View className="grow items-center justify-center gap-1 py-4">
@@ -108,6 +112,7 @@ function NightView({ onClose }: { onClose(): void }): ReactElement {
             </View>
           </ScrollRegion>
           <Touchable
+            role="button"
             label={t('alerts.night.close')}
             onPress={onClose}
             className="m-4 items-center justify-center rounded-[32px] border-2 px-4 py-3"

@@ -67,6 +67,7 @@ function PillButton({
 }: PillButtonProps): ReactElement {
   return (
     <Touchable
+      role="button"
       label={label}
       onPress={onPress}
       className={clsx(

@@ -11,7 +11,10 @@ import { Switch } from '../../../components/Switch';
 import { Touchable } from '../../../components/Touchable';
 import { useToday } from '../../../components/use-today';
 import { useViewport } from '../../../components/use-viewport';
-import { selectDetections } from '../../../features/alerts/alert-selectors';
+import {
+  selectDetections,
+  selectMonitoringStatus,
+} from '../../../features/alerts/alert-selectors';
 import { formatDetectionTime } from '../../../features/alerts/alert-texts';
 import { turnOffRequested } from '../../../features/alerts/monitoring-slice';
 import { openPhoneTest } from '../../../features/alerts/phone-test';
@@ -28,6 +31,7 @@ interface CardButtonProps {
 function CardButton({ label, icon, onPress }: CardButtonProps): ReactElement {
   return (
     <Touchable
+      role="button"
       label={label}
       onPress={onPress}
       className="max-w-full grow flex-row items-center justify-center gap-2 px-2"
@@ -40,19 +44,29 @@ function CardButton({ label, icon, onPress }: CardButtonProps): ReactElement {
   );
 }
 
-export function ListeningCard(): ReactElement {
+/** The last sound, unless Saylight cannot listen. */
+function useDescription(): string {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { isNarrow } = useViewport();
   const todayEpochMs = useToday();
-  const [isNightScreenOpen, setIsNightScreenOpen] = useState(false);
+  const status = useAppSelector(selectMonitoringStatus);
   const lastDetection = useAppSelector(state => selectDetections(state).at(0));
-  const description = lastDetection
+  if (status !== 'listening' && status !== 'starting') {
+    return t(`alerts.status.${status}`);
+  }
+  return lastDetection
     ? t('alerts.master.lastSound', {
         sound: getSoundLabel(lastDetection),
         time: formatDetectionTime(lastDetection.lastDetectedAt, todayEpochMs),
       })
     : t('alerts.master.description');
+}
+
+export function ListeningCard(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { isNarrow } = useViewport();
+  const description = useDescription();
+  const [isNightScreenOpen, setIsNightScreenOpen] = useState(false);
 
   return (
     <View className="overflow-hidden rounded-[20px] bg-primary">
@@ -69,9 +83,9 @@ export function ListeningCard(): ReactElement {
           <FittedText variant="heading" color="onPrimary">
             {t('alerts.master.label')}
           </FittedText>
-          <FittedText variant="secondary" color="onPrimary">
+          <AppText variant="status" weight="regular" color="onPrimary">
             {description}
-          </FittedText>
+          </AppText>
         </View>
         <Switch isOn variant="onPrimary" />
       </Touchable>

@@ -8,6 +8,7 @@ import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog';
 import { RowContent } from '../../../components/RowContent';
 import { Switch } from '../../../components/Switch';
 import { Touchable } from '../../../components/Touchable';
+import { useViewport } from '../../../components/use-viewport';
 import { selectSnoozeEndEpochMs } from '../../../features/alerts/active-alert-selectors';
 import {
   selectMonitoringMode,
@@ -21,8 +22,11 @@ import { getSoundLabel } from '../../../features/alerts/sound-labels';
 import { isAlarmType } from '../../../features/alerts/sound-rules';
 import { formatDate } from '../../../i18n/format';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useTheme } from '../../../theme/theme-context';
 import { SoundOptions } from './SoundOptions';
 
+/** Per unit of text scale. In a narrower window, the icon tile would break a long name. */
+const MIN_ICON_WINDOW_WIDTH_PT = 350;
 const OUTPUTS = ['vibrate', 'flash', 'repeat'] as const;
 
 /** What happens when the sound is heard now. */
@@ -64,6 +68,8 @@ export function SoundRow({
   const status = useRuleStatus(type, isListening);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
+  const hasIcon =
+    useViewport().width / useTheme().textScale >= MIN_ICON_WINDOW_WIDTH_PT;
   const name = getSoundLabel(sound);
   const setEnabled = (enabled: boolean) =>
     dispatch(ruleChanged({ type, changes: { enabled } }));
@@ -72,6 +78,7 @@ export function SoundRow({
     <View>
       <View className="flex-row">
         <Touchable
+          role="button"
           label={t('alerts.rule.optionLabel', { sound: name, option: status })}
           actionKey={type}
           aria-expanded={isExpanded}
@@ -81,7 +88,7 @@ export function SoundRow({
           <RowContent
             label={name}
             description={status}
-            icon={getSoundIcon(sound)}
+            icon={hasIcon ? getSoundIcon(sound) : undefined}
             accent={
               isEnabled && isListening ? getSoundDefinition(type).color : 'gray'
             }
