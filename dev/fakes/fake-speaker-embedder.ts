@@ -18,6 +18,7 @@ export const USER_VOICE = 0;
 const PAUSE_BLOCK_COUNT = 10;
 /** A clearer voice than the model's, so that scripted labels are certain. */
 const BLOCK_NORM = 2;
+const SNR_DB = 30;
 
 const voicesByAudio = new WeakMap<Float32Array, number>();
 
@@ -49,6 +50,7 @@ export function createVoiceBlocks(
     blockIndex: startIndex + index,
     voiceVector,
     embedding,
+    snrDb: SNR_DB,
   }));
 }
 

@@ -36,7 +36,7 @@ async function embedRecording(
   if (blocks.length === 0) {
     return [];
   }
-  const { thresholdDbfs } = computeVoiceThreshold(
+  const threshold = computeVoiceThreshold(
     blocks.map(({ levelDbfs }) => levelDbfs),
   );
   const excessCount = Math.max(0, blocks.length - WINDOW_BLOCK_COUNT);
@@ -47,7 +47,7 @@ async function embedRecording(
       WINDOW_BLOCK_COUNT +
       Math.round((hopIndex * excessCount) / Math.max(1, hopCount));
     voiceBlocks.push(
-      ...(await embedWindow(runner, blocks.slice(0, endIndex), thresholdDbfs)),
+      ...(await embedWindow(runner, blocks.slice(0, endIndex), threshold)),
     );
   }
   return voiceBlocks;

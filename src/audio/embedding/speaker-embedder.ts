@@ -1,6 +1,6 @@
 import type { AudioChunk } from '../microphone/microphone';
 
-/** With the offset of `computeSimilarity`, a voice vector is a 64-value embedding. */
+/** Assignment appends an offset, and compares vectors of 64 values. */
 export const VOICE_VECTOR_LENGTH = 63;
 export const EMBEDDING_LENGTH = 192;
 /** Version 1.0 stored the voice profile only in its own projection. */
@@ -14,6 +14,8 @@ export interface VoiceBlock {
   voiceVector: Float32Array;
   /** In the pretrained model's own space, so it stays valid when the projection is retrained. */
   embedding: Float32Array;
+  /** Of the surrounding speech's peaks over the noise floor. */
+  snrDb: number;
 }
 
 /** Receives one window's blocks, oldest first, and the index at which the analyzed audio ends. */

@@ -6,6 +6,7 @@ import {
   type VoiceBlock,
 } from './speaker-embedder';
 import { computeDotProduct } from './vector-math';
+import type { VoiceThreshold } from './voice-threshold';
 
 export const WINDOW_BLOCK_COUNT = 15;
 /** Audio before a window's first block, which the model's first layer consumes. */
@@ -37,7 +38,7 @@ function createWindow(blocks: AudioBlock[]): Float32Array {
 export async function embedWindow(
   runner: ModelRunner,
   blocks: AudioBlock[],
-  thresholdDbfs: number,
+  { floorDbfs, peakDbfs, thresholdDbfs }: VoiceThreshold,
 ): Promise<VoiceBlock[]> {
   const output = await runner.runModel(createWindow(blocks));
   const rowLength = VOICE_VECTOR_LENGTH + EMBEDDING_LENGTH;
@@ -62,6 +63,8 @@ export async function embedWindow(
       offset + VOICE_VECTOR_LENGTH,
       offset + rowLength,
     );
-    return [{ blockIndex, voiceVector, embedding }];
+    return [
+      { blockIndex, voiceVector, embedding, snrDb: peakDbfs - floorDbfs },
+    ];
   });
 }

@@ -9,7 +9,7 @@ import {
   WINDOW_BLOCK_COUNT,
   type AudioBlock,
 } from './speaker-model';
-import { computeVoiceThreshold } from './voice-threshold';
+import { computeVoiceThreshold, type VoiceThreshold } from './voice-threshold';
 
 /** Every block is in at least two windows. */
 const MIN_HOP_BLOCK_COUNT = 7;
@@ -71,16 +71,16 @@ export class WindowedStream implements EmbeddingStream {
     if (this.inference !== null || this.newBlockCount === 0) {
       return;
     }
-    const { floorDbfs, thresholdDbfs } = computeVoiceThreshold(this.levelsDbfs);
+    const threshold = computeVoiceThreshold(this.levelsDbfs);
     const hasNewVoice = this.blocks
       .slice(-this.newBlockCount)
-      .some(({ levelDbfs }) => levelDbfs > thresholdDbfs);
+      .some(({ levelDbfs }) => levelDbfs > threshold.thresholdDbfs);
     const hasPeak = this.blocks.some(
-      ({ levelDbfs }) => levelDbfs > floorDbfs + MIN_WINDOW_PEAK_DB,
+      ({ levelDbfs }) => levelDbfs > threshold.floorDbfs + MIN_WINDOW_PEAK_DB,
     );
     this.newBlockCount = 0;
     if (hasNewVoice && hasPeak) {
-      this.inference = this.runInference([...this.blocks], thresholdDbfs);
+      this.inference = this.runInference([...this.blocks], threshold);
     } else {
       this.onBlocks([], getEndBlockIndex(this.blocks));
     }
@@ -88,12 +88,12 @@ export class WindowedStream implements EmbeddingStream {
 
   private async runInference(
     blocks: AudioBlock[],
-    thresholdDbfs: number,
+    threshold: VoiceThreshold,
   ): Promise<void> {
     const { runner, clock, diagnostics } = this.dependencies;
     const startMs = clock.getMonotonicMs();
     try {
-      const voiceBlocks = await embedWindow(runner, blocks, thresholdDbfs);
+      const voiceBlocks = await embedWindow(runner, blocks, threshold);
       const inferenceMs = clock.getMonotonicMs() - startMs;
       diagnostics.recordMeasurement('speakers.inferenceMs', inferenceMs);
       this.adaptHop(inferenceMs);

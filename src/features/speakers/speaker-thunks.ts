@@ -6,6 +6,7 @@ import {
   voiceIdentified,
 } from './people/people-slice';
 import { createSpeakerTimeline } from './timeline/create-speaker-timeline';
+import { createKnownPerson } from './timeline/person-matching';
 import type { SpeakerTimeline } from './timeline/speaker-timeline';
 
 /** Creates the timeline of a new session, and drops the voices of the previous one. */
@@ -15,10 +16,9 @@ export function openSpeakerTimeline(
   return (dispatch, getState, { speakerEmbedder, clock, liveVoices }) => {
     const { voiceProfile } = getState().calibration;
     const selectKnownPeople = createSelector([selectPeople], people =>
-      people.map(({ id, embedding }) => ({
-        id,
-        voiceVector: speakerEmbedder.projectEmbedding(embedding),
-      })),
+      people.map(({ id, embedding }) =>
+        createKnownPerson(id, speakerEmbedder.projectEmbedding(embedding)),
+      ),
     );
     const timeline = createSpeakerTimeline({
       speakerEmbedder,

@@ -3,11 +3,14 @@ import {
   convertMsToSamples,
 } from '../../../audio/audio-format';
 import type { SpeakerEmbedder } from '../../../audio/embedding/speaker-embedder';
-import { computeMeanVector } from '../../../audio/embedding/vector-math';
+import {
+  computeDotProduct,
+  computeMeanVector,
+} from '../../../audio/embedding/vector-math';
 import { computeVoiceThreshold } from '../../../audio/embedding/voice-threshold';
 import { computeLevelDbfs } from '../../../audio/level';
 import { roundEmbedding } from '../round-embedding';
-import { computeSimilarity } from '../timeline/similarity';
+import { createComparisonVector } from '../timeline/similarity';
 
 /** Recordings per voice profile. */
 export const CALIBRATION_SAMPLE_COUNT = 3;
@@ -76,14 +79,13 @@ export function computeVoiceProfile(
     );
   }
   const vectors = embeddings.map(embedding =>
-    embedder.projectEmbedding(embedding),
+    createComparisonVector(
+      embedder.projectEmbedding(embedding),
+      RECORDING_OFFSET,
+    ),
   );
   const similarities = vectors.flatMap((first, index) =>
-    vectors
-      .slice(index + 1)
-      .map(second =>
-        computeSimilarity(first, RECORDING_OFFSET, second, RECORDING_OFFSET),
-      ),
+    vectors.slice(index + 1).map(second => computeDotProduct(first, second)),
   );
   const meanSimilarity =
     similarities.reduce((sum, similarity) => sum + similarity) /

@@ -81,7 +81,7 @@ export class BlockLabeler {
 
   addBlocks(voiceBlocks: VoiceBlock[]): void {
     const { blocks } = this;
-    for (const { blockIndex, voiceVector, embedding } of voiceBlocks) {
+    for (const { blockIndex, voiceVector, embedding, snrDb } of voiceBlocks) {
       if (blockIndex < this.committedEndIndex) {
         continue;
       }
@@ -96,7 +96,9 @@ export class BlockLabeler {
           blockIndex,
           voiceVector: voiceVector.slice(),
           embedding: embedding.slice(),
+          snrDb,
           windowCount: 1,
+          segmentIndex: null,
           voiceId: null,
         });
       }
@@ -129,14 +131,14 @@ export class BlockLabeler {
       const ageBlockCount = endIndex - getEndIndex(segment);
       const hasEnded =
         segment !== segments.at(-1) || ageBlockCount >= END_PAUSE_BLOCK_COUNT;
-      const assignment = assignSegment(voiceSet, segment, hasEnded);
-      voiceSet = assignment.voiceSet;
-      if (!assignment.isDecided) {
+      const nextVoiceSet = assignSegment(voiceSet, segment, hasEnded);
+      if (nextVoiceSet === null) {
         this.labelledEndIndex = segment[0].blockIndex;
+        break;
       }
+      voiceSet = nextVoiceSet;
       if (ageBlockCount >= COMMIT_DELAY_BLOCK_COUNT) {
-        this.committedVoiceSet = voiceSet;
-        this.committedEndIndex = getEndIndex(segment);
+        this.commitSegment(segment, voiceSet);
       }
     }
 
@@ -175,5 +177,13 @@ export class BlockLabeler {
         this.spokenIndexes.has(blockIndex),
       ),
     );
+  }
+
+  private commitSegment(segment: Segment, voiceSet: VoiceSet): void {
+    this.committedVoiceSet = voiceSet;
+    this.committedEndIndex = getEndIndex(segment);
+    segment.forEach(block => {
+      block.segmentIndex = segment[0].blockIndex;
+    });
   }
 }

@@ -1,25 +1,20 @@
-import { sumVectors } from '../../../audio/embedding/vector-math';
+import type { VoiceBlock } from '../../../audio/embedding/speaker-embedder';
 import type { VoiceId } from './speaker-timeline';
 
 const FULL_PAUSE_BLOCK_COUNT = 4;
 const RUN_PAUSE_BLOCK_COUNT = 10;
 
 /** 100 ms of voiced audio. Its vectors are the means over the model windows that held it. */
-export interface Block {
-  blockIndex: number;
-  voiceVector: Float32Array;
-  embedding: Float32Array;
+export interface Block extends VoiceBlock {
   windowCount: number;
+  /** The first block index of its committed segment. */
+  segmentIndex: number | null;
   /** Null if the block holds no speech, or has no voice yet. */
   voiceId: VoiceId | null;
 }
 
 /** Blocks of one speaker, in order. It is never empty. */
 export type Segment = Block[];
-
-export function sumVoiceVectors(segment: Segment): Float32Array {
-  return sumVectors(segment.map(block => block.voiceVector));
-}
 
 function countGapBlocks(blocks: Block[], index: number): number {
   return index === 0

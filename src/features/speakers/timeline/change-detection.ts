@@ -7,7 +7,7 @@ import { getPauseWeight, type Block, type Segment } from './blocks';
 
 /** Shrinks the score of a short segment, whose mean is mostly noise. */
 const PRIOR_BLOCK_COUNT = 12;
-const CHANGE_COST = 6.5;
+const CHANGE_COST = 4;
 const PAUSE_DISCOUNT = 0.6;
 /** Within continuous sound, only every nth block can begin a segment. The cost is quadratic in their count. */
 const BOUNDARY_STRIDE = 2;

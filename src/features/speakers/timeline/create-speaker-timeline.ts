@@ -22,7 +22,7 @@ const HISTORY_BLOCK_COUNT = 6_000;
 /** Blocks this close to a word's audio count as speech. */
 const WORD_MARGIN_BLOCK_COUNT = 2;
 /** A word waits until the audio is analyzed this far past its middle. */
-const WORD_LOOKAHEAD_BLOCK_COUNT = 1;
+const WORD_LOOKAHEAD_BLOCK_COUNT = 6;
 const FLUSH_TIMEOUT_MS = 5_000;
 
 export interface SpeakerTimelineOptions {

@@ -1,100 +1,121 @@
-import { scaleVector, sumVectors } from '../../../audio/embedding/vector-math';
-import type { Block } from './blocks';
-import { computeSimilarity } from './similarity';
-import { USER_VOICE_ID } from './speaker-timeline';
 import {
-  addToVoice,
-  getOtherVoices,
+  normalizeVector,
+  scaleVector,
+  sumVectors,
+} from '../../../audio/embedding/vector-math';
+import { splitIntoRuns, type Block } from './blocks';
+import { clusterSegments, type Cluster } from './clustering';
+import { summarizeSegment } from './similarity';
+import { USER_VOICE_ID, type VoiceId } from './speaker-timeline';
+import {
+  countFreeSlots,
   labelBlocks,
-  SPEAKER_SIMILARITY_THRESHOLD,
+  matchesProfile,
   type Voice,
   type VoiceSet,
 } from './voice-set';
 
-/** Means over many segments are precise, so they must agree more than a segment and a mean. */
-const MERGE_OFFSET = 0.3;
-const MIN_VOICE_BLOCK_COUNT = 20;
-const ITERATION_COUNT = 3;
+const MIN_SEGMENT_BLOCK_COUNT = 10;
+const MIN_VOICE_BLOCK_COUNT = 25;
+const ITERATION_COUNT = 2;
+/** The weight of a voice's previous mean in its next one, in blocks. */
+const PREVIOUS_MEAN_WEIGHT = 10;
 
-function isRemovable({ corrections }: VoiceSet, { id }: Voice): boolean {
-  return (
-    id !== USER_VOICE_ID &&
-    !corrections.confirmedVoiceIds.includes(id) &&
-    !corrections.joinedVoiceIds.some(ids => ids.length > 1 && ids.includes(id))
-  );
-}
-
-function removeVoice(voiceSet: VoiceSet, { id }: Voice): VoiceSet {
-  const voices = voiceSet.voices.filter(voice => voice.id !== id);
-  return { ...voiceSet, voices };
-}
-
-/** The voice with more speech keeps its identifier, so that the fewest labels change. */
-function mergeSimilarVoices(voiceSet: VoiceSet): VoiceSet {
-  const voices = getOtherVoices(voiceSet);
-  const [pair] = voices
-    .filter(source => isRemovable(voiceSet, source))
-    .flatMap(source =>
-      voices
-        .filter(
-          target =>
-            target !== source &&
-            (target.blockCount >= source.blockCount ||
-              !isRemovable(voiceSet, target)),
-        )
-        .map(target => ({
-          source,
-          target,
-          similarity: computeSimilarity(
-            source.sum,
-            MERGE_OFFSET,
-            target.sum,
-            MERGE_OFFSET,
-          ),
-        })),
-    )
-    .filter(({ similarity }) => similarity >= SPEAKER_SIMILARITY_THRESHOLD)
-    .sort((first, second) => second.similarity - first.similarity);
-  if (pair === undefined) {
-    return voiceSet;
+/** The live voices of a cluster's segments, by descending duration. */
+function rankLiveVoices({ members }: Cluster): VoiceId[] {
+  const blockCounts = new Map<VoiceId, number>();
+  for (const { voiceId, blockCount } of members) {
+    if (voiceId !== null && voiceId !== USER_VOICE_ID) {
+      blockCounts.set(voiceId, (blockCounts.get(voiceId) ?? 0) + blockCount);
+    }
   }
-  const { source, target } = pair;
-  return mergeSimilarVoices(
-    addToVoice(
-      removeVoice(voiceSet, source),
-      target.id,
-      source.sum,
-      source.blockCount,
-    ),
-  );
+  return [...blockCounts]
+    .sort((first, second) => second[1] - first[1])
+    .map(([voiceId]) => voiceId);
 }
 
-function removeBriefVoices(voiceSet: VoiceSet): VoiceSet {
-  const briefVoices = voiceSet.voices.filter(
-    voice =>
-      voice.blockCount < MIN_VOICE_BLOCK_COUNT && isRemovable(voiceSet, voice),
+/** A cluster continues the live voice that it overlaps most, so that speakers keep their numbers. */
+function createVoices(clusters: Cluster[], liveSet: VoiceSet): Voice[] {
+  const usedIds = new Set(liveSet.corrections.confirmedVoiceIds);
+  const newIds = Array.from(
+    { length: countFreeSlots(liveSet) },
+    (_, index) => liveSet.nextVoiceId + index,
   );
-  return briefVoices.length < getOtherVoices(voiceSet).length
-    ? briefVoices.reduce(removeVoice, voiceSet)
-    : voiceSet;
+  return clusters
+    .filter(
+      ({ blockCount, confirmedId }) =>
+        blockCount >= MIN_VOICE_BLOCK_COUNT || confirmedId !== null,
+    )
+    .sort((first, second) => second.blockCount - first.blockCount)
+    .flatMap(cluster => {
+      const id =
+        cluster.confirmedId ??
+        [...rankLiveVoices(cluster), ...newIds].find(
+          candidate => !usedIds.has(candidate),
+        );
+      if (id === undefined) {
+        return [];
+      }
+      usedIds.add(id);
+      return { id, sum: sumVectors(cluster.members.map(({ sum }) => sum)) };
+    });
 }
 
-export function refineLabels(liveVoiceSet: VoiceSet, blocks: Block[]): Voice[] {
-  let voiceSet = removeBriefVoices(mergeSimilarVoices(liveVoiceSet));
+/** Clusters the other speakers' segments again, now that all of them are known. */
+function reclusterVoices(liveSet: VoiceSet, blocks: Block[]): Voice[] {
+  const { confirmedVoiceIds } = liveSet.corrections;
+  const segments = splitIntoRuns(
+    blocks,
+    blocks.map(block => block.segmentIndex),
+  )
+    .filter(({ segment }) => segment.length >= MIN_SEGMENT_BLOCK_COUNT)
+    .map(({ segment }) => ({
+      ...summarizeSegment(segment),
+      voiceId: segment[Math.floor(segment.length / 2)].voiceId,
+    }))
+    .filter(
+      summary =>
+        !matchesProfile(liveSet, summary) &&
+        !(
+          summary.voiceId === USER_VOICE_ID &&
+          confirmedVoiceIds.includes(USER_VOICE_ID)
+        ),
+    );
+  const voices = createVoices(
+    clusterSegments(segments, confirmedVoiceIds),
+    liveSet,
+  );
+  if (voices.length === 0) {
+    return liveSet.voices;
+  }
+  const keptVoices = liveSet.voices.filter(
+    ({ id }) =>
+      (id === USER_VOICE_ID || confirmedVoiceIds.includes(id)) &&
+      !voices.some(voice => voice.id === id),
+  );
+  return [...keptVoices, ...voices];
+}
+
+function reestimateVoice({ id, sum }: Voice, blocks: Block[]): Voice {
+  return {
+    id,
+    sum: sumVectors([
+      scaleVector(normalizeVector(sum), PREVIOUS_MEAN_WEIGHT),
+      ...blocks
+        .filter(({ voiceId }) => voiceId === id)
+        .map(({ voiceVector }) => voiceVector),
+    ]),
+  };
+}
+
+/** Relabels the committed speech `blocks` in place, and returns the final voices. */
+export function refineLabels(liveSet: VoiceSet, blocks: Block[]): Voice[] {
+  let voices = reclusterVoices(liveSet, blocks);
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    labelBlocks(voiceSet, blocks).forEach((voiceId, index) => {
+    labelBlocks({ ...liveSet, voices }, blocks).forEach((voiceId, index) => {
       blocks[index].voiceId = voiceId;
     });
-    voiceSet = {
-      ...voiceSet,
-      voices: voiceSet.voices.map(voice => {
-        const vectors = blocks
-          .filter(({ voiceId }) => voiceId === voice.id)
-          .map(({ voiceVector }) => voiceVector);
-        const sum = sumVectors([scaleVector(voice.sum, 0.2), ...vectors]);
-        return { ...voice, sum };
-      }),
-    };
+    voices = voices.map(voice => reestimateVoice(voice, blocks));
   }
-  return voiceSet.voices;
+  return voices;
 }

@@ -1,41 +1,74 @@
-import { computeCosineSimilarity } from '../../../audio/embedding/vector-math';
+import {
+  computeDotProduct,
+  sumVectors,
+} from '../../../audio/embedding/vector-math';
+import type { Segment } from './blocks';
 
-/** Shares of an embedding's squared norm; see `computeSimilarity`. */
-export const VOICE_OFFSET = 0.54;
-export const PROFILE_OFFSET = 0.64;
+export const USER_SIMILARITY_THRESHOLD = 0.75;
+export const SPEAKER_SIMILARITY_THRESHOLD = 0.7;
+
 const SEGMENT_OFFSET = 0.52;
-const SEGMENT_OFFSET_SLOPE = 0.09;
+const LOG_DURATION_OFFSET_GAIN = 0.09;
+const NOISE_OFFSET_GAIN = 0.04;
 
 const REFERENCE_BLOCK_COUNT = 30;
 const MIN_BLOCK_COUNT = 8;
 const MAX_BLOCK_COUNT = 100;
+const NOISY_SNR_DB = 14;
+const QUIET_SNR_DB = 24;
 
-/** Short segments of one voice agree less, so their offset is higher. */
-export function getSegmentOffset(blockCount: number): number {
-  const limitedCount = Math.min(
-    MAX_BLOCK_COUNT,
-    Math.max(MIN_BLOCK_COUNT, blockCount),
+export interface SegmentSummary {
+  /** Of the blocks' voice vectors. */
+  sum: Float32Array;
+  blockCount: number;
+  /** For `createComparisonVector`. */
+  offset: number;
+}
+
+function clampValue(value: number, minimum: number, maximum: number): number {
+  return Math.min(maximum, Math.max(minimum, value));
+}
+
+/** Short and noisy segments of one voice agree less, so their offset is higher. */
+export function summarizeSegment(segment: Segment): SegmentSummary {
+  const blockCount = segment.length;
+  const snrDb =
+    segment.reduce((sum, block) => sum + block.snrDb, 0) / blockCount;
+  const noiseWeight = clampValue(
+    (QUIET_SNR_DB - snrDb) / (QUIET_SNR_DB - NOISY_SNR_DB),
+    0,
+    1,
   );
-  return (
-    SEGMENT_OFFSET -
-    SEGMENT_OFFSET_SLOPE * Math.log(limitedCount / REFERENCE_BLOCK_COUNT)
-  );
+  const relativeDuration =
+    clampValue(blockCount, MIN_BLOCK_COUNT, MAX_BLOCK_COUNT) /
+    REFERENCE_BLOCK_COUNT;
+  return {
+    sum: sumVectors(segment.map(block => block.voiceVector)),
+    blockCount,
+    offset:
+      SEGMENT_OFFSET +
+      NOISE_OFFSET_GAIN * noiseWeight -
+      LOG_DURATION_OFFSET_GAIN * Math.log(relativeDuration),
+  };
 }
 
 /**
- * The cosine of two 64-value embeddings `[sqrt(1 - offset) * unitVoiceVector, sqrt(offset)]`.
- * The last value is shared by all voices, and puts the model's scores on the
- * scale of the fixed thresholds.
+ * The 64-value unit vector `[sqrt(1 - offset) * direction, sqrt(offset)]`. The dot product
+ * of two is their cosine similarity. The last value is shared by all voices, and
+ * puts the model's scores on the scale of the fixed thresholds.
  */
-export function computeSimilarity(
-  first: Float32Array,
-  firstOffset: number,
-  second: Float32Array,
-  secondOffset: number,
-): number {
-  return (
-    Math.sqrt(firstOffset * secondOffset) +
-    Math.sqrt((1 - firstOffset) * (1 - secondOffset)) *
-      computeCosineSimilarity(first, second)
+export function createComparisonVector(
+  voiceVector: Float32Array,
+  offset: number,
+): Float32Array {
+  const { length } = voiceVector;
+  const gain = Math.sqrt(
+    (1 - offset) / (computeDotProduct(voiceVector, voiceVector) || 1),
   );
+  const vector = new Float32Array(length + 1);
+  for (let index = 0; index < length; index++) {
+    vector[index] = gain * voiceVector[index];
+  }
+  vector[length] = Math.sqrt(offset);
+  return vector;
 }

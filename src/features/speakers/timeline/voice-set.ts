@@ -1,14 +1,16 @@
 import {
+  computeDotProduct,
   normalizeVector,
   scaleVector,
   sumVectors,
 } from '../../../audio/embedding/vector-math';
-import { splitIntoRuns, sumVoiceVectors, type Segment } from './blocks';
+import { splitIntoRuns, type Block, type Segment } from './blocks';
 import {
-  computeSimilarity,
-  getSegmentOffset,
-  PROFILE_OFFSET,
-  VOICE_OFFSET,
+  createComparisonVector,
+  SPEAKER_SIMILARITY_THRESHOLD,
+  summarizeSegment,
+  USER_SIMILARITY_THRESHOLD,
+  type SegmentSummary,
 } from './similarity';
 import {
   MAX_SPEAKER_COUNT,
@@ -18,9 +20,9 @@ import {
 } from './speaker-timeline';
 import { findBestPath } from './viterbi';
 
-const USER_SIMILARITY_THRESHOLD = 0.75;
-export const SPEAKER_SIMILARITY_THRESHOLD = 0.7;
-const MIN_NEW_VOICE_BLOCK_COUNT = 16;
+const VOICE_OFFSET = 0.54;
+const PROFILE_OFFSET = 0.61;
+const MIN_NEW_VOICE_BLOCK_COUNT = 20;
 const MIN_UPDATE_BLOCK_COUNT = 8;
 /** The profile's weight in the user's running mean, in blocks. */
 const PROFILE_WEIGHT = 10;
@@ -29,12 +31,11 @@ export interface Voice {
   id: VoiceId;
   /** Cosine similarity ignores scale, so the sum is equivalent to the running mean. */
   sum: Float32Array;
-  blockCount: number;
 }
 
 /** The voices of a session. It is immutable, so a provisional assignment needs no undo. */
 export interface VoiceSet {
-  /** The voice profile as a unit vector. */
+  /** The voice profile's comparison vector. */
   profile: Float32Array | null;
   /** With a profile, this includes the user's. */
   voices: Voice[];
@@ -43,15 +44,14 @@ export interface VoiceSet {
 }
 
 export function createVoiceSet(profileVector: Float32Array | null): VoiceSet {
-  const profile = profileVector && normalizeVector(profileVector);
   return {
-    profile,
-    voices: profile
+    profile:
+      profileVector && createComparisonVector(profileVector, PROFILE_OFFSET),
+    voices: profileVector
       ? [
           {
             id: USER_VOICE_ID,
-            sum: scaleVector(profile, PROFILE_WEIGHT),
-            blockCount: 0,
+            sum: scaleVector(normalizeVector(profileVector), PROFILE_WEIGHT),
           },
         ]
       : [],
@@ -64,32 +64,24 @@ export function createVoiceSet(profileVector: Float32Array | null): VoiceSet {
   };
 }
 
-export function getOtherVoices({ voices }: VoiceSet): Voice[] {
-  return voices.filter(({ id }) => id !== USER_VOICE_ID);
-}
-
 function findJoinedIds({ corrections }: VoiceSet, id: VoiceId): VoiceId[] {
   return corrections.joinedVoiceIds.find(ids => ids.includes(id)) ?? [id];
 }
 
-function hasFreeSlot(voiceSet: VoiceSet): boolean {
-  const speakerCount = new Set(
-    voiceSet.voices.map(({ id }) => findJoinedIds(voiceSet, id)[0]),
-  ).size;
-  return (
-    speakerCount + voiceSet.corrections.manualSpeakerCount < MAX_SPEAKER_COUNT
-  );
+export function countFreeSlots(voiceSet: VoiceSet): number {
+  const speakerCount =
+    new Set(voiceSet.voices.map(({ id }) => findJoinedIds(voiceSet, id)[0]))
+      .size + voiceSet.corrections.manualSpeakerCount;
+  return Math.max(0, MAX_SPEAKER_COUNT - speakerCount);
 }
 
-function matchesProfile(
+export function matchesProfile(
   { profile }: VoiceSet,
-  sum: Float32Array,
-  blockCount: number,
+  { sum, offset }: SegmentSummary,
 ): boolean {
-  const offset = getSegmentOffset(blockCount);
   return (
     profile !== null &&
-    computeSimilarity(sum, offset, profile, PROFILE_OFFSET) >=
+    computeDotProduct(createComparisonVector(sum, offset), profile) >=
       USER_SIMILARITY_THRESHOLD
   );
 }
@@ -97,13 +89,16 @@ function matchesProfile(
 /** The closest other voice. Below the threshold, one that the user joined with "You" does not count. */
 function findClosestVoice(
   voiceSet: VoiceSet,
-  sum: Float32Array,
-  blockCount: number,
+  summary: SegmentSummary,
 ): { id: VoiceId; isMatch: boolean } | undefined {
-  const offset = getSegmentOffset(blockCount);
-  return getOtherVoices(voiceSet)
-    .map(({ id, sum: voiceSum }) => {
-      const similarity = computeSimilarity(sum, offset, voiceSum, VOICE_OFFSET);
+  const vector = createComparisonVector(summary.sum, summary.offset);
+  return voiceSet.voices
+    .filter(({ id }) => id !== USER_VOICE_ID)
+    .map(({ id, sum }) => {
+      const similarity = computeDotProduct(
+        vector,
+        createComparisonVector(sum, VOICE_OFFSET),
+      );
       const isMatch = similarity >= SPEAKER_SIMILARITY_THRESHOLD;
       return { id, similarity, isMatch };
     })
@@ -114,76 +109,57 @@ function findClosestVoice(
     .sort((first, second) => second.similarity - first.similarity)[0];
 }
 
-export function addToVoice(
+function updateVoice(
   voiceSet: VoiceSet,
   voiceId: VoiceId,
-  sum: Float32Array,
-  blockCount: number,
+  summary: SegmentSummary,
 ): VoiceSet {
-  const voices = voiceSet.voices.map(voice =>
-    voice.id === voiceId
-      ? {
-          id: voiceId,
-          sum: sumVectors([voice.sum, sum]),
-          blockCount: voice.blockCount + blockCount,
-        }
-      : voice,
-  );
+  if (summary.blockCount < MIN_UPDATE_BLOCK_COUNT) {
+    return voiceSet;
+  }
+  const voices = voiceSet.voices.map(({ id, sum }) => ({
+    id,
+    sum: id === voiceId ? sumVectors([sum, summary.sum]) : sum,
+  }));
   return { ...voiceSet, voices };
 }
 
-function addVoice(
-  voiceSet: VoiceSet,
-  sum: Float32Array,
-  blockCount: number,
-): VoiceSet {
+function addVoice(voiceSet: VoiceSet, { sum }: SegmentSummary): VoiceSet {
   const { voices, nextVoiceId: id } = voiceSet;
-  return {
-    ...voiceSet,
-    voices: [...voices, { id, sum, blockCount }],
-    nextVoiceId: id + 1,
-  };
+  return { ...voiceSet, voices: [...voices, { id, sum }], nextVoiceId: id + 1 };
 }
 
 /**
- * Adds `segment` to the user's voice, to a matching voice or to a new one.
- * `isDecided` is false while it matches none and may still grow into a new voice.
+ * Adds `segment` to the user's voice, to a matching voice or to a new one. Returns
+ * null while it matches none and may still grow long enough for a new voice.
  */
 export function assignSegment(
   voiceSet: VoiceSet,
   segment: Segment,
   hasEnded: boolean,
-): { voiceSet: VoiceSet; isDecided: boolean } {
-  const sum = sumVoiceVectors(segment);
-  const blockCount = segment.length;
-  const updateVoice = (id: VoiceId) => ({
-    voiceSet:
-      blockCount < MIN_UPDATE_BLOCK_COUNT
-        ? voiceSet
-        : addToVoice(voiceSet, id, sum, blockCount),
-    isDecided: true,
-  });
-
-  if (matchesProfile(voiceSet, sum, blockCount)) {
-    return updateVoice(USER_VOICE_ID);
+): VoiceSet | null {
+  const summary = summarizeSegment(segment);
+  if (matchesProfile(voiceSet, summary)) {
+    return updateVoice(voiceSet, USER_VOICE_ID, summary);
   }
-  const closest = findClosestVoice(voiceSet, sum, blockCount);
+  const closest = findClosestVoice(voiceSet, summary);
   if (closest?.isMatch) {
-    return updateVoice(closest.id);
+    return updateVoice(voiceSet, closest.id, summary);
   }
-  if (!hasFreeSlot(voiceSet)) {
-    return { voiceSet, isDecided: true };
+  if (countFreeSlots(voiceSet) === 0) {
+    return voiceSet;
   }
   // Without another voice, even a short segment needs one for its label.
-  return blockCount >= MIN_NEW_VOICE_BLOCK_COUNT || (hasEnded && !closest)
-    ? { voiceSet: addVoice(voiceSet, sum, blockCount), isDecided: true }
-    : { voiceSet, isDecided: hasEnded };
+  if (segment.length >= MIN_NEW_VOICE_BLOCK_COUNT || (hasEnded && !closest)) {
+    return addVoice(voiceSet, summary);
+  }
+  return hasEnded ? voiceSet : null;
 }
 
 /** The voice of each block. A run of blocks is the user's if, and only if, it matches the profile. */
 export function labelBlocks(
   voiceSet: VoiceSet,
-  blocks: Segment,
+  blocks: Block[],
 ): (VoiceId | null)[] {
   const { voices } = voiceSet;
   if (voices.length === 0) {
@@ -194,13 +170,13 @@ export function labelBlocks(
     voices.map(({ sum }) => normalizeVector(sum)),
   );
   return splitIntoRuns(blocks, path).flatMap(({ label, segment }) => {
-    const sum = sumVoiceVectors(segment);
+    const summary = summarizeSegment(segment);
     const { id } = voices[label];
-    if (matchesProfile(voiceSet, sum, segment.length)) {
+    if (matchesProfile(voiceSet, summary)) {
       return segment.map(() => USER_VOICE_ID);
     }
     const otherId = findJoinedIds(voiceSet, id).includes(USER_VOICE_ID)
-      ? findClosestVoice(voiceSet, sum, segment.length)?.id
+      ? findClosestVoice(voiceSet, summary)?.id
       : id;
     return segment.map(() => otherId ?? null);
   });

@@ -1,0 +1,111 @@
+import {
+  accumulateVector,
+  computeDotProduct,
+  scaleVector,
+} from '../../../audio/embedding/vector-math';
+import {
+  createComparisonVector,
+  SPEAKER_SIMILARITY_THRESHOLD,
+  type SegmentSummary,
+} from './similarity';
+import type { VoiceId } from './speaker-timeline';
+
+/** Two segments agree less than a segment and a running mean. */
+const PAIR_OFFSET_INCREASE = 0.03;
+
+export interface LabelledSummary extends SegmentSummary {
+  voiceId: VoiceId | null;
+}
+
+export interface Cluster {
+  members: LabelledSummary[];
+  blockCount: number;
+  /** The members' comparison vectors, weighted by duration. The dot product of two means is the average over all pairs. */
+  mean: Float32Array;
+  /** The voice that the user has confirmed, if the cluster holds one. */
+  confirmedId: VoiceId | null;
+}
+
+function createCluster(
+  members: LabelledSummary[],
+  confirmedId: VoiceId | null,
+): Cluster {
+  const blockCount = members.reduce((sum, item) => sum + item.blockCount, 0);
+  const [mean, ...others] = members.map(member =>
+    scaleVector(
+      createComparisonVector(member.sum, member.offset + PAIR_OFFSET_INCREASE),
+      member.blockCount / blockCount,
+    ),
+  );
+  others.forEach(vector => accumulateVector(mean, vector));
+  return { members, blockCount, mean, confirmedId };
+}
+
+function mergeClusters(first: Cluster, second: Cluster): Cluster {
+  const blockCount = first.blockCount + second.blockCount;
+  const mean = scaleVector(first.mean, first.blockCount / blockCount);
+  accumulateVector(mean, second.mean, second.blockCount / blockCount);
+  return {
+    members: [...first.members, ...second.members],
+    blockCount,
+    mean,
+    confirmedId: first.confirmedId ?? second.confirmedId,
+  };
+}
+
+/** The most similar of `candidates` that reaches the threshold. Two confirmed voices never merge. */
+function findNeighbor(cluster: Cluster, candidates: Set<Cluster>) {
+  let neighbor: Cluster | undefined;
+  let bestSimilarity = SPEAKER_SIMILARITY_THRESHOLD;
+  for (const other of candidates) {
+    if (
+      other !== cluster &&
+      (cluster.confirmedId === null || other.confirmedId === null)
+    ) {
+      const similarity = computeDotProduct(cluster.mean, other.mean);
+      if (similarity > bestSimilarity) {
+        bestSimilarity = similarity;
+        neighbor = other;
+      }
+    }
+  }
+  return neighbor;
+}
+
+/**
+ * Average-linkage clustering by the nearest-neighbor chain algorithm, which is
+ * quadratic in the segment count. The segments of a confirmed voice stay together.
+ */
+export function clusterSegments(
+  segments: LabelledSummary[],
+  confirmedIds: VoiceId[],
+): Cluster[] {
+  const open = new Set<Cluster>();
+  for (const id of new Set(segments.map(({ voiceId }) => voiceId))) {
+    const members = segments.filter(({ voiceId }) => voiceId === id);
+    if (id !== null && confirmedIds.includes(id)) {
+      open.add(createCluster(members, id));
+    } else {
+      members.forEach(member => open.add(createCluster([member], null)));
+    }
+  }
+
+  const finished: Cluster[] = [];
+  const chain: Cluster[] = [];
+  while (open.size > 0) {
+    const cluster = chain.pop() ?? [...open][0];
+    const neighbor = findNeighbor(cluster, open);
+    if (neighbor === undefined) {
+      open.delete(cluster);
+      finished.push(cluster);
+    } else if (chain.includes(neighbor)) {
+      chain.splice(chain.indexOf(neighbor));
+      open.delete(cluster);
+      open.delete(neighbor);
+      open.add(mergeClusters(cluster, neighbor));
+    } else {
+      chain.push(cluster, neighbor);
+    }
+  }
+  return finished;
+}
