@@ -1,6 +1,7 @@
 import { FAKE_ROUTES } from '../../dev/fakes/fake-boost-output';
 import { WARNING_NOTIFICATION_ID } from '../../src/features/alerts/notifications';
 import { isCalibrationBusy } from '../../src/features/speakers/calibration/calibration-slice';
+import { DIAGNOSTICS_KEY } from '../../src/services/diagnostics/diagnostics-log';
 import type { AppProcess } from './app-process';
 import { CAR_ROUTE } from './commands';
 import type { SimulatedPhone } from './simulated-phone';
@@ -11,6 +12,9 @@ export type Invariants = Record<
   string,
   (phone: SimulatedPhone, storedWords: string[]) => boolean
 >;
+
+/** As `FakeKeyValueStore` names it. */
+const DIAGNOSTICS_ITEM_KEY = `settings:${DIAGNOSTICS_KEY}`;
 
 /** The app treats a capture as stalled after this time without a chunk. */
 const MAX_CHUNK_AGE_MS = 3_000;
@@ -48,12 +52,15 @@ export const CONTINUOUS_INVARIANTS: Invariants = {
     ![FAKE_ROUTES.speaker, CAR_ROUTE].includes(boostOutput.route) ||
     (!boostOutput.isGateOpen && store.getState().boost.status !== 'on'),
 
-  'nothing is written after Delete all data': ({
+  'the diagnostics hold no word': ({ storage }) =>
+    !/word\d/.test(storage.items[DIAGNOSTICS_ITEM_KEY] ?? ''),
+
+  'only new diagnostics are written after Delete all data': ({
     deletionStatus,
     storage: { connection, items },
   }) =>
     deletionStatus !== 'finished' ||
-    (Object.keys(items).length === 0 &&
+    (Object.keys(items).every(key => key === DIAGNOSTICS_ITEM_KEY) &&
       readTableNames(connection).every(
         name => connection.selectValue(`SELECT count(*) FROM ${name}`) === 0,
       )),

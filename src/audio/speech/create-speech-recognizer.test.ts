@@ -424,3 +424,37 @@ describe('language queries', () => {
     expect(await recognizer.isAvailable('fr-FR')).toBe(true);
   });
 });
+
+describe('diagnostics', () => {
+  it('records the lag of a partial behind its word', async () => {
+    const { platformRecognizer, playSpeech, diagnostics } =
+      await startRecognizer('ios');
+    playSpeech(700);
+    platformRecognizer.emitPartial('hello');
+
+    platformRecognizer.emitUtterance('Hello', {
+      wordTimes: [{ text: 'Hello', startOffsetMs: 1_000, endOffsetMs: 1_300 }],
+    });
+
+    expect(diagnostics.getContent().measurements).toMatchObject({
+      'recognizer.partialCount': { count: 1 },
+      'recognizer.utteranceCount': { count: 1 },
+      'recognizer.partialLagMs': { maximum: 400 },
+    });
+  });
+
+  it("records the platform's code for a failure", async () => {
+    const { platformRecognizer, diagnostics } = await startRecognizer(
+      'android',
+    );
+
+    platformRecognizer.emitError({ domain: 'android', code: 11 });
+
+    expect(diagnostics.getContent().events).toContainEqual(
+      expect.objectContaining({
+        code: 'recognizer.failure',
+        detail: expect.stringContaining('11'),
+      }),
+    );
+  });
+});

@@ -103,6 +103,38 @@ it('removes a restated short utterance when the word times show cumulative text'
   expect(await stopAndGetTexts()).toEqual(['Hello', 'doctor']);
 });
 
+it('removes a word that was revised amid other voices when the word times cover it', async () => {
+  const { speakPartials, playSpeech, platformRecognizer, stopAndGetTexts } =
+    await startRecognizer('ios');
+  speakPartials('can');
+  playSpeech(1_200);
+
+  platformRecognizer.emitPartial("can't");
+  platformRecognizer.emitUtterance("Can't", {
+    wordTimes: [{ text: "Can't", startOffsetMs: 1_000, endOffsetMs: 1_300 }],
+  });
+
+  expect(await stopAndGetTexts()).toEqual(["Can't"]);
+});
+
+it('keeps an early utterance when the times of the next are relative to a batch', async () => {
+  const { speakPartials, platformRecognizer, clock, stopAndGetTexts } =
+    await startRecognizer('ios');
+  const times = { startOffsetMs: 1_000, endOffsetMs: 1_300 };
+  speakPartials('yes');
+  platformRecognizer.emitUtterance('Yes', {
+    wordTimes: [{ text: 'Yes', ...times }],
+  });
+  clock.advanceMs(500);
+
+  speakPartials('okay');
+  platformRecognizer.emitUtterance('Okay', {
+    wordTimes: [{ text: 'Okay', ...times }],
+  });
+
+  expect(await stopAndGetTexts()).toEqual(['Yes', 'Okay']);
+});
+
 it('restores a repeated word when the word times show a reset', async () => {
   const { speakPartials, platformRecognizer, clock, stopAndGetTexts } =
     await startRecognizer('ios');

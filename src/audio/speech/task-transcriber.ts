@@ -42,6 +42,26 @@ interface Hypothesis {
 
 let nextFinalId = 1;
 
+/** Whether a result whose first word has `key` and `range` begins no later than `hypothesis`. */
+function startsAtHypothesis(
+  { words, state }: Hypothesis,
+  key: string,
+  { startSampleIndex }: SampleRange,
+): boolean {
+  const word = words.at(0);
+  if (word?.range !== undefined) {
+    const sampleCount = Math.abs(
+      word.range.startSampleIndex - startSampleIndex,
+    );
+    return word.key === key && sampleCount < TIME_TOLERANCE_SAMPLE_COUNT;
+  }
+  return (
+    word !== undefined &&
+    state !== 'closed' &&
+    startSampleIndex + TIME_TOLERANCE_SAMPLE_COUNT < word.arrivalSampleIndex
+  );
+}
+
 /** Turns one task's raw results, cumulative or not, into partials, finals and revisions. */
 export class TaskTranscriber {
   /** The origin of the platform's offsets. */
@@ -185,11 +205,8 @@ export class TaskTranscriber {
     firstRange?: SampleRange,
   ): number {
     const timedIndex = hypotheses.findIndex(
-      ({ words: [word] }) =>
-        word?.range !== undefined &&
-        firstRange !== undefined &&
-        Math.abs(word.range.startSampleIndex - firstRange.startSampleIndex) <
-          TIME_TOLERANCE_SAMPLE_COUNT,
+      hypothesis =>
+        firstRange && startsAtHypothesis(hypothesis, keys[0], firstRange),
     );
     if (timedIndex !== -1) {
       return timedIndex;
