@@ -91,6 +91,18 @@ it('keeps a partial result above a sound that interrupts it', () => {
   expect(tail.map(({ kind }) => kind)).toEqual(['paragraph', 'soundTag']);
 });
 
+it('keeps a partial result with an early start time after the final results', () => {
+  const segments = createSegments([
+    { speakerId: 'anna' },
+    { speakerId: 'tom' },
+    { speakerId: 'anna' },
+  ]);
+
+  const tail = createTail(segments, { speakerId: 'tom', startMs: 0 });
+
+  expect(tail).toMatchObject([{ speakerId: 'anna' }, { speakerId: 'tom' }]);
+});
+
 it('does not attribute words without a speaker to the user', () => {
   const tail = createTail(createSegments([{ speakerId: USER_ID }]), {
     speakerId: null,

@@ -1,6 +1,7 @@
 import {
   createSegment,
   insertEntry,
+  isSegment,
 } from '../../../features/transcripts/entries';
 import {
   GAP_DURATION_MS,
@@ -49,18 +50,21 @@ function predictSpeakerId(
   return isUserFinal ? null : previous.speakerId;
 }
 
-function getStartMs(item: TranscriptItem): number {
-  return item.kind === 'paragraph' ? item.segments[0].startMs : item.startMs;
+/** A sound tag or a typed reply that arrived after the partial result began. */
+function isInterruption(item: TranscriptItem, partialStartMs: number): boolean {
+  return item.kind === 'paragraph'
+    ? item.isTyped && item.segments[0].startMs > partialStartMs
+    : item.startMs > partialStartMs;
 }
 
-/** The index of the item that the partial result follows. A sound tag or a typed reply can be later than its start. */
+/** The index of the item that the partial result follows. */
 export function findTailStartIndex(
   items: TranscriptItem[],
   placements: PartialPlacement[],
 ): number {
   const partialStartMs = placements[0]?.startMs ?? Infinity;
   let index = items.length - 1;
-  while (index > 0 && getStartMs(items[index]) > partialStartMs) {
+  while (index > 0 && isInterruption(items[index], partialStartMs)) {
     index -= 1;
   }
   return Math.max(0, index);
@@ -79,7 +83,12 @@ export function createTailItems(
   const tailEntries = entries.slice(entries.length - entryCount);
   // The entry before the tail decides whether its first paragraph starts a turn.
   const context = entries.slice(-entryCount - 1, entries.length - entryCount);
-  placements.forEach(({ speakerId, startMs }, index) => {
+  // Estimated word times can overlap, but a partial result always follows the final ones.
+  let startMs =
+    tailEntries.filter(entry => isSegment(entry) && !entry.isTyped).at(-1)
+      ?.startMs ?? 0;
+  placements.forEach(({ speakerId, startMs: runStartMs }, index) => {
+    startMs = Math.max(startMs, runStartMs);
     const previous = tailEntries
       .filter(entry => entry.startMs <= startMs)
       .at(-1);
