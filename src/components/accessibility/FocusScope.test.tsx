@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderWithAlerts } from '../../../test/helpers/alert-screen-harness';
 import { renderTestApp } from '../../../test/render-test-app';
 import { FLASH_DURATION_MS } from '../../features/alerts/screen-flash';
 import { FOCUS_DELAY_MS } from './FocusScope';
@@ -47,7 +48,7 @@ it('returns to the control that opened a sheet', async () => {
 });
 
 it('moves to an alarm that covers a sheet', async () => {
-  const app = await renderTestApp({ preferences: { alertsEnabled: true } });
+  const app = await renderWithAlerts();
   await pressControl(app, 'button', LANGUAGE_CHIP);
 
   act(() =>

@@ -4,6 +4,9 @@ import { SOUND_TYPES } from '../../audio/sounds/sound-classifier';
 import { selectRule } from '../../features/alerts/alert-selectors';
 import { getSoundLabel } from '../../features/alerts/sound-labels';
 
+// The tab navigator updates its state from a timer, which would fire outside act.
+jest.useFakeTimers();
+
 const HOUR_MS = 3_600_000;
 
 function areAlertsEnabled({ store }) {
