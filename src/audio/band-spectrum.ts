@@ -46,6 +46,12 @@ export function getBandFrequencyHz(band: number): number {
   return centerBin * BIN_WIDTH_HZ;
 }
 
+/** The band that contains `frequencyHz`, which must be from 250 Hz to 5 kHz. */
+export function findBand(frequencyHz: number): number {
+  const bin = Math.round(frequencyHz / BIN_WIDTH_HZ);
+  return BAND_EDGE_BINS.findIndex(edgeBin => edgeBin > bin) - 1;
+}
+
 function computeBandLevelsDb(powers: Float32Array): number[] {
   const levelsDb: number[] = [];
   for (let band = 0; band < BAND_COUNT; band++) {

@@ -68,6 +68,7 @@ export function createDeviceServices(): Services {
       microphone,
       runner: createModelRunner('sound-classifier.tflite'),
       clock,
+      diagnostics,
     }),
     boostEngine: createBoostEngine({
       output: createBoostOutput(),

@@ -3,16 +3,23 @@ import {
   type FakeAudioInput,
 } from '../../dev/fakes/fake-audio-capture';
 import { FakeClock } from '../../dev/fakes/fake-clock';
+import { createMemoryDiagnostics } from '../../dev/fakes/fake-diagnostics';
 import { DetectionFilter } from '../../src/features/alerts/detection-filter';
-import { DEFAULT_SOUND_RULES } from '../../src/features/alerts/sound-rules';
+import {
+  DEFAULT_SOUND_RULES,
+  isAlarmType,
+} from '../../src/features/alerts/sound-rules';
 import { CHUNK_SAMPLE_COUNT } from '../../src/audio/audio-format';
 import { createMicrophone } from '../../src/audio/microphone/create-microphone';
 import { createSoundClassifier } from '../../src/audio/sounds/create-sound-classifier';
 import type { SoundType } from '../../src/audio/sounds/sound-classifier';
-import { scaleToLevel } from '../../tools/sounds/scenes';
+import { applyRoomResponse } from '../../tools/audio/augmentation';
+import { SeededRandom } from '../../tools/audio/seeded-random';
+import { addNoiseFloor, scaleToLevel } from '../../tools/sounds/scenes';
 import {
   convertToPcm,
   createGate,
+  synthesizeRoomResponse,
   synthesizeTone,
 } from '../../tools/sounds/synthesis/signals';
 import { createClassScores } from './class-scores';
@@ -59,7 +66,13 @@ export async function startClassifier({
     runner.loadModel.mockRejectedValue(new Error('No model file'));
     runner.runModel.mockRejectedValue(new Error('No model file'));
   }
-  const classifier = createSoundClassifier({ microphone, runner, clock });
+  const diagnostics = createMemoryDiagnostics(clock);
+  const classifier = createSoundClassifier({
+    microphone,
+    runner,
+    clock,
+    diagnostics,
+  });
   const filter = new DetectionFilter();
   const alertTypes: SoundType[] = [];
   const statuses: string[] = [];
@@ -87,6 +100,22 @@ export async function startClassifier({
     runner,
     alertTypes,
     statuses,
+    diagnostics,
     playAudio,
+    /** The distinct persistent alarms among `alertTypes`. */
+    listAlarmTypes: () => [...new Set(alertTypes.filter(isAlarmType))],
   };
+}
+
+/** `audio` in a room with a reverberation time of 0.5 s, over the noise of a microphone. */
+export function addRoom(
+  audio: Float32Array,
+  levelDbfs = -40,
+  random = new SeededRandom(1),
+) {
+  const reverberantAudio = applyRoomResponse(
+    audio,
+    synthesizeRoomResponse(random, 72, 0.08),
+  );
+  return addNoiseFloor(scaleToLevel(reverberantAudio, levelDbfs), random, -72);
 }

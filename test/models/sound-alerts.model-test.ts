@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { DEFAULT_SOUND_RULES } from '../../src/features/alerts/sound-rules';
+import {
+  DEFAULT_SOUND_RULES,
+  isAlarmType,
+} from '../../src/features/alerts/sound-rules';
 import { convertSamplesToMs } from '../../src/audio/audio-format';
+import type { SoundType } from '../../src/audio/sounds/sound-classifier';
 import { decodeAudio } from '../../tools/audio/decode-audio';
 import { resolveAudioDataPath } from '../../tools/audio/manifest';
 import { SeededRandom } from '../../tools/audio/seeded-random';
@@ -14,6 +18,7 @@ import {
 import {
   addNoiseFloor,
   createCleanScene,
+  repeatRecording,
   scaleToLevel,
 } from '../../tools/sounds/scenes';
 import {
@@ -27,10 +32,16 @@ import {
   T3_SEGMENTS_MS,
   T4_SEGMENTS_MS,
 } from '../../tools/sounds/synthesis/signals';
+import {
+  HOUSEHOLD_SIGNALS,
+  synthesizePattern,
+  TUNED_ALARMS,
+  type SignalPattern,
+} from '../../tools/sounds/synthesis/sounder-catalog';
 import { synthesizeVibration } from '../../tools/sounds/synthesis/sounders';
 
-/** Three T3 cycles. */
-const SCENE_MS = 12_000;
+/** Long enough to confirm an alarm. */
+const SCENE_MS = 14_000;
 
 const runner = createNodeModelRunner(SOUND_MODEL_PATH);
 
@@ -39,7 +50,9 @@ const DOORBELL_PATHS = [
   'doorbell/fegennari-doorbell.opus',
   'doorbell/nimroddolev-ding_dong.opus',
 ];
-/** It beeps evenly, so only the model can detect it. */
+const BARK_PATH = 'dog_bark/esc50-1-30226-a-0.opus';
+const KNOCK_PATH = 'knock/esc50-1-101336-a-30.opus';
+/** It beeps evenly, so it matches no cadence. */
 const SMOKE_DETECTOR_PATH =
   'smoke_detector/armdeveloperecosystem-alrmelec_smoke_detector_alarm_2_id_1151_bsb.opus';
 
@@ -72,7 +85,7 @@ function repeatAudio(audio: Float32Array, repeatMs: number): Float32Array {
 async function replayAlertTypes(
   audio: Float32Array,
   options: Omit<ReplayOptions, 'runner'> = {},
-): Promise<string[]> {
+): Promise<SoundType[]> {
   const scene = createCleanScene(audio, new SeededRandom(1));
   const { detections } = await replayAudio(scene, { runner, ...options });
   return detections.map(({ type }) => type);
@@ -107,7 +120,8 @@ for (const doorbellPath of DOORBELL_PATHS) {
 }
 
 describe('own noise', () => {
-  const ownNoises = [{ startMs: 1000, durationMs: SCENE_MS }];
+  const intervals = [{ startMs: 1000, durationMs: SCENE_MS }];
+  const options = { ownNoises: intervals, ownVibrations: intervals };
 
   /** A motor's hum 6 dB louder than the alarms, and a notification chime that is a real doorbell. */
   function createOwnNoise(): Float32Array {
@@ -123,19 +137,16 @@ describe('own noise', () => {
   }
 
   it('fires nothing alone', async () => {
-    assert.deepEqual(
-      await replayAlertTypes(createOwnNoise(), { ownNoises }),
-      [],
-    );
+    assert.deepEqual(await replayAlertTypes(createOwnNoise(), options), []);
   });
 
   it('does not hide a recorded smoke detector', async () => {
     const audio = addAudio(
       createOwnNoise(),
-      readRecording(SMOKE_DETECTOR_PATH),
+      repeatRecording(readRecording(SMOKE_DETECTOR_PATH), SCENE_MS),
     );
 
-    const [alertType] = await replayAlertTypes(audio, { ownNoises });
+    const [alertType] = await replayAlertTypes(audio, options);
 
     assert.match(alertType, /^(smoke_detector|fire_alarm)$/);
   });
@@ -146,17 +157,76 @@ describe('own noise', () => {
       createBeeps(T3_SEGMENTS_MS, 520, SQUARE_HARMONICS, SCENE_MS),
     );
 
-    const [alertType] = await replayAlertTypes(audio, { ownNoises });
+    const [alertType] = await replayAlertTypes(audio, options);
 
     assert.match(alertType, /^(smoke_detector|fire_alarm)$/);
   });
 });
 
+describe("a sound 1 s after a dog's bark, while the bark's alert vibrates", () => {
+  for (const [type, soundPath] of [
+    ['doorbell', DOORBELL_PATHS[0]],
+    ['knock', KNOCK_PATH],
+  ]) {
+    it(`fires ${type} too`, async () => {
+      const audio = createSilence(7000);
+      addAudio(audio, readRecording(BARK_PATH).subarray(0, 16_000));
+      addAudio(audio, readRecording(soundPath), 2000);
+      const vibration = synthesizeVibration(
+        new SeededRandom(1),
+        2000,
+        [1000, 300],
+      );
+      addAudio(audio, scaleToLevel(applyLowPass(vibration, 0.95), -40), 1000);
+
+      const alertTypes = await replayAlertTypes(audio, {
+        ownVibrations: [{ startMs: 2000, durationMs: 2000 }],
+      });
+
+      assert.deepEqual(alertTypes, ['dog_bark', type]);
+    });
+  }
+});
+
+describe('confirmation', () => {
+  const replayPattern = (pattern: SignalPattern): Promise<SoundType[]> =>
+    replayAlertTypes(
+      scaleToLevel(
+        synthesizePattern(pattern, new SeededRandom(1), SCENE_MS),
+        -30,
+      ),
+    );
+
+  for (const name of ['britishTwoTone', 'frenchTwoTone'] as const) {
+    it(`ends with fire_alarm for ${name}`, async () => {
+      assert.equal(
+        (await replayPattern(TUNED_ALARMS[name])).at(-1),
+        'fire_alarm',
+      );
+    });
+
+    it(`first fires timer or siren for ${name}`, async () => {
+      assert.match(
+        (await replayPattern(TUNED_ALARMS[name]))[0],
+        /^(timer|siren)$/,
+      );
+    });
+  }
+
+  for (const name of ['oneBeep', 'microwave', 'hearingAidWhistle'] as const) {
+    it(`raises no alarm for ${name}`, async () => {
+      const alertTypes = await replayPattern(HOUSEHOLD_SIGNALS[name]);
+
+      assert.deepEqual(alertTypes.filter(isAlarmType), []);
+    });
+  }
+});
+
 describe('beeps', () => {
-  it('fires only carbon_monoxide for T4 at 3.1 kHz', async () => {
+  it('fires timer, then carbon_monoxide for T4 at 3.1 kHz', async () => {
     assert.deepEqual(
       await replayAlertTypes(createBeeps(T4_SEGMENTS_MS, 3100)),
-      ['carbon_monoxide'],
+      ['timer', 'carbon_monoxide'],
     );
   });
 
@@ -173,7 +243,7 @@ describe('beeps', () => {
   });
 });
 
-it('fires nothing in a quiet room', async () => {
+it('fires nothing on faint, stationary noise', async () => {
   const room = addNoiseFloor(createSilence(20_000), new SeededRandom(1), -60);
 
   assert.deepEqual(await replayAlertTypes(room), []);

@@ -8,13 +8,19 @@ import {
   decodeAudioCached,
   FOLD_HEADS_PATH,
 } from './disk-cache';
-import { evaluateCadences } from './evaluate-cadences';
-import { evaluateSounders } from './evaluate-sounders';
 import { findOnsetMs, printReport, type Outcome } from './evaluation-report';
-import { readRecordings, type Recording } from './recordings';
+import { FIRE_TYPES, readRecordings, type Recording } from './recordings';
 import { replayAudio } from './replay-audio';
-import { createCleanScene, createDegradedScene, PADDING_MS } from './scenes';
+import {
+  createCleanScene,
+  createDegradedScene,
+  PADDING_MS,
+  repeatRecording,
+} from './scenes';
 import { createNamedRandom } from './training-examples';
+
+/** A real alarm keeps sounding, but some recordings of one last only a second. */
+const ALARM_MS = 24_000;
 
 /** Replays each recording with the head that `selectHead` returns, or else with the app's head. */
 async function replayRecordings(
@@ -26,7 +32,11 @@ async function replayRecordings(
   const outcomes: Outcome[] = [];
   for (const recording of recordings) {
     const { name, path, type } = recording;
-    const audio = decodeAudioCached(path);
+    const clip = decodeAudioCached(path);
+    const audio =
+      type && FIRE_TYPES.includes(type)
+        ? repeatRecording(clip, ALARM_MS)
+        : clip;
     const random = createNamedRandom(name);
     const replayScene = async (scene: Float32Array) =>
       (await replayAudio(scene, { runner, head: selectHead?.(recording) }))
@@ -45,8 +55,6 @@ async function replayRecordings(
 }
 
 async function evaluateSounds(): Promise<void> {
-  evaluateCadences();
-
   const runner = createCachedModelRunner();
   const heldOutOutcomes = await replayRecordings(
     readRecordings('eval_only'),
@@ -69,8 +77,6 @@ async function evaluateSounds(): Promise<void> {
   );
   printReport('train rows, cross-validated', crossValidatedOutcomes);
   printReport('All rows', [...heldOutOutcomes, ...crossValidatedOutcomes]);
-
-  await evaluateSounders(runner);
 }
 
 evaluateSounds();

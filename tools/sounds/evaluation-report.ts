@@ -1,4 +1,7 @@
-import { isEmergencyType } from '../../src/features/alerts/sound-rules';
+import {
+  isAlarmType,
+  isEmergencyType,
+} from '../../src/features/alerts/sound-rules';
 import {
   convertMsToSamples,
   convertSamplesToMs,
@@ -8,9 +11,11 @@ import {
   type SoundType,
 } from '../../src/audio/sounds/sound-classifier';
 import { computeRms } from '../audio/augmentation';
+import { FIRE_TYPES } from './recordings';
 import type { ReplayDetection } from './replay-audio';
 
-export const FIRE_TYPES: SoundType[] = ['fire_alarm', 'smoke_detector'];
+/** What a fire alarm or smoke detector is reported as until it is confirmed. */
+const PRELIMINARY_TYPES: SoundType[] = ['timer', 'siren'];
 const HOUR_MS = 3_600_000;
 const ONSET_BLOCK_SAMPLE_COUNT = convertMsToSamples(20);
 /** 20 dB below the loudest block. */
@@ -46,6 +51,13 @@ function isCorrect({ type }: Outcome, detection: ReplayDetection): boolean {
     (FIRE_TYPES.includes(detection.type) &&
       FIRE_TYPES.some(fireType => fireType === type))
   );
+}
+
+function isWrongType(outcome: Outcome, detection: ReplayDetection): boolean {
+  const isPreliminary =
+    FIRE_TYPES.some(type => type === outcome.type) &&
+    PRELIMINARY_TYPES.includes(detection.type);
+  return !isCorrect(outcome, detection) && !isPreliminary;
 }
 
 function findHit(
@@ -100,7 +112,7 @@ export function printReport(title: string, outcomes: Outcome[]): void {
     ({ type }) => type && FIRE_TYPES.includes(type),
   );
   const wrongTypeOutcomes = positives.filter(outcome =>
-    outcome.cleanDetections.some(detection => !isCorrect(outcome, detection)),
+    outcome.cleanDetections.some(detection => isWrongType(outcome, detection)),
   );
   const negativeHours =
     negatives.reduce((sum, { durationMs }) => sum + durationMs, 0) / HOUR_MS;
@@ -114,6 +126,7 @@ export function printReport(title: string, outcomes: Outcome[]): void {
     falseAlertsPerHour: falseAlertTypes.length / negativeHours,
     emergencyFalseAlertsPerHour:
       falseAlertTypes.filter(isEmergencyType).length / negativeHours,
+    falseAlarmCount: falseAlertTypes.filter(isAlarmType).length,
     cleanMedianLatencyMs: computeMedianLatencyMs(positives, 'cleanDetections'),
     degradedMedianLatencyMs: computeMedianLatencyMs(
       positives,

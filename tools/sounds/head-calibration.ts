@@ -1,8 +1,7 @@
-import { isEmergencyType } from '../../src/features/alerts/sound-rules';
-import type { SoundType } from '../../src/audio/sounds/sound-classifier';
 import {
   applyFeatureWeights,
   computeLogits,
+  type HeadOutput,
   type HeadParameters,
 } from '../../src/audio/sounds/sound-head';
 import { SeededRandom } from '../audio/seeded-random';
@@ -28,15 +27,14 @@ function computeMaxLogits(
   const windowLogits = windowFeatures.map(features =>
     computeLogits(head, applyFeatureWeights(head, features)),
   );
-  return head.types.map((_, index) =>
+  return head.outputs.map((_, index) =>
     Math.max(...windowLogits.map(logits => logits[index])),
   );
 }
 
-function selectThreshold(type: SoundType, negativeLogits: number[]): number {
-  const { falseAlertShare, marginLogit } = isEmergencyType(type)
-    ? EMERGENCY_BUDGET
-    : ORDINARY_BUDGET;
+function selectThreshold(output: HeadOutput, negativeLogits: number[]): number {
+  const { falseAlertShare, marginLogit } =
+    output === 'siren' ? EMERGENCY_BUDGET : ORDINARY_BUDGET;
   const allowedCount = Math.round(falseAlertShare * negativeLogits.length);
   const sortedLogits = [...negativeLogits].sort(
     (first, second) => second - first,
@@ -51,7 +49,7 @@ function applyThresholds(
 ): HeadParameters {
   const hiddenUnitCount = head.hiddenWeights[0].length;
   return {
-    types: head.types,
+    outputs: head.outputs,
     featureWeights: head.featureWeights.map(weights =>
       weights.map((weight, index) =>
         index < hiddenUnitCount ? weight : LOGIT_SCALE * weight,
@@ -80,7 +78,7 @@ export function trainFoldHeads(examples: FeatureExample[]): HeadParameters[] {
   const negativeLogits = examples
     .filter(({ source }) => source.isRecording && !source.type)
     .map(example => computeMaxLogits(heads[example.source.fold], example));
-  const thresholds = heads[0].types.map((type, index) =>
+  const thresholds = heads[0].outputs.map((type, index) =>
     selectThreshold(
       type,
       negativeLogits.map(logits => logits[index]),
@@ -91,23 +89,23 @@ export function trainFoldHeads(examples: FeatureExample[]): HeadParameters[] {
 
 /** One head whose logits are the mean of the logits of `heads`. */
 export function averageHeads(heads: HeadParameters[]): HeadParameters {
-  const { types, featureWeights, hiddenWeights } = heads[0];
+  const { outputs, featureWeights, hiddenWeights } = heads[0];
   const hiddenUnitCount = hiddenWeights[0].length;
   const mergeRows = (rows: number[][]): number[] => [
     ...rows.flatMap(row => row.slice(0, hiddenUnitCount)),
-    ...types.map(
+    ...outputs.map(
       (_, index) =>
         rows.reduce((sum, row) => sum + row[hiddenUnitCount + index], 0) /
         rows.length,
     ),
   ];
   return {
-    types,
+    outputs,
     featureWeights: featureWeights.map((_, feature) =>
       mergeRows(heads.map(head => head.featureWeights[feature])),
     ),
     biases: mergeRows(heads.map(head => head.biases)),
-    hiddenWeights: types.map((_, index) =>
+    hiddenWeights: outputs.map((_, index) =>
       heads.flatMap(head =>
         head.hiddenWeights[index].map(weight => weight / heads.length),
       ),

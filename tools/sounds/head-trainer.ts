@@ -3,15 +3,17 @@ import {
   HeadFeatureTracker,
   MODEL_CLASS_COUNT,
 } from '../../src/audio/sounds/head-features';
-import type { SoundType } from '../../src/audio/sounds/sound-classifier';
 import {
   applyFeatureWeights,
   applySigmoid,
   computeLogits,
+  type HeadOutput,
   type HeadParameters,
 } from '../../src/audio/sounds/sound-head';
 import type { SeededRandom } from '../audio/seeded-random';
+import { FIRE_TYPES } from './recordings';
 import type { TrainingExample } from './training-examples';
+import type { TrainingSource } from './training-sources';
 
 const HIDDEN_UNIT_COUNT = 20;
 const STEP_COUNT = 160_000;
@@ -25,8 +27,6 @@ const CANDIDATE_WINDOW_COUNT = 3;
 
 /** YAMNet's own classes for each type. They start with a positive weight, which generalizes beyond the few recordings. */
 const MODEL_CLASSES = {
-  fire_alarm: [394, 393],
-  smoke_detector: [393, 394],
   siren: [390, 316],
   doorbell: [349, 350],
   knock: [353, 348],
@@ -36,9 +36,12 @@ const MODEL_CLASSES = {
   timer: [389, 475],
   water_running: [364, 365, 443],
   car_horn: [302, 303, 312],
-} satisfies Partial<Record<SoundType, number[]>>;
+  sounder: [393, 394],
+} satisfies Partial<Record<HeadOutput, number[]>>;
 
-const HEAD_TYPES = Object.keys(MODEL_CLASSES) as (keyof typeof MODEL_CLASSES)[];
+const HEAD_OUTPUTS = Object.keys(
+  MODEL_CLASSES,
+) as (keyof typeof MODEL_CLASSES)[];
 
 export interface FeatureExample extends Omit<TrainingExample, 'windows'> {
   /** The head's input for each window. */
@@ -62,21 +65,29 @@ export function computeExampleFeatures({
   };
 }
 
+/** Until it is confirmed, a fire alarm or smoke detector is reported as a timer. */
+function listPositiveOutputs({ type }: TrainingSource): HeadOutput[] {
+  if (type === undefined) {
+    return [];
+  }
+  return FIRE_TYPES.includes(type) ? ['sounder', 'timer'] : [type];
+}
+
 function createInitialHead(random: SeededRandom): HeadParameters {
   const drawWeights = (limit: number): number[] =>
     Array.from({ length: HIDDEN_UNIT_COUNT }, () =>
       random.drawFloat(-limit, limit),
     );
   return {
-    types: HEAD_TYPES,
+    outputs: HEAD_OUTPUTS,
     featureWeights: Array.from({ length: HEAD_FEATURE_COUNT }, (_, feature) => [
       ...drawWeights(0.05),
-      ...HEAD_TYPES.map(type =>
+      ...HEAD_OUTPUTS.map(type =>
         MODEL_CLASSES[type].includes(feature) ? INITIAL_CLASS_WEIGHT : 0,
       ),
     ]),
-    biases: [...drawWeights(0.05), ...HEAD_TYPES.map(() => -4)],
-    hiddenWeights: HEAD_TYPES.map(() => drawWeights(0.4)),
+    biases: [...drawWeights(0.05), ...HEAD_OUTPUTS.map(() => -4)],
+    hiddenWeights: HEAD_OUTPUTS.map(() => drawWeights(0.4)),
   };
 }
 
@@ -106,19 +117,20 @@ function applyDropout(
 function updateHead(
   head: HeadParameters,
   features: Float32Array,
-  { type, ambiguousTypes }: TrainingExample['source'],
+  source: TrainingSource,
   learningRate: number,
 ): void {
   const sums = applyFeatureWeights(head, features);
+  const positiveOutputs = listPositiveOutputs(source);
   const steps = new Float64Array(sums.length);
-  computeLogits(head, sums).forEach((logit, typeIndex) => {
-    if (ambiguousTypes.includes(head.types[typeIndex])) {
+  computeLogits(head, sums).forEach((logit, outputIndex) => {
+    if (source.ambiguousOutputs.includes(head.outputs[outputIndex])) {
       return;
     }
-    const target = head.types[typeIndex] === type ? 1 : 0;
+    const target = positiveOutputs.includes(head.outputs[outputIndex]) ? 1 : 0;
     const step = learningRate * (target - applySigmoid(logit));
-    steps[HIDDEN_UNIT_COUNT + typeIndex] = step;
-    const weights = head.hiddenWeights[typeIndex];
+    steps[HIDDEN_UNIT_COUNT + outputIndex] = step;
+    const weights = head.hiddenWeights[outputIndex];
     for (let unit = 0; unit < HIDDEN_UNIT_COUNT; unit++) {
       if (sums[unit] > 0) {
         steps[unit] += step * weights[unit];
@@ -149,14 +161,13 @@ function selectWindow(
   { source, windowFeatures, soundFeatures }: FeatureExample,
   random: SeededRandom,
 ): Float32Array {
+  const [output] = listPositiveOutputs(source);
   const candidates = Array.from({ length: CANDIDATE_WINDOW_COUNT }, () =>
     random.drawItem(source.type ? soundFeatures : windowFeatures),
   );
   const candidateLogits = candidates.map(features => {
     const logits = computeLogits(head, applyFeatureWeights(head, features));
-    return source.type
-      ? logits[head.types.indexOf(source.type)]
-      : Math.max(...logits);
+    return output ? logits[head.outputs.indexOf(output)] : Math.max(...logits);
   });
   return candidates[candidateLogits.indexOf(Math.max(...candidateLogits))];
 }
@@ -167,15 +178,15 @@ export function trainHead(
   random: SeededRandom,
 ): HeadParameters {
   const negatives = examples.filter(({ source }) => !source.type);
-  const positivesByType = HEAD_TYPES.map(type =>
-    examples.filter(({ source }) => source.type === type),
+  const positivesByOutput = HEAD_OUTPUTS.map(output =>
+    examples.filter(({ source }) => listPositiveOutputs(source)[0] === output),
   );
   const head = createInitialHead(random);
   for (let step = 0; step < STEP_COUNT; step++) {
     const example = random.drawItem(
       random.drawFloat() < NEGATIVE_SHARE
         ? negatives
-        : random.drawItem(positivesByType),
+        : random.drawItem(positivesByOutput),
     );
     updateHead(
       head,

@@ -4,6 +4,11 @@ import { readManifest } from '../audio/manifest';
 
 export const FOLD_COUNT = 5;
 
+/** They sound alike, so each counts for the other. */
+export const FIRE_TYPES: SoundType[] = ['fire_alarm', 'smoke_detector'];
+
+type Split = 'train' | 'eval_only';
+
 export interface Recording {
   /** Directory and file name, which are the same on every machine. */
   name: string;
@@ -21,7 +26,7 @@ function getSourceId(filePath: string): string {
 }
 
 /** Reads one split of the sound manifest, without musical ringtones, which cannot be told from music. */
-export function readRecordings(split: 'train' | 'eval_only'): Recording[] {
+export function readRecordings(split: Split): Recording[] {
   const rows = readManifest('sounds', split).filter(
     row => !path.basename(row.path).startsWith('melodic-'),
   );
@@ -34,4 +39,8 @@ export function readRecordings(split: 'train' | 'eval_only'): Recording[] {
       : (row.label as SoundType),
     fold: sourceIds.indexOf(getSourceId(row.path)) % FOLD_COUNT,
   }));
+}
+
+export function readMusicRecordings(split: Split = 'train'): Recording[] {
+  return readRecordings(split).filter(({ name }) => name.startsWith('music/'));
 }

@@ -1,5 +1,6 @@
 import { FakeAudioCapture } from '../../dev/fakes/fake-audio-capture';
 import { FakeClock } from '../../dev/fakes/fake-clock';
+import { createMemoryDiagnostics } from '../../dev/fakes/fake-diagnostics';
 import { DetectionFilter } from '../../src/features/alerts/detection-filter';
 import {
   DEFAULT_SOUND_RULES,
@@ -34,12 +35,21 @@ export interface ReplayDetection extends SoundScore {
   timeMs: number;
 }
 
+/** `startMs` is a multiple of 100. */
+interface Interval {
+  startMs: number;
+  durationMs: number;
+}
+
 export interface ReplayOptions {
   runner: ModelRunner;
   rules?: SoundRules;
   head?: HeadParameters;
-  /** When the phone itself makes noise. `startMs` is a multiple of 100. */
-  ownNoises?: { startMs: number; durationMs: number }[];
+  /** When the phone's loudspeaker plays. */
+  ownNoises?: Interval[];
+  ownVibrations?: Interval[];
+  /** Ends the replay at the first detection that it accepts. */
+  isLastDetection?(detection: ReplayDetection): boolean;
 }
 
 interface ReplayResult {
@@ -54,7 +64,14 @@ interface ReplayResult {
  */
 export async function replayAudio(
   audio: Float32Array,
-  { runner, rules = ALL_ENABLED_RULES, head, ownNoises = [] }: ReplayOptions,
+  {
+    runner,
+    rules = ALL_ENABLED_RULES,
+    head,
+    ownNoises = [],
+    ownVibrations = [],
+    isLastDetection = () => false,
+  }: ReplayOptions,
 ): Promise<ReplayResult> {
   const clock = new FakeClock();
   const capture = new FakeAudioCapture(clock);
@@ -77,6 +94,7 @@ export async function replayAudio(
     microphone,
     runner: observedRunner,
     clock,
+    diagnostics: createMemoryDiagnostics(clock),
     head,
   });
 
@@ -89,6 +107,9 @@ export async function replayAudio(
     }
   });
 
+  const isStarting = ({ startMs }: Interval): boolean =>
+    startMs === clock.getMonotonicMs();
+
   await runner.loadModel();
   await microphone.acquireCapture('alerts');
   classifier.start();
@@ -97,9 +118,16 @@ export async function replayAudio(
     Math.max(audio.length, WINDOW_CHUNK_COUNT * CHUNK_SAMPLE_COUNT),
   );
   pcm.set(convertToPcm(audio));
-  for (let index = 0; index < pcm.length; index += CHUNK_SAMPLE_COUNT) {
+  for (
+    let index = 0;
+    index < pcm.length && !detections.some(isLastDetection);
+    index += CHUNK_SAMPLE_COUNT
+  ) {
+    ownVibrations
+      .filter(isStarting)
+      .forEach(({ durationMs }) => classifier.reportOwnVibration(durationMs));
     ownNoises
-      .filter(({ startMs }) => startMs === clock.getMonotonicMs())
+      .filter(isStarting)
       .forEach(({ durationMs }) => classifier.reportOwnNoise(durationMs));
     clock.advanceMs(CHUNK_MS);
     capture.emitSamples(pcm.subarray(index, index + CHUNK_SAMPLE_COUNT));

@@ -1,4 +1,5 @@
 import {
+  convertMsToSamples,
   convertSamplesToMs,
   SAMPLE_RATE_HZ,
 } from '../../src/audio/audio-format';
@@ -42,6 +43,23 @@ export function padAudio(
 ): Float32Array {
   const durationMs = leadMs + convertSamplesToMs(audio.length) + tailMs;
   return addAudio(createSilence(durationMs), audio, leadMs);
+}
+
+/** Loops the part of `audio` between its first and last sample above a tenth of the peak, as an alarm keeps sounding. */
+export function repeatRecording(
+  audio: Float32Array,
+  durationMs: number,
+): Float32Array {
+  const threshold =
+    audio.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0) / 10;
+  const isActive = (sample: number): boolean => Math.abs(sample) > threshold;
+  const loop = audio.subarray(
+    audio.findIndex(isActive),
+    audio.length - audio.slice().reverse().findIndex(isActive),
+  );
+  return new Float32Array(convertMsToSamples(durationMs)).map(
+    (_, index) => loop[index % loop.length],
+  );
 }
 
 /** Adds white noise to `audio` in place. */

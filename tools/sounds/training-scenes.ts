@@ -141,3 +141,31 @@ export function renderAugmentedScene(
   addNoiseFloor(audio, random, levelDbfs - random.drawFloat(30, 60));
   return { audio, dryAudio };
 }
+
+/** An augmented scene under music, speech or the phone's vibration, which is nearly as loud as the sound. */
+export function renderMaskedScene(
+  source: TrainingSource,
+  acoustics: Acoustics,
+  random: SeededRandom,
+): TrainingScene {
+  const leadMs = random.drawFloat(1000, 2500);
+  const dryAudio = padAudio(varySound(source, random), leadMs, 700);
+  const levelDbfs = random.drawFloat(-50, -25);
+  const audio = scaleToLevel(
+    applyRoomResponse(dryAudio, random.drawItem(acoustics.roomResponses)),
+    levelDbfs,
+  );
+  const drawMasker = random.drawItem([
+    () => random.drawItem(acoustics.music),
+    () => random.drawItem(acoustics.speech),
+    () => synthesizeVibration(random, convertSamplesToMs(audio.length)),
+  ]);
+  addLoopedNoise(
+    audio,
+    drawMasker(),
+    levelDbfs - random.drawFloat(0, 12),
+    random,
+  );
+  addNoiseFloor(audio, random, levelDbfs - random.drawFloat(20, 45));
+  return { audio, dryAudio };
+}

@@ -37,3 +37,24 @@ export function findPeakBin(
   }
   return peakBin;
 }
+
+/** The value below which `share` of `values` lie. */
+export function computeQuantile(values: number[], share: number): number {
+  const sortedValues = [...values].sort((first, second) => first - second);
+  return sortedValues[Math.round(share * (values.length - 1))];
+}
+
+export function computeRange(values: number[]): number {
+  return Math.max(...values) - Math.min(...values);
+}
+
+/** The length of each run of consecutive `flags` that equal `value`. */
+export function measureRuns(flags: boolean[], value: boolean): number[] {
+  const lengths: number[] = [];
+  flags.forEach((flag, index) => {
+    if (flag === value) {
+      lengths.push(flags[index - 1] === value ? (lengths.pop() ?? 0) + 1 : 1);
+    }
+  });
+  return lengths;
+}

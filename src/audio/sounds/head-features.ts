@@ -19,7 +19,6 @@ const MIN_CONTEXT_VALUE = 0.03;
 export interface WindowObservation {
   classScores: Float32Array;
   signalFeatures: number[];
-  levelDbfs: number;
   endSampleIndex: number;
 }
 

@@ -34,7 +34,7 @@ describe('inference schedule', () => {
     expect(runner.runModel).toHaveBeenCalledTimes(20);
   });
 
-  it('runs every 5 s in a quiet room', async () => {
+  it('runs every 5 s on faint, stationary input', async () => {
     const { clock, runner } = await startClassifier({ input: 'quietRoom' });
 
     await clock.advanceMsAsync(60_000);
@@ -42,7 +42,7 @@ describe('inference schedule', () => {
     expect(runner.runModel).toHaveBeenCalledTimes(12);
   });
 
-  it('runs at once when a tone starts that is fainter than the quiet room', async () => {
+  it('runs at once when a tone starts that is fainter than the background noise', async () => {
     const { playAudio, runner } = await startClassifier();
     const tone = scaleToLevel(
       synthesizeTone({ durationMs: 1000, pitchHz: 700 }),

@@ -7,7 +7,7 @@ export const ACTIVE_HOP_CHUNK_COUNT = 5;
 /** 5 s between inferences otherwise. */
 const IDLE_HOP_CHUNK_COUNT = 50;
 
-const QUIET_LEVEL_DBFS = -50;
+const MIN_ACTIVE_LEVEL_DBFS = -50;
 
 /** Bands show a faint tone that does not change the total level of a rumbling room. */
 const BAND_EDGE_BINS = [2, 7, 12, 18, 25, 33, 42, 53, 66, 80];
@@ -26,7 +26,7 @@ export class InferenceScheduler {
   addChunk({ levelDbfs }: AudioChunk, spectrum: Spectrum): void {
     this.chunkCount++;
     const hasChanged = this.updateBackground(spectrum);
-    if (hasChanged || levelDbfs >= QUIET_LEVEL_DBFS) {
+    if (hasChanged || levelDbfs >= MIN_ACTIVE_LEVEL_DBFS) {
       this.lastActiveChunkCount = this.chunkCount;
     }
   }

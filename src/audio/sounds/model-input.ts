@@ -10,7 +10,7 @@ const TARGET_LEVEL_DBFS = -24;
 const MAX_GAIN_DB = 45;
 
 /** The level of the mean power. */
-export function computeMeanLevelDbfs(levelsDbfs: number[]): number {
+function computeMeanLevelDbfs(levelsDbfs: number[]): number {
   const powers = levelsDbfs.map(levelDbfs => 10 ** (levelDbfs / 10));
   return 10 * Math.log10(computeMean(powers));
 }

@@ -39,3 +39,44 @@ describe('model status', () => {
     expect(statuses).toEqual(['ready', 'failed']);
   });
 });
+
+describe('diagnostics', () => {
+  it('measures the duration of each inference', async () => {
+    const { clock, runner, diagnostics } = await startClassifier();
+    runner.runModel.mockImplementation(
+      () =>
+        new Promise(resolve =>
+          clock.setTimeout(() => resolve(createClassScores({})), 40),
+        ),
+    );
+
+    await clock.advanceMsAsync(1900);
+
+    expect(
+      diagnostics.getContent().measurements['sounds.inferenceMs'],
+    ).toMatchObject({ count: 2, maximum: 40 });
+  });
+
+  it('records one error while every retry fails', async () => {
+    const { clock, diagnostics } = await startClassifier({
+      isModelMissing: true,
+    });
+
+    await clock.advanceMsAsync(20_000);
+
+    expect(diagnostics.getContent().errors).toMatchObject([
+      { code: 'sounds.loadFailed' },
+    ]);
+  });
+
+  it('records an inference that does not settle', async () => {
+    const { clock, runner, diagnostics } = await startClassifier();
+    runner.runModel.mockReturnValue(new Promise(() => {}));
+
+    await clock.advanceMsAsync(11_000);
+
+    expect(diagnostics.getContent().events).toMatchObject([
+      { code: 'sounds.inferenceTimedOut' },
+    ]);
+  });
+});

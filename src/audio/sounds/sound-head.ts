@@ -1,8 +1,11 @@
-import type { SoundScore, SoundType } from './sound-classifier';
+import type { SoundType } from './sound-classifier';
+
+/** An everyday type, or `sounder`: the timbre of a smoke detector, fire horn or fire bell, which alone raises no alert. */
+export type HeadOutput = SoundType | 'sounder';
 
 /** A network with one hidden layer of rectified linear units, as `npm run train:sounds` writes it. */
 export interface HeadParameters {
-  types: SoundType[];
+  outputs: HeadOutput[];
   /** For each feature: its weights to the hidden units, then its direct weights to the outputs. */
   featureWeights: number[][];
   /** Of the hidden units, then of the outputs. */
@@ -32,13 +35,13 @@ export function applyFeatureWeights(
   return sums;
 }
 
-/** One logit for each of `types`, from the result of `applyFeatureWeights`. */
+/** One logit for each of `outputs`, from the result of `applyFeatureWeights`. */
 export function computeLogits(
   { hiddenWeights }: HeadParameters,
   sums: Float64Array,
 ): number[] {
-  return hiddenWeights.map((weights, typeIndex) => {
-    let logit = sums[weights.length + typeIndex];
+  return hiddenWeights.map((weights, outputIndex) => {
+    let logit = sums[weights.length + outputIndex];
     for (let index = 0; index < weights.length; index++) {
       if (sums[index] > 0) {
         logit += sums[index] * weights[index];
@@ -50,16 +53,4 @@ export function computeLogits(
 
 export function applySigmoid(logit: number): number {
   return 1 / (1 + Math.exp(-logit));
-}
-
-export function computeSoundScores(
-  head: HeadParameters,
-  features: Float32Array,
-): SoundScore[] {
-  return computeLogits(head, applyFeatureWeights(head, features)).map(
-    (logit, index) => ({
-      type: head.types[index],
-      confidence: applySigmoid(logit),
-    }),
-  );
 }

@@ -1,4 +1,5 @@
 import { CHUNK_SAMPLE_COUNT, convertSamplesToMs } from '../audio-format';
+import type { AudioChunk } from '../microphone/microphone';
 import { BIN_COUNT, computeFramePowers } from './frame-spectrum';
 
 export const FRAMES_PER_CHUNK = 5;
@@ -11,6 +12,11 @@ const CAPACITY_FRAME_COUNT = CAPACITY_CHUNK_COUNT * FRAMES_PER_CHUNK;
 
 /** The power of 16-bit quantization noise in one bin. */
 const POWER_FLOOR = 1e-12;
+
+/** Below this level, an unprocessed phone microphone records little but its own noise. */
+export const SILENCE_LEVEL_DBFS = -68;
+/** A sound that is 6 dB below the noise raises the level by this much. */
+const MAX_SILENCE_CHANGE_DB = 1;
 
 /** Power of each bin. */
 export type Spectrum = Float32Array;
@@ -64,20 +70,33 @@ export class Spectrogram {
 
   private readonly frameSpectra: Spectrum[] = [];
   private readonly chunkSpectra: Spectrum[] = [];
+  private transformedLevelDbfs = Infinity;
 
-  addChunk(samples: Int16Array): void {
-    for (let index = 0; index < FRAMES_PER_CHUNK; index++) {
-      this.frameSpectra.push(
-        computeFramePowers(samples, index * FRAME_HOP_SAMPLE_COUNT),
-      );
+  /** A silent chunk at an unchanged level repeats the previous spectra, which spares the battery at night. */
+  addChunk({
+    samples,
+    levelDbfs,
+  }: Pick<AudioChunk, 'samples' | 'levelDbfs'>): void {
+    const { frameSpectra, chunkSpectra } = this;
+    if (
+      levelDbfs < SILENCE_LEVEL_DBFS &&
+      Math.abs(levelDbfs - this.transformedLevelDbfs) < MAX_SILENCE_CHANGE_DB
+    ) {
+      frameSpectra.push(...frameSpectra.slice(-FRAMES_PER_CHUNK));
+      chunkSpectra.push(...chunkSpectra.slice(-1));
+    } else {
+      for (let index = 0; index < FRAMES_PER_CHUNK; index++) {
+        frameSpectra.push(
+          computeFramePowers(samples, index * FRAME_HOP_SAMPLE_COUNT),
+        );
+      }
+      chunkSpectra.push(averageSpectra(frameSpectra.slice(-FRAMES_PER_CHUNK)));
+      this.transformedLevelDbfs = levelDbfs;
     }
-    this.chunkSpectra.push(
-      averageSpectra(this.frameSpectra.slice(-FRAMES_PER_CHUNK)),
-    );
     this.endFrameIndex += FRAMES_PER_CHUNK;
-    if (this.frameSpectra.length > CAPACITY_FRAME_COUNT) {
-      this.frameSpectra.splice(0, FRAMES_PER_CHUNK);
-      this.chunkSpectra.shift();
+    if (frameSpectra.length > CAPACITY_FRAME_COUNT) {
+      frameSpectra.splice(0, FRAMES_PER_CHUNK);
+      chunkSpectra.shift();
     }
   }
 

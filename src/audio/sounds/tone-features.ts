@@ -34,27 +34,16 @@ const HARMONIC_END_BIN = 56;
 export const SUSTAIN_CHUNK_COUNT = 60;
 const SUSTAIN_STEP_CHUNK_COUNTS = [15, 30, 45];
 
-const PEAK_TONE_SHARE_INDEX = 3 * BAND_COUNT + 3;
-const PEAK_ENVELOPE_INDEX = PEAK_TONE_SHARE_INDEX + 1;
+const FEATURE_COUNT_PER_BAND = 3;
+/** Three kinds of pitch step, and the share of the frames at the main pitch. */
+const PITCH_FEATURE_COUNT = 4;
 
 export const TONE_FEATURE_COUNT =
-  PEAK_ENVELOPE_INDEX +
+  FEATURE_COUNT_PER_BAND * BAND_COUNT +
+  PITCH_FEATURE_COUNT +
   ENVELOPE_FEATURE_COUNT +
   HARMONIC_SPACINGS.length +
   SUSTAIN_STEP_CHUNK_COUNTS.length;
-
-const PIEZO_BANDS = [6, 7];
-/** The feature value of a band that is 6 dB below the total level. */
-const MIN_PIEZO_POWER_SHARE = 0.6;
-/** The four beeps of T4 fill 40% of a window. */
-const LONG_DUTY_CYCLE = 0.45;
-const MIN_DUTY_CYCLE = 0.25;
-/** The feature value of two attacks. */
-const MAX_ATTACK_RATE = 0.3;
-/** The four beeps of T4 and their gaps span at most 77% of a window. */
-const MIN_UNBROKEN_TONE_SHARE = 0.8;
-/** The feature value of two releases in a reverberant room. */
-const MAX_RELEASE_RATE = 0.36;
 
 function findToneBin(spectrum: Spectrum): number {
   const bin = findPeakBin(spectrum, FIRST_BIN, END_BIN);
@@ -161,22 +150,4 @@ export function computeToneFeatures(
       computeProminenceDb(meanSpectrum, peakBin),
     ),
   ];
-}
-
-/** Whether `features` describe a beep between 2.3 and 3.6 kHz that lasts at least 250 ms. */
-export function isLongPiezoTone(features: number[]): boolean {
-  const [dutyCycle, , attackRate, releaseRate] =
-    features.slice(PEAK_ENVELOPE_INDEX);
-  // Where reflections cancel the tone, its start and end are louder than its middle, which lowers dutyCycle.
-  const isUnbroken =
-    features[PEAK_TONE_SHARE_INDEX] >= MIN_UNBROKEN_TONE_SHARE &&
-    releaseRate <= MAX_RELEASE_RATE;
-  const isLong =
-    isUnbroken ||
-    dutyCycle >= LONG_DUTY_CYCLE ||
-    (dutyCycle >= MIN_DUTY_CYCLE && attackRate <= MAX_ATTACK_RATE);
-  return (
-    isLong &&
-    PIEZO_BANDS.some(band => features[3 * band + 2] >= MIN_PIEZO_POWER_SHARE)
-  );
 }

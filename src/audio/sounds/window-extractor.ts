@@ -1,29 +1,18 @@
 import type { AudioChunk, Microphone } from '../microphone/microphone';
 import { InferenceScheduler } from './inference-scheduler';
 import {
-  computeMeanLevelDbfs,
   createModelInput,
   WINDOW_CHUNK_COUNT,
   WINDOW_SAMPLE_COUNT,
 } from './model-input';
 import { computeRhythmFeatures } from './rhythm-features';
 import { FRAMES_PER_CHUNK, Spectrogram } from './spectrogram';
-import {
-  computeToneFeatures,
-  SUSTAIN_CHUNK_COUNT,
-  TONE_FEATURE_COUNT,
-} from './tone-features';
+import { computeToneFeatures, SUSTAIN_CHUNK_COUNT } from './tone-features';
 
 export interface AnalysisWindow {
   modelInput: Float32Array;
   signalFeatures: number[];
-  levelDbfs: number;
   endSampleIndex: number;
-}
-
-/** Share of the window in which the total level is near its peak. It is the first rhythm feature. */
-export function getLevelDutyCycle(signalFeatures: number[]): number {
-  return signalFeatures[TONE_FEATURE_COUNT];
 }
 
 /** Turns a stream of chunks into the windows that the model classifies. */
@@ -37,7 +26,7 @@ export class WindowExtractor {
   constructor(private readonly source: Pick<Microphone, 'readSamples'>) {}
 
   addChunk(chunk: AudioChunk): void {
-    this.spectrogram.addChunk(chunk.samples);
+    this.spectrogram.addChunk(chunk);
     const [chunkSpectrum] = this.spectrogram.getNewestChunkSpectra(1);
     this.scheduler.addChunk(chunk, chunkSpectrum);
     this.chunkLevelsDbfs = [...this.chunkLevelsDbfs, chunk.levelDbfs].slice(
@@ -68,7 +57,6 @@ export class WindowExtractor {
         ...computeToneFeatures(frameSpectra, chunkSpectra),
         ...computeRhythmFeatures(frameSpectra),
       ],
-      levelDbfs: computeMeanLevelDbfs(this.chunkLevelsDbfs),
       endSampleIndex,
     };
   }

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { applyRoomResponse } from '../../../tools/audio/augmentation';
-import { SeededRandom } from '../../../tools/audio/seeded-random';
+import { applyRoomResponse } from '../../../../tools/audio/augmentation';
+import { SeededRandom } from '../../../../tools/audio/seeded-random';
 import {
   addNoiseFloor,
   padAudio,
   scaleToLevel,
-} from '../../../tools/sounds/scenes';
+} from '../../../../tools/sounds/scenes';
 import {
   addAudio,
   applyLowPass,
@@ -16,11 +16,13 @@ import {
   synthesizeTone,
   T3_SEGMENTS_MS,
   T4_SEGMENTS_MS,
-} from '../../../tools/sounds/synthesis/signals';
-import { synthesizeVibration } from '../../../tools/sounds/synthesis/sounders';
-import { CHUNK_SAMPLE_COUNT } from '../audio-format';
+} from '../../../../tools/sounds/synthesis/signals';
+import { synthesizeVibration } from '../../../../tools/sounds/synthesis/sounders';
+import { CHUNK_SAMPLE_COUNT } from '../../audio-format';
+import { computeLevelDbfs } from '../../level';
+import { findToneOnsets } from './tone-onsets';
 import { CadenceDetector } from './cadence-detector';
-import { Spectrogram } from './spectrogram';
+import { Spectrogram } from '../spectrogram';
 
 const STANDARD_CADENCES = [
   { name: 'T3', segmentsMs: T3_SEGMENTS_MS },
@@ -49,7 +51,7 @@ function addRoom(audio: Float32Array, random = new SeededRandom(1)) {
 }
 
 /** The distinct names of the matched cadences. */
-function detectCadences(audio: Float32Array, hasOwnNoise = false) {
+function detectCadences(audio: Float32Array, isVibrating = false) {
   const spectrogram = new Spectrogram();
   const detector = new CadenceDetector(spectrogram);
   const pcm = convertToPcm(audio);
@@ -59,8 +61,11 @@ function detectCadences(audio: Float32Array, hasOwnNoise = false) {
     end <= pcm.length;
     end += CHUNK_SAMPLE_COUNT
   ) {
-    spectrogram.addChunk(pcm.subarray(end - CHUNK_SAMPLE_COUNT, end));
-    names.add(detector.detectCadence(hasOwnNoise)?.name);
+    const samples = pcm.subarray(end - CHUNK_SAMPLE_COUNT, end);
+    spectrogram.addChunk({ samples, levelDbfs: computeLevelDbfs(samples) });
+    names.add(
+      detector.detectCadence(findToneOnsets(spectrogram), isVibrating)?.name,
+    );
   }
   return [...names].filter(Boolean);
 }
@@ -138,7 +143,7 @@ describe.each(STANDARD_CADENCES)('$name', ({ name, segmentsMs }) => {
     expect(detectCadences(addRoom(audio), true)).toEqual([name]);
   });
 
-  it('matches a tone that stands out while the phone vibrates in this cadence', () => {
+  it('matches a prominent tone while the phone vibrates in this cadence', () => {
     const vibration = synthesizeVibration(
       new SeededRandom(3),
       17_000,

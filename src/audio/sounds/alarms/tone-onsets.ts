@@ -1,5 +1,10 @@
-import { BIN_WIDTH_HZ } from './frame-spectrum';
-import { computeProminenceDb, SILENCE, type Spectrogram } from './spectrogram';
+import { BIN_WIDTH_HZ } from '../frame-spectrum';
+import {
+  computeProminenceDb,
+  FRAMES_PER_CHUNK,
+  SILENCE,
+  type Spectrogram,
+} from '../spectrogram';
 
 /** 400 Hz to 4 kHz, and one bin beyond each end. */
 const FIRST_BIN = Math.round(400 / BIN_WIDTH_HZ) - 1;
@@ -11,8 +16,14 @@ const MIN_PROMINENCE_DB = 5;
 /** Bounds the work that one chunk causes. */
 const MAX_ONSET_COUNT = 3;
 
-/** Bins of the most prominent spectral peaks that rose in the newest chunk. */
-export function findOnsetBins(spectrogram: Spectrogram): number[] {
+export interface ToneOnset {
+  bin: number;
+  /** The first frame of the chunk in which the tone rose. */
+  frameIndex: number;
+}
+
+/** The most prominent spectral peaks that rose in the newest chunk. */
+export function findToneOnsets(spectrogram: Spectrogram): ToneOnset[] {
   // The previous chunk is left out, because it may hold the first milliseconds of the tone.
   const [newest, , second = SILENCE, first = SILENCE] = spectrogram
     .getNewestChunkSpectra(4)
@@ -35,5 +46,9 @@ export function findOnsetBins(spectrogram: Spectrogram): number[] {
         computeProminenceDb(newest, secondBin) -
         computeProminenceDb(newest, firstBin),
     )
-    .slice(0, MAX_ONSET_COUNT);
+    .slice(0, MAX_ONSET_COUNT)
+    .map(bin => ({
+      bin,
+      frameIndex: spectrogram.endFrameIndex - FRAMES_PER_CHUNK,
+    }));
 }

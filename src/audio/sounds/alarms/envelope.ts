@@ -1,4 +1,4 @@
-import { convertPowerToDb, sumPowers, type Spectrogram } from './spectrogram';
+import { convertPowerToDb, sumPowers, type Spectrogram } from '../spectrogram';
 
 /** The level of one pitch over a range of frames. */
 export class Envelope {

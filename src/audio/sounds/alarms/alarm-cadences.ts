@@ -6,7 +6,7 @@ export interface Cadence {
   pulseMs: number;
   cycleMs: number;
   /** Time before and after a group that must be free of pulses, in pulse durations. */
-  quietSegmentCount: number;
+  isolationSegmentCount: number;
   /** Highest level range within a pulse, as a share of the gap depth. A chime or a short beep exceeds it. */
   maxRippleShare: number;
   /** Lowest level difference between a gap and the pulses beside it. Reverberation fills short gaps. */
@@ -21,7 +21,7 @@ const T3: Cadence = {
   pulseCount: 3,
   pulseMs: 500,
   cycleMs: 4000,
-  quietSegmentCount: 1,
+  isolationSegmentCount: 1,
   maxRippleShare: 0.8,
   minGapDepthDb: 4,
   maxPauseActivity: 0.4,
@@ -33,7 +33,7 @@ const T4: Cadence = {
   pulseCount: 4,
   pulseMs: 100,
   cycleMs: 5700,
-  quietSegmentCount: 6,
+  isolationSegmentCount: 6,
   // Reverberation shapes a pulse of 100 ms in any way.
   maxRippleShare: Infinity,
   minGapDepthDb: 1.5,

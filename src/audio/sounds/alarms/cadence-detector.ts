@@ -1,6 +1,6 @@
 import { CADENCES, TIMING_TOLERANCE, type Cadence } from './alarm-cadences';
 import { Envelope } from './envelope';
-import { BIN_WIDTH_HZ } from './frame-spectrum';
+import { BIN_WIDTH_HZ } from '../frame-spectrum';
 import {
   countFramesAfterOnset,
   findPulseGroup,
@@ -10,10 +10,9 @@ import {
   averageSpectra,
   computeProminenceDb,
   FRAME_MS,
-  FRAMES_PER_CHUNK,
   type Spectrogram,
-} from './spectrogram';
-import { findOnsetBins } from './tone-onsets';
+} from '../spectrogram';
+import type { ToneOnset } from './tone-onsets';
 
 /** Error of the two measured group starts together. */
 const START_ERROR_MS = 240;
@@ -27,9 +26,9 @@ const MIN_PROMINENCE_DB = 10;
 /** Vibration motors run at 130 to 250 Hz. */
 const MOTOR_BIN = 3;
 /** The harmonics of the phone's vibration fill the bins around an alarm's pitch. */
-const MIN_PROMINENCE_IN_OWN_NOISE_DB = 6;
+const MIN_PROMINENCE_IN_VIBRATION_DB = 6;
 /** Applies while the phone vibrates in the cadence itself. No harmonic of a motor is this prominent. */
-const MIN_PROMINENCE_IN_STEP_DB = 22;
+const MIN_PROMINENCE_IN_SAME_CADENCE_DB = 22;
 
 export interface CadenceMatch {
   name: Cadence['name'];
@@ -63,18 +62,20 @@ function isOneCycleApart(earlier: MatchedGroup, later: MatchedGroup): boolean {
 export class CadenceDetector {
   private candidates: Candidate[] = [];
   private groups: MatchedGroup[] = [];
-  private ownNoiseEndFrameIndex = -Infinity;
+  private vibrationEndFrameIndex = -Infinity;
 
   constructor(private readonly spectrogram: Spectrogram) {}
 
   /** Call it once after each chunk is added to the spectrogram. */
-  detectCadence(hasOwnNoise: boolean): CadenceMatch | undefined {
+  detectCadence(
+    onsets: ToneOnset[],
+    isVibrating: boolean,
+  ): CadenceMatch | undefined {
     const { endFrameIndex } = this.spectrogram;
-    if (hasOwnNoise) {
-      this.ownNoiseEndFrameIndex = endFrameIndex;
+    if (isVibrating) {
+      this.vibrationEndFrameIndex = endFrameIndex;
     }
-    const onsetFrameIndex = endFrameIndex - FRAMES_PER_CHUNK;
-    for (const bin of findOnsetBins(this.spectrogram)) {
+    for (const { bin, frameIndex: onsetFrameIndex } of onsets) {
       this.candidates.push(
         ...CADENCES.map(cadence => ({ cadence, bin, onsetFrameIndex })),
       );
@@ -86,7 +87,8 @@ export class CadenceDetector {
     const confirmedGroup = newGroups.find(group =>
       this.groups.some(
         earlier =>
-          isOneCycleApart(earlier, group) && this.isPauseQuiet(earlier, group),
+          isOneCycleApart(earlier, group) &&
+          this.isPauseInactive(earlier, group),
       ),
     );
     this.groups = [...this.groups, ...newGroups].filter(
@@ -139,15 +141,15 @@ export class CadenceDetector {
     onsetFrameIndex,
     startFrameIndex,
   }: MatchedGroup): number {
-    if (this.ownNoiseEndFrameIndex < startFrameIndex) {
+    if (this.vibrationEndFrameIndex < startFrameIndex) {
       return MIN_PROMINENCE_DB;
     }
-    const isMotorInStep =
+    const hasMotorSameCadence =
       findPulseGroup(this.spectrogram, cadence, MOTOR_BIN, onsetFrameIndex) !==
       undefined;
-    return isMotorInStep
-      ? MIN_PROMINENCE_IN_STEP_DB
-      : MIN_PROMINENCE_IN_OWN_NOISE_DB;
+    return hasMotorSameCadence
+      ? MIN_PROMINENCE_IN_SAME_CADENCE_DB
+      : MIN_PROMINENCE_IN_VIBRATION_DB;
   }
 
   /** Prominence of the group's pitch in the pulse where it is lowest. */
@@ -173,7 +175,7 @@ export class CadenceDetector {
     return Math.min(...prominencesDb);
   }
 
-  private isPauseQuiet(earlier: MatchedGroup, later: MatchedGroup): boolean {
+  private isPauseInactive(earlier: MatchedGroup, later: MatchedGroup): boolean {
     const { levelsDb } = new Envelope(
       this.spectrogram,
       later.bin,

@@ -1,7 +1,7 @@
 import { TIMING_TOLERANCE, type Cadence } from './alarm-cadences';
 import { Envelope } from './envelope';
-import { computeMean } from './feature-math';
-import { FRAME_MS, FRAMES_PER_CHUNK, type Spectrogram } from './spectrogram';
+import { computeMean, computeRange } from '../feature-math';
+import { FRAME_MS, FRAMES_PER_CHUNK, type Spectrogram } from '../spectrogram';
 
 const TEMPO_SCALES = [-1, -0.5, 0, 0.5, 1].map(
   step => 1 + step * TIMING_TOLERANCE,
@@ -36,7 +36,7 @@ function countFrames(cadence: Cadence, segmentCount: number): number {
 export function countFramesAfterOnset(cadence: Cadence): number {
   return countFrames(
     cadence,
-    2 * cadence.pulseCount + cadence.quietSegmentCount,
+    2 * cadence.pulseCount + cadence.isolationSegmentCount,
   );
 }
 
@@ -109,10 +109,6 @@ function findBestAlignment(
   return bestAlignment;
 }
 
-function computeSpread(values: number[]): number {
-  return Math.max(...values) - Math.min(...values);
-}
-
 /** Mean level range of the three thirds of a pulse. */
 function measurePulseRippleDb(
   envelope: Envelope,
@@ -122,7 +118,7 @@ function measurePulseRippleDb(
   const thirds = { startFrameIndex, segmentFrameCount: segmentFrameCount / 3 };
   return computeMean(
     Array.from({ length: pulseCount }, (_, pulse) =>
-      computeSpread(measureSegmentsDb(envelope, thirds, 6 * pulse, 3)),
+      computeRange(measureSegmentsDb(envelope, thirds, 6 * pulse, 3)),
     ),
   );
 }
@@ -131,7 +127,7 @@ function measurePulseRippleDb(
 function verifyPulses(
   envelope: Envelope,
   alignment: Alignment,
-  { pulseCount, quietSegmentCount, maxRippleShare }: Cadence,
+  { pulseCount, isolationSegmentCount, maxRippleShare }: Cadence,
 ): number | undefined {
   const measureDb = (startSegment: number, segmentCount: number): number[] =>
     measureSegmentsDb(envelope, alignment, startSegment, segmentCount);
@@ -141,15 +137,15 @@ function verifyPulses(
   const pulseDb = computeMean(pulseLevelsDb);
   const depthDb = pulseDb - computeMean(gapLevelsDb);
   const beforeDb = Math.max(
-    ...measureDb(-1 - quietSegmentCount, quietSegmentCount),
+    ...measureDb(-1 - isolationSegmentCount, isolationSegmentCount),
   );
-  const afterDb = Math.max(...measureDb(2 * pulseCount, quietSegmentCount));
+  const afterDb = Math.max(...measureDb(2 * pulseCount, isolationSegmentCount));
 
   const minDropDb = 0.6 * depthDb;
   const isIsolated =
     pulseDb - beforeDb >= Math.max(MIN_CONTRAST_DB, minDropDb) &&
     pulseDb - afterDb >= minDropDb;
-  const isEqual = computeSpread(pulseLevelsDb) <= MAX_PULSE_SPREAD_DB;
+  const isEqual = computeRange(pulseLevelsDb) <= MAX_PULSE_SPREAD_DB;
   const isSteady =
     measurePulseRippleDb(envelope, alignment, pulseCount) <=
     maxRippleShare * depthDb;
@@ -164,7 +160,7 @@ export function findPulseGroup(
   onsetFrameIndex: number,
 ): PulseGroup | undefined {
   const startFrameIndex =
-    onsetFrameIndex - countFrames(cadence, cadence.quietSegmentCount + 1);
+    onsetFrameIndex - countFrames(cadence, cadence.isolationSegmentCount + 1);
   const endFrameIndex = onsetFrameIndex + countFramesAfterOnset(cadence);
   const envelope = new Envelope(
     spectrogram,

@@ -1,0 +1,169 @@
+import type { BeepRhythm } from './beep-rhythm';
+import type { ClassContext } from './class-history';
+import type { TrackFeatures } from './tracks';
+
+/** The pause of T3 lasts at most 1.65 s. A telephone pauses for 2 s or more. */
+const MAX_GAP_MS = 1700;
+/** In a silent room, the fainter whine of an appliance is prominent too. */
+const MIN_LEVEL_DBFS = -63;
+/** The piezo sounders of smoke detectors are above this pitch, and most notes and motors below it. */
+export const MIN_PIEZO_PITCH_HZ = 2400;
+/** Hum, fans and voices are below this pitch. */
+const MAX_HUM_PITCH_HZ = 750;
+/** A clock divides its 32,768 Hz crystal by 16 to drive its buzzer. */
+const CLOCK_PITCH_HZ = 2048;
+
+/** What the last 11 s hold. A track is undefined if it has hardly any peak. */
+export interface SounderEvidence {
+  /** One pitch that may drift, in any rhythm. */
+  steadyPitch?: TrackFeatures;
+  /** One pitch, where it repeats at a fixed period. */
+  repeatedPitch?: TrackFeatures;
+  /** The loudest peaks that repeat at a fixed period, whatever their pitch. */
+  repeatedPattern?: TrackFeatures;
+  /** The same in 20 ms frames, which resolve a fast sweep. */
+  repeatedFramePattern?: TrackFeatures;
+  context: ClassContext;
+  measureRhythm(pitchHz: number): BeepRhythm;
+}
+
+type TrackName =
+  | 'steadyPitch'
+  | 'repeatedPitch'
+  | 'repeatedPattern'
+  | 'repeatedFramePattern';
+
+interface SounderRule {
+  name: string;
+  track: TrackName;
+  isMet(track: TrackFeatures, evidence: SounderEvidence): boolean;
+}
+
+function hasMusic({ music }: ClassContext): boolean {
+  return music >= 0.35;
+}
+
+function keepsSounding(track: TrackFeatures, minDutyCycle: number): boolean {
+  return track.dutyCycle >= minDutyCycle && track.longestGapMs <= MAX_GAP_MS;
+}
+
+/** Short beeps in groups, short beeps at a clock's pitch, or what YAMNet takes for an alarm clock. */
+function isAlarmClock(
+  { pitchHz, mainPitchShare }: TrackFeatures,
+  { context, measureRhythm }: SounderEvidence,
+): boolean {
+  const { pulseMs, longestPauseMs, dipDepthDb } = measureRhythm(pitchHz);
+  const hasShortBeeps = pulseMs <= 120;
+  const hasGroups = longestPauseMs >= 300 && dipDepthDb >= 10;
+  const hasClockPitch = Math.abs(pitchHz - CLOCK_PITCH_HZ) <= 20;
+  // Long, even beeps are also a fire signal, so YAMNet must be surer of those.
+  const isEven = !hasShortBeeps && longestPauseMs < 600;
+  return (
+    (hasShortBeeps && mainPitchShare >= 0.8 && (hasGroups || hasClockPitch)) ||
+    context.alarmClock >= (isEven ? 0.85 : 0.65)
+  );
+}
+
+/** The prominence that the tones of the other sounds in `context` rarely reach. */
+function selectMinProminenceDb(pitchHz: number, context: ClassContext): number {
+  const isPiezo = pitchHz >= MIN_PIEZO_PITCH_HZ;
+  const isHum = pitchHz < MAX_HUM_PITCH_HZ;
+  const limits: [appliesNow: boolean, prominenceDb: number][] = [
+    [context.churchBell >= 0.12, 33],
+    [context.animal >= 0.2, 28],
+    [context.machine >= 0.2 && !isPiezo, 28],
+    [hasMusic(context) && isHum, 28],
+    [hasMusic(context) && !isPiezo, 25],
+    [isHum, 25],
+  ];
+  return limits.find(([appliesNow]) => appliesNow)?.[1] ?? 20;
+}
+
+/** A tone that lasts, and that neither an alarm clock nor the sounds in the context explain. */
+function isSounderTone(
+  track: TrackFeatures,
+  evidence: SounderEvidence,
+): boolean {
+  const { context } = evidence;
+  const { pitchHz, prominenceDb, chunkLevelDbfs, dutyCycle, powerShareDb } =
+    track;
+  // A very clear tone may be one of two that share the pulses of T3.
+  const minDutyCycle = prominenceDb >= 30 && !hasMusic(context) ? 0.2 : 0.28;
+  const isPartOfMusic =
+    hasMusic(context) &&
+    (powerShareDb < -14 || (pitchHz < MIN_PIEZO_PITCH_HZ && dutyCycle < 0.42));
+  return (
+    keepsSounding(track, minDutyCycle) &&
+    chunkLevelDbfs >= MIN_LEVEL_DBFS &&
+    prominenceDb >= selectMinProminenceDb(pitchHz, context) &&
+    !isPartOfMusic &&
+    !isAlarmClock(track, evidence)
+  );
+}
+
+/** Any one rule confirms an alarm. None overrides another. */
+const SOUNDER_RULES = [
+  {
+    name: 'repeatedTone',
+    track: 'repeatedPitch',
+    isMet: isSounderTone,
+  },
+  {
+    // Two or more tones, or the partials of a bell. A melody repeats like that too.
+    name: 'repeatedTones',
+    track: 'repeatedPattern',
+    isMet: (track, evidence) =>
+      (!hasMusic(evidence.context) || track.pitchHz >= MIN_PIEZO_PITCH_HZ) &&
+      isSounderTone(track, evidence),
+  },
+  {
+    // A detector whose pitch or timing drifts. It need not repeat, so it must be clearer.
+    name: 'driftingTone',
+    track: 'steadyPitch',
+    isMet: (track, evidence) =>
+      (!hasMusic(evidence.context) || track.pitchHz >= 2 * MAX_HUM_PITCH_HZ) &&
+      track.prominenceDb >= 28 &&
+      track.levelChangeDb <= 8 &&
+      isSounderTone(track, evidence),
+  },
+  {
+    name: 'slowSweep',
+    track: 'repeatedPattern',
+    isMet: track => keepsSounding(track, 0.5) && track.glideShare >= 0.4,
+  },
+  {
+    // The fastest sweeps change pitch in every frame without a visible glide.
+    name: 'fastSweep',
+    track: 'repeatedFramePattern',
+    isMet: (track, { context }) =>
+      keepsSounding(track, 0.13) &&
+      (track.glideShare >= 0.2 ||
+        (track.pitchChangeShare >= 0.8 &&
+          track.mainPitchShare < 0.8 &&
+          !hasMusic(context))),
+  },
+] as const satisfies SounderRule[];
+
+export interface SounderMatch {
+  rule: (typeof SOUNDER_RULES)[number]['name'] | 'recurringScore';
+  /** Undefined for a sounder without a clear pitch. */
+  pitchHz?: number;
+}
+
+/** Decides whether the last 11 s hold a sounder of a fire alarm. */
+export function matchSounder(
+  evidence: SounderEvidence,
+): SounderMatch | undefined {
+  for (const { name, track: trackName, isMet } of SOUNDER_RULES) {
+    const track = evidence[trackName];
+    if (track && isMet(track, evidence)) {
+      return { rule: name, pitchHz: track.pitchHz };
+    }
+  }
+  // A buzzing horn has no prominent peak, so only the head recognizes it.
+  const { context, steadyPitch } = evidence;
+  return context.recurringSounder >= 0.7 &&
+    !(steadyPitch && isAlarmClock(steadyPitch, evidence))
+    ? { rule: 'recurringScore', pitchHz: steadyPitch?.pitchHz }
+    : undefined;
+}
