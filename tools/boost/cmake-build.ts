@@ -6,7 +6,7 @@ export const CPP_DIRECTORY = path.join(
   ROOT_DIRECTORY,
   'modules/audio-engine/cpp',
 );
-const BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'build');
+export const BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'build');
 
 /** Runs CMake, whose output is shown only if it fails. */
 function runCmake(cmakeArguments: string[]): void {

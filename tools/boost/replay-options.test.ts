@@ -16,6 +16,32 @@ it('parses every option and both paths', () => {
   });
 });
 
+it('parses a profile for each ear', () => {
+  expect(
+    parseCommandLine(
+      '--gain-db 0 --balance 0 --left-profile flat --right-profile treble in.wav out.wav',
+    ).profiles,
+  ).toEqual({ leftProfile: 'flat', rightProfile: 'treble' });
+});
+
+it('rejects an unknown profile', () => {
+  expect(() =>
+    parseCommandLine(
+      '--gain-db 0 --balance 0 --left-profile bass --right-profile flat in.wav out.wav',
+    ),
+  ).toThrow(
+    '--left-profile is bass, expected one of slope, flat, midrange, treble',
+  );
+});
+
+it('rejects a profile for only one ear', () => {
+  expect(() =>
+    parseCommandLine(
+      '--gain-db 0 --balance 0 --left-profile flat in.wav out.wav',
+    ),
+  ).toThrow('--right-profile is missing');
+});
+
 it('accepts a negative balance as a separate argument', () => {
   expect(
     parseCommandLine('--gain-db 0 --balance -1 in.wav out.wav').balance,

@@ -1,13 +1,16 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import type { BoostParameters } from '../../src/audio/boost/boost-parameters';
+import {
+  BOOST_PROFILES,
+  type BoostProfile,
+} from '../../src/audio/boost/boost-parameters';
+import type { ChainParameters } from './run-boost-chain';
 
 const USAGE =
-  'Usage: npm run -s replay:boost -- --gain-db N --balance B [--noise-reduction] IN.wav OUT.wav';
+  'Usage: npm run -s replay:boost -- --gain-db N --balance B [--noise-reduction] [--left-profile P --right-profile P] IN.wav OUT.wav';
 
-export interface ReplayOptions
-  extends Omit<BoostParameters, 'leftProfile' | 'rightProfile'> {
+export interface ReplayOptions extends ChainParameters {
   inputPath: string;
   outputPath: string;
 }
@@ -19,6 +22,31 @@ function parseNumber(name: string, text: string | undefined): number {
     );
   }
   return Number(text);
+}
+
+function parseProfile(name: string, text: string | undefined): BoostProfile {
+  const profile = BOOST_PROFILES.find(candidate => candidate === text);
+  if (profile === undefined) {
+    throw new Error(
+      `--${name} is ${text ?? 'missing'}, expected one of ${BOOST_PROFILES.join(
+        ', ',
+      )}.\n${USAGE}`,
+    );
+  }
+  return profile;
+}
+
+function parseProfiles(
+  leftText: string | undefined,
+  rightText: string | undefined,
+): ChainParameters['profiles'] {
+  if (leftText === undefined && rightText === undefined) {
+    return undefined;
+  }
+  return {
+    leftProfile: parseProfile('left-profile', leftText),
+    rightProfile: parseProfile('right-profile', rightText),
+  };
 }
 
 /** `parseArgs` accepts a value with a leading dash only in the form `--name=value`. */
@@ -43,6 +71,8 @@ export function parseReplayOptions(commandArguments: string[]): ReplayOptions {
       'gain-db': { type: 'string' },
       balance: { type: 'string' },
       'noise-reduction': { type: 'boolean' },
+      'left-profile': { type: 'string' },
+      'right-profile': { type: 'string' },
     },
   });
   if (positionals.length !== 2) {
@@ -58,6 +88,7 @@ export function parseReplayOptions(commandArguments: string[]): ReplayOptions {
     gainDb: parseNumber('gain-db', values['gain-db']),
     balance: parseNumber('balance', values.balance),
     noiseReduction: values['noise-reduction'] ?? false,
+    profiles: parseProfiles(values['left-profile'], values['right-profile']),
     inputPath,
     outputPath,
   };

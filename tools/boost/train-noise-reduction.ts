@@ -1,98 +1,129 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 
-import { pipeFloats } from '../audio/run-program';
 import { SeededRandom } from '../audio/seeded-random';
 import { runCommand } from '../models/run-command';
 import { buildTool, CPP_DIRECTORY } from './cmake-build';
+import { ClipPool } from './training/clip-pool';
+import { ClipSynthesizer } from './training/clip-synthesizer';
 import {
-  CLIP_SAMPLE_COUNT,
-  ClipSynthesizer,
-} from './training/clip-synthesizer';
+  FEATURE_COUNT,
+  SEGMENT_FRAME_COUNT,
+  SEGMENTS_PER_CLIP,
+  VALUES_PER_FRAME,
+} from './training/frame-layout';
 import { GainNetwork } from './training/gain-network';
 import { loadTrainingRecordings } from './training/recordings';
-import { SEGMENT_FRAME_COUNT, TrainingClip } from './training/training-clip';
+import { type Loss, SegmentLoss } from './training/segment-loss';
+import type { TrainingClip } from './training/training-clip';
 import { formatWeightsHeader } from './training/weights-header';
 
 const SEED = 20_270_110;
-const ROUND_COUNT = 76;
-const CLIPS_PER_ROUND = 96;
-const CLIPS_PER_BATCH = 16;
-const SAMPLES_PER_FRAME = 64;
-const SEGMENTS_PER_CLIP =
-  CLIP_SAMPLE_COUNT / SAMPLES_PER_FRAME / SEGMENT_FRAME_COUNT;
-const STEPS_PER_ROUND = (SEGMENTS_PER_CLIP * CLIPS_PER_ROUND) / CLIPS_PER_BATCH;
-const WARM_UP_STEP_COUNT = 100;
-const MAX_LEARNING_RATE = 0.004;
+const DEFAULT_STEP_COUNT = 16_000;
+const CLIPS_PER_BATCH = 32;
+const STEPS_PER_REPORT = 250;
+const WARM_UP_STEP_COUNT = 50;
+const DECAY_STEP_SHARE = 0.5;
+const MAX_LEARNING_RATE = 0.003;
 
 const WEIGHTS_PATH = path.join(
   CPP_DIRECTORY,
   'noise_reduction/gain_network_weights.generated.h',
 );
 
-function createTrainingClips(
-  synthesizer: ClipSynthesizer,
-  extractorPath: string,
-): TrainingClip[] {
-  const samples = new Float32Array(2 * CLIPS_PER_ROUND * CLIP_SAMPLE_COUNT);
-  for (let index = 0; index < CLIPS_PER_ROUND; index++) {
-    const { mixture, speech } = synthesizer.createClip();
-    samples.set(mixture, 2 * index * CLIP_SAMPLE_COUNT);
-    samples.set(speech, (2 * index + 1) * CLIP_SAMPLE_COUNT);
-  }
-  const frames = pipeFloats(
-    extractorPath,
-    [String(CLIP_SAMPLE_COUNT)],
-    samples,
-  );
-  const valuesPerClip = frames.length / CLIPS_PER_ROUND;
-  return Array.from(
-    { length: CLIPS_PER_ROUND },
-    (_, index) =>
-      new TrainingClip(
-        frames.subarray(index * valuesPerClip, (index + 1) * valuesPerClip),
-      ),
-  );
+/** A clip of the batch. The clips start at different segments, so they end at different steps. */
+interface ClipCursor {
+  clip: TrainingClip;
+  segmentIndex: number;
 }
 
-/** A linear warm-up, then a linear decay to zero. */
-function computeLearningRate(step: number): number {
+function parseStepCount(): number {
+  const { steps } = parseArgs({
+    options: { steps: { type: 'string' } },
+  }).values;
+  const stepCount = Number(steps ?? DEFAULT_STEP_COUNT);
+  if (!Number.isInteger(stepCount) || stepCount < 1) {
+    throw new Error(`--steps is ${steps}, expected a positive integer.`);
+  }
+  return stepCount;
+}
+
+/** A linear warm-up, a constant rate, then a linear decay to zero. */
+function computeLearningRate(step: number, stepCount: number): number {
   const warmUp = Math.min(1, (step + 1) / WARM_UP_STEP_COUNT);
-  return (
-    MAX_LEARNING_RATE * warmUp * (1 - step / (ROUND_COUNT * STEPS_PER_ROUND))
-  );
+  const decay = Math.min(1, (1 - step / stepCount) / DECAY_STEP_SHARE);
+  return MAX_LEARNING_RATE * warmUp * decay;
 }
 
-/** Trains once on every frame of `clips` and returns the mean loss. */
-function trainRound(
-  network: GainNetwork,
-  clips: TrainingClip[],
-  round: number,
-): number {
-  let step = round * STEPS_PER_ROUND;
-  let loss = 0;
-  for (let segmentIndex = 0; segmentIndex < SEGMENTS_PER_CLIP; segmentIndex++) {
-    for (let start = 0; start < clips.length; start += CLIPS_PER_BATCH) {
-      for (const clip of clips.slice(start, start + CLIPS_PER_BATCH)) {
-        loss += clip.backpropagateSegment(network, segmentIndex);
-      }
-      network.applyGradients(computeLearningRate(step++));
+function loadFeatures(network: GainNetwork, segments: Float32Array[]): void {
+  segments.forEach((segment, clipIndex) => {
+    for (let frame = 0; frame < SEGMENT_FRAME_COUNT; frame++) {
+      const start = frame * VALUES_PER_FRAME;
+      network.features.values.set(
+        segment.subarray(start, start + FEATURE_COUNT),
+        (frame * segments.length + clipIndex) * FEATURE_COUNT,
+      );
     }
-  }
-  return loss / (SEGMENTS_PER_CLIP * clips.length);
+  });
+}
+
+/** Trains on the current segment of each clip, and returns their losses. */
+function trainStep(
+  network: GainNetwork,
+  cursors: ClipCursor[],
+  learningRate: number,
+): Loss[] {
+  const segments = cursors.map(({ clip, segmentIndex }) =>
+    clip.getSegment(segmentIndex),
+  );
+  loadFeatures(network, segments);
+  network.computeLogits();
+  const losses = cursors.map(({ clip }, index) =>
+    new SegmentLoss(network, index, clip, segments[index]).backpropagate(),
+  );
+  network.backpropagate(learningRate);
+  return losses;
+}
+
+function formatLosses(losses: Loss[]): string {
+  const formatMean = (key: keyof Loss): string =>
+    (losses.reduce((sum, loss) => sum + loss[key], 0) / losses.length).toFixed(
+      4,
+    );
+  return `error ${formatMean('error')}, decorrelation ${formatMean(
+    'decorrelation',
+  )}`;
 }
 
 runCommand(async () => {
-  const extractorPath = buildTool('extract_training_frames');
+  const stepCount = parseStepCount();
   const random = new SeededRandom(SEED);
-  const synthesizer = new ClipSynthesizer(loadTrainingRecordings(), random);
-  const network = new GainNetwork(random);
-  for (let round = 0; round < ROUND_COUNT; round++) {
-    const clips = createTrainingClips(synthesizer, extractorPath);
-    const loss = trainRound(network, clips, round);
-    console.log(
-      `Round ${round + 1} of ${ROUND_COUNT}: loss ${loss.toFixed(4)}`,
-    );
+  const pool = new ClipPool(
+    new ClipSynthesizer(loadTrainingRecordings(), random),
+    buildTool('extract_training_frames'),
+    random,
+  );
+  const network = new GainNetwork(CLIPS_PER_BATCH, random);
+  const cursors = Array.from({ length: CLIPS_PER_BATCH }, (_, index) => ({
+    clip: pool.drawClip(),
+    segmentIndex: index % SEGMENTS_PER_CLIP,
+  }));
+  const losses: Loss[] = [];
+  for (let step = 0; step < stepCount; step++) {
+    const learningRate = computeLearningRate(step, stepCount);
+    losses.push(...trainStep(network, cursors, learningRate));
+    cursors.forEach((cursor, clipIndex) => {
+      if (++cursor.segmentIndex === SEGMENTS_PER_CLIP) {
+        cursors[clipIndex] = { clip: pool.drawClip(), segmentIndex: 0 };
+        network.resetState(clipIndex);
+      }
+    });
+    if ((step + 1) % STEPS_PER_REPORT === 0) {
+      console.log(
+        `Step ${step + 1} of ${stepCount}: ${formatLosses(losses.splice(0))}`,
+      );
+    }
   }
   writeFileSync(WEIGHTS_PATH, formatWeightsHeader(network));
 });

@@ -1,22 +1,24 @@
 import { SAMPLE_RATE_HZ } from '../../../src/audio/audio-format';
 import type { SeededRandom } from '../../audio/seeded-random';
+import { CLIP_SAMPLE_COUNT } from './frame-layout';
 import type { Recordings } from './recordings';
 import {
   addAtLevel,
+  addScaled,
   applyGain,
   applyLowShelf,
   applyRandomEqualizer,
   applyRandomModulation,
   applyRandomReverb,
 } from './signal-effects';
-
-export const CLIP_SAMPLE_COUNT = 8 * SAMPLE_RATE_HZ;
+import { createSyntheticWarning } from './warning-synthesizer';
 
 const SPEECH_LEVEL_DB = -30;
 
 export interface Clip {
   mixture: Float32Array;
-  speech: Float32Array;
+  /** The part of `mixture` that the listener must hear. */
+  target: Float32Array;
 }
 
 /** Mixes recorded speech with recorded and synthesized noise. No two clips are the same. */
@@ -28,19 +30,10 @@ export class ClipSynthesizer {
 
   createClip(): Clip {
     const { random } = this;
-    const speech = this.createSpeech();
-    // Alarms count as speech: a listener who wears earbuds must still hear them.
-    if (random.drawFloat() < 0.2) {
-      const startIndex = random.drawIndex(CLIP_SAMPLE_COUNT);
-      addAtLevel(
-        speech.subarray(startIndex),
-        this.createAlarm(),
-        SPEECH_LEVEL_DB + random.drawFloat(-8, 10),
-      );
-    }
+    const target = this.createTarget();
     const isBabble = random.drawFloat() < 0.4;
     const noise = isBabble ? this.createBabble() : this.createNoise();
-    if (random.drawFloat() < 0.4) {
+    if (random.drawFloat() < 0.3) {
       applyRandomEqualizer(noise, 6, random);
       const secondNoise = this.createNoise();
       addAtLevel(noise, secondNoise, random.drawFloat(-15, 0));
@@ -50,12 +43,59 @@ export class ClipSynthesizer {
       applyGain(noise.subarray(0, stepIndex), random.drawFloat(-25, 5));
     }
     const snrDb =
-      random.drawFloat() < 0.15
-        ? random.drawFloat(12, 40)
-        : random.drawFloat(isBabble ? 1 : -3, 12);
-    const mixture = speech.slice();
+      random.drawFloat() < 0.12
+        ? random.drawFloat(12, 45)
+        : random.drawFloat(isBabble ? 1 : -2, 11);
+    const mixture = target.slice();
     addAtLevel(mixture, noise, SPEECH_LEVEL_DB - snrDb);
-    return { mixture, speech };
+    return { mixture, target };
+  }
+
+  /** Speech, a warning sound or both. */
+  private createTarget(): Float32Array {
+    const { random } = this;
+    if (random.drawFloat() < 0.82) {
+      return this.createSpeech();
+    }
+    const target =
+      random.drawFloat() < 0.5
+        ? this.createSpeech()
+        : new Float32Array(CLIP_SAMPLE_COUNT);
+    const warning =
+      random.drawFloat() < 0.45
+        ? createSyntheticWarning(CLIP_SAMPLE_COUNT, random)
+        : this.loopRecording(
+            random.drawItem(random.drawItem(this.recordings.warningSounds)),
+            0.15,
+          );
+    // A warning that sounds from the start becomes part of the noise floor.
+    const startIndex =
+      random.drawFloat() < 0.4 ? 0 : random.drawIndex(CLIP_SAMPLE_COUNT / 2);
+    addAtLevel(
+      target.subarray(startIndex),
+      warning,
+      SPEECH_LEVEL_DB + random.drawFloat(-5, 10),
+    );
+    return target;
+  }
+
+  private drawUtterance(): Float32Array {
+    const { audiobookUtterances, learnerUtterances } = this.recordings;
+    return this.random.drawItem(
+      this.random.drawFloat() < 0.8 ? audiobookUtterances : learnerUtterances,
+    );
+  }
+
+  private drawNoiseRecording(): Float32Array {
+    const { longNoises, continuousNoises, intermittentNoises } =
+      this.recordings;
+    const choice = this.random.drawFloat();
+    if (choice < 0.3) {
+      return this.random.drawItem(longNoises);
+    }
+    return this.random.drawItem(
+      choice < 0.8 ? continuousNoises : intermittentNoises,
+    );
   }
 
   /** Reverberation counts as speech, so that distant talkers are not attenuated. */
@@ -64,9 +104,9 @@ export class ClipSynthesizer {
     const speech = new Float32Array(CLIP_SAMPLE_COUNT);
     let startIndex = random.drawIndex(3 * SAMPLE_RATE_HZ);
     while (startIndex < CLIP_SAMPLE_COUNT) {
-      const utterance = random.drawItem(this.recordings.utterances);
+      const utterance = this.drawUtterance();
       const levelDb = SPEECH_LEVEL_DB + random.drawFloat(-2, 2);
-      addAtLevel(speech.subarray(startIndex), utterance, levelDb);
+      addScaled(speech.subarray(startIndex), utterance, levelDb);
       startIndex += utterance.length + random.drawIndex(SAMPLE_RATE_HZ);
     }
     if (random.drawFloat() < 0.2) {
@@ -76,45 +116,18 @@ export class ClipSynthesizer {
     return speech;
   }
 
-  /** A burst of beeps, half of them in the range of smoke alarms. */
-  private createAlarm(): Float32Array {
-    const { random } = this;
-    const frequencyHz =
-      random.drawFloat() < 0.5
-        ? random.drawFloat(2700, 4200)
-        : random.drawFloat(500, 5000);
-    const angleStep = (2 * Math.PI * frequencyHz) / SAMPLE_RATE_HZ;
-    const harmonicGain =
-      frequencyHz < SAMPLE_RATE_HZ / 4 ? random.drawFloat() ** 3 : 0;
-    const beepSampleCount = random.drawFloat(0.06, 0.7) * SAMPLE_RATE_HZ;
-    const periodSampleCount =
-      beepSampleCount + random.drawFloat(0.05, 0.7) * SAMPLE_RATE_HZ;
-    const alarm = new Float32Array(
-      Math.round(random.drawFloat(1.5, 4) * SAMPLE_RATE_HZ),
-    );
-    for (let index = 0; index < alarm.length; index++) {
-      if (index % periodSampleCount < beepSampleCount) {
-        alarm[index] =
-          Math.sin(angleStep * index) +
-          harmonicGain * Math.sin(2 * angleStep * index);
-      }
-    }
-    applyRandomReverb(alarm, random.drawFloat(-20, 5), random);
-    return alarm;
-  }
-
   /** Returns noise at 0 dB RMS. */
   private createBabble(): Float32Array {
     const { random } = this;
     const babble = new Float32Array(CLIP_SAMPLE_COUNT);
-    const talkerCount = 5 + random.drawIndex(10);
+    const talkerCount = 5 + random.drawIndex(8);
     for (let talker = 0; talker < talkerCount; talker++) {
       let startIndex = 0;
       while (startIndex < CLIP_SAMPLE_COUNT) {
-        const utterance = random.drawItem(this.recordings.utterances);
+        const utterance = this.drawUtterance();
         const offset = random.drawIndex(utterance.length / 2);
         const excerpt = utterance.subarray(offset);
-        addAtLevel(
+        addScaled(
           babble.subarray(startIndex),
           excerpt,
           random.drawFloat(-4, 0),
@@ -133,29 +146,31 @@ export class ClipSynthesizer {
   private createNoise(): Float32Array {
     const { random } = this;
     const noise =
-      random.drawFloat() < 0.65
-        ? this.createRecordedNoise()
+      random.drawFloat() < 0.82
+        ? this.loopRecording(this.drawNoiseRecording(), 0.3)
         : this.createColoredNoise();
-    applyRandomEqualizer(noise, 12, random);
-    if (random.drawFloat() < 0.35) {
+    applyRandomEqualizer(noise, 10, random);
+    if (random.drawFloat() < 0.25) {
       applyRandomModulation(noise, 7, random);
     }
     return normalizeLevel(noise);
   }
 
   /** Loops a recording at a random speed, which also shifts its spectrum. */
-  private createRecordedNoise(): Float32Array {
-    const recording = this.random.drawItem(this.recordings.noises);
-    const speed = this.random.drawFloat(0.7, 1.3);
-    const noise = new Float32Array(CLIP_SAMPLE_COUNT);
+  private loopRecording(
+    recording: Float32Array,
+    maxSpeedChange: number,
+  ): Float32Array {
+    const speed = 1 + this.random.drawFloat(-maxSpeedChange, maxSpeedChange);
+    const samples = new Float32Array(CLIP_SAMPLE_COUNT);
     let position = this.random.drawFloat(0, recording.length);
-    for (let index = 0; index < noise.length; index++) {
+    for (let index = 0; index < samples.length; index++) {
       position = position + speed < recording.length - 1 ? position + speed : 0;
       const lowerIndex = Math.floor(position);
       const slope = recording[lowerIndex + 1] - recording[lowerIndex];
-      noise[index] = recording[lowerIndex] + (position - lowerIndex) * slope;
+      samples[index] = recording[lowerIndex] + (position - lowerIndex) * slope;
     }
-    return noise;
+    return samples;
   }
 
   private createColoredNoise(): Float32Array {

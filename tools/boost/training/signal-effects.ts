@@ -4,6 +4,9 @@ import type { SeededRandom } from '../../audio/seeded-random';
 
 // Every effect changes `samples` in place.
 
+/** Keeps a filter's state out of the slow denormal range during digital silence. */
+const DENORMAL_GUARD = 1e-12;
+
 function convertDbToGain(levelDb: number): number {
   return 10 ** (levelDb / 20);
 }
@@ -14,7 +17,16 @@ export function addAtLevel(
   source: Float32Array,
   levelDb: number,
 ): void {
-  const gain = convertDbToGain(levelDb) / (computeRms(source) + Number.EPSILON);
+  const sourceDb = 20 * Math.log10(computeRms(source) + Number.EPSILON);
+  addScaled(samples, source, levelDb - sourceDb);
+}
+
+export function addScaled(
+  samples: Float32Array,
+  source: Float32Array,
+  gainDb: number,
+): void {
+  const gain = convertDbToGain(gainDb);
   const sampleCount = Math.min(samples.length, source.length);
   for (let index = 0; index < sampleCount; index++) {
     samples[index] += gain * source[index];
@@ -38,7 +50,7 @@ export function applyLowShelf(
   const lowGain = convertDbToGain(gainDb) - 1;
   let low = 0;
   for (let index = 0; index < samples.length; index++) {
-    low += smoothing * (samples[index] - low);
+    low += smoothing * (samples[index] - low) + DENORMAL_GUARD;
     samples[index] += lowGain * low;
   }
 }
@@ -60,7 +72,7 @@ function applyPeak(
   let firstState = 0;
   let secondState = 0;
   for (let index = 0; index < samples.length; index++) {
-    const input = samples[index];
+    const input = samples[index] + DENORMAL_GUARD;
     const output = b0 * input + firstState;
     firstState = a1 * (input - output) + secondState;
     secondState = b2 * input - a2 * output;

@@ -1,99 +1,55 @@
-import {
-  Activations,
-  BAND_COUNT,
-  FEATURE_COUNT,
-  type GainNetwork,
-  STATE_SIZE,
-} from './gain-network';
+import * as frameLayout from './frame-layout';
 
-// The layout of a frame written by `extract_training_frames`.
-const MIXTURE_POWER_OFFSET = FEATURE_COUNT;
-const CROSS_POWER_OFFSET = MIXTURE_POWER_OFFSET + BAND_COUNT;
-const SPEECH_POWER_OFFSET = CROSS_POWER_OFFSET + BAND_COUNT;
-const VALUES_PER_FRAME = SPEECH_POWER_OFFSET + BAND_COUNT;
+// Under tsx an imported name is a getter, which is slow in a loop.
+const { BAND_COUNT, POWER_OFFSETS, SEGMENT_FRAME_COUNT, VALUES_PER_FRAME } =
+  frameLayout;
 
-/** Gradients flow back through this many frames (0.4 s); the state is kept for the whole clip. */
-export const SEGMENT_FRAME_COUNT = 100;
+/** An error this far below the target (-17 dB) is tolerated even without noise. */
+const TARGET_ERROR_TOLERANCE = 0.02;
+/** The weight of the per-band error, which protects weak bands, against the total error. */
+const PER_BAND_ERROR_WEIGHT = 0.5;
+/** STOI ignores frames 40 dB below the loudest. */
+const ACTIVE_POWER_RATIO = 1e-4;
 
-/** An error this far below the speech (-15 dB) is tolerated even without noise. */
-const SPEECH_ERROR_TOLERANCE = 0.03;
-/** The weight of the per-band error, which follows intelligibility, against the total error. */
-const PER_BAND_ERROR_WEIGHT = 2;
-
-/** Shared by all clips: `backpropagateSegment` overwrites it. */
-const segmentActivations = Array.from(
-  { length: SEGMENT_FRAME_COUNT },
-  () => new Activations(),
-);
-
-/** One clip's frames, with the network's state after the frames trained so far. */
+/** One clip's frames, with the normalization of its loss. */
 export class TrainingClip {
-  private readonly state = new Float64Array(STATE_SIZE);
-  private readonly errorWeights: Float64Array;
+  /** They give the unprocessed mixture an error of about 1 in each term. */
+  readonly errorWeights: Float64Array;
+  /** The least target power of a frame that counts toward intelligibility. */
+  readonly minActivePower: number;
 
   constructor(private readonly frames: Float32Array) {
+    const { mixture, mixtureTarget, target } = POWER_OFFSETS;
     const frameCount = frames.length / VALUES_PER_FRAME;
-    const referenceErrors = new Float64Array(BAND_COUNT);
-    for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
+    const errors = new Float64Array(BAND_COUNT);
+    let maxPower = 0;
+    for (let start = 0; start < frames.length; start += VALUES_PER_FRAME) {
+      let power = 0;
       for (let band = 0; band < BAND_COUNT; band++) {
-        const index = frameIndex * VALUES_PER_FRAME + band;
-        const tolerance =
-          SPEECH_ERROR_TOLERANCE * frames[index + SPEECH_POWER_OFFSET];
-        referenceErrors[band] +=
-          (this.computeError(index, 1) + tolerance) / frameCount;
+        const index = start + band;
+        power += frames[index + target];
+        errors[band] +=
+          frames[index + mixture] -
+          2 * frames[index + mixtureTarget] +
+          (1 + TARGET_ERROR_TOLERANCE) * frames[index + target];
       }
+      maxPower = Math.max(maxPower, power);
     }
-    const totalError = referenceErrors.reduce((sum, error) => sum + error);
-    this.errorWeights = referenceErrors.map(
+    const totalError = errors.reduce((sum, error) => sum + error);
+    this.errorWeights = errors.map(
       error =>
-        1 / totalError +
-        PER_BAND_ERROR_WEIGHT / BAND_COUNT / (error + 1e-5 * totalError),
+        frameCount *
+        (1 / totalError +
+          PER_BAND_ERROR_WEIGHT / BAND_COUNT / (error + 1e-4 * totalError)),
     );
+    this.minActivePower = ACTIVE_POWER_RATIO * maxPower;
   }
 
-  /** Accumulates one segment's gradients and returns its mean loss. Call it in segment order. */
-  backpropagateSegment(network: GainNetwork, segmentIndex: number): number {
-    const { frames, errorWeights } = this;
-    const getOffset = (step: number): number =>
-      (segmentIndex * SEGMENT_FRAME_COUNT + step) * VALUES_PER_FRAME;
-    segmentActivations.forEach((frame, step) => {
-      const offset = getOffset(step);
-      frame.features.set(frames.subarray(offset, offset + FEATURE_COUNT));
-      frame.previousState.set(this.state);
-      network.computeGains(frame);
-      this.state.set(frame.state);
-    });
-
-    const gainGradient = new Float64Array(BAND_COUNT);
-    const stateGradient = new Float64Array(STATE_SIZE);
-    let loss = 0;
-    for (let step = SEGMENT_FRAME_COUNT - 1; step >= 0; step--) {
-      for (let band = 0; band < BAND_COUNT; band++) {
-        const index = getOffset(step) + band;
-        const gain = segmentActivations[step].gains[band];
-        const weight = errorWeights[band] / SEGMENT_FRAME_COUNT;
-        loss += weight * this.computeError(index, gain);
-        gainGradient[band] =
-          2 *
-          weight *
-          (gain * frames[index + MIXTURE_POWER_OFFSET] -
-            frames[index + CROSS_POWER_OFFSET]);
-      }
-      network.backpropagate(
-        segmentActivations[step],
-        gainGradient,
-        stateGradient,
-      );
-    }
-    return loss;
-  }
-
-  /** The power of (gain * mixture - speech) in one band of one frame. */
-  private computeError(index: number, gain: number): number {
-    return (
-      gain * gain * this.frames[index + MIXTURE_POWER_OFFSET] -
-      2 * gain * this.frames[index + CROSS_POWER_OFFSET] +
-      this.frames[index + SPEECH_POWER_OFFSET]
+  getSegment(segmentIndex: number): Float32Array {
+    const length = SEGMENT_FRAME_COUNT * VALUES_PER_FRAME;
+    return this.frames.subarray(
+      segmentIndex * length,
+      (segmentIndex + 1) * length,
     );
   }
 }

@@ -1,25 +1,22 @@
 import type { DenseLayer } from './dense-layer';
-import { type GainNetwork, MIN_GAIN } from './gain-network';
+import type { GainNetwork } from './gain-network';
+import { MAX_COMB_WEIGHT, MIN_GAIN } from './segment-loss';
 
-function formatValues(values: number[]): string {
-  return values.map(value => `${value.toFixed(4)}F`).join(',');
+function formatValues(values: Float32Array): string {
+  return Array.from(values, value => `${value.toFixed(3)}F`).join(',');
 }
 
-/** One line holds one input's weights, the order in which the C++ layer reads them. */
+/** One line holds one input's weights. */
 function formatLayer(name: string, layer: DenseLayer): string {
   const { inputCount, outputCount, weights, biases } = layer;
   const lines = Array.from({ length: inputCount }, (_, inputIndex) =>
-    formatValues([
-      ...weights.values.filter(
-        (__, index) => index % inputCount === inputIndex,
-      ),
-    ]),
+    formatValues(weights.sliceRows(inputIndex, 1).values),
   );
   const constantName = `k${name[0].toUpperCase()}${name.slice(1)}Layer`;
   return `inline constexpr DenseLayer<${inputCount}, ${outputCount}> ${constantName} = {{
 ${lines.join(',\n')}
 }, {
-${formatValues([...biases.values])}
+${formatValues(biases.values)}
 }};`;
 }
 
@@ -37,6 +34,7 @@ export function formatWeightsHeader(network: GainNetwork): string {
 namespace saylight {
 
 inline constexpr float kMinBandGain = ${MIN_GAIN}F;
+inline constexpr float kMaxCombWeight = ${MAX_COMB_WEIGHT}F;
 
 ${layers.join('\n\n')}
 
