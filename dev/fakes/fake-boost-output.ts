@@ -71,11 +71,7 @@ export class FakeBoostOutput implements BoostOutput {
       !this.isCaptureInterrupted &&
       this.route.deviceId === deviceId &&
       this.route.kind !== 'other';
-    if (canOpen) {
-      this.isGateOpen = true;
-      this.howlReductionDb = 0;
-      this.underrunCount = 0;
-    }
+    this.isGateOpen ||= canOpen;
     await this.waitForReply();
     if (!canOpen) {
       throw new Error(`openGate refused: deviceId=${deviceId}`);
@@ -93,6 +89,7 @@ export class FakeBoostOutput implements BoostOutput {
 
   async getStatus(): Promise<BoostOutputStatus> {
     const { howlReductionDb, underrunCount, volume } = this;
+    this.underrunCount = 0;
     await this.waitForReply();
     return { howlReductionDb, underrunCount, volume };
   }
@@ -103,7 +100,7 @@ export class FakeBoostOutput implements BoostOutput {
 
   /** Lowers the gain by one step, as the native howl suppressor does. */
   simulateHowl(): void {
-    this.howlReductionDb = Math.min(this.howlReductionDb + 10, 20);
+    this.howlReductionDb = Math.min(this.howlReductionDb + 10, 40);
   }
 
   changeRoute(route: AudioRoute): void {

@@ -16,13 +16,17 @@ git ls-files -z '*.cpp' '*.h' '*.mm' | xargs -0 clang-format --dry-run --Werror
 
 echo 'JNI library, called from AudioCore.kt on the JVM'
 jni_headers="$JAVA_HOME/include"
-cmake -S "$android_sources/cpp" -B "$output_directory/jni" --log-level=WARNING \
+cmake -S tools/native -B "$output_directory/jni" --log-level=WARNING \
   -DCMAKE_CXX_FLAGS="-Wall -Wextra -Werror -isystem $jni_headers -isystem $jni_headers/$(uname -s | tr '[:upper:]' '[:lower:]')"
 cmake --build "$output_directory/jni" >/dev/null
 kotlinc "$android_sources/java/app/saylight/engine/AudioCore.kt" tools/native/CheckJniBindings.kt \
   -include-runtime -d "$output_directory/check.jar"
 "$JAVA_HOME/bin/java" -Xcheck:jni --enable-native-access=ALL-UNNAMED \
   -Djava.library.path="$output_directory/jni" -jar "$output_directory/check.jar"
+
+echo 'JNI names of AudioStreams.kt, which cannot be built without Oboe'
+diff <(sed -n 's/.*external fun \([A-Za-z]*\).*/\1/p' "$android_sources/java/app/saylight/engine/AudioStreams.kt") \
+  <(sed -n 's/.*Java_app_saylight_engine_AudioStreams_\([A-Za-z]*\).*/\1/p' "$android_sources/cpp/audio_streams_jni.cpp")
 
 echo 'Codegen for both platforms, compared with the implementations'
 for platform in android ios; do

@@ -30,7 +30,7 @@ export interface BoostEngineEvents {
   /** Emitted whether or not boost is on. It follows the `stopped` that it causes. */
   routeChanged(route: AudioRoute): void;
   started(): void;
-  /** The attenuation that ended a howl: 0, 10 or 20 dB. It is 0 at each start. */
+  /** The attenuation that ended a howl: a multiple of 10 dB, up to 40. It is 0 at each start. */
   howlReductionChanged(reductionDb: number): void;
   /** The system's media volume, from 0 to 1. Emitted after `started`, then on each change while on. */
   volumeChanged(volume: number): void;

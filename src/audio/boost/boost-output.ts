@@ -22,9 +22,10 @@ export interface AudioRoute {
   kind: RouteKind;
 }
 
-/** The first two values are 0 when the gate opens. */
 export interface BoostOutputStatus {
+  /** It persists until `undoHowlReduction`, also while the gate is closed. */
   howlReductionDb: number;
+  /** Since the last `getStatus`. */
   underrunCount: number;
   /** The system's media volume, from 0 to 1. */
   volume: number;

@@ -186,6 +186,11 @@ describe('while on', () => {
       'outputChanged',
       ({ output }) => output.changeRoute(FAKE_ROUTES.hearingAid),
     ],
+    [
+      'an output error',
+      'outputFailed',
+      ({ output }) => output.closeGateNatively('outputFailed'),
+    ],
     ['a call', 'interrupted', ({ capture }) => capture.interruptCapture()],
     [
       'lost audio focus',
@@ -231,6 +236,84 @@ describe('while on', () => {
 
     expect(levelsDbfs).toEqual([expect.closeTo(-60, 0)]);
   });
+});
+
+describe('status', () => {
+  const POLL_INTERVAL_MS = 500;
+
+  async function startHarness() {
+    const harness = createHarness();
+    const reductionsDb: number[] = [];
+    const volumes: number[] = [];
+    harness.engine.on('howlReductionChanged', value =>
+      reductionsDb.push(value),
+    );
+    harness.engine.on('volumeChanged', volume => volumes.push(volume));
+    await harness.engine.start(WIRED_TARGET);
+    await harness.clock.advanceMsAsync(POLL_INTERVAL_MS);
+    return { ...harness, reductionsDb, volumes };
+  }
+
+  it('reports a howl reduction once', async () => {
+    const { output, clock, reductionsDb } = await startHarness();
+
+    output.simulateHowl();
+    await clock.advanceMsAsync(3 * POLL_INTERVAL_MS);
+
+    expect(reductionsDb).toEqual([10]);
+  });
+
+  it('reports an undo before the next poll', async () => {
+    const { engine, output, clock, reductionsDb } = await startHarness();
+    output.simulateHowl();
+    await clock.advanceMsAsync(POLL_INTERVAL_MS);
+
+    engine.undoHowlReduction();
+    await clock.advanceMsAsync(1);
+
+    expect(reductionsDb).toEqual([10, 0]);
+  });
+
+  it('starts without the howl reduction of the previous run', async () => {
+    const { engine, output } = await startHarness();
+    output.simulateHowl();
+    await engine.stop();
+
+    await engine.start(WIRED_TARGET);
+
+    expect(output.howlReductionDb).toBe(0);
+  });
+
+  it('reports the volume at the start and after each change', async () => {
+    const { output, clock, volumes } = await startHarness();
+
+    output.volume = 0;
+    await clock.advanceMsAsync(3 * POLL_INTERVAL_MS);
+
+    expect(volumes).toEqual([0.6, 0]);
+  });
+
+  it('records underruns in the diagnostics', async () => {
+    const { output, clock, diagnostics } = await startHarness();
+    const recordMeasurement = jest.spyOn(diagnostics, 'recordMeasurement');
+
+    output.underrunCount = 3;
+    await clock.advanceMsAsync(3 * POLL_INTERVAL_MS);
+
+    expect(
+      recordMeasurement.mock.calls.filter(([code]) => code.startsWith('boost')),
+    ).toEqual([['boost.underrunCount', 3]]);
+  });
+});
+
+it('records a route change by its kind, without the device name', () => {
+  const { output, diagnostics } = createHarness();
+
+  output.changeRoute(FAKE_ROUTES.bluetoothA2dp);
+
+  const log = JSON.stringify(diagnostics.getContent());
+  expect(log).toContain('route.bluetoothA2dp');
+  expect(log).not.toContain(FAKE_ROUTES.bluetoothA2dp.name);
 });
 
 it.each([

@@ -108,9 +108,8 @@ export function createBoostEngine({
     if (volume !== previous?.volume) {
       emitter.emit('volumeChanged', volume);
     }
-    const newUnderrunCount = underrunCount - (previous?.underrunCount ?? 0);
-    if (newUnderrunCount > 0) {
-      diagnostics.recordMeasurement('boost.underrunCount', newUnderrunCount);
+    if (underrunCount > 0) {
+      diagnostics.recordMeasurement('boost.underrunCount', underrunCount);
     }
   }
 
@@ -148,6 +147,7 @@ export function createBoostEngine({
 
     run.phase = 'openingGate';
     output.setParameters(parameters);
+    output.undoHowlReduction();
     await output.openGate(run.deviceId);
     if (activeRun === run) {
       run.phase = 'on';
