@@ -77,22 +77,34 @@ export function createDeviceScene(
   return samples;
 }
 
-/** A quiet room in which a voice speaks eight syllables of falling pitch, after 1 s. */
+/** The starting pitch and the formant of each syllable, in Hz. */
+const SYLLABLES = [
+  [210, 700],
+  [165, 350],
+  [240, 500],
+  [140, 850],
+  [190, 300],
+  [125, 600],
+];
+
+/** A quiet room in which a voice speaks six syllables of falling pitch, after 1 s. */
 export function createVoiceScene(): Int16Array {
   const { sin, PI } = Math;
-  const samples = createDeviceScene([0, 0, 0, 0, 0]);
-  const onsetIndex = convertMsToSamples(LEADING_PAUSE_MS);
+  const samples = createDeviceScene([0, 0, 0, 0]);
+  const syllableSampleCount = convertMsToSamples(250);
   const amplitude = convertToAmplitude(-28);
+  let sampleIndex = convertMsToSamples(LEADING_PAUSE_MS);
   let phase = 0;
-  for (let index = 0; index < 2 * SAMPLE_RATE_HZ; index++) {
-    const seconds = index / SAMPLE_RATE_HZ;
-    const syllableFraction = (4 * seconds) % 1;
-    const pitchHz = 230 - 35 * seconds - 40 * syllableFraction;
-    const envelope = sin(PI * syllableFraction);
-    phase += (2 * PI * pitchHz) / SAMPLE_RATE_HZ;
-    for (let harmonic = 1; harmonic <= 8; harmonic++) {
-      samples[onsetIndex + index] +=
-        (amplitude * envelope * sin(harmonic * phase)) / harmonic;
+  for (const [startPitchHz, formantHz] of SYLLABLES) {
+    for (let index = 0; index < syllableSampleCount; index++, sampleIndex++) {
+      const fraction = index / syllableSampleCount;
+      const pitchHz = startPitchHz * (1 - 0.2 * fraction);
+      phase += (2 * PI * pitchHz) / SAMPLE_RATE_HZ;
+      for (let harmonic = 1; harmonic <= 12; harmonic++) {
+        const gain = 1 / (1 + ((harmonic * pitchHz - formantHz) / 120) ** 2);
+        samples[sampleIndex] +=
+          amplitude * gain * sin(PI * fraction) * sin(harmonic * phase);
+      }
     }
   }
   return samples;

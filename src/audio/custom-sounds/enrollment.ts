@@ -19,8 +19,11 @@ const CLEAR_TONALITY = 1.16;
 const MIN_GROUP_TONALITY = 1.07;
 /** The lowest score of a recording against the template of another occurrence of its sound. */
 const MIN_REPETITION_SCORE = 0.45;
-/** From here an existing template would compete with the new one. */
-const MIN_DUPLICATE_SCORE = 0.72;
+/** An existing template that scores within this margin of the new one could not be told from it. */
+const DUPLICATE_MARGIN = 0.06;
+const MIN_DUPLICATE_SCORE = 0.6;
+/** Stands for the new template's score when there is no second recording to measure it on. */
+const TYPICAL_REPETITION_SCORE = 0.8;
 
 export interface EnrolledSound {
   template: SoundTemplate;
@@ -157,18 +160,34 @@ export class Enrollment<Id> {
     if (group.every(({ tonality }) => tonality < minTonality)) {
       return { status: 'rejected', problem: group[0].alternative };
     }
-    for (const { id, template } of this.options.otherSounds) {
-      if (
-        (await this.scoreRecording(template, group[0])) >= MIN_DUPLICATE_SCORE
-      ) {
-        return { status: 'duplicate', id };
-      }
+    const id = await this.findDuplicateId(group);
+    if (id !== undefined) {
+      return { status: 'duplicate', id };
     }
     return {
       status: 'complete',
       template: await this.mergeRecordings(group.map(({ frames }) => frames)),
       recordingCount: group.length,
     };
+  }
+
+  private async findDuplicateId([probe, ...others]: Recording[]): Promise<
+    Id | undefined
+  > {
+    const ownScore =
+      others.length > 0
+        ? await this.scoreRecording(
+            await this.mergeRecordings(others.map(({ frames }) => frames)),
+            probe,
+          )
+        : TYPICAL_REPETITION_SCORE;
+    const minScore = Math.max(MIN_DUPLICATE_SCORE, ownScore - DUPLICATE_MARGIN);
+    for (const { id, template } of this.options.otherSounds) {
+      if ((await this.scoreRecording(template, probe)) >= minScore) {
+        return id;
+      }
+    }
+    return undefined;
   }
 
   private async mergeRecordings([

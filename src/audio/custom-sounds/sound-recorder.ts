@@ -23,7 +23,7 @@ const MAX_STORED_FRAME_COUNT = 80;
 /** A device that nobody stops yields a recording after 30 s. */
 const MAX_FRAME_COUNT = 300;
 /** Below it a recording is speech or noise. */
-export const MIN_TONALITY = 1;
+export const MIN_TONALITY = 0.95;
 
 /** The spectral frames of one occurrence of a sound. It holds no audio. */
 export interface Recording extends RecordingQuality {
