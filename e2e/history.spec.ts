@@ -1,13 +1,17 @@
+import type { Page } from '@playwright/test';
 import { emitFinal, getButton, openApp, startListening } from './support/app';
 import { expect, test } from './support/fixtures';
 import {
   clickDialogButton,
-  getBubble,
   getSessionRows,
   openHistory,
   openSession,
   searchHistory,
 } from './support/history';
+
+function getCaption(page: Page, text: string) {
+  return page.getByTestId('caption-text').filter({ hasText: text });
+}
 
 test('acceptance 1: a fresh install shows the empty state', async ({
   page,
@@ -50,7 +54,7 @@ test('a search result opens a three-hour transcript at the match', async ({
 
   await openSession(page, 'glaciers');
 
-  await expect(getBubble(page, 'This will be in the exam.')).toBeInViewport({
+  await expect(getCaption(page, 'This will be in the exam.')).toBeInViewport({
     ratio: 0.99,
   });
 });
@@ -65,7 +69,7 @@ test('Next scrolls to the following match', async ({ page }) => {
   await getButton(page, 'Next match').click();
 
   await expect(page.getByText('Match 2 of 2')).toBeVisible();
-  await expect(getBubble(page, 'in the hour after')).toBeInViewport({
+  await expect(getCaption(page, 'in the hour after')).toBeInViewport({
     ratio: 0.9,
   });
 });
@@ -114,6 +118,7 @@ test('a failed share can be retried', async ({ page }) => {
   await openHistory(page);
   await openSession(page, 'Pharmacy');
   await getButton(page, 'Share').click();
+  await page.getByRole('button', { name: 'Text' }).click();
   await page.getByText('Couldn’t share').waitFor();
 
   await page.evaluate(() => {
@@ -124,4 +129,15 @@ test('a failed share can be retried', async ({ page }) => {
   await expect
     .poll(() => page.evaluate(() => preview.services.shareSheet.shares))
     .toMatchObject([{ kind: 'text', title: 'Pharmacy' }]);
+});
+
+test('the open list says Yesterday after midnight', async ({ page }) => {
+  await page.clock.install({ time: new Date(2026, 2, 12, 23, 58) });
+  await openApp(page, { scenario: 'history' });
+  await openHistory(page);
+  await page.getByText('Today').waitFor();
+
+  await page.clock.fastForward('03:00');
+
+  await expect(getSessionRows(page).first()).toHaveAccessibleName(/Yesterday$/);
 });

@@ -130,6 +130,7 @@ export class FakeClipboard implements TextClipboard {
 
 export interface Share {
   kind: 'text' | 'file';
+  extension?: string;
   title: string;
   text: string;
 }
@@ -142,8 +143,12 @@ export class FakeShareSheet implements ShareSheet {
     this.recordShare({ kind: 'text', title, text });
   }
 
-  async shareTextFile(fileName: string, text: string): Promise<void> {
-    this.recordShare({ kind: 'file', title: fileName, text });
+  async shareTextFile(
+    fileName: string,
+    text: string,
+    extension = 'txt',
+  ): Promise<void> {
+    this.recordShare({ kind: 'file', title: fileName, text, extension });
   }
 
   async deleteSharedFiles(): Promise<void> {

@@ -36,6 +36,10 @@ export const historyScenarios: Scenarios = {
   'history-unreadable': createHistoryScenario(({ database }) => {
     database.execute = () => Promise.reject(new Error('SQLITE_IOERR'));
   }),
+  'history-erasure-fails': createHistoryScenario(({ database }) => {
+    database.executeBatch = () =>
+      Promise.reject(new Error('database or disk is full'));
+  }),
   'history-share-fails': createHistoryScenario(({ shareSheet }) => {
     shareSheet.shouldFail = true;
   }),

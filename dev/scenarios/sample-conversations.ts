@@ -2,7 +2,7 @@ import type { SoundType } from '../../src/audio/sounds/sound-classifier';
 
 /** Speaker 0 is the user. */
 export type SampleLine =
-  | { speaker: number; text: string; isBookmarked?: boolean }
+  | { speaker: number; text: string; isBookmarked?: boolean; note?: string }
   | { typed: string }
   | { sound: SoundType };
 
@@ -25,14 +25,20 @@ const LECTURE_SENTENCES = [
   'That is how we know the temperature of a summer ten thousand years ago.',
 ];
 
-/** Three hours. Line 1,200 alone mentions an exam, and is bookmarked. */
+/** Three hours. Line 1,200 alone mentions an exam, and has a note. */
 function createLectureLines(): SampleLine[] {
   return Array.from({ length: LECTURE_LINE_COUNT }, (_value, index) =>
     index === 1_200
-      ? { speaker: 1, text: 'This will be in the exam.', isBookmarked: true }
+      ? {
+          speaker: 1,
+          text: 'This will be in the exam.',
+          isBookmarked: true,
+          note: 'Read chapter 4 again',
+        }
       : {
           speaker: 1,
           text: LECTURE_SENTENCES[index % LECTURE_SENTENCES.length],
+          isBookmarked: index % 700 === 150,
         },
   );
 }
@@ -42,6 +48,7 @@ export const SAMPLE_LECTURE: SampleConversation = {
   daysAgo: 2,
   startHour: 18,
   durationMinutes: 180,
+  names: { 1: 'Teacher' },
   lines: createLectureLines(),
 };
 

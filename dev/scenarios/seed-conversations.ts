@@ -30,6 +30,7 @@ function createEntry(
     endMs: timing.startMs,
     isTyped,
     isBookmarked: !isTyped && line.isBookmarked === true,
+    note: isTyped ? null : line.note ?? null,
   });
 }
 

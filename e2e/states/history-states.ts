@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 import { getButton, type Texts } from '../support/app';
 import {
   clickDialogButton,
-  getBubble,
   getSessionRows,
   openHistory,
   openSession,
@@ -41,17 +40,24 @@ const waitForHighlight: Step = page =>
 const waitForRows: Step = page => getSessionRows(page).first().waitFor();
 const clickFirstRow: Step = page => getSessionRows(page).first().click();
 const openCheckUp: Step = page => openSession(page, 'check-up');
+const openLecture: Step = page => openSession(page, 'glaciers');
+const waitForMatch: Step = async page => {
+  await page
+    .getByTestId('transcript-list')
+    .getByTestId('highlight')
+    .first()
+    .waitFor();
+  await page.getByTestId('reveal-marker').waitFor({ state: 'detached' });
+};
+const openFind = clickButton(({ history }) => history.find.action);
+const openShare = clickButton(({ history }) => history.share.action);
+
+function enterFindQuery(query: string): Step {
+  return (page, { history }) => page.getByLabel(history.find.label).fill(query);
+}
+
 const toggleBookmarks: Step = (page, { history }) =>
   page.getByRole('switch', { name: history.bookmarks.action }).click();
-
-const OPEN_OPTIONS: Step[] = [
-  openCheckUp,
-  page => getBubble(page, 'Good morning').click(),
-];
-const OPEN_MERGE: Step[] = [
-  ...OPEN_OPTIONS,
-  clickButton(({ transcript }) => transcript.merge.action),
-];
 
 export const historyStates: ScreenStates = {
   'history-empty': createState(
@@ -78,6 +84,13 @@ export const historyStates: ScreenStates = {
     'history',
     enterQuery('tablet '.repeat(20)),
   ),
+  'history-erasure-failed': createState(
+    'history-erasure-fails',
+    openCheckUp,
+    clickButton(({ common }) => common.delete),
+    (page, { common }) => clickDialogButton(page, common.delete),
+    waitForText(({ history }) => history.erasureFailed.title),
+  ),
 
   'detail-transcript': createState('history', openCheckUp),
   'detail-search-match': createState(
@@ -85,7 +98,25 @@ export const historyStates: ScreenStates = {
     enterQuery('tablet'),
     waitForHighlight,
     openCheckUp,
+    waitForMatch,
   ),
+  'detail-lecture': createState(
+    'history-lecture',
+    openLecture,
+    openFind,
+    enterFindQuery('exam'),
+    waitForMatch,
+    clickButton(({ history }) => history.find.done),
+  ),
+  'detail-find': createState('history', openCheckUp, openFind),
+  'detail-find-no-matches': createState(
+    'history',
+    openCheckUp,
+    openFind,
+    enterFindQuery('umbrella'),
+    waitForText(({ history }) => history.find.noMatches),
+  ),
+  'detail-share': createState('history', openCheckUp, openShare),
   'detail-bookmarks': createState('history', openCheckUp, toggleBookmarks),
   'detail-no-bookmarks': createState(
     'history',
@@ -105,7 +136,8 @@ export const historyStates: ScreenStates = {
   'detail-share-failed': createState(
     'history-share-fails',
     openCheckUp,
-    clickButton(({ history }) => history.share.action),
+    openShare,
+    page => page.getByRole('button', { name: 'Markdown' }).click(),
     waitForText(({ history }) => history.share.failed),
   ),
   'detail-missing': createState(
@@ -127,33 +159,5 @@ export const historyStates: ScreenStates = {
       ),
     clickFirstRow,
     waitForText(({ history }) => history.detail.loadFailed),
-  ),
-
-  'segment-options': createState('history', ...OPEN_OPTIONS),
-  'segment-copied': createState(
-    'history',
-    ...OPEN_OPTIONS,
-    clickButton(({ transcript }) => transcript.copy),
-  ),
-  'segment-correct-text': createState(
-    'history',
-    ...OPEN_OPTIONS,
-    clickButton(({ transcript }) => transcript.correctText),
-  ),
-  'segment-rename-speaker': createState(
-    'history',
-    ...OPEN_OPTIONS,
-    clickButton(({ transcript }) => transcript.renameSpeaker),
-  ),
-  'segment-move': createState(
-    'history',
-    ...OPEN_OPTIONS,
-    clickButton(({ transcript }) => transcript.move.action),
-  ),
-  'segment-merge': createState('history', ...OPEN_MERGE),
-  'segment-undo': createState(
-    'history',
-    ...OPEN_MERGE,
-    (page, { transcript }) => clickDialogButton(page, transcript.you),
   ),
 };

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from 'react-native';
-import type { TextRange } from '../text/text-matches';
+import type { TextRange } from '../text/spelling';
 import { useTheme } from '../theme/theme-context';
 import { FONT_FAMILIES } from '../theme/typography';
 

@@ -17,16 +17,20 @@ export function createShareSheet(): ShareSheet {
       });
     },
 
-    async shareTextFile(fileName, text) {
+    async shareTextFile(fileName, text, extension = 'txt') {
       const baseName = [...fileName]
         .slice(0, MAX_FILE_NAME_CODE_POINT_COUNT)
         .join('');
       // The library never deletes the file that it writes for a data URL.
-      const url = await DeviceSupport.writeSharedFile(`${baseName}.txt`, text);
+      const url = await DeviceSupport.writeSharedFile(
+        `${baseName}.${extension}`,
+        text,
+      );
       await Share.open({
         title: fileName,
         subject: fileName,
         url,
+        // Few Android apps accept text/markdown or text/vtt, and iOS goes by the extension.
         type: 'text/plain',
         failOnCancel: false,
       });

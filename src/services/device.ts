@@ -40,11 +40,17 @@ export interface ScreenReader {
   moveFocus(view: HostInstance): void;
 }
 
+export type TextFileExtension = 'txt' | 'md' | 'vtt';
+
 /** Both calls resolve when the user cancels the sheet. */
 export interface ShareSheet {
   shareText(title: string, text: string): Promise<void>;
-  /** Shares `text` as a UTF-8 file. `fileName` has no extension or path separator. */
-  shareTextFile(fileName: string, text: string): Promise<void>;
+  /** Shares `text` as a UTF-8 file. `fileName` has no extension or path separator. The default `extension` is txt. */
+  shareTextFile(
+    fileName: string,
+    text: string,
+    extension?: TextFileExtension,
+  ): Promise<void>;
   /** Removes the temporary files of earlier shares. */
   deleteSharedFiles(): Promise<void>;
 }

@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { truncateGraphemes } from './graphemes';
-import { findSubstringMatches } from './text-matches';
+import { findSearchMatches, parseSearchQuery } from './search-query';
 
 const EXCERPT_PREFIX_LENGTH = 24;
 const EXCERPT_SUFFIX_LENGTH = 48;
@@ -20,9 +20,12 @@ function shortenStart(text: string, maxLength: number): string {
   return truncated === text ? text : `…${truncated.replace(FIRST_WORD, '')}`;
 }
 
-/** The part of `text` around the first occurrence of `query`, which is kept whole. */
+/** The part of `text` around the first match of `query`, which is kept whole. */
 export function createExcerpt(text: string, query: string): string {
-  const { start, end } = findSubstringMatches(text, query)[0] ?? {
+  const { start, end } = findSearchMatches(
+    text,
+    parseSearchQuery(query),
+  )[0] ?? {
     start: 0,
     end: 0,
   };

@@ -1,5 +1,4 @@
 import type { Segment, TranscriptEntry } from './transcript-records';
-import { normalizeForSearch } from '../../text/search-text';
 
 export function isSegment(entry: TranscriptEntry): entry is Segment {
   return entry.kind === 'segment';
@@ -50,20 +49,4 @@ export function insertEntry(
 
 export function getEntryEndMs(entry: TranscriptEntry): number {
   return isSegment(entry) ? entry.endMs : entry.startMs;
-}
-
-/** The indexes of the segments that a History search for `query` matches. None for a blank query. */
-export function findMatchingIndexes(
-  entries: readonly TranscriptEntry[],
-  query: string,
-): number[] {
-  const searchText = normalizeForSearch(query);
-  if (searchText === '') {
-    return [];
-  }
-  return entries.flatMap((entry, index) =>
-    isSegment(entry) && normalizeForSearch(entry.text).includes(searchText)
-      ? [index]
-      : [],
-  );
 }

@@ -41,8 +41,8 @@ async function readEntries(
         'entries',
       )} AS entries
         FROM entry_blocks WHERE session_id = ? AND block_index > ?
-        ORDER BY block_index LIMIT ${BLOCKS_PER_QUERY}`,
-      [sessionId, lastIndex],
+        ORDER BY block_index LIMIT ?`,
+      [sessionId, lastIndex, BLOCKS_PER_QUERY],
     );
     for (const row of rows) {
       entries.push(

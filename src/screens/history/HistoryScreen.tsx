@@ -18,6 +18,7 @@ import { loadHistory } from '../../features/transcripts/history/history-thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { shortenText } from '../../text/excerpts';
 import { collapseWhiteSpace } from '../../text/search-text';
+import { ErasureFailedBanner } from './components/ErasureFailedBanner';
 import { SearchField } from './components/SearchField';
 import { SessionList } from './components/SessionList';
 
@@ -106,6 +107,7 @@ export function HistoryScreen(): ReactElement {
       ) : (
         <ScreenHeader title={t('common.tabs.History')} />
       )}
+      <ErasureFailedBanner />
       {isEmpty ? (
         <EmptyHistory />
       ) : (

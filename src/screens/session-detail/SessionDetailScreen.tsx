@@ -24,7 +24,7 @@ export function SessionDetailScreen({
     return (
       <TranscriptView
         transcript={transcript}
-        query={query}
+        initialQuery={query}
         initialSegmentId={segmentId}
         onBack={goBack}
       />

@@ -23,9 +23,9 @@ export function formatDuration(durationMs: number): string {
     .join(' ');
 }
 
-/** The start time, the duration and the speaker count. An unknown value is omitted. */
+/** The start time, the duration, the speaker count and whether captions were cut off. An unknown value is omitted. */
 export function getSessionDetails(
-  { startedAt, endedAt }: Session,
+  { startedAt, endedAt, isCutOff }: Session,
   speakerCount: number,
 ): string[] {
   const startEpochMs = Date.parse(startedAt);
@@ -33,6 +33,7 @@ export function getSessionDetails(
     formatDate(startEpochMs, 'time'),
     endedAt !== null && formatDuration(Date.parse(endedAt) - startEpochMs),
     speakerCount > 0 && t('history.speakerCount', { count: speakerCount }),
+    isCutOff && t('history.cutOff'),
   ].filter(detail => detail !== false);
 }
 

@@ -21,7 +21,7 @@ interface PendingWritesState {
   deletedIds: string[];
   /** Deleted sessions that are still on disk. */
   failedErasureIds: string[];
-  /** Set while all data is being deleted, when no background write may start. */
+  /** Set while all data is being deleted, when no write may start. */
   isShutDown: boolean;
 }
 

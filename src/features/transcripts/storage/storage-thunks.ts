@@ -28,6 +28,9 @@ export const conversionFinished = createAction(
 /** Changes that arrive during a write, or while storage fails, are written together. */
 export function queueWrite(change: TranscriptChange): AppThunk {
   return (dispatch, getState, { database, writeQueue }) => {
+    if (getState().pendingWrites.isShutDown) {
+      return;
+    }
     const sessionId = change.current.session.id;
     const getChange = () => getState().pendingWrites.changes[sessionId];
     const isQueued = getChange() !== undefined;

@@ -11,6 +11,7 @@ export const history: Translation<'history'> = {
   },
   speakerCount_one: '{{count}}\u00a0Person',
   speakerCount_other: '{{count}}\u00a0Personen',
+  cutOff: 'Abgebrochen',
   empty: {
     title: 'Später nachlesen',
     body: 'Noch keine Gespräche gespeichert. Beginnen Sie eines unter „Mitlesen“.',
@@ -32,6 +33,19 @@ export const history: Translation<'history'> = {
     matchPosition: 'Treffer {{position}} von {{total}}',
     next: 'Weiter',
     nextLabel: 'Weiter zum nächsten Treffer',
+    previous: 'Voriger',
+    previousLabel: 'Voriger Treffer',
+  },
+  find: {
+    action: 'Suchen',
+    label: 'In diesem Gespräch suchen',
+    done: 'Fertig',
+    noMatches: 'Keine Treffer',
+  },
+  scrubber: 'Zeitpunkt im Gespräch',
+  erasureFailed: {
+    title: 'Ein gelöschtes Gespräch ist noch auf dem Telefon',
+    body: 'Geben Sie etwas Speicher frei und versuchen Sie es erneut, sonst kann es wieder erscheinen.',
   },
   detail: {
     title: 'Mitschrift',
@@ -54,6 +68,14 @@ export const history: Translation<'history'> = {
   },
   share: {
     action: 'Teilen',
+    title: 'Gespräch teilen',
+    bookmarksTitle: 'Markiertes teilen',
+    formats: {
+      text: { label: 'Text', description: 'Für Chat und E-Mail' },
+      markdown: { label: 'Markdown', description: 'Eine Datei für Notiz-Apps' },
+      webVtt: { label: 'WebVTT', description: 'Untertitel mit genauen Zeiten' },
+    },
+    note: 'Notiz: {{note}}',
     typedReply: 'Getippte Antwort',
     failed: 'Teilen hat nicht geklappt',
     failedBody:

@@ -9,6 +9,7 @@ export const history = {
   },
   speakerCount_one: '{{count}}\u00a0speaker',
   speakerCount_other: '{{count}}\u00a0speakers',
+  cutOff: 'Cut\u00a0off',
   empty: {
     title: 'Read it again later',
     body: 'No saved conversations yet. Start listening on the Listen tab.',
@@ -30,6 +31,19 @@ export const history = {
     matchPosition: 'Match {{position}} of {{total}}',
     next: 'Next',
     nextLabel: 'Next match',
+    previous: 'Previous',
+    previousLabel: 'Previous match',
+  },
+  find: {
+    action: 'Find',
+    label: 'Find in this conversation',
+    done: 'Done',
+    noMatches: 'No matches',
+  },
+  scrubber: 'Time in the conversation',
+  erasureFailed: {
+    title: 'A deleted conversation is still on this phone',
+    body: 'Free up a little space and try again, or it may reappear.',
   },
   detail: {
     title: 'Transcript',
@@ -42,7 +56,7 @@ export const history = {
     action: 'Bookmarks',
     only: 'Bookmarks only',
     empty: 'No bookmarks yet',
-    emptyBody: 'Tap a caption, then tap Bookmark.',
+    emptyBody: 'Tap a sentence, then tap Bookmark.',
     showAll: 'Show all',
   },
   rename: {
@@ -52,6 +66,17 @@ export const history = {
   },
   share: {
     action: 'Share',
+    title: 'Share conversation',
+    bookmarksTitle: 'Share bookmarks',
+    formats: {
+      text: { label: 'Text', description: 'For messages and email' },
+      markdown: { label: 'Markdown', description: 'A file for notes apps' },
+      webVtt: {
+        label: 'WebVTT',
+        description: 'A subtitle file with exact times',
+      },
+    },
+    note: 'Note: {{note}}',
     typedReply: 'Typed reply',
     failed: 'Couldn’t share',
     failedBody: 'Check that your phone has free space, then try again.',

@@ -13,7 +13,10 @@ import {
 } from '../../../features/transcripts/history/session-labels';
 import type { SessionSummary } from '../../../features/transcripts/history/session-summary';
 import { createExcerpt } from '../../../text/excerpts';
-import { findSubstringMatches } from '../../../text/text-matches';
+import {
+  findSearchMatches,
+  parseSearchQuery,
+} from '../../../text/search-query';
 import { getSpeakerColors } from '../../../theme/palettes';
 import { useTheme } from '../../../theme/theme-context';
 
@@ -49,6 +52,7 @@ export const SessionRow = memo(({ session, day, query }: SessionRowProps) => {
   const { id: sessionId, colorIndexes, matchId, matchText } = session;
   const title = getSessionTitle(session);
   const details = getSessionDetails(session, colorIndexes.length);
+  const searchQuery = parseSearchQuery(query);
   const excerpt = matchText === null ? null : createExcerpt(matchText, query);
 
   function openSession(): void {
@@ -72,14 +76,14 @@ export const SessionRow = memo(({ session, day, query }: SessionRowProps) => {
         <AppText variant="heading">
           <HighlightedText
             text={title}
-            ranges={findSubstringMatches(title, query)}
+            ranges={findSearchMatches(title, searchQuery)}
           />
         </AppText>
         {excerpt !== null && (
           <AppText color="textMuted">
             <HighlightedText
               text={excerpt}
-              ranges={findSubstringMatches(excerpt, query)}
+              ranges={findSearchMatches(excerpt, searchQuery)}
             />
           </AppText>
         )}

@@ -1,102 +1,114 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ScopeHeading } from '../../../components/accessibility/ScopeHeading';
 import { AppText } from '../../../components/AppText';
-import { RenameSpeakerDialog } from '../../transcript/corrections/RenameSpeakerDialog';
 import { HighlightedText } from '../../../components/HighlightedText';
 import { Icon } from '../../../components/Icon';
-import { SectionLabel } from '../../../components/Section';
 import { Touchable } from '../../../components/Touchable';
-import {
-  useSpeakerColor,
-  type SpeakerAppearance,
-} from '../../transcript/components/SpeakerAvatar';
+import { isSegment } from '../../../features/transcripts/entries';
 import {
   getSessionDetails,
   getSessionTitle,
 } from '../../../features/transcripts/history/session-labels';
-import { formatDate } from '../../../i18n/format';
+import { listSpeakersWithSegments } from '../../../features/transcripts/speakers';
 import type { Transcript } from '../../../features/transcripts/transcript-records';
-import { findSubstringMatches } from '../../../text/text-matches';
-import { useOutline } from '../../../theme/use-outline';
+import { formatDate } from '../../../i18n/format';
+import {
+  findSearchMatches,
+  type SearchQuery,
+} from '../../../text/search-query';
+import { SPEAKER_ACCENTS } from '../../../theme/palettes';
+import { WhoIsThisSheet } from '../../transcript/corrections/WhoIsThisSheet';
 
-function SpeakerDot({ speaker }: { speaker: SpeakerAppearance }): ReactElement {
-  const backgroundColor = useSpeakerColor(speaker);
-  return <View className="h-3 w-3 rounded-full" style={{ backgroundColor }} />;
+interface HeaderPartProps {
+  transcript: Transcript;
+  /** Highlighted wherever it matches. */
+  query?: SearchQuery;
 }
 
-function SpeakerChips({
-  transcript: { session, speakers },
+function MatchedText({
+  text,
+  query,
 }: {
-  transcript: Transcript;
+  text: string;
+  query?: SearchQuery;
 }): ReactElement {
-  const { t } = useTranslation();
-  const outline = useOutline();
-  const [speakerId, setSpeakerId] = useState<string | null>(null);
   return (
-    <View className="flex-row flex-wrap gap-1.5">
-      {speakers.map(speaker => (
-        <Touchable
-          role="button"
-          key={speaker.id}
-          label={t('history.detail.renameSpeaker', { label: speaker.label })}
-          className="max-w-full flex-row items-center gap-1.5 rounded-[28px] bg-card px-3 py-1"
-          style={outline}
-          onPress={() => setSpeakerId(speaker.id)}
-        >
-          <SpeakerDot speaker={speaker} />
-          <AppText variant="status" className="shrink">
-            {speaker.label}
-          </AppText>
-          <Icon icon={Pencil} color="textMuted" size={16} />
-        </Touchable>
-      ))}
-      {speakerId !== null && (
-        <RenameSpeakerDialog
-          sessionId={session.id}
-          speakerId={speakerId}
-          onClose={() => setSpeakerId(null)}
-        />
-      )}
+    <HighlightedText
+      text={text}
+      ranges={query ? findSearchMatches(text, query) : []}
+    />
+  );
+}
+
+export function TranscriptTitle({
+  transcript,
+  query,
+}: HeaderPartProps): ReactElement {
+  const { session } = transcript;
+  const speakers = useMemo(
+    () => listSpeakersWithSegments(transcript),
+    [transcript],
+  );
+  return (
+    <View className="gap-0.5">
+      <ScopeHeading variant="headline">
+        <MatchedText text={getSessionTitle(session)} query={query} />
+      </ScopeHeading>
+      <AppText variant="status" weight="regular" color="textMuted">
+        {[
+          formatDate(Date.parse(session.startedAt), 'fullDate'),
+          ...getSessionDetails(session, speakers.length),
+        ].join('\u00a0· ')}
+      </AppText>
     </View>
   );
 }
 
-interface TranscriptHeaderProps {
-  transcript: Transcript;
-  query: string;
-  isBookmarksOnly: boolean;
-}
-
-export function TranscriptHeader({
+/** The people of the conversation. A tap asks who one of them is. */
+export function SpeakerList({
   transcript,
   query,
-  isBookmarksOnly,
-}: TranscriptHeaderProps): ReactElement {
+}: HeaderPartProps): ReactElement {
   const { t } = useTranslation();
-  const { session, speakers } = transcript;
-  const title = getSessionTitle(session);
+  const { session, entries } = transcript;
+  const speakers = useMemo(
+    () => listSpeakersWithSegments(transcript),
+    [transcript],
+  );
+  const [segmentId, setSegmentId] = useState<string>();
+  const findFirstSegmentId = (speakerId: string) =>
+    entries.find(entry => isSegment(entry) && entry.speakerId === speakerId)
+      ?.id;
+
   return (
-    <View className="gap-3 px-4 pb-4 pt-1">
-      <View className="gap-1">
-        <AppText role="heading" variant="title">
-          <HighlightedText
-            text={title}
-            ranges={findSubstringMatches(title, query)}
-          />
-        </AppText>
-        <AppText variant="secondary" color="textMuted">
-          {[
-            formatDate(Date.parse(session.startedAt), 'fullDate'),
-            ...getSessionDetails(session, speakers.length),
-          ].join('\u00a0· ')}
-        </AppText>
-      </View>
-      {isBookmarksOnly ? (
-        <SectionLabel title={t('history.bookmarks.only')} />
-      ) : (
-        <SpeakerChips transcript={transcript} />
+    <View className="flex-row flex-wrap gap-x-4 border-b border-border">
+      {speakers.map(({ id, label, colorIndex }) => (
+        <Touchable
+          role="button"
+          key={id}
+          label={t('history.detail.renameSpeaker', { label })}
+          className="max-w-full flex-row items-center gap-1.5"
+          onPress={() => setSegmentId(findFirstSegmentId(id))}
+        >
+          <AppText
+            variant="status"
+            color={SPEAKER_ACCENTS[colorIndex]}
+            className="shrink"
+          >
+            <MatchedText text={label} query={query} />
+          </AppText>
+          <Icon icon={Pencil} color="textMuted" size={14} />
+        </Touchable>
+      ))}
+      {segmentId !== undefined && (
+        <WhoIsThisSheet
+          sessionId={session.id}
+          segmentId={segmentId}
+          onClose={() => setSegmentId(undefined)}
+        />
       )}
     </View>
   );

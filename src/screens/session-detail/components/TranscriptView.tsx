@@ -1,114 +1,172 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { UndoCorrectionBanner } from '../../transcript/corrections/UndoCorrectionBanner';
 import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog';
-import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SectionLabel } from '../../../components/Section';
 import { StateMessage } from '../../../components/StateMessage';
 import { useViewport } from '../../../components/use-viewport';
-import { shareTranscript } from '../../../features/transcripts/history/share-transcript';
-import { formatDate } from '../../../i18n/format';
+import { listBookmarkedPassages } from '../../../features/transcripts/bookmarks';
+import { groupParagraphs } from '../../../features/transcripts/paragraphs';
 import type { Transcript } from '../../../features/transcripts/transcript-records';
-import { useAppDispatch } from '../../../store/hooks';
-import { isBookmarked } from '../../../features/transcripts/entries';
+import { useOutline } from '../../../theme/use-outline';
+import { UndoCorrectionBanner } from '../../transcript/corrections/UndoCorrectionBanner';
+import { DocumentList } from '../document/DocumentList';
+import { useFind } from '../hooks/use-find';
+import { useShare } from '../hooks/use-share';
+import { FindField, MatchStepper } from './FindControls';
 import { DeleteSessionDialog, RenameSessionDialog } from './SessionDialogs';
 import { SessionToolbar } from './SessionToolbar';
-import { TranscriptHeader } from './TranscriptHeader';
-import { TranscriptList } from './TranscriptList';
-
-type DialogName = 'rename' | 'delete' | 'shareFailure';
+import { ShareFormatSheet } from './ShareFormatSheet';
+import { SpeakerList, TranscriptTitle } from './TranscriptHeader';
 
 interface TranscriptViewProps {
   transcript: Transcript;
-  query: string;
+  /** The History search that opened the transcript, and the match that it showed. */
+  initialQuery: string;
   initialSegmentId?: string;
   onBack(): void;
 }
 
 export function TranscriptView({
   transcript,
-  query,
+  initialQuery,
   initialSegmentId,
   onBack,
 }: TranscriptViewProps): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { isShort } = useViewport();
-  const [isBookmarksOnly, setIsBookmarksOnly] = useState(false);
-  const [dialog, setDialog] = useState<DialogName | null>(null);
-  const closeDialog = () => setDialog(null);
+  const { isShort, isNarrow } = useViewport();
+  const outline = useOutline();
   const { session, entries } = transcript;
-  const shownEntries = useMemo(
-    () => (isBookmarksOnly ? entries.filter(isBookmarked) : entries),
+  const [isBookmarksOnly, setIsBookmarksOnly] = useState(false);
+  /** Null while Find is closed. */
+  const [queryText, setQueryText] = useState(
+    initialSegmentId === undefined ? null : initialQuery,
+  );
+  const [dialog, setDialog] = useState<'rename' | 'share' | 'delete' | null>(
+    null,
+  );
+  const closeDialog = () => setDialog(null);
+  const find = useFind(entries, queryText ?? '', initialSegmentId);
+  const { shareAs, failedFormat, dismissFailure } = useShare(
+    transcript,
+    isBookmarksOnly,
+  );
+  const items = useMemo(
+    () =>
+      (isBookmarksOnly ? listBookmarkedPassages(entries) : [entries]).flatMap(
+        passage => groupParagraphs(passage),
+      ),
     [entries, isBookmarksOnly],
   );
-  const hasNoBookmarks = isBookmarksOnly && shownEntries.length === 0;
+  const hasNoBookmarks = isBookmarksOnly && items.length === 0;
+  const isFinding = queryText !== null;
+  // Where height is scarce, the title scrolls with the text.
+  const isTitleFixed = !isShort && !isNarrow && !isFinding;
 
-  async function shareShownEntries(): Promise<void> {
-    const isShared = await dispatch(
-      shareTranscript(transcript, { isBookmarksOnly }),
-    );
-    if (!isShared) {
-      setDialog('shareFailure');
-    }
+  function toggleFind(): void {
+    setIsBookmarksOnly(false);
+    setQueryText(isFinding ? null : '');
   }
 
-  const toolbar = (
+  const title = (
+    <TranscriptTitle transcript={transcript} query={find.result?.query} />
+  );
+  const findField = isFinding && (
+    <FindField find={find} queryText={queryText} onQueryChange={setQueryText} />
+  );
+  const toolbar = isFinding ? (
+    <MatchStepper find={find} />
+  ) : (
     <SessionToolbar
       isBookmarksOnly={isBookmarksOnly}
       canShare={!hasNoBookmarks}
       onBookmarksOnlyChange={setIsBookmarksOnly}
       onRename={() => setDialog('rename')}
-      onShare={shareShownEntries}
+      onShare={() => setDialog('share')}
       onDelete={() => setDialog('delete')}
     />
   );
+  const isToolbarInHeader = isShort && !isFinding;
 
   return (
-    <View className="flex-1">
-      <ScreenHeader
-        title={formatDate(Date.parse(session.startedAt), 'shortDate')}
-        onBack={onBack}
-      >
-        {isShort && toolbar}
-      </ScreenHeader>
-      {hasNoBookmarks ? (
-        <StateMessage
-          icon={Bookmark}
-          title={t('history.bookmarks.empty')}
-          body={t('history.bookmarks.emptyBody')}
-        >
+    <View className="w-full max-w-content flex-1 self-center">
+      <View className="gap-2 px-4 py-2">
+        <View className="flex-row items-start gap-2">
           <Button
-            label={t('history.bookmarks.showAll')}
-            onPress={() => setIsBookmarksOnly(false)}
+            label={t('common.back')}
+            icon={ChevronLeft}
+            variant="card"
+            isCompact
+            onPress={onBack}
           />
-        </StateMessage>
-      ) : (
-        <TranscriptList
-          key={String(isBookmarksOnly)}
-          session={session}
-          entries={shownEntries}
-          query={query}
-          initialSegmentId={isBookmarksOnly ? undefined : initialSegmentId}
-          header={
-            <TranscriptHeader
-              transcript={transcript}
-              query={query}
-              isBookmarksOnly={isBookmarksOnly}
-            />
-          }
-        />
-      )}
-      <UndoCorrectionBanner sessionId={session.id} />
-      {!isShort && (
-        <View className="w-full max-w-content self-center border-t border-border px-4 py-2">
-          {toolbar}
+          <View className="flex-1">{isShort && (findField || toolbar)}</View>
+          <Button
+            label={t(isFinding ? 'history.find.done' : 'history.find.action')}
+            icon={isFinding || isNarrow ? undefined : Search}
+            variant="card"
+            isCompact
+            onPress={toggleFind}
+          />
         </View>
-      )}
+        {isTitleFixed && title}
+        {!isShort && findField}
+      </View>
+      <View
+        className="flex-1 overflow-hidden rounded-t-card bg-card"
+        style={outline}
+      >
+        {hasNoBookmarks ? (
+          <StateMessage
+            icon={Bookmark}
+            title={t('history.bookmarks.empty')}
+            body={t('history.bookmarks.emptyBody')}
+          >
+            <Button
+              label={t('history.bookmarks.showAll')}
+              onPress={() => setIsBookmarksOnly(false)}
+            />
+          </StateMessage>
+        ) : (
+          <DocumentList
+            key={String(isBookmarksOnly)}
+            transcript={transcript}
+            items={items}
+            findResult={find.result}
+            header={
+              <View className="px-4 pb-1">
+                {!isTitleFixed && <View className="pt-3">{title}</View>}
+                {isBookmarksOnly ? (
+                  <View className="-mx-4 pt-3">
+                    <SectionLabel title={t('history.bookmarks.only')} />
+                  </View>
+                ) : (
+                  <SpeakerList
+                    transcript={transcript}
+                    query={find.result?.query}
+                  />
+                )}
+              </View>
+            }
+          />
+        )}
+        <UndoCorrectionBanner sessionId={session.id} />
+        {!isToolbarInHeader && (
+          <View className="border-t border-border px-2 py-1">{toolbar}</View>
+        )}
+      </View>
       {dialog === 'rename' && (
         <RenameSessionDialog session={session} onClose={closeDialog} />
+      )}
+      {dialog === 'share' && (
+        <ShareFormatSheet
+          isBookmarksOnly={isBookmarksOnly}
+          onSelect={shareAs}
+          onClose={closeDialog}
+        />
       )}
       {dialog === 'delete' && (
         <DeleteSessionDialog
@@ -117,13 +175,13 @@ export function TranscriptView({
           onClose={closeDialog}
         />
       )}
-      {dialog === 'shareFailure' && (
+      {failedFormat !== null && (
         <ConfirmDialog
           title={t('history.share.failed')}
           body={t('history.share.failedBody')}
           confirmLabel={t('common.tryAgain')}
-          onConfirm={shareShownEntries}
-          onClose={closeDialog}
+          onConfirm={() => shareAs(failedFormat)}
+          onClose={dismissFailure}
         />
       )}
     </View>

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { releaseTranscript } from '../../../features/captions/session-lifecycle';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useServices } from '../../../store/services-context';
 import type { OpenTranscript } from '../../../features/transcripts/transcript-records';
 import { loadTranscript } from '../../../features/transcripts/transcript-thunks';
 import { selectTranscript } from '../../../features/transcripts/transcripts-slice';
@@ -17,6 +18,7 @@ interface SavedTranscript {
 /** Keeps a stored transcript in memory while the caller is mounted. */
 export function useSavedTranscript(sessionId: string): SavedTranscript {
   const dispatch = useAppDispatch();
+  const { diagnostics } = useServices();
   const transcript = useAppSelector(state =>
     selectTranscript(state, sessionId),
   );
@@ -28,13 +30,14 @@ export function useSavedTranscript(sessionId: string): SavedTranscript {
     try {
       const isFound = await dispatch(loadTranscript(sessionId));
       setStatus(isFound ? 'loaded' : 'missing');
-    } catch {
+    } catch (error) {
+      diagnostics.recordError('history.transcriptReadFailed', error);
       setStatus('failed');
     }
     if (!isMounted.current) {
       dispatch(releaseTranscript(sessionId));
     }
-  }, [dispatch, sessionId]);
+  }, [diagnostics, dispatch, sessionId]);
 
   useEffect(() => {
     isMounted.current = true;
