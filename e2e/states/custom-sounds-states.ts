@@ -33,7 +33,7 @@ function createRecordingState(
     async navigate(page, texts) {
       await startRecording(page, texts);
       await act(page, texts);
-      await page.getByText(getText(texts.customSounds)).waitFor();
+      await page.getByText(getText(texts.customSounds)).first().waitFor();
     },
   };
 }
@@ -59,7 +59,10 @@ async function saveNewSound(page: Page, texts: Texts): Promise<void> {
     .getByRole('radio', { name: texts.customSounds.naming.icons.intercom })
     .click();
   await getButton(page, texts.common.save).click();
-  await page.getByText(texts.customSounds.trial.listening.title).waitFor();
+  await page
+    .getByText(texts.customSounds.trial.listening.title)
+    .first()
+    .waitFor();
 }
 
 function createOptionState(getOption: (texts: Texts) => string): ScreenState {
@@ -98,7 +101,10 @@ export const customSoundsStates: ScreenStates = {
         preview.services.permissions.statuses.microphone = 'blocked';
       });
       await getButton(page, texts.customSounds.intro.start).click();
-      await page.getByText(texts.customSounds.microphoneDenied).waitFor();
+      await page
+        .getByText(texts.customSounds.microphoneDenied)
+        .first()
+        .waitFor();
     },
   },
   'my-sounds-recording': createRecordingState(
@@ -112,7 +118,7 @@ export const customSoundsStates: ScreenStates = {
   'my-sounds-speech': createRecordingState(
     async (page, texts) => {
       await playScene(page, createVoiceScene());
-      await page.getByText(texts.customSounds.hints.speech).waitFor();
+      await page.getByText(texts.customSounds.hints.speech).first().waitFor();
       await expireTimeout(page);
     },
     texts => texts.problems.speech.title,
@@ -148,7 +154,7 @@ export const customSoundsStates: ScreenStates = {
     async navigate(page, texts) {
       await recordDevice(page, NEW_DEVICE_INDEX, texts);
       await getButton(page, texts.common.back).click();
-      await page.getByText(texts.customSounds.discard.title).waitFor();
+      await page.getByText(texts.customSounds.discard.title).first().waitFor();
     },
   },
   'my-sounds-trial': { scenario: 'ready', navigate: saveNewSound },
@@ -159,7 +165,7 @@ export const customSoundsStates: ScreenStates = {
         preview.services.keyValueStore.isFull = true;
       });
       await saveNewSound(page, texts);
-      await page.getByText(texts.common.saveFailed).waitFor();
+      await page.getByText(texts.common.saveFailed).first().waitFor();
     },
   },
   'my-sounds-trial-matched': {
@@ -167,7 +173,10 @@ export const customSoundsStates: ScreenStates = {
     async navigate(page, texts) {
       await saveNewSound(page, texts);
       await playDevices(page, [NEW_DEVICE_INDEX]);
-      await page.getByText(texts.customSounds.trial.matched.title).waitFor();
+      await page
+        .getByText(texts.customSounds.trial.matched.title)
+        .first()
+        .waitFor();
     },
   },
   'my-sounds-trial-stopped': {
@@ -175,7 +184,10 @@ export const customSoundsStates: ScreenStates = {
     async navigate(page, texts) {
       await saveNewSound(page, texts);
       await expireTimeout(page);
-      await page.getByText(texts.customSounds.trial.stopped.title).waitFor();
+      await page
+        .getByText(texts.customSounds.trial.stopped.title)
+        .first()
+        .waitFor();
     },
   },
 };

@@ -7,7 +7,8 @@ import {
   sliceFrames,
   type SoundTemplate,
 } from './sound-template';
-import { FrameHistory, TemplateScorer } from './template-scorer';
+import { FrameHistory } from './frame-history';
+import { TemplateScorer } from './template-scorer';
 
 export const REQUIRED_RECORDING_COUNT = 3;
 
@@ -18,12 +19,12 @@ const CLEAR_TONALITY = 1.16;
 /** The most tonal of several matching recordings must reach it: a repeated phrase also matches. */
 const MIN_GROUP_TONALITY = 1.07;
 /** The lowest score of a recording against the template of another occurrence of its sound. */
-const MIN_REPETITION_SCORE = 0.45;
+const MIN_REPETITION_SCORE = 0.38;
 /** An existing template that scores within this margin of the new one could not be told from it. */
 const DUPLICATE_MARGIN = 0.06;
-const MIN_DUPLICATE_SCORE = 0.6;
+const MIN_DUPLICATE_SCORE = 0.55;
 /** Stands for the new template's score when there is no second recording to measure it on. */
-const TYPICAL_REPETITION_SCORE = 0.8;
+const TYPICAL_REPETITION_SCORE = 0.76;
 
 export interface EnrolledSound {
   template: SoundTemplate;

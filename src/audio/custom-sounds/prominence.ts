@@ -1,9 +1,18 @@
-import { BAND_COUNT, type BandSpectrum } from '../band-spectrum';
+import {
+  BAND_COUNT,
+  getBandFrequencyHz,
+  type BandSpectrum,
+} from '../band-spectrum';
 
 /** The prominence of each band in one 100 ms frame, in dB. */
 export type Frame = readonly number[];
 
-export const MAX_PROMINENCE_DB = 18;
+/** The bands below 1 kHz, which hold most of the power of a voice. */
+export const VOICE_BAND_COUNT = Array.from({ length: BAND_COUNT }).findIndex(
+  (_, band) => getBandFrequencyHz(band) >= 1_000,
+);
+
+const MAX_PROMINENCE_DB = 18;
 /** A band this far below the strongest one is inaudible at a distance, and is ignored. */
 export const DYNAMIC_RANGE_DB = 45;
 

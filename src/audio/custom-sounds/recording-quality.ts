@@ -1,8 +1,8 @@
-import { BAND_COUNT, getBandFrequencyHz } from '../band-spectrum';
 import {
   computeDotProduct,
   computeEnergy,
   computeMeanFrame,
+  VOICE_BAND_COUNT,
   type Frame,
 } from './prominence';
 
@@ -23,13 +23,9 @@ export interface RecordingQuality {
 const PEAK_THRESHOLD_DB = 4;
 /** A pitch counts as recurring if one of this many active frames on either side holds it. */
 const MAX_RECURRENCE_DISTANCE = 6;
-const VOICE_BAND_COUNT = Array.from({ length: BAND_COUNT }).findIndex(
-  (_, band) => getBandFrequencyHz(band) >= 1_000,
-);
 /** A device's pitches are the same throughout. That says less about a short sound, which could be one vowel. */
 const CONCENTRATION_WEIGHT = 0.47;
 const DURATION_WEIGHT = 0.066;
-/** Most of the power of a voice is below 1 kHz. */
 const VOICE_SHARE_WEIGHT = 0.11;
 const MIN_SPEECH_VOICE_SHARE = 0.4;
 /** Mean peak energies of a frame, in dB². One clear tone has about 500. */

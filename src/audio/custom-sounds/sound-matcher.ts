@@ -4,14 +4,15 @@ import type { AudioChunk } from '../microphone/microphone';
 import { ProminenceTracker } from './prominence';
 import { SilenceDetector } from './silence-detector';
 import type { SoundTemplate } from './sound-template';
-import { FrameHistory, TemplateScorer } from './template-scorer';
+import { FrameHistory } from './frame-history';
+import { TemplateScorer } from './template-scorer';
 
 /** Pairs of score and confidence. The middle three are the sensitivities high, normal and low. */
 const CONFIDENCE_CURVE = [
   [0, 0],
-  [0.45, 0.5],
-  [0.5, 0.7],
-  [0.6, 0.85],
+  [0.35, 0.5],
+  [0.405, 0.7],
+  [0.53, 0.85],
   [1, 1],
 ];
 /** A similar sound's template can cross its threshold just before the right one. */

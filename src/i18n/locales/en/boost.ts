@@ -101,7 +101,7 @@ export const boost = {
     ears: { left: 'Left ear', right: 'Right ear' },
     comparison: {
       title: 'Which sounds clearer?',
-      body: 'Keep the voice going. Tap each one and listen.',
+      body: 'Tap each one, and listen to the voice.',
       option: 'Sound {{option}}',
       hearSecond: 'Now hear 2',
       choose: '{{option}} is clearer',
