@@ -58,7 +58,7 @@ test('after calibration, two other people get two labels in distinct colors', as
 test('a quiet sentence is asked for again', async ({ page }) => {
   await openCalibration(page, 'calibration-too-quiet');
 
-  await recordSentence(page, en, -45);
+  await recordSentence(page, en, -58);
 
   await expect(page.getByText('Too quiet, try again.')).toBeVisible();
   await expect(page.getByText('1 of 3')).toBeVisible();
@@ -94,4 +94,14 @@ test('the voice profile is deleted after a confirmation', async ({ page }) => {
   await getButton(page.getByRole('dialog'), 'Delete').click();
 
   await expect(getButton(page, 'Set up my voice')).toBeVisible();
+});
+
+test('Settings says that the voice profile is unreadable', async ({ page }) => {
+  await openApp(page, { scenario: 'calibration-unreadable' });
+
+  await openTab(page, 'Settings');
+
+  await expect(
+    page.getByRole('button', { name: en.settings.captions.voice }),
+  ).toContainText('Can’t be read');
 });

@@ -1,7 +1,4 @@
-import {
-  CHUNK_SAMPLE_COUNT,
-  convertMsToSamples,
-} from '../../src/audio/audio-format';
+import { CHUNK_SAMPLE_COUNT } from '../../src/audio/audio-format';
 import {
   EMBEDDING_LENGTH,
   VOICE_VECTOR_LENGTH,
@@ -19,18 +16,6 @@ const PAUSE_BLOCK_COUNT = 10;
 /** A clearer voice than the model's, so that scripted labels are certain. */
 const BLOCK_NORM = 2;
 const SNR_DB = 30;
-
-const voicesByAudio = new WeakMap<Float32Array, number>();
-
-/** Audio that `FakeSpeakerEmbedder` attributes to `voice`. */
-export function createVoiceAudio(
-  voice: number,
-  durationMs: number,
-): Float32Array {
-  const audio = new Float32Array(convertMsToSamples(durationMs));
-  voicesByAudio.set(audio, voice);
-  return audio;
-}
 
 /** Each voice from 0 to 62 has a fixed vector that is orthogonal to the others. */
 export function createVoiceEmbedding(voice: number): number[] {
@@ -113,7 +98,7 @@ export class FakeSpeakerEmbedder implements SpeakerEmbedder {
       throw new Error('embedRecording failed: shouldFail=true');
     }
     return createVoiceBlocks(
-      voicesByAudio.get(audio) ?? this.microphoneVoices.shift() ?? USER_VOICE,
+      this.microphoneVoices.shift() ?? USER_VOICE,
       0,
       Math.floor(audio.length / CHUNK_SAMPLE_COUNT),
     );

@@ -47,7 +47,7 @@ export const calibrationStates: ScreenStates = {
   'calibration-too-quiet': createCalibrationState(
     'calibration-too-quiet',
     async (page, texts) => {
-      await recordSentence(page, texts, -45);
+      await recordSentence(page, texts, -58);
       await page.getByText(texts.calibration.problems.tooQuiet.title).waitFor();
     },
   ),

@@ -24,7 +24,11 @@ export async function calibrateVoice(
     if (status !== 'accepted') {
       return { status, profile: null };
     }
-    embeddings.push(await embedCalibrationSample(embedder, audio));
+    const embedding = await embedCalibrationSample(embedder, audio);
+    if (embedding === null) {
+      return { status: 'tooQuiet', profile: null };
+    }
+    embeddings.push(embedding);
   }
   const profile = computeVoiceProfile(embedder, embeddings);
   return isWeakCalibration(profile.quality)

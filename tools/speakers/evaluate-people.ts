@@ -10,6 +10,7 @@ import { createNodeModelRunner } from '../models/node-model-runner';
 import { runCommand } from '../models/run-command';
 import { findMajorityLabel, replaySession } from './replay-session';
 import {
+  drawCompanions,
   readValidationSpeakers,
   simulateConversation,
   SNR_DB,
@@ -20,19 +21,6 @@ const ENROLLMENT_TURN_COUNT = 6;
 const TEST_TURN_COUNT = 6;
 
 type SpeakerRows = SpeechManifestRow[];
-
-/** People in one conversation come from one corpus, so that the corpus does not separate them. */
-function drawCompanions(
-  [{ speaker, source }]: SpeakerRows,
-  candidates: SpeakerRows[],
-  count: number,
-  random: SeededRandom,
-): SpeakerRows[] {
-  return random
-    .shuffleItems(candidates)
-    .filter(([row]) => row.source === source && row.speaker !== speaker)
-    .slice(0, count);
-}
 
 /** Remembers the speaker who holds most of a person's words in a conversation of two, as the user would. */
 async function enrollPerson(

@@ -1,14 +1,14 @@
 import { VOICE_VECTOR_LENGTH } from '../../src/audio/embedding/speaker-embedder';
 import {
-  accumulateVector,
   computeMeanVector,
   multiplyMatrix,
-  normalizeVector,
-  sumVectors,
 } from '../../src/audio/embedding/vector-math';
 import { fitBlockEmbeddingMap } from './block-embedding-map';
 import { fitDiscriminants, type SpeakerClass } from './discriminant-analysis';
-import legacyProjection from './legacy-projection.json';
+import {
+  poolWindowEmbeddings,
+  projectLegacyEmbedding,
+} from './legacy-embedding';
 import { fitRidgeRegression } from './ridge-regression';
 import type { TrainingTurn } from './training-examples';
 import type { Utterance } from './utterances';
@@ -44,13 +44,6 @@ function groupBySpeaker(
   });
 }
 
-/** The voice part of what version 1.0 stored for a recording, which determines the rest. */
-function projectLegacyEmbedding(cleanEmbedding: Float32Array): Float32Array {
-  const centered = cleanEmbedding.slice();
-  accumulateVector(centered, legacyProjection.mean, -1);
-  return normalizeVector(multiplyMatrix(legacyProjection.matrix, centered));
-}
-
 export function fitProjection({
   utterances,
   cleanEmbeddings,
@@ -60,9 +53,7 @@ export function fitProjection({
   const turns = allTurns.filter(
     turn => turn.voicedBlockCount >= MIN_TURN_BLOCK_COUNT,
   );
-  const utteranceEmbeddings = cleanEmbeddings.map(windows =>
-    normalizeVector(sumVectors(windows.map(normalizeVector))),
-  );
+  const utteranceEmbeddings = cleanEmbeddings.map(poolWindowEmbeddings);
   const targets = turns.map(turn => utteranceEmbeddings[turn.utteranceIndex]);
   const statisticsToEmbedding = fitBlockEmbeddingMap(
     turns.map(turn => turn.statistics),

@@ -44,6 +44,19 @@ export function readValidationSpeakers(): SpeechManifestRow[][] {
   );
 }
 
+/** People in one conversation come from one corpus, so that the corpus does not separate them. */
+export function drawCompanions(
+  [{ speaker, source }]: SpeechManifestRow[],
+  candidates: SpeechManifestRow[][],
+  count: number,
+  random: SeededRandom,
+): SpeechManifestRow[][] {
+  return random
+    .shuffleItems(candidates)
+    .filter(([row]) => row.source === source && row.speaker !== speaker)
+    .slice(0, count);
+}
+
 /** Each row is one turn, in the order of `turnRows`. Most turns follow within half a second. */
 function mixSpeech(turnRows: SpeechManifestRow[], random: SeededRandom) {
   const rooms = random.shuffleItems(readManifest('speech', 'rir_test'));

@@ -1,13 +1,9 @@
-import {
-  CHUNK_SAMPLE_COUNT,
-  convertMsToSamples,
-} from '../../../audio/audio-format';
+import { convertMsToSamples } from '../../../audio/audio-format';
 import type { SpeakerEmbedder } from '../../../audio/embedding/speaker-embedder';
 import {
   computeDotProduct,
   computeMeanVector,
 } from '../../../audio/embedding/vector-math';
-import { computeVoiceThreshold } from '../../../audio/embedding/voice-threshold';
 import { computeLevelDbfs } from '../../../audio/level';
 import { roundEmbedding } from '../round-embedding';
 import { createComparisonVector } from '../timeline/similarity';
@@ -15,8 +11,6 @@ import { createComparisonVector } from '../timeline/similarity';
 /** Recordings per voice profile. */
 export const CALIBRATION_SAMPLE_COUNT = 3;
 export const MIN_CALIBRATION_DURATION_MS = 4_000;
-/** A voice exceeds the room's noise floor by this much. */
-export const MIN_VOICE_MARGIN_DB = 6;
 const MIN_CALIBRATION_LEVEL_DBFS = -40;
 /** The capture is unprocessed, and gives a normal voice at -52 to -42 dBFS. */
 const MICROPHONE_GAIN_DB = 20;
@@ -32,21 +26,6 @@ export interface CalibrationResult {
   quality: number;
 }
 
-function hasVoice(audio: Float32Array): boolean {
-  const levelsDbfs = Array.from(
-    { length: Math.floor(audio.length / CHUNK_SAMPLE_COUNT) },
-    (_, index) =>
-      computeLevelDbfs(
-        audio.subarray(
-          index * CHUNK_SAMPLE_COUNT,
-          (index + 1) * CHUNK_SAMPLE_COUNT,
-        ),
-      ),
-  );
-  const { floorDbfs, peakDbfs } = computeVoiceThreshold(levelsDbfs);
-  return peakDbfs - floorDbfs >= MIN_VOICE_MARGIN_DB;
-}
-
 /** `audio` is 16 kHz mono in [-1, 1]. Its level is the RMS of the whole recording. */
 export function checkCalibrationSample(
   audio: Float32Array,
@@ -55,18 +34,18 @@ export function checkCalibrationSample(
     return 'tooShort';
   }
   const levelDbfs = computeLevelDbfs(audio) + MICROPHONE_GAIN_DB;
-  return levelDbfs > MIN_CALIBRATION_LEVEL_DBFS && hasVoice(audio)
-    ? 'accepted'
-    : 'tooQuiet';
+  return levelDbfs > MIN_CALIBRATION_LEVEL_DBFS ? 'accepted' : 'tooQuiet';
 }
 
-/** The unprojected embedding of a recording that `checkCalibrationSample` accepts. */
+/** The unprojected embedding of a recording, or null if it is a steady sound without a voice. */
 export async function embedCalibrationSample(
   embedder: SpeakerEmbedder,
   audio: Float32Array,
-): Promise<number[]> {
+): Promise<number[] | null> {
   const blocks = await embedder.embedRecording(audio);
-  return Array.from(computeMeanVector(blocks.map(block => block.embedding)));
+  return blocks.length === 0
+    ? null
+    : Array.from(computeMeanVector(blocks.map(block => block.embedding)));
 }
 
 export function computeVoiceProfile(

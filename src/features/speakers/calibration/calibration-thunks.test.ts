@@ -9,7 +9,7 @@ import {
 } from '../../../../test/helpers/calibration-harness';
 import { launchTestApp, type TestApp } from '../../../../test/launch-test-app';
 import { WRITE_RETRY_INTERVAL_MS } from '../../../storage/write-queue';
-import { deleteVoiceProfile } from './calibration-thunks';
+import { deleteVoiceProfile, loadVoiceProfile } from './calibration-thunks';
 
 const NEW_VOICE = 5;
 
@@ -131,4 +131,48 @@ it('removes the keychain item of an earlier installation', async () => {
   });
 
   expect(await secretStore.readSecret()).toBeNull();
+});
+
+describe('a profile that the keychain does not return', () => {
+  function launchUnreadable() {
+    return launchTestApp({
+      async beforeLaunch(services) {
+        await seedVoiceProfile(services);
+        services.secretStore.shouldFailToRead = true;
+      },
+    });
+  }
+
+  it('is reported as unreadable', async () => {
+    const { store } = await launchUnreadable();
+
+    expect(store.getState().calibration.isProfileUnreadable).toBe(true);
+  });
+
+  it('loads on a later attempt', async () => {
+    const app = await launchUnreadable();
+    app.secretStore.shouldFailToRead = false;
+
+    await app.store.dispatch(loadVoiceProfile());
+
+    expect(app.store.getState().calibration).toMatchObject({
+      voiceProfile: { id: 'sample-profile' },
+      isProfileUnreadable: false,
+    });
+  });
+});
+
+it('loads the 64 projected values that version 1.0 stored', async () => {
+  const embedding = createVoiceEmbedding(USER_VOICE).slice(0, 64);
+
+  const { store } = await launchTestApp({
+    async beforeLaunch(services) {
+      await seedVoiceProfile(services);
+      await services.secretStore.writeSecret(JSON.stringify(embedding));
+    },
+  });
+
+  expect(store.getState().calibration.voiceProfile).toMatchObject({
+    embedding,
+  });
 });

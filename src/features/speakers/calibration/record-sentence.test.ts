@@ -70,6 +70,19 @@ it.each([
   },
 );
 
+it('reports a room without a voice as too quiet, however loud it is', async () => {
+  const app = await openCalibration();
+  await app.store.dispatch(requestRecording());
+  await app.settlePromises();
+
+  for (let index = 0; index < 100; index += 1) {
+    app.audioCapture.emitSamples(createNoiseChunk(-40 + (index % 5)));
+  }
+  await app.settlePromises();
+
+  expect(getCalibration(app).problem).toBe('tooQuiet');
+});
+
 it('reports a silent recording as too quiet', async () => {
   const app = await openCalibration();
 

@@ -100,12 +100,12 @@ export async function recordSentence(api: ListenerApi): Promise<void> {
   const embedding = await embedCalibrationSample(speakerEmbedder, audio).catch(
     error => {
       diagnostics.recordError('calibration.embeddingFailed', error);
-      return null;
+      return 'modelFailed' as const;
     },
   );
   throwIfCancelled();
-  if (embedding === null) {
-    dispatch(sentenceFailed('modelFailed'));
+  if (!Array.isArray(embedding)) {
+    dispatch(sentenceFailed(embedding ?? 'tooQuiet'));
     return;
   }
   dispatch(acceptSentence(embedding));

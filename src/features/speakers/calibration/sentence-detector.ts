@@ -5,14 +5,13 @@ import {
 } from '../../../audio/audio-format';
 import type { AudioChunk } from '../../../audio/microphone/microphone';
 import { computeVoiceThreshold } from '../../../audio/embedding/voice-threshold';
-import {
-  MIN_CALIBRATION_DURATION_MS,
-  MIN_VOICE_MARGIN_DB,
-} from './calibration-rules';
+import { MIN_CALIBRATION_DURATION_MS } from './calibration-rules';
 
 export const ONSET_TIMEOUT_MS = 8_000;
 export const MAX_SENTENCE_DURATION_MS = 12_000;
 const END_PAUSE_MS = 1_500;
+/** A voice exceeds the room's noise floor by this much. */
+const MIN_VOICE_MARGIN_DB = 6;
 /** Above the voiced duration of a cough, and below that of the fastest reading. */
 const MIN_VOICED_DURATION_MS = 1_500;
 /** Speech begins with this many voiced chunks within the window. A tap on the screen is shorter. */
