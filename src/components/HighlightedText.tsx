@@ -8,18 +8,22 @@ interface HighlightedTextProps {
   text: string;
   /** In any order; they may overlap. */
   ranges: TextRange[];
+  /** Distinguishes the current search match from the others. */
+  isUnderlined?: boolean;
 }
 
 /** The content of an `AppText`, with `ranges` in bold on the highlight color. */
 export function HighlightedText({
   text,
   ranges,
+  isUnderlined = false,
 }: HighlightedTextProps): ReactElement {
   const { highlight, onHighlight } = useTheme().palette;
   const highlightStyle = {
     backgroundColor: highlight,
     color: onHighlight,
     fontFamily: FONT_FAMILIES.bold,
+    ...(isUnderlined && { textDecorationLine: 'underline' as const }),
   };
 
   const parts: ReactNode[] = [];

@@ -4,12 +4,24 @@ import { migrateDatabase, PAGE_SIZE } from './migrations';
 
 /** VACUUM holds a copy of the content in memory, and blocks other statements meanwhile. */
 const MAX_VACUUM_BYTE_COUNT = 16 * 1024 * 1024;
+/** Well above the 2 MB that the page cache holds without writing. */
+const PROBE_BYTE_COUNT = 8 * 1024 * 1024;
 /** In rows or pages. A power of four, and small enough not to delay the writes of live captions. */
 const MAX_STEP_SIZE = 64;
 
 /** A lack of space during a sync, or an exceeded quota, is reported as an I/O error. */
 export function isDiskFullError(error: unknown): boolean {
   return /database or disk is full|disk I\/O error/.test(String(error));
+}
+
+async function ignoreFullDisk(operation: Promise<void>): Promise<void> {
+  try {
+    await operation;
+  } catch (error) {
+    if (!isDiskFullError(error)) {
+      throw error;
+    }
+  }
 }
 
 async function readPragma(
@@ -31,13 +43,30 @@ export async function openDatabase(database: SqlDatabase): Promise<void> {
   await database.execute('PRAGMA journal_mode = WAL');
   // Overwrites deleted content with zeros. The setting lasts for one connection.
   await database.execute('PRAGMA secure_delete = ON');
-  try {
-    await migrateDatabase(database);
-  } catch (error) {
-    if (!isDiskFullError(error)) {
-      throw error;
-    }
-  }
+  await ignoreFullDisk(migrateDatabase(database));
+}
+
+/**
+ * Whether optional work has room. A commit that fits only in the log would fill
+ * the disk and block every later write. SQLite cannot report free space, so
+ * this spills a large row into the log, in a transaction that always fails.
+ */
+export async function hasSpareSpace(database: SqlDatabase): Promise<boolean> {
+  const insertion = `INSERT INTO space_probe VALUES (1, zeroblob(${PROBE_BYTE_COUNT}))`;
+  // First the log's pages go into the file, for which the probe could leave no room.
+  const error = await truncateWriteAheadLog(database)
+    .then(() =>
+      database.executeBatch([
+        {
+          sql: 'CREATE TABLE space_probe (id INTEGER PRIMARY KEY, bytes BLOB)',
+        },
+        { sql: insertion },
+        { sql: insertion },
+      ]),
+    )
+    .catch(String);
+  await ignoreFullDisk(truncateWriteAheadLog(database));
+  return String(error).includes('UNIQUE constraint failed');
 }
 
 /** A format 1 file only reuses its free pages, and changing that takes one VACUUM. A large file is left as it is. */
@@ -48,7 +77,10 @@ export async function enableAutoVacuum(database: SqlDatabase): Promise<void> {
   const usedPageCount =
     (await readPragma(database, 'page_count')) -
     (await readPragma(database, 'freelist_count'));
-  if (usedPageCount * PAGE_SIZE <= MAX_VACUUM_BYTE_COUNT) {
+  if (
+    usedPageCount * PAGE_SIZE <= MAX_VACUUM_BYTE_COUNT &&
+    (await hasSpareSpace(database))
+  ) {
     await database.execute('PRAGMA auto_vacuum = INCREMENTAL');
     await database.execute('VACUUM');
   }
@@ -70,12 +102,18 @@ export async function eraseRows(
   database: SqlDatabase,
   statements: SqlStatement[],
 ): Promise<void> {
-  try {
-    await database.executeBatch(statements);
-  } finally {
-    // A failed transaction leaves the log at the size that it reached.
-    await truncateWriteAheadLog(database);
-  }
+  await database.executeBatch(statements);
+  await truncateWriteAheadLog(database);
+}
+
+/** Runs one transaction of a longer erasure, with all of the log's space free for it where possible. */
+export async function runErasureStep(
+  database: SqlDatabase,
+  statements: SqlStatement[],
+): Promise<void> {
+  // On a full disk the file cannot take the log's new pages until some are erased.
+  await ignoreFullDisk(truncateWriteAheadLog(database));
+  await database.executeBatch(statements);
 }
 
 /**
@@ -107,7 +145,7 @@ export async function releaseFreePages(database: SqlDatabase): Promise<void> {
   await runInShrinkingSteps(async pageCount => {
     const freePageCount = await readPragma(database, 'freelist_count');
     if (freePageCount > 0) {
-      await eraseRows(database, [
+      await runErasureStep(database, [
         { sql: `PRAGMA incremental_vacuum(${pageCount})` },
       ]);
     }
@@ -127,7 +165,7 @@ export function eraseSessionRows(
     const hasRows =
       (await database.execute(selection, [sessionId, 1])).length > 0;
     if (hasRows) {
-      await eraseRows(database, [
+      await runErasureStep(database, [
         {
           sql: `DELETE FROM ${table} WHERE rowid IN (${selection})`,
           parameters: [sessionId, rowCount],

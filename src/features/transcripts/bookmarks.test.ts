@@ -1,5 +1,9 @@
 import { createSegment } from '../../../test/helpers/saved-sessions';
-import { listBookmarkedPassages, splitAtBookmarks } from './bookmarks';
+import {
+  groupReadingParagraphs,
+  listBookmarkedPassages,
+  splitAtBookmarks,
+} from './bookmarks';
 import type { Segment } from './transcript-records';
 
 /** One segment for each letter. A capital letter is bookmarked. */
@@ -31,4 +35,15 @@ it.each([
   expect(joinIds(splitAtBookmarks(createSegments(letters)))).toEqual(
     expectedIds,
   );
+});
+
+it('keeps a bookmark in the full paragraph of the sentence before it', () => {
+  const longSegment = createSegment('a', { text: 'word '.repeat(60) });
+
+  expect(
+    groupReadingParagraphs([longSegment, ...createSegments('Bc')]),
+  ).toMatchObject([
+    { segments: [{ id: 'a' }, { id: 'B' }] },
+    { segments: [{ id: 'c' }] },
+  ]);
 });

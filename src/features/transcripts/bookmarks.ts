@@ -1,4 +1,5 @@
 import { isSegment } from './entries';
+import { groupParagraphs, type TranscriptItem } from './paragraphs';
 import type { Segment, TranscriptEntry } from './transcript-records';
 
 /**
@@ -22,6 +23,16 @@ export function listBookmarkedPassages(
     previous = segment;
   }
   return passages;
+}
+
+/** Like `groupParagraphs`, but a long turn never breaks between a bookmark and the sentence before it. */
+export function groupReadingParagraphs(
+  entries: readonly TranscriptEntry[],
+): TranscriptItem[] {
+  return groupParagraphs(entries, {
+    canBreakBefore: (segment, previous) =>
+      !segment.isBookmarked || previous.isBookmarked,
+  });
 }
 
 /** Splits a paragraph so that each bookmarked segment ends a run, which also holds the segment before it. */

@@ -57,10 +57,16 @@ function createParagraph(
   };
 }
 
-/** Groups the entries from `startIndex` on, where an item starts. */
+interface GroupingOptions {
+  /** Omits the entries before this index, at which an item starts. */
+  startIndex?: number;
+  /** Whether a full paragraph may end between two segments of a turn. */
+  canBreakBefore?(segment: Segment, previous: Segment): boolean;
+}
+
 export function groupParagraphs(
   entries: readonly TranscriptEntry[],
-  startIndex = 0,
+  { startIndex = 0, canBreakBefore = () => true }: GroupingOptions = {},
 ): TranscriptItem[] {
   const items: TranscriptItem[] = [];
   let paragraph: Paragraph | null = null;
@@ -74,7 +80,7 @@ export function groupParagraphs(
       paragraph !== null &&
       isSegment(previous) &&
       isSameTurn(previous, entry) &&
-      !isParagraphFull(paragraph)
+      !(isParagraphFull(paragraph) && canBreakBefore(entry, previous))
     ) {
       paragraph.segments.push(entry);
     } else {
@@ -133,7 +139,7 @@ export function createParagraphGrouper(): (
     const oldItems = new Map(
       items.slice(keptCount).map(item => [item.id, item]),
     );
-    const newItems = groupParagraphs(entries, startIndex).map(item => {
+    const newItems = groupParagraphs(entries, { startIndex }).map(item => {
       const oldItem = oldItems.get(item.id);
       return oldItem && isSameItem(item, oldItem) ? oldItem : item;
     });

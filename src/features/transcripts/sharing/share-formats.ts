@@ -1,6 +1,6 @@
 import { collapseWhiteSpace } from '../../../text/search-text';
-import { splitAtBookmarks } from '../bookmarks';
-import { groupParagraphs, type TranscriptItem } from '../paragraphs';
+import { groupReadingParagraphs, splitAtBookmarks } from '../bookmarks';
+import type { TranscriptItem } from '../paragraphs';
 import type { TranscriptEntry } from '../transcript-records';
 import {
   describeBookmark,
@@ -73,7 +73,7 @@ export function formatMarkdown(document: SharedDocument): string {
     `# ${escapeMarkdown(title)}`,
     ...detailLines.map(escapeMarkdown),
     ...passages
-      .flatMap(entries => groupParagraphs(entries))
+      .flatMap(entries => groupReadingParagraphs(entries))
       .flatMap(item => formatMarkdownItem(item, document)),
   ];
   return `${blocks.join('\n\n')}\n`;

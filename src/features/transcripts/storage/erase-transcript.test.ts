@@ -101,6 +101,18 @@ it.each([200, 2_700])(
   },
 );
 
+it('erases a session when the disk filled up before the log was checkpointed', async () => {
+  await saveMarkedSession('a', 2_700);
+  // The log starts over, and keeps its size.
+  await getDatabase().execute('PRAGMA wal_checkpoint(RESTART)');
+  await saveMarkedSession('b', 100);
+  limitFreeSpace(getDatabase(), 0);
+
+  await deleteSession('a');
+
+  expect(hasMarker('a')).toBe(false);
+});
+
 it('erases the rest of an interrupted deletion at the next launch', async () => {
   await saveMarkedSession('a', 10);
   await getDatabase().execute('DELETE FROM sessions');

@@ -1,8 +1,8 @@
 import type { SqlDatabase } from '../../../services/sql-database';
 import {
-  eraseRows,
   eraseSessionRows,
   isDiskFullError,
+  runErasureStep,
   truncateWriteAheadLog,
 } from '../../../storage/database';
 import { FORMAT1_RECORD_TABLES } from './format1';
@@ -13,7 +13,7 @@ function eraseSessionRow(
   database: SqlDatabase,
   sessionId: string,
 ): Promise<void> {
-  return eraseRows(
+  return runErasureStep(
     database,
     ['sessions', 'format1_sessions'].map(table => ({
       sql: `DELETE FROM ${table} WHERE id = ?`,
@@ -31,16 +31,11 @@ async function eraseRecords(
   }
 }
 
-/**
- * Overwrites a session and frees its pages, in small transactions. The session
- * row goes first, so a process that ends meanwhile leaves only orphaned records.
- */
-export async function eraseTranscript(
+/** The session row goes first, so a process that ends meanwhile leaves only orphaned records. */
+async function eraseAllRows(
   database: SqlDatabase,
   sessionId: string,
 ): Promise<void> {
-  // On a full disk, the log's own space is what the transactions can use.
-  await truncateWriteAheadLog(database);
   try {
     await eraseSessionRow(database, sessionId);
   } catch (error) {
@@ -52,6 +47,19 @@ export async function eraseTranscript(
     await eraseSessionRow(database, sessionId);
   }
   await eraseRecords(database, sessionId);
+}
+
+/** Overwrites a session and frees its pages, in transactions small enough for a nearly full disk. */
+export async function eraseTranscript(
+  database: SqlDatabase,
+  sessionId: string,
+): Promise<void> {
+  try {
+    await eraseAllRows(database, sessionId);
+  } finally {
+    // The log holds the old pages, or after a failure takes up the last free space.
+    await truncateWriteAheadLog(database);
+  }
 }
 
 /** The sessions whose erasure was interrupted. */

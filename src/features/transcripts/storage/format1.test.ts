@@ -143,6 +143,15 @@ describe('with too little space for a conversion', () => {
     expect(selectHasErasureFailed(store.getState())).toBe(true);
   });
 
+  it('leaves the free space to new captions', async () => {
+    limitFreeSpace(getDatabase(), 200_000);
+    const app = await launchOnFiles(getDatabase());
+
+    await saveSession(app, 'new');
+
+    expect(app.store.getState().app.hasWriteFailed).toBe(false);
+  });
+
   it('erases every row of a deleted session with 80 KB free', async () => {
     await deleteWithFreeSpace(80_000);
 

@@ -96,7 +96,7 @@ describe('a session whose erasure failed', () => {
   beforeEach(async () => {
     jest
       .spyOn(app.database, 'executeBatch')
-      .mockRejectedValueOnce(new Error('disk I/O error'));
+      .mockRejectedValue(new Error('disk I/O error'));
     app.store.dispatch(sessionDeleted({ sessionId }));
     await app.settlePromises();
   });

@@ -1,6 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 import {
   enableAutoVacuum,
+  hasSpareSpace,
   releaseFreePages,
   truncateWriteAheadLog,
 } from '../../../storage/database';
@@ -19,6 +20,8 @@ import {
   type TranscriptChange,
 } from './pending-writes-slice';
 import { writeTranscript } from './write-transcript';
+
+const CONVERSIONS_PER_SPACE_CHECK = 25;
 
 /** The stored conversations now follow the present spelling rules. */
 export const conversionFinished = createAction(
@@ -78,13 +81,16 @@ export function retryFailedErasures(): AppThunk {
     );
 }
 
-/** Stops at the first failure. The remaining sessions stay readable, and the next launch continues. */
+/** Stops at a failure or a nearly full disk. The remaining sessions stay readable, and the next launch continues. */
 function convertFormat1Sessions(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database, writeQueue, diagnostics }) => {
     const sessionIds = await readFormat1SessionIds(database);
     let hasFailed = false;
-    for (const sessionId of sessionIds) {
-      if (hasFailed || getState().pendingWrites.isShutDown) {
+    for (const [index, sessionId] of sessionIds.entries()) {
+      const hasSpace =
+        index % CONVERSIONS_PER_SPACE_CHECK !== 0 ||
+        (await hasSpareSpace(database));
+      if (!hasSpace || hasFailed || getState().pendingWrites.isShutDown) {
         break;
       }
       // The queue orders the conversion among the session's edits and its erasure.

@@ -44,8 +44,8 @@ export const history: Translation<'history'> = {
   },
   scrubber: 'Zeitpunkt im Gespräch',
   erasureFailed: {
-    title: 'Ein gelöschtes Gespräch ist noch auf dem Telefon',
-    body: 'Geben Sie etwas Speicher frei und versuchen Sie es erneut, sonst kann es wieder erscheinen.',
+    title: 'Noch nicht gelöscht',
+    body: 'Geben Sie etwas Speicher frei, sonst kann das Gespräch wieder erscheinen.',
   },
   detail: {
     title: 'Mitschrift',

@@ -42,8 +42,8 @@ export const history = {
   },
   scrubber: 'Time in the conversation',
   erasureFailed: {
-    title: 'A deleted conversation is still on this phone',
-    body: 'Free up a little space and try again, or it may reappear.',
+    title: 'Not deleted yet',
+    body: 'Free up a little space, or the conversation may reappear.',
   },
   detail: {
     title: 'Transcript',

@@ -104,5 +104,7 @@ export function createTailItems(
       }),
     );
   });
-  return groupParagraphs([...context, ...tailEntries], context.length);
+  return groupParagraphs([...context, ...tailEntries], {
+    startIndex: context.length,
+  });
 }

@@ -9,8 +9,10 @@ import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog';
 import { SectionLabel } from '../../../components/Section';
 import { StateMessage } from '../../../components/StateMessage';
 import { useViewport } from '../../../components/use-viewport';
-import { listBookmarkedPassages } from '../../../features/transcripts/bookmarks';
-import { groupParagraphs } from '../../../features/transcripts/paragraphs';
+import {
+  groupReadingParagraphs,
+  listBookmarkedPassages,
+} from '../../../features/transcripts/bookmarks';
 import type { Transcript } from '../../../features/transcripts/transcript-records';
 import { useOutline } from '../../../theme/use-outline';
 import { UndoCorrectionBanner } from '../../transcript/corrections/UndoCorrectionBanner';
@@ -58,7 +60,7 @@ export function TranscriptView({
   const items = useMemo(
     () =>
       (isBookmarksOnly ? listBookmarkedPassages(entries) : [entries]).flatMap(
-        passage => groupParagraphs(passage),
+        passage => groupReadingParagraphs(passage),
       ),
     [entries, isBookmarksOnly],
   );
@@ -140,7 +142,7 @@ export function TranscriptView({
               <View className="px-4 pb-1">
                 {!isTitleFixed && <View className="pt-3">{title}</View>}
                 {isBookmarksOnly ? (
-                  <View className="-mx-4 pt-3">
+                  <View className="-mx-1 pt-3">
                     <SectionLabel title={t('history.bookmarks.only')} />
                   </View>
                 ) : (

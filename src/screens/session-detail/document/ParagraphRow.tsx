@@ -17,17 +17,18 @@ import { SentenceRun, type MatchProps } from './SentenceRun';
 const MIN_NAME_SIZE_PT = 16;
 const NAME_SIZE_RATIO = 0.6;
 
-interface TurnHeadingProps {
+interface ParagraphHeadingProps {
   session: Session;
   paragraph: Paragraph;
   captionSizePt: number;
 }
 
-function TurnHeading({
+/** Every paragraph has one, because a search or the scrubber can open a long turn anywhere. */
+function ParagraphHeading({
   session,
   paragraph,
   captionSizePt,
-}: TurnHeadingProps): ReactElement {
+}: ParagraphHeadingProps): ReactElement {
   const { segments, speakerId, isTyped } = paragraph;
   const speaker = useAppSelector(state =>
     selectSpeaker(state, session.id, speakerId),
@@ -74,7 +75,7 @@ export const ParagraphRow = memo(
     const { t } = useTranslation();
     const captionSizePt = useAppSelector(selectCaptionSizePt);
     const sentenceViews = useRef(new Map<string, unknown>()).current;
-    const { segments, isTurnStart } = paragraph;
+    const { segments } = paragraph;
     const time = formatDate(
       Date.parse(session.startedAt) + segments[0].startMs,
       'time',
@@ -97,13 +98,11 @@ export const ParagraphRow = memo(
         // A long press selects text, and must not count as a tap.
         onLongPress={() => {}}
       >
-        {isTurnStart && (
-          <TurnHeading
-            session={session}
-            paragraph={paragraph}
-            captionSizePt={captionSizePt}
-          />
-        )}
+        <ParagraphHeading
+          session={session}
+          paragraph={paragraph}
+          captionSizePt={captionSizePt}
+        />
         {splitAtBookmarks(segments).map(run => (
           <SentenceRun
             key={run[0].id}

@@ -16,7 +16,6 @@ import { useTheme } from '../../../theme/theme-context';
 
 const styles = StyleSheet.create({
   rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
-  selected: { textDecorationLine: 'underline' },
 });
 
 export interface MatchProps {
@@ -94,9 +93,12 @@ export function SentenceRun({
                   };
                 }}
                 testID="caption-text"
-                style={id === selectedId && styles.selected}
               >
-                <HighlightedText text={text} ranges={findRanges(id, text)} />
+                <HighlightedText
+                  text={text}
+                  ranges={findRanges(id, text)}
+                  isUnderlined={id === selectedId}
+                />
               </Text>
             </Fragment>
           ))}
@@ -123,7 +125,11 @@ export function SentenceRun({
             {note === null ? (
               t('transcript.bookmarked')
             ) : (
-              <HighlightedText text={note} ranges={findRanges(lastId, note)} />
+              <HighlightedText
+                text={note}
+                ranges={findRanges(lastId, note)}
+                isUnderlined={lastId === selectedId}
+              />
             )}
           </AppText>
         </View>
