@@ -21,7 +21,7 @@ const MIN_GROUP_TONALITY = 1.07;
 /** The lowest score of a recording against the template of another occurrence of its sound. */
 const MIN_REPETITION_SCORE = 0.38;
 /** An existing template that scores within this margin of the new one could not be told from it. */
-const DUPLICATE_MARGIN = 0.06;
+const DUPLICATE_MARGIN = 0.04;
 const MIN_DUPLICATE_SCORE = 0.55;
 /** Stands for the new template's score when there is no second recording to measure it on. */
 const TYPICAL_REPETITION_SCORE = 0.76;
@@ -51,6 +51,17 @@ interface EnrollmentOptions<Id> {
 
 function isClear({ tonality }: Recording): boolean {
   return tonality >= CLEAR_TONALITY;
+}
+
+async function computeMeanScore(
+  recordings: Recording[],
+  scoreRecording: (recording: Recording) => Promise<number>,
+): Promise<number> {
+  let sum = 0;
+  for (const recording of recordings) {
+    sum += await scoreRecording(recording);
+  }
+  return sum / recordings.length;
 }
 
 /** Collects recordings until three of them hold the same sound. Await each call before the next. */
@@ -172,19 +183,26 @@ export class Enrollment<Id> {
     };
   }
 
-  private async findDuplicateId([probe, ...others]: Recording[]): Promise<
-    Id | undefined
-  > {
+  private async findDuplicateId(group: Recording[]): Promise<Id | undefined> {
+    // Each recording is scored against the template of the others, as a later occurrence would be.
+    const scoreAgainstOthers = async (probe: Recording) => {
+      const others = group.filter(recording => recording !== probe);
+      return this.scoreRecording(
+        await this.mergeRecordings(others.map(({ frames }) => frames)),
+        probe,
+      );
+    };
     const ownScore =
-      others.length > 0
-        ? await this.scoreRecording(
-            await this.mergeRecordings(others.map(({ frames }) => frames)),
-            probe,
-          )
+      group.length > 1
+        ? await computeMeanScore(group, scoreAgainstOthers)
         : TYPICAL_REPETITION_SCORE;
     const minScore = Math.max(MIN_DUPLICATE_SCORE, ownScore - DUPLICATE_MARGIN);
     for (const { id, template } of this.options.otherSounds) {
-      if ((await this.scoreRecording(template, probe)) >= minScore) {
+      if (
+        (await computeMeanScore(group, probe =>
+          this.scoreRecording(template, probe),
+        )) >= minScore
+      ) {
         return id;
       }
     }

@@ -17,8 +17,9 @@ const CONFIDENCE_CURVE = [
 ];
 /** A similar sound's template can cross its threshold just before the right one. */
 const DECISION_DELAY_FRAME_COUNT = 2;
-/** For this long after a match, another sound needs a higher confidence. */
+/** For this long after a match, another sound needs a confidence that is higher by the margin. */
 const EXCLUSION_FRAME_COUNT = 50;
+const EXCLUSION_MARGIN = 0.05;
 /** The silent chunks from which the background is estimated when a sound begins. */
 const PRE_ROLL_CHUNK_COUNT = 10;
 
@@ -135,7 +136,7 @@ export class SoundMatcher<Id extends string> {
     if (
       recent !== null &&
       recent.id !== id &&
-      recent.confidence >= confidence
+      confidence < recent.confidence + EXCLUSION_MARGIN
     ) {
       return null;
     }
