@@ -17,7 +17,7 @@ const MIN_PEAK_LEVEL_DB = -60;
 /** From here a recording is not speech, even without a second one to confirm it. */
 const CLEAR_TONALITY = 1.16;
 /** The most tonal of several matching recordings must reach it: a repeated phrase also matches. */
-const MIN_GROUP_TONALITY = 1.07;
+const MIN_GROUP_TONALITY = 1.02;
 /** The lowest score of a recording against the template of another occurrence of its sound. */
 const MIN_REPETITION_SCORE = 0.38;
 /** An existing template that scores within this margin of the new one could not be told from it. */

@@ -11,12 +11,12 @@ import { TemplateScorer } from './template-scorer';
 const CONFIDENCE_CURVE = [
   [0, 0],
   [0.35, 0.5],
-  [0.405, 0.7],
+  [0.41, 0.7],
   [0.53, 0.85],
   [1, 1],
 ];
 /** A similar sound's template can cross its threshold just before the right one. */
-const DECISION_DELAY_FRAME_COUNT = 2;
+const DECISION_DELAY_FRAME_COUNT = 1;
 /** For this long after a match, another sound needs a confidence that is higher by the margin. */
 const EXCLUSION_FRAME_COUNT = 50;
 const EXCLUSION_MARGIN = 0.05;
@@ -72,7 +72,7 @@ export class SoundMatcher<Id extends string> {
   private pending: { best: Candidate<Id>; dueFrameIndex: number } | null = null;
   private lastMatch: (Candidate<Id> & { frameIndex: number }) | null = null;
 
-  /** A sound that continues or repeats matches again, up to three times a second. */
+  /** A sound that continues or repeats matches again, up to five times a second. */
   matchChunk(
     chunk: AudioChunk,
     sounds: readonly MatcherSound<Id>[],
