@@ -12,6 +12,7 @@ import type {
 } from '../../src/audio/sounds/sound-classifier';
 import { openDatabase } from '../../src/storage/database';
 import { writeDetection } from '../../src/features/alerts/detection-repository';
+import { PHONE_TEST_DELAY_MS } from '../../src/features/alerts/phone-test';
 import type { FakeServices } from '../fakes/fake-services';
 import { seedPreferences } from '../fakes/seed-data';
 import type { Preview } from '../preview';
@@ -104,6 +105,20 @@ function createPhoneTestScenario(...actions: UnknownAction[]): Scenario {
   });
 }
 
+/** Restarts the countdown before it ends, so that an audit of any length sees the same state. */
+function holdCountdown({
+  store,
+  services,
+}: Pick<Preview, 'store' | 'services'>): void {
+  store.dispatch(phoneTestOpened());
+  store.dispatch(countdownStarted());
+  services.clock.setTimeout(() => {
+    if (store.getState().alerts.phoneTest.step === 'waiting') {
+      holdCountdown({ store, services });
+    }
+  }, PHONE_TEST_DELAY_MS / 2);
+}
+
 export const alertsScenarios: Scenarios = {
   'alerts-on': createAlertsOnScenario(),
   'alerts-doorbell': createDetectionScenario('doorbell'),
@@ -112,7 +127,9 @@ export const alertsScenarios: Scenarios = {
   'alerts-battery-chirp': createDetectionScenario('smoke_alarm_battery'),
   'alerts-smoke': createDetectionScenario('smoke_detector'),
   'alerts-two-alarms': createDetectionScenario('carbon_monoxide', 'fire_alarm'),
-  'alerts-phone-test-waiting': createPhoneTestScenario(),
+  'alerts-phone-test-waiting': createAlertsOnScenario({
+    afterLaunch: holdCountdown,
+  }),
   'alerts-phone-test-not-locked': createPhoneTestScenario(
     testAlarmStarted({ isForeground: true }),
     testAlarmTimedOut(),

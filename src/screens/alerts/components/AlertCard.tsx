@@ -30,6 +30,8 @@ import { useTheme } from '../../../theme/theme-context';
 import { SnoozeDialog } from './SnoozeDialog';
 
 const CARD_DURATION_MS = 30_000;
+/** In a narrower window, the icon of a compact card would break a long name. */
+const MIN_ICON_WINDOW_WIDTH_PT = 375;
 
 /** Counts only the time in which the card can be seen, so that none expires unseen. */
 function useExpiry(alert: SoundAlert): void {
@@ -100,7 +102,7 @@ export function AlertCard({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { palette } = useTheme();
-  const { isNarrow } = useViewport();
+  const { width, isNarrow } = useViewport();
   const todayEpochMs = useToday();
   const [isSnoozing, setIsSnoozing] = useState(false);
   useExpiry(alert);
@@ -129,11 +131,13 @@ export function AlertCard({
       <View
         className={clsx(
           'flex-row items-center gap-3',
-          isCompact && (isNarrow ? 'w-full' : 'grow-[100] basis-28'),
+          isCompact && (isNarrow ? 'w-full' : 'grow-[100] basis-32'),
         )}
       >
         {isCompact ? (
-          <Icon icon={getSoundIcon(alert)} color="onAccent" size={28} />
+          width >= MIN_ICON_WINDOW_WIDTH_PT && (
+            <Icon icon={getSoundIcon(alert)} color="onAccent" size={28} />
+          )
         ) : (
           <View className="h-[72px] w-[72px] items-center justify-center rounded-full bg-on-accent">
             <Icon icon={getSoundIcon(alert)} color={color} size={42} />
