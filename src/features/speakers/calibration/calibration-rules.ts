@@ -15,6 +15,7 @@ const MIN_CALIBRATION_LEVEL_DBFS = -40;
 /** The capture is unprocessed, and gives a normal voice at -52 to -42 dBFS. */
 const MICROPHONE_GAIN_DB = 20;
 const MIN_CALIBRATION_QUALITY = 0.6;
+const QUALITY_DIGIT_COUNT = 4;
 const RECORDING_OFFSET = 0.5;
 
 export type CalibrationSampleResult = 'accepted' | 'tooShort' | 'tooQuiet';
@@ -71,7 +72,7 @@ export function computeVoiceProfile(
     similarities.length;
   return {
     embedding: roundEmbedding(computeMeanVector(embeddings)),
-    quality: Math.min(1, Math.max(0, meanSimilarity)),
+    quality: Number(Math.max(0, meanSimilarity).toFixed(QUALITY_DIGIT_COUNT)),
   };
 }
 

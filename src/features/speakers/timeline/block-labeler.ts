@@ -2,6 +2,7 @@ import type { VoiceBlock } from '../../../audio/embedding/speaker-embedder';
 import { accumulateVector } from '../../../audio/embedding/vector-math';
 import { findFirstBlock, type Block, type Segment } from './blocks';
 import { detectSegments } from './change-detection';
+import type { KnownPerson } from './person-matching';
 import { refineLabels } from './refinement';
 import type { VoiceCorrections } from './speaker-timeline';
 import {
@@ -169,13 +170,14 @@ export class BlockLabeler {
   }
 
   /** Commits every block, then refines all labels. */
-  finish(endIndex: number): void {
+  finish(endIndex: number, people: KnownPerson[] = []): void {
     this.updateLabels(endIndex + COMMIT_DELAY_BLOCK_COUNT);
     this.voices = refineLabels(
       this.committedVoiceSet,
       this.blocks.filter(({ blockIndex }) =>
         this.spokenIndexes.has(blockIndex),
       ),
+      people,
     );
   }
 

@@ -2,6 +2,7 @@ import {
   accumulateVector,
   computeDotProduct,
   scaleVector,
+  sumVectors,
 } from '../../../audio/embedding/vector-math';
 import {
   createComparisonVector,
@@ -10,15 +11,14 @@ import {
 } from './similarity';
 import type { VoiceId } from './speaker-timeline';
 
-/** Two segments agree less than a segment and a running mean. */
-const PAIR_OFFSET_INCREASE = 0.03;
-
 export interface LabelledSummary extends SegmentSummary {
   voiceId: VoiceId | null;
 }
 
 export interface Cluster {
   members: LabelledSummary[];
+  /** Of the members' voice vectors. */
+  sum: Float32Array;
   blockCount: number;
   /** The members' comparison vectors, weighted by duration. The dot product of two means is the average over all pairs. */
   mean: Float32Array;
@@ -29,24 +29,30 @@ export interface Cluster {
 function createCluster(
   members: LabelledSummary[],
   confirmedId: VoiceId | null,
+  offsetChange: number,
 ): Cluster {
-  const blockCount = members.reduce((sum, item) => sum + item.blockCount, 0);
+  const blockCount = members.reduce(
+    (count, item) => count + item.blockCount,
+    0,
+  );
   const [mean, ...others] = members.map(member =>
     scaleVector(
-      createComparisonVector(member.sum, member.offset + PAIR_OFFSET_INCREASE),
+      createComparisonVector(member.sum, member.offset + offsetChange),
       member.blockCount / blockCount,
     ),
   );
   others.forEach(vector => accumulateVector(mean, vector));
-  return { members, blockCount, mean, confirmedId };
+  const sum = sumVectors(members.map(member => member.sum));
+  return { members, sum, blockCount, mean, confirmedId };
 }
 
-function mergeClusters(first: Cluster, second: Cluster): Cluster {
+export function mergeClusters(first: Cluster, second: Cluster): Cluster {
   const blockCount = first.blockCount + second.blockCount;
   const mean = scaleVector(first.mean, first.blockCount / blockCount);
   accumulateVector(mean, second.mean, second.blockCount / blockCount);
   return {
     members: [...first.members, ...second.members],
+    sum: sumVectors([first.sum, second.sum]),
     blockCount,
     mean,
     confirmedId: first.confirmedId ?? second.confirmedId,
@@ -75,18 +81,22 @@ function findNeighbor(cluster: Cluster, candidates: Set<Cluster>) {
 /**
  * Average-linkage clustering by the nearest-neighbor chain algorithm, which is
  * quadratic in the segment count. The segments of a confirmed voice stay together.
+ * `offsetChange` is added to each segment's offset: a higher one gives fewer clusters.
  */
 export function clusterSegments(
   segments: LabelledSummary[],
   confirmedIds: VoiceId[],
+  offsetChange: number,
 ): Cluster[] {
   const open = new Set<Cluster>();
   for (const id of new Set(segments.map(({ voiceId }) => voiceId))) {
     const members = segments.filter(({ voiceId }) => voiceId === id);
     if (id !== null && confirmedIds.includes(id)) {
-      open.add(createCluster(members, id));
+      open.add(createCluster(members, id, offsetChange));
     } else {
-      members.forEach(member => open.add(createCluster([member], null)));
+      members.forEach(member =>
+        open.add(createCluster([member], null, offsetChange)),
+      );
     }
   }
 

@@ -172,7 +172,7 @@ export function createSpeakerTimeline({
     async finish() {
       await flushStream();
       isFinished = true;
-      labeler.finish(analyzedEndIndex);
+      labeler.finish(analyzedEndIndex, getPeople());
       identifyVoices();
       emitter.emit('labelsChanged', 0);
     },

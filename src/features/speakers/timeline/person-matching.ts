@@ -1,50 +1,68 @@
-import { computeDotProduct } from '../../../audio/embedding/vector-math';
 import {
-  createComparisonVector,
-  USER_SIMILARITY_THRESHOLD,
-} from './similarity';
+  computeDotProduct,
+  normalizeVector,
+} from '../../../audio/embedding/vector-math';
 import { USER_VOICE_ID, type VoiceId } from './speaker-timeline';
 import type { Voice } from './voice-set';
 
-const PERSON_OFFSET = 0.4;
+/** The cosine of voice vectors that a long sample must reach. A wrong name is worse than none. */
+const MIN_PERSON_COSINE = 0.77;
+/** The sample length at which half of a mean's squared norm is noise. */
+const HALF_NOISE_BLOCK_COUNT = 10;
+const MIN_SAMPLE_BLOCK_COUNT = 15;
 /** A name that is already shown stays down to this much below the threshold. */
-const HYSTERESIS = 0.03;
+const HYSTERESIS = 0.02;
 
 export interface KnownPerson {
   id: string;
-  comparisonVector: Float32Array;
+  unitVector: Float32Array;
 }
 
 export function createKnownPerson(
   id: string,
   voiceVector: Float32Array,
 ): KnownPerson {
-  return {
-    id,
-    comparisonVector: createComparisonVector(voiceVector, PERSON_OFFSET),
-  };
+  return { id, unitVector: normalizeVector(voiceVector) };
 }
 
-/** The identifier of the remembered person whom each voice matches. */
+/** For each of `people`, how far a sample exceeds the threshold for its length. */
+export function computeMatchMargins(
+  { sum, blockCount }: Omit<Voice, 'id'>,
+  people: KnownPerson[],
+): number[] {
+  const unitVector = normalizeVector(sum);
+  const threshold =
+    MIN_PERSON_COSINE *
+    Math.sqrt(blockCount / (blockCount + HALF_NOISE_BLOCK_COUNT));
+  return people.map(
+    person => computeDotProduct(unitVector, person.unitVector) - threshold,
+  );
+}
+
+/** The identifier of the remembered person whom each voice matches. A person has one voice at most. */
 export function matchPeople(
   voices: Voice[],
   people: KnownPerson[],
   previousMatches: ReadonlyMap<VoiceId, string>,
 ): Map<VoiceId, string> {
   const candidates = voices
-    .filter(({ id }) => id !== USER_VOICE_ID)
-    .flatMap(({ id, sum }) => {
-      const vector = createComparisonVector(sum, PERSON_OFFSET);
-      return people.map(person => ({
-        voiceId: id,
-        personId: person.id,
-        similarity:
-          computeDotProduct(vector, person.comparisonVector) +
-          (previousMatches.get(id) === person.id ? HYSTERESIS : 0),
-      }));
-    })
-    .filter(({ similarity }) => similarity >= USER_SIMILARITY_THRESHOLD)
-    .sort((first, second) => second.similarity - first.similarity);
+    .filter(
+      ({ id, blockCount }) =>
+        id !== USER_VOICE_ID && blockCount >= MIN_SAMPLE_BLOCK_COUNT,
+    )
+    .flatMap(voice =>
+      computeMatchMargins(voice, people).map((margin, index) => {
+        const personId = people[index].id;
+        const isShown = previousMatches.get(voice.id) === personId;
+        return {
+          voiceId: voice.id,
+          personId,
+          margin: margin + (isShown ? HYSTERESIS : 0),
+        };
+      }),
+    )
+    .filter(({ margin }) => margin >= 0)
+    .sort((first, second) => second.margin - first.margin);
 
   const matches = new Map<VoiceId, string>();
   for (const { voiceId, personId } of candidates) {

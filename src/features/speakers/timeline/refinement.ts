@@ -4,7 +4,8 @@ import {
   sumVectors,
 } from '../../../audio/embedding/vector-math';
 import { splitIntoRuns, type Block } from './blocks';
-import { clusterSegments, type Cluster } from './clustering';
+import { clusterSegments, mergeClusters, type Cluster } from './clustering';
+import { computeMatchMargins, type KnownPerson } from './person-matching';
 import { summarizeSegment } from './similarity';
 import { USER_VOICE_ID, type VoiceId } from './speaker-timeline';
 import {
@@ -17,6 +18,12 @@ import {
 
 const MIN_SEGMENT_BLOCK_COUNT = 10;
 const MIN_VOICE_BLOCK_COUNT = 25;
+/** Two segments agree less than a segment and a running mean. */
+const PAIR_OFFSET_CHANGE = 0.03;
+/** For the stricter clustering of a cluster that resembles a remembered person. */
+const PERSON_OFFSET_CHANGE = -0.12;
+const MIN_RESEMBLANCE_MARGIN = -0.12;
+const MAX_STRANGER_MARGIN = -0.08;
 const ITERATION_COUNT = 2;
 /** The weight of a voice's previous mean in its next one, in blocks. */
 const PREVIOUS_MEAN_WEIGHT = 10;
@@ -57,12 +64,35 @@ function createVoices(clusters: Cluster[], liveSet: VoiceSet): Voice[] {
         return [];
       }
       usedIds.add(id);
-      return { id, sum: sumVectors(cluster.members.map(({ sum }) => sum)) };
+      return { id, sum: cluster.sum, blockCount: cluster.blockCount };
     });
 }
 
+/** Splits off the parts of a remembered person's cluster that do not match that person, so that a similar stranger gets no name. */
+function separateStrangers(cluster: Cluster, people: KnownPerson[]): Cluster[] {
+  const margins = computeMatchMargins(cluster, people);
+  const bestMargin = Math.max(...margins);
+  if (cluster.confirmedId !== null || bestMargin < MIN_RESEMBLANCE_MARGIN) {
+    return [cluster];
+  }
+  const person = people[margins.indexOf(bestMargin)];
+  const parts = clusterSegments(cluster.members, [], PERSON_OFFSET_CHANGE);
+  const strangerParts = parts.filter(
+    part =>
+      part.blockCount >= MIN_VOICE_BLOCK_COUNT &&
+      computeMatchMargins(part, [person])[0] < MAX_STRANGER_MARGIN,
+  );
+  return [parts.filter(part => !strangerParts.includes(part)), strangerParts]
+    .filter(group => group.length > 0)
+    .map(group => group.reduce(mergeClusters));
+}
+
 /** Clusters the other speakers' segments again, now that all of them are known. */
-function reclusterVoices(liveSet: VoiceSet, blocks: Block[]): Voice[] {
+function reclusterVoices(
+  liveSet: VoiceSet,
+  blocks: Block[],
+  people: KnownPerson[],
+): Voice[] {
   const { confirmedVoiceIds } = liveSet.corrections;
   const segments = splitIntoRuns(
     blocks,
@@ -82,7 +112,9 @@ function reclusterVoices(liveSet: VoiceSet, blocks: Block[]): Voice[] {
         ),
     );
   const voices = createVoices(
-    clusterSegments(segments, confirmedVoiceIds),
+    clusterSegments(segments, confirmedVoiceIds, PAIR_OFFSET_CHANGE).flatMap(
+      cluster => separateStrangers(cluster, people),
+    ),
     liveSet,
   );
   if (voices.length === 0) {
@@ -96,9 +128,13 @@ function reclusterVoices(liveSet: VoiceSet, blocks: Block[]): Voice[] {
   return [...keptVoices, ...voices];
 }
 
-function reestimateVoice({ id, sum }: Voice, blocks: Block[]): Voice {
+function reestimateVoice(
+  { id, sum, blockCount }: Voice,
+  blocks: Block[],
+): Voice {
   return {
     id,
+    blockCount,
     sum: sumVectors([
       scaleVector(normalizeVector(sum), PREVIOUS_MEAN_WEIGHT),
       ...blocks
@@ -109,8 +145,12 @@ function reestimateVoice({ id, sum }: Voice, blocks: Block[]): Voice {
 }
 
 /** Relabels the committed speech `blocks` in place, and returns the final voices. */
-export function refineLabels(liveSet: VoiceSet, blocks: Block[]): Voice[] {
-  let voices = reclusterVoices(liveSet, blocks);
+export function refineLabels(
+  liveSet: VoiceSet,
+  blocks: Block[],
+  people: KnownPerson[],
+): Voice[] {
+  let voices = reclusterVoices(liveSet, blocks, people);
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     labelBlocks({ ...liveSet, voices }, blocks).forEach((voiceId, index) => {
       blocks[index].voiceId = voiceId;

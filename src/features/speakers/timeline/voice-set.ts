@@ -31,6 +31,7 @@ export interface Voice {
   id: VoiceId;
   /** Cosine similarity ignores scale, so the sum is equivalent to the running mean. */
   sum: Float32Array;
+  blockCount: number;
 }
 
 /** The voices of a session. It is immutable, so a provisional assignment needs no undo. */
@@ -52,6 +53,7 @@ export function createVoiceSet(profileVector: Float32Array | null): VoiceSet {
           {
             id: USER_VOICE_ID,
             sum: scaleVector(normalizeVector(profileVector), PROFILE_WEIGHT),
+            blockCount: 0,
           },
         ]
       : [],
@@ -117,16 +119,28 @@ function updateVoice(
   if (summary.blockCount < MIN_UPDATE_BLOCK_COUNT) {
     return voiceSet;
   }
-  const voices = voiceSet.voices.map(({ id, sum }) => ({
-    id,
-    sum: id === voiceId ? sumVectors([sum, summary.sum]) : sum,
-  }));
+  const voices = voiceSet.voices.map(voice =>
+    voice.id === voiceId
+      ? {
+          id: voiceId,
+          sum: sumVectors([voice.sum, summary.sum]),
+          blockCount: voice.blockCount + summary.blockCount,
+        }
+      : voice,
+  );
   return { ...voiceSet, voices };
 }
 
-function addVoice(voiceSet: VoiceSet, { sum }: SegmentSummary): VoiceSet {
+function addVoice(
+  voiceSet: VoiceSet,
+  { sum, blockCount }: SegmentSummary,
+): VoiceSet {
   const { voices, nextVoiceId: id } = voiceSet;
-  return { ...voiceSet, voices: [...voices, { id, sum }], nextVoiceId: id + 1 };
+  return {
+    ...voiceSet,
+    voices: [...voices, { id, sum, blockCount }],
+    nextVoiceId: id + 1,
+  };
 }
 
 /**
