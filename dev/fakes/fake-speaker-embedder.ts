@@ -89,6 +89,7 @@ export class FakeSpeakerEmbedder implements SpeakerEmbedder {
           );
         }
       },
+      confirmSpeech() {},
       flush: () => this.lastResult,
     };
   }

@@ -36,8 +36,15 @@ function createHarness({
     blocks.forEach(({ blockIndex }) => blockIndexes.add(blockIndex)),
   );
 
-  async function streamAudio(levelsDbfs: number[], blockCount: number) {
+  async function streamAudio(
+    levelsDbfs: number[],
+    blockCount: number,
+    { hasWords = true } = {},
+  ) {
     for (let index = 0; index < blockCount; index++) {
+      if (hasWords) {
+        stream.confirmSpeech();
+      }
       stream.addChunk({
         samples: new Int16Array(CHUNK_SAMPLE_COUNT).fill(index + 1),
         startSampleIndex: index * CHUNK_SAMPLE_COUNT,
@@ -76,6 +83,15 @@ describe('a stream', () => {
 
     const inputSeconds = (inputs.length * inputs[0].length) / SAMPLE_RATE_HZ;
     expect(inputSeconds / 30).toBeLessThanOrEqual(2.2);
+  });
+
+  it('gives the model at most 1.1 s of input for each second of sound without words', async () => {
+    const { streamAudio, inputs } = createHarness();
+
+    await streamAudio(SPEECH_LEVELS_DBFS, 600, { hasWords: false });
+
+    const inputSeconds = (inputs.length * inputs[0].length) / SAMPLE_RATE_HZ;
+    expect(inputSeconds / 60).toBeLessThanOrEqual(1.1);
   });
 
   it('does not run the model in a quiet room', async () => {

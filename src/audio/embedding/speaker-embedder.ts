@@ -26,6 +26,8 @@ export type BlockListener = (
 
 export interface EmbeddingStream {
   addChunk(chunk: AudioChunk): void;
+  /** Reports that a word was recognized. Sound without words is analyzed at half the cost. */
+  confirmSpeech(): void;
   /** Resolves when the audio so far has been embedded. Never rejects. */
   flush(): Promise<void>;
 }

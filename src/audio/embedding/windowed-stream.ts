@@ -15,6 +15,8 @@ import { computeVoiceThreshold, type VoiceThreshold } from './voice-threshold';
 const MIN_HOP_BLOCK_COUNT = 7;
 /** The hop lengthens to keep the model idle for this share of the time. */
 const TARGET_IDLE_FRACTION = 0.5;
+/** After this long without a word, windows no longer overlap. */
+const SPEECH_TIMEOUT_BLOCK_COUNT = 40;
 const LEVEL_HISTORY_BLOCK_COUNT = 100;
 /** A window whose loudest block is closer to the noise floor holds no speech. */
 const MIN_WINDOW_PEAK_DB = 5;
@@ -35,6 +37,7 @@ export class WindowedStream implements EmbeddingStream {
   private readonly blocks: AudioBlock[] = [];
   private readonly levelsDbfs: number[] = [];
   private newBlockCount = 0;
+  private wordlessBlockCount = 0;
   private hopBlockCount = MIN_HOP_BLOCK_COUNT;
   private inference: Promise<void> | null = null;
   private hasFailed = false;
@@ -56,9 +59,18 @@ export class WindowedStream implements EmbeddingStream {
       this.levelsDbfs.shift();
     }
     this.newBlockCount += 1;
-    if (this.newBlockCount >= this.hopBlockCount) {
+    this.wordlessBlockCount += 1;
+    const hopBlockCount =
+      this.wordlessBlockCount > SPEECH_TIMEOUT_BLOCK_COUNT
+        ? WINDOW_BLOCK_COUNT
+        : this.hopBlockCount;
+    if (this.newBlockCount >= hopBlockCount) {
       this.startInference();
     }
+  }
+
+  confirmSpeech(): void {
+    this.wordlessBlockCount = 0;
   }
 
   async flush(): Promise<void> {

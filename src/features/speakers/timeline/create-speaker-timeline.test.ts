@@ -50,6 +50,16 @@ describe('labels', () => {
     expect(room.getLabels([words])).toEqual([1]);
   });
 
+  it('creates a voice from one second of clearly different speech', () => {
+    const { room } = createRoom();
+    room.speakInTurn([7]);
+
+    const words = room.speak(9, 1_200);
+    room.playSound(null, 1_000);
+
+    expect(room.getLabels([words])).toEqual([2]);
+  });
+
   it('creates the first other voice from a short remark', () => {
     const { room } = createRoom();
 
@@ -175,9 +185,20 @@ describe('finish', () => {
     expect(room.getLabels(turns)).toEqual(liveLabels);
   });
 
+  it('keeps a clearly different voice that spoke for one second', async () => {
+    const { room, timeline } = createRoom();
+    const turns = [...room.speakInTurn([7]), room.speak(9, 1_200)];
+
+    await timeline.finish();
+
+    expect(room.getLabels(turns)).toEqual([1, 2]);
+  });
+
   it('keeps a voice with little speech that the user has named', async () => {
     const { room, timeline } = createRoom();
-    const turns = [room.speak(7, 1_800), ...room.speakInTurn([9])];
+    const words = room.speak(7, 600);
+    room.playSound(null, 1_000);
+    const turns = [words, ...room.speakInTurn([9])];
     timeline.setCorrections({ ...NO_CORRECTIONS, confirmedVoiceIds: [1] });
 
     await timeline.finish();

@@ -121,6 +121,9 @@ export function createSpeakerTimeline({
     },
 
     addWords(words) {
+      if (words.length > 0) {
+        stream.confirmSpeech();
+      }
       locator.addWords(words);
       const addedBlocks = locator
         .locateWords(words)

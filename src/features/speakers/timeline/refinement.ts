@@ -10,6 +10,7 @@ import { summarizeSegment } from './similarity';
 import { USER_VOICE_ID, type VoiceId } from './speaker-timeline';
 import {
   countFreeSlots,
+  isDistinctVoice,
   labelBlocks,
   matchesProfile,
   type Voice,
@@ -48,27 +49,31 @@ function createVoices(clusters: Cluster[], liveSet: VoiceSet): Voice[] {
     { length: countFreeSlots(liveSet) },
     (_, index) => liveSet.nextVoiceId + index,
   );
-  return clusters
-    .filter(
-      ({ blockCount, confirmedId }) =>
-        blockCount >= MIN_VOICE_BLOCK_COUNT || confirmedId !== null,
-    )
-    .sort((first, second) => second.blockCount - first.blockCount)
-    .flatMap(cluster => {
-      const id =
-        cluster.confirmedId ??
-        [...rankLiveVoices(cluster), ...newIds].find(
-          candidate => !usedIds.has(candidate),
-        );
-      if (id === undefined) {
-        return [];
-      }
+  const userVoices = liveSet.voices.filter(({ id }) => id === USER_VOICE_ID);
+  const voices: Voice[] = [];
+  for (const cluster of clusters.sort(
+    (first, second) => second.blockCount - first.blockCount,
+  )) {
+    const { sum, blockCount, confirmedId, members } = cluster;
+    const isReliable =
+      blockCount >= MIN_VOICE_BLOCK_COUNT ||
+      isDistinctVoice(
+        { ...liveSet, voices: [...userVoices, ...voices] },
+        { ...members[0], sum, blockCount },
+      );
+    const candidateIds = isReliable
+      ? [...rankLiveVoices(cluster), ...newIds]
+      : [];
+    const id = confirmedId ?? candidateIds.find(other => !usedIds.has(other));
+    if (id !== undefined) {
       usedIds.add(id);
-      return { id, sum: cluster.sum, blockCount: cluster.blockCount };
-    });
+      voices.push({ id, sum, blockCount });
+    }
+  }
+  return voices;
 }
 
-/** Splits off the parts of a remembered person's cluster that do not match that person, so that a similar stranger gets no name. */
+/** Splits off the parts of a remembered person's cluster that do not match that person. */
 function separateStrangers(cluster: Cluster, people: KnownPerson[]): Cluster[] {
   const margins = computeMatchMargins(cluster, people);
   const bestMargin = Math.max(...margins);

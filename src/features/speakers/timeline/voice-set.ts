@@ -23,6 +23,9 @@ import { findBestPath } from './viterbi';
 const VOICE_OFFSET = 0.54;
 const PROFILE_OFFSET = 0.61;
 const MIN_NEW_VOICE_BLOCK_COUNT = 20;
+/** A shorter segment that has ended starts a voice only if it is clearly unlike all others. */
+const MIN_DISTINCT_BLOCK_COUNT = 10;
+const MAX_DISTINCT_SIMILARITY = 0.62;
 const MIN_UPDATE_BLOCK_COUNT = 8;
 /** The profile's weight in the user's running mean, in blocks. */
 const PROFILE_WEIGHT = 10;
@@ -88,27 +91,40 @@ export function matchesProfile(
   );
 }
 
-/** The closest other voice. Below the threshold, one that the user joined with "You" does not count. */
-function findClosestVoice(
+function compareWithVoices({ voices }: VoiceSet, summary: SegmentSummary) {
+  const vector = createComparisonVector(summary.sum, summary.offset);
+  return voices.map(({ id, sum }) => {
+    const similarity = computeDotProduct(
+      vector,
+      createComparisonVector(sum, VOICE_OFFSET),
+    );
+    const isMatch = similarity >= SPEAKER_SIMILARITY_THRESHOLD;
+    return { id, similarity, isMatch };
+  });
+}
+
+export function isDistinctVoice(
   voiceSet: VoiceSet,
   summary: SegmentSummary,
-): { id: VoiceId; isMatch: boolean } | undefined {
-  const vector = createComparisonVector(summary.sum, summary.offset);
-  return voiceSet.voices
-    .filter(({ id }) => id !== USER_VOICE_ID)
-    .map(({ id, sum }) => {
-      const similarity = computeDotProduct(
-        vector,
-        createComparisonVector(sum, VOICE_OFFSET),
-      );
-      const isMatch = similarity >= SPEAKER_SIMILARITY_THRESHOLD;
-      return { id, similarity, isMatch };
-    })
+): boolean {
+  return (
+    summary.blockCount >= MIN_DISTINCT_BLOCK_COUNT &&
+    compareWithVoices(voiceSet, summary).every(
+      ({ similarity }) => similarity < MAX_DISTINCT_SIMILARITY,
+    )
+  );
+}
+
+/** The closest other voice. Below the threshold, one that the user joined with "You" does not count. */
+function findClosestVoice(voiceSet: VoiceSet, summary: SegmentSummary) {
+  return compareWithVoices(voiceSet, summary)
     .filter(
       ({ id, isMatch }) =>
-        isMatch || !findJoinedIds(voiceSet, id).includes(USER_VOICE_ID),
+        id !== USER_VOICE_ID &&
+        (isMatch || !findJoinedIds(voiceSet, id).includes(USER_VOICE_ID)),
     )
-    .sort((first, second) => second.similarity - first.similarity)[0];
+    .sort((first, second) => second.similarity - first.similarity)
+    .at(0);
 }
 
 function updateVoice(
@@ -163,8 +179,10 @@ export function assignSegment(
   if (countFreeSlots(voiceSet) === 0) {
     return voiceSet;
   }
-  // Without another voice, even a short segment needs one for its label.
-  if (segment.length >= MIN_NEW_VOICE_BLOCK_COUNT || (hasEnded && !closest)) {
+  // Without another voice, even the shortest segment needs one for its label.
+  const isDistinct =
+    closest === undefined || isDistinctVoice(voiceSet, summary);
+  if (segment.length >= MIN_NEW_VOICE_BLOCK_COUNT || (hasEnded && isDistinct)) {
     return addVoice(voiceSet, summary);
   }
   return hasEnded ? voiceSet : null;
