@@ -107,6 +107,11 @@ export const CREDITS: Record<(typeof CREDIT_GROUPS)[number], Credit[]> = {
       authors: '© Meta Platforms, Inc. and affiliates',
       license: 'MIT',
     },
+    {
+      name: 'Oboe',
+      authors: '© The Android Open Source Project',
+      license: 'Apache 2.0',
+    },
     { name: 'LiteRT', authors: '© Google', license: 'Apache 2.0' },
     {
       name: 'Fast TFLite, Nitro Modules',
