@@ -20,7 +20,7 @@ const UNSPACED =
 const THAI_AND_LAO_LEADING_VOWELS = '\\u0e40-\\u0e44\\u0ec0-\\u0ec4';
 const COMBINING_MARKS =
   '\\u0e31\\u0e34-\\u0e3a\\u0e47-\\u0e4e\\u0eb1\\u0eb4-\\u0ebc\\u0ec8-\\u0ecd\\u102b-\\u103e\\u17b6-\\u17d3\\u3099\\u309a';
-const SEPARATORS = '\\s、。，！？：；';
+const SEPARATORS = '\\s、。，！？：；」』';
 const TOKEN_PATTERN = new RegExp(
   `[「『]?[${THAI_AND_LAO_LEADING_VOWELS}]?[${UNSPACED}][${COMBINING_MARKS}]*|[^${SEPARATORS}${UNSPACED}「『]+`,
   'g',
