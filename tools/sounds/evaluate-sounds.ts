@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { convertSamplesToMs } from '../../src/audio/audio-format';
-import type { HeadParameters } from '../../src/audio/sounds/sound-head';
+import type { CalibratedHead } from '../../src/audio/sounds/sound-head';
 import type { ModelRunner } from '../../src/audio/model-runner';
 import { readAcoustics } from './acoustics';
 import {
@@ -26,7 +26,7 @@ const ALARM_MS = 24_000;
 async function replayRecordings(
   recordings: Recording[],
   runner: ModelRunner,
-  selectHead?: (recording: Recording) => HeadParameters,
+  selectHead?: (recording: Recording) => CalibratedHead,
 ): Promise<Outcome[]> {
   const acoustics = readAcoustics('test');
   const outcomes: Outcome[] = [];
@@ -67,7 +67,7 @@ async function evaluateSounds(): Promise<void> {
       `Cross-validation needs ${FOLD_HEADS_PATH}. Run "npm run train:sounds".`,
     );
   }
-  const foldHeads: HeadParameters[] = JSON.parse(
+  const foldHeads: CalibratedHead[] = JSON.parse(
     readFileSync(FOLD_HEADS_PATH, 'utf8'),
   );
   const crossValidatedOutcomes = await replayRecordings(

@@ -1,6 +1,8 @@
+import { EvidenceTracker } from '../../src/audio/sounds/evidence-tracker';
 import {
   applyFeatureWeights,
   computeLogits,
+  type CalibratedHead,
   type HeadOutput,
   type HeadParameters,
 } from '../../src/audio/sounds/sound-head';
@@ -8,88 +10,91 @@ import { SeededRandom } from '../audio/seeded-random';
 import { trainHead, type FeatureExample } from './head-trainer';
 import { FOLD_COUNT } from './recordings';
 
-/**
- * The share of the negative scenes that may fire one type (0.1% is about 0.6
- * alerts an hour), and the logit that is added to the highest other negative.
- */
-const ORDINARY_BUDGET = { falseAlertShare: 0.003, marginLogit: 0.05 };
-const EMERGENCY_BUDGET = { falseAlertShare: 0.0007, marginLogit: 0.2 };
+/** How many held-out negative recordings may fire one output. */
+interface FalseAlertBudget {
+  /** Of about 1,250 recordings as they are. One is about 0.4 alerts an hour. */
+  cleanCount: number;
+  /** Of their scenes at another pitch, in a room and in noise. */
+  augmentedShare: number;
+}
 
-/** The logit of the default `minConfidence`, 0.7. */
-const DEFAULT_LOGIT = Math.log(0.7 / 0.3);
-/** Makes the range of `minConfidence` from 0.5 to 0.85 span about 3.5 uncalibrated logits. */
-const LOGIT_SCALE = 0.5;
+const DEFAULT_BUDGET: FalseAlertBudget = {
+  cleanCount: 0,
+  augmentedShare: 0.002,
+};
 
-function computeMaxLogits(
+/** The sounds that others resemble the most get a larger budget, and the emergency ones a smaller. */
+const BUDGETS: Partial<Record<HeadOutput, FalseAlertBudget>> = {
+  baby_cry: { cleanCount: 3, augmentedShare: 0.009 },
+  knock: { cleanCount: 2, augmentedShare: 0.008 },
+  water_running: { cleanCount: 1, augmentedShare: 0.005 },
+  timer: { cleanCount: 1, augmentedShare: 0.002 },
+  dog_bark: { cleanCount: 0, augmentedShare: 0.004 },
+  sounder: { cleanCount: 0, augmentedShare: 0.001 },
+};
+
+/** Added to the evidence of the highest negative that must not fire. */
+const MARGIN_LOGIT = 0.05;
+
+/** For each output, its highest evidence in the example. */
+function computeMaxEvidences(
   head: HeadParameters,
-  { windowFeatures }: FeatureExample,
+  { windows, windowFeatures }: FeatureExample,
 ): number[] {
-  const windowLogits = windowFeatures.map(features =>
-    computeLogits(head, applyFeatureWeights(head, features)),
+  const tracker = new EvidenceTracker(head.outputs);
+  const windowEvidences = windowFeatures.map((features, index) =>
+    tracker.addWindow(
+      computeLogits(head, applyFeatureWeights(head, features)),
+      windows[index],
+    ),
   );
   return head.outputs.map((_, index) =>
-    Math.max(...windowLogits.map(logits => logits[index])),
+    Math.max(...windowEvidences.map(evidences => evidences[index])),
   );
 }
 
-function selectThreshold(output: HeadOutput, negativeLogits: number[]): number {
-  const { falseAlertShare, marginLogit } =
-    output === 'siren' ? EMERGENCY_BUDGET : ORDINARY_BUDGET;
-  const allowedCount = Math.round(falseAlertShare * negativeLogits.length);
-  const sortedLogits = [...negativeLogits].sort(
-    (first, second) => second - first,
+/** Gives the heads of the folds common thresholds, from the negative recordings that each was not trained on. */
+export function calibrateHeads(
+  heads: HeadParameters[],
+  examples: FeatureExample[],
+): CalibratedHead[] {
+  const [cleanEvidences, augmentedEvidences] = [false, true].map(isAugmented =>
+    examples
+      .filter(({ source }) => source.isRecording && !source.type)
+      .filter(example => example.isAugmented === isAugmented)
+      .map(example => computeMaxEvidences(heads[example.source.fold], example)),
   );
-  return sortedLogits[allowedCount] + marginLogit;
+  const thresholds = heads[0].outputs.map((output, index) => {
+    const { cleanCount, augmentedShare } = BUDGETS[output] ?? DEFAULT_BUDGET;
+    const selectEvidence = (rows: number[][], rank: number): number =>
+      rows.map(row => row[index]).sort((first, second) => second - first)[rank];
+    return (
+      MARGIN_LOGIT +
+      Math.max(
+        selectEvidence(cleanEvidences, cleanCount),
+        selectEvidence(
+          augmentedEvidences,
+          Math.round(augmentedShare * augmentedEvidences.length),
+        ),
+      )
+    );
+  });
+  return heads.map(head => ({ ...head, thresholds }));
 }
 
-/** Rescales the outputs so that each threshold becomes a confidence of 0.7. */
-function applyThresholds(
-  head: HeadParameters,
-  thresholds: number[],
-): HeadParameters {
-  const hiddenUnitCount = head.hiddenWeights[0].length;
-  return {
-    outputs: head.outputs,
-    featureWeights: head.featureWeights.map(weights =>
-      weights.map((weight, index) =>
-        index < hiddenUnitCount ? weight : LOGIT_SCALE * weight,
-      ),
-    ),
-    biases: head.biases.map((bias, index) =>
-      index < hiddenUnitCount
-        ? bias
-        : LOGIT_SCALE * (bias - thresholds[index - hiddenUnitCount]) +
-          DEFAULT_LOGIT,
-    ),
-    hiddenWeights: head.hiddenWeights.map(weights =>
-      weights.map(weight => LOGIT_SCALE * weight),
-    ),
-  };
-}
-
-/** One calibrated head for each fold, trained on the other folds. The thresholds come from the held-out negatives. */
+/** One head for each fold, trained on the other folds. */
 export function trainFoldHeads(examples: FeatureExample[]): HeadParameters[] {
-  const heads = Array.from({ length: FOLD_COUNT }, (_, fold) =>
+  return Array.from({ length: FOLD_COUNT }, (_, fold) =>
     trainHead(
       examples.filter(({ source }) => source.fold !== fold),
       new SeededRandom(fold),
     ),
   );
-  const negativeLogits = examples
-    .filter(({ source }) => source.isRecording && !source.type)
-    .map(example => computeMaxLogits(heads[example.source.fold], example));
-  const thresholds = heads[0].outputs.map((type, index) =>
-    selectThreshold(
-      type,
-      negativeLogits.map(logits => logits[index]),
-    ),
-  );
-  return heads.map(head => applyThresholds(head, thresholds));
 }
 
 /** One head whose logits are the mean of the logits of `heads`. */
-export function averageHeads(heads: HeadParameters[]): HeadParameters {
-  const { outputs, featureWeights, hiddenWeights } = heads[0];
+export function averageHeads(heads: CalibratedHead[]): CalibratedHead {
+  const { outputs, thresholds, featureWeights, hiddenWeights } = heads[0];
   const hiddenUnitCount = hiddenWeights[0].length;
   const mergeRows = (rows: number[][]): number[] => [
     ...rows.flatMap(row => row.slice(0, hiddenUnitCount)),
@@ -101,6 +106,7 @@ export function averageHeads(heads: HeadParameters[]): HeadParameters {
   ];
   return {
     outputs,
+    thresholds,
     featureWeights: featureWeights.map((_, feature) =>
       mergeRows(heads.map(head => head.featureWeights[feature])),
     ),

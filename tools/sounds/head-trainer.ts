@@ -43,17 +43,17 @@ const HEAD_OUTPUTS = Object.keys(
   MODEL_CLASSES,
 ) as (keyof typeof MODEL_CLASSES)[];
 
-export interface FeatureExample extends Omit<TrainingExample, 'windows'> {
+export interface FeatureExample extends TrainingExample {
   /** The head's input for each window. */
   windowFeatures: Float32Array[];
   /** The same for the windows that contain the sound. */
   soundFeatures: Float32Array[];
 }
 
-export function computeExampleFeatures({
-  windows,
-  ...example
-}: TrainingExample): FeatureExample {
+export function computeExampleFeatures(
+  example: TrainingExample,
+): FeatureExample {
+  const { windows } = example;
   const tracker = new HeadFeatureTracker();
   const windowFeatures = windows.map(window => tracker.computeFeatures(window));
   return {

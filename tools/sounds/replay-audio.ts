@@ -18,7 +18,7 @@ import {
   SOUND_TYPES,
   type SoundScore,
 } from '../../src/audio/sounds/sound-classifier';
-import type { HeadParameters } from '../../src/audio/sounds/sound-head';
+import type { CalibratedHead } from '../../src/audio/sounds/sound-head';
 import { convertToPcm } from './synthesis/signals';
 
 const CHUNK_MS = convertSamplesToMs(CHUNK_SAMPLE_COUNT);
@@ -44,7 +44,7 @@ interface Interval {
 export interface ReplayOptions {
   runner: ModelRunner;
   rules?: SoundRules;
-  head?: HeadParameters;
+  head?: CalibratedHead;
   /** When the phone's loudspeaker plays. */
   ownNoises?: Interval[];
   ownVibrations?: Interval[];

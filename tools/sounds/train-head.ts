@@ -1,7 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createCachedModelRunner, FOLD_HEADS_PATH } from './disk-cache';
-import { averageHeads, trainFoldHeads } from './head-calibration';
+import {
+  averageHeads,
+  calibrateHeads,
+  trainFoldHeads,
+} from './head-calibration';
 import { computeExampleFeatures } from './head-trainer';
 import { createTrainingExamples } from './training-examples';
 import { listTrainingSources } from './training-sources';
@@ -17,7 +21,11 @@ async function writeTrainedHead(): Promise<void> {
     listTrainingSources(),
     createCachedModelRunner(),
   );
-  const foldHeads = trainFoldHeads(examples.map(computeExampleFeatures));
+  const featureExamples = examples.map(computeExampleFeatures);
+  const foldHeads = calibrateHeads(
+    trainFoldHeads(featureExamples),
+    featureExamples,
+  );
   writeFileSync(FOLD_HEADS_PATH, JSON.stringify(foldHeads));
   const json = JSON.stringify(averageHeads(foldHeads), (_, value) =>
     typeof value === 'number' ? Number(value.toFixed(DECIMAL_COUNT)) : value,

@@ -27,6 +27,7 @@ export interface TrainingWindow extends WindowObservation {
 /** The windows of one scene, as the app would classify them. */
 export interface TrainingExample {
   source: TrainingSource;
+  isAugmented: boolean;
   windows: TrainingWindow[];
 }
 
@@ -91,17 +92,17 @@ export async function createTrainingExamples(
         renderCleanScene(source, random),
         runner,
       );
-      examples.push({ source, windows });
+      examples.push({ source, isAugmented: false, windows });
     }
     for (let index = 0; index < source.augmentedSceneCount; index++) {
       const scene = renderAugmentedScene(source, acoustics, random);
       const windows = await observeScene(scene, runner);
-      examples.push({ source, windows });
+      examples.push({ source, isAugmented: true, windows });
     }
     for (let index = 0; index < source.maskedSceneCount; index++) {
       const scene = renderMaskedScene(source, acoustics, random);
       const windows = await observeScene(scene, runner);
-      examples.push({ source, windows });
+      examples.push({ source, isAugmented: true, windows });
     }
     if (sourceIndex % 250 === 0) {
       console.error(`Rendered ${sourceIndex} of ${sources.length} sources`);

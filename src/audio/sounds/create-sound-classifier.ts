@@ -12,7 +12,7 @@ import type {
   SoundClassifierEvents,
   SoundScore,
 } from './sound-classifier';
-import type { HeadParameters } from './sound-head';
+import type { CalibratedHead } from './sound-head';
 import trainedHead from './sound-head.generated.json';
 import { WindowExtractor, type AnalysisWindow } from './window-extractor';
 import { WindowScorer } from './window-scorer';
@@ -26,7 +26,7 @@ interface SoundClassifierDependencies {
   clock: Clock;
   diagnostics: Diagnostics;
   /** Defaults to the trained head. Cross-validation passes the head of each fold. */
-  head?: HeadParameters;
+  head?: CalibratedHead;
 }
 
 /**
@@ -38,7 +38,7 @@ export function createSoundClassifier({
   runner,
   clock,
   diagnostics,
-  head = trainedHead as HeadParameters,
+  head = trainedHead as CalibratedHead,
 }: SoundClassifierDependencies): SoundClassifier {
   const emitter = createNanoEvents<SoundClassifierEvents>();
   const ownNoise = new OwnNoise();

@@ -12,7 +12,7 @@ export const HEAD_FEATURE_COUNT = 2 * WINDOW_FEATURE_COUNT;
 
 /** Share of the moving average that remains after one 0.5 s hop. */
 const CONTEXT_RETENTION = 0.7;
-const HOP_SAMPLE_COUNT = ACTIVE_HOP_CHUNK_COUNT * CHUNK_SAMPLE_COUNT;
+export const HOP_SAMPLE_COUNT = ACTIVE_HOP_CHUNK_COUNT * CHUNK_SAMPLE_COUNT;
 /** Smaller averages become zero, which the head skips. */
 const MIN_CONTEXT_VALUE = 0.03;
 

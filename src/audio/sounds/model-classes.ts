@@ -17,11 +17,9 @@ const MODEL_CLASSES: Partial<Record<SoundType, ModelClass>> = {
   // "Crying, sobbing" and "Baby cry, infant cry".
   baby_cry: { classIndexes: [19, 20], thresholdScore: 0.75 },
   // "Bark".
-  dog_bark: { classIndexes: [70], thresholdScore: 0.55 },
+  dog_bark: { classIndexes: [70], thresholdScore: 0.7 },
   // "Alarm clock".
   timer: { classIndexes: [389], thresholdScore: 0.4 },
-  // "Water tap, faucet" and "Sink (filling or washing)".
-  water_running: { classIndexes: [364, 365], thresholdScore: 0.55 },
 };
 
 /** The confidence in `type` that YAMNet's own class gives, or 0 if it has none. */

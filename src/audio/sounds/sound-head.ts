@@ -14,6 +14,11 @@ export interface HeadParameters {
   hiddenWeights: number[][];
 }
 
+export interface CalibratedHead extends HeadParameters {
+  /** For each output, the evidence that counts as a confidence of 0.7. */
+  thresholds: number[];
+}
+
 /** Inputs of the hidden units, then the outputs' sums over the features. */
 export function applyFeatureWeights(
   { featureWeights, biases }: HeadParameters,

@@ -1,3 +1,4 @@
+import { EvidenceTracker } from './evidence-tracker';
 import { HeadFeatureTracker, type WindowObservation } from './head-features';
 import { computeClassConfidence } from './model-classes';
 import type { SoundScore } from './sound-classifier';
@@ -5,8 +6,13 @@ import {
   applyFeatureWeights,
   applySigmoid,
   computeLogits,
-  type HeadParameters,
+  type CalibratedHead,
 } from './sound-head';
+
+/** The logit of the default `minConfidence`, 0.7. */
+const THRESHOLD_LOGIT = Math.log(0.7 / 0.3);
+/** Makes the range of `minConfidence` from 0.5 to 0.85 span about 3.5 logits of evidence. */
+const EVIDENCE_SCALE = 0.5;
 
 export interface WindowScores {
   /** Of the everyday types. */
@@ -14,31 +20,41 @@ export interface WindowScores {
   sounderConfidence: number;
 }
 
-/** Scores consecutive windows. The head has seen few real recordings of each type, so YAMNet's own class for a type counts too. */
+/** Scores consecutive windows. */
 export class WindowScorer {
   private readonly featureTracker = new HeadFeatureTracker();
+  private readonly evidenceTracker: EvidenceTracker;
 
-  constructor(private readonly head: HeadParameters) {}
+  constructor(private readonly head: CalibratedHead) {
+    this.evidenceTracker = new EvidenceTracker(head.outputs);
+  }
 
   scoreWindow(observation: WindowObservation): WindowScores {
     const { head } = this;
     const features = this.featureTracker.computeFeatures(observation);
-    const confidences = computeLogits(
-      head,
-      applyFeatureWeights(head, features),
-    ).map(applySigmoid);
+    const logits = computeLogits(head, applyFeatureWeights(head, features));
+    const confidences = this.evidenceTracker
+      .addWindow(logits, observation)
+      .map((evidence, index) =>
+        applySigmoid(
+          THRESHOLD_LOGIT +
+            EVIDENCE_SCALE * (evidence - head.thresholds[index]),
+        ),
+      );
+    // The head has seen few real recordings of each type, so YAMNet's own class counts too.
+    const scores = head.outputs.flatMap((type, index) =>
+      type === 'sounder'
+        ? []
+        : {
+            type,
+            confidence: Math.max(
+              confidences[index],
+              computeClassConfidence(type, observation.classScores),
+            ),
+          },
+    );
     return {
-      scores: head.outputs.flatMap((type, index) =>
-        type === 'sounder'
-          ? []
-          : {
-              type,
-              confidence: Math.max(
-                confidences[index],
-                computeClassConfidence(type, observation.classScores),
-              ),
-            },
-      ),
+      scores,
       sounderConfidence: confidences[head.outputs.indexOf('sounder')],
     };
   }
