@@ -103,14 +103,14 @@ export const alerts: Translation<'alerts'> = {
       ruleOff: 'Schalten Sie in Saylight bei „{{sound}}“ die Vibration ein.',
       android:
         'Schalten Sie in den Toneinstellungen die Vibration ein, für Wecker auf die stärkste Stufe. Legen Sie das Telefon dann ans Bett.',
-      ios: 'Schalten Sie in den Einstellungen Bedienungs\u00adhilfen > Tippen > Vibration ein und stellen Sie Töne & Haptik > Haptik auf „Immer“. Erlauben Sie Saylight im Fokus „Schlafen“.',
+      ios: 'Schalten Sie in den Einstellungen Bedienungshilfen > Tippen > Vibration ein und stellen Sie Töne & Haptik > Haptik auf „Immer“. Erlauben Sie Saylight im Fokus „Schlafen“.',
     },
     notSeen: {
       title: 'So leuchtet es',
       ruleOff: 'Schalten Sie in Saylight bei „{{sound}}“ den Blitz ein.',
       android:
         'Erlauben Sie Mitteilungen von Saylight auf dem Sperrbildschirm und decken Sie das Telefon nicht ab. Oder lassen Sie die Nachtanzeige offen.',
-      ios: 'Schalten Sie in den Einstellungen Bedienungs\u00adhilfen > Audio & Visuelles > LED-Blitz bei Hinweisen ein. Oder lassen Sie die Nachtanzeige offen.',
+      ios: 'Schalten Sie in den Einstellungen Bedienungshilfen > Audio & Visuelles > LED-Blitz bei Hinweisen ein. Oder lassen Sie die Nachtanzeige offen.',
     },
   },
   status: {

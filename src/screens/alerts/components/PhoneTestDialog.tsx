@@ -78,10 +78,17 @@ function RemedyDialog({
   return (
     <Dialog
       title={t(`alerts.phoneTest.${answer}.title`)}
-      body={t(`alerts.phoneTest.${answer}.${isRuleOn ? platform : 'ruleOff'}`, {
-        sound: getSoundLabel({ type: PHONE_TEST_TYPE }),
-      })}
-      content={<DeliveryProblemList />}
+      content={
+        <>
+          <AppText variant="compactLabel" weight="regular" color="textMuted">
+            {t(
+              `alerts.phoneTest.${answer}.${isRuleOn ? platform : 'ruleOff'}`,
+              { sound: getSoundLabel({ type: PHONE_TEST_TYPE }) },
+            )}
+          </AppText>
+          <DeliveryProblemList />
+        </>
+      }
       onClose={closeTest}
     >
       {isRuleOn && (
