@@ -1,19 +1,33 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import {
+  selectPartialRuns,
+  selectVisibleEntries,
+} from '../../../features/captions/caption-selectors';
 import { pinChanged } from '../../../features/captions/captions-slice';
-import type { TranscriptItem } from '../../../features/transcripts/paragraphs';
+import {
+  createParagraphGrouper,
+  type TranscriptItem,
+} from '../../../features/transcripts/paragraphs';
 import type { Session } from '../../../features/transcripts/transcript-records';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { SegmentOptionsSheet } from '../../transcript/corrections/SegmentOptionsSheet';
 import { WhoIsThisSheet } from '../../transcript/corrections/WhoIsThisSheet';
 import { CaptionRow } from './CaptionRow';
+import { CaptionTail } from './CaptionTail';
 import type { SheetRequest } from './ParagraphBubble';
 import { StickyName } from './StickyName';
-import { isTurnContinuation, useCaptionItems } from './use-caption-items';
+import { findTailStartIndex, isTurnContinuation } from './tail-items';
 import { usePinnedScroll } from './use-pinned-scroll';
 import { useStickyParagraph } from './use-sticky-paragraph';
 
@@ -37,12 +51,24 @@ function JumpToLatestButton(): ReactElement | null {
 }
 
 export function CaptionList({ session }: { session: Session }): ReactElement {
-  const items = useCaptionItems();
-  const { listItems, tailItems } = items;
+  const entries = useAppSelector(selectVisibleEntries);
+  const [groupEntries] = useState(createParagraphGrouper);
+  const items = groupEntries(entries);
+  const tailIndex = useAppSelector(state =>
+    findTailStartIndex(items, selectPartialRuns(state).at(0)?.startMs),
+  );
+  const [listItems, lastItems] = useMemo(
+    () => [items.slice(0, tailIndex), items.slice(tailIndex)],
+    [items, tailIndex],
+  );
   const listRef = useRef<FlashListRef<TranscriptItem>>(null);
   const scrollProps = usePinnedScroll(listRef);
-  const { stickyParagraph, handleScroll, handleTailRowLayout } =
-    useStickyParagraph(listRef, items);
+  const {
+    stickyParagraph,
+    handleScroll,
+    handleTailItemsChange,
+    handleTailRowLayout,
+  } = useStickyParagraph(listRef, listItems);
   const [request, setRequest] = useState<SheetRequest | null>(null);
   // The release that ends a long press can also arrive as a tap.
   const requestSheet = useCallback(
@@ -73,22 +99,15 @@ export function CaptionList({ session }: { session: Session }): ReactElement {
         data={listItems}
         keyExtractor={item => item.id}
         getItemType={item => item.kind}
-        renderItem={({ item, index }) =>
-          renderRow(item, listItems[index + 1] ?? tailItems[0])
-        }
+        renderItem={({ item, index }) => renderRow(item, items[index + 1])}
         ListFooterComponent={
-          <View>
-            {tailItems.map((item, index) => (
-              <View
-                key={index}
-                onLayout={({ nativeEvent }) =>
-                  handleTailRowLayout(index, nativeEvent.layout.height)
-                }
-              >
-                {renderRow(item, tailItems[index + 1])}
-              </View>
-            ))}
-          </View>
+          <CaptionTail
+            entries={entries}
+            lastItems={lastItems}
+            renderRow={renderRow}
+            onItemsChange={handleTailItemsChange}
+            onRowLayout={handleTailRowLayout}
+          />
         }
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"

@@ -3,13 +3,8 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import { Fragment, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import {
-  GestureDetector,
-  useLongPressGesture,
-} from 'react-native-gesture-handler';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
 import { selectPartialRuns } from '../../../features/captions/caption-selectors';
 import type { Paragraph } from '../../../features/transcripts/paragraphs';
 import type {
@@ -19,6 +14,7 @@ import type {
 import { formatDate } from '../../../i18n/format';
 import { useAppSelector } from '../../../store/hooks';
 import { isRightToLeft } from '../../../text/text-direction';
+import { PressableBubble } from './PressableBubble';
 import { FinalSentence, PartialSentence } from './Sentences';
 import { SpeakerName } from './SpeakerName';
 import { getPartialRunIndex } from './tail-items';
@@ -72,7 +68,6 @@ export function ParagraphBubble({
   onRequestSheet,
 }: ParagraphBubbleProps): ReactElement {
   const { segments, isTurnStart, isAfterGap, isTyped } = paragraph;
-  const { t } = useTranslation();
   const appearance = useTurnAppearance(session.id, paragraph);
   const { isOwn, captionSizePt, backgroundColor, borderColor, borderWidth } =
     appearance;
@@ -98,95 +93,98 @@ export function ParagraphBubble({
       paragraphSegmentIds.find(
         id => event !== undefined && viewsBySegmentId.get(id) === event.target,
       ) ?? paragraphSegmentIds[0];
-    if (segmentId !== undefined) {
-      onRequestSheet({ sheet, segmentId, paragraphSegmentIds });
-    }
+    onRequestSheet({ sheet, segmentId, paragraphSegmentIds });
   }
 
-  const longPress = useLongPressGesture({
-    enabled: !isTyped,
-    runOnJS: true,
-    onActivate: () => requestSheet('whoIsThis'),
-  });
+  const frameProps = {
+    testID: 'caption-bubble',
+    className: clsx(
+      'max-w-full px-4 pb-2 pt-1.5',
+      isTurnStart && !isContinued && (isOwn ? 'self-end' : 'self-start'),
+      isTurnStart ? 'rounded-t-bubble' : 'rounded-t-none',
+      !isContinued &&
+        (isOwn
+          ? 'rounded-bl-bubble rounded-br'
+          : 'rounded-bl rounded-br-bubble'),
+    ),
+    style: [
+      { backgroundColor, borderColor, borderWidth },
+      !isTurnStart && styles.openTop,
+      isContinued && styles.openBottom,
+    ],
+  };
+  const content = (
+    <>
+      {isTurnStart && (
+        <SpeakerName
+          testID="speaker-label"
+          appearance={appearance}
+          time={
+            isAfterGap
+              ? formatDate(
+                  Date.parse(session.startedAt) + segments[0].startMs,
+                  'time',
+                )
+              : undefined
+          }
+        />
+      )}
+      <AppText
+        testID="caption-paragraph"
+        sizePt={captionSizePt}
+        color={isOwn ? 'onPrimary' : 'text'}
+        // The default strategy on Android balances all lines again for each new word.
+        textBreakStrategy="simple"
+        style={isTextRightToLeft && styles.rightToLeft}
+      >
+        {segments.map((segment, index) => {
+          const runIndex = getPartialRunIndex(segment);
+          return (
+            <Fragment key={segment.id}>
+              {index > 0 && ' '}
+              {runIndex === null ? (
+                <FinalSentence
+                  ref={view => {
+                    viewsBySegmentId.set(segment.id, view);
+                    return () => {
+                      viewsBySegmentId.delete(segment.id);
+                    };
+                  }}
+                  segment={segment}
+                />
+              ) : (
+                <PartialSentence
+                  runIndex={runIndex}
+                  sizePt={captionSizePt}
+                  isOnPrimary={isOwn}
+                />
+              )}
+            </Fragment>
+          );
+        })}
+      </AppText>
+      {finalSegments
+        .filter(({ isBookmarked }) => isBookmarked)
+        .map(segment => (
+          <BookmarkLine key={segment.id} segment={segment} isOwn={isOwn} />
+        ))}
+    </>
+  );
 
   return (
     <View className={clsx(isOwn && 'pl-8')}>
-      <GestureDetector gesture={longPress}>
-        <Touchable
-          role="button"
-          testID="caption-bubble"
-          accessibilityHint={t('transcript.bubbleHint')}
-          className={clsx(
-            'max-w-full px-4 pb-2 pt-1.5',
-            isTurnStart && !isContinued && (isOwn ? 'self-end' : 'self-start'),
-            isTurnStart ? 'rounded-t-bubble' : 'rounded-t-none',
-            !isContinued &&
-              (isOwn
-                ? 'rounded-bl-bubble rounded-br'
-                : 'rounded-bl rounded-br-bubble'),
-          )}
-          style={[
-            { backgroundColor, borderColor, borderWidth },
-            !isTurnStart && styles.openTop,
-            isContinued && styles.openBottom,
-          ]}
+      {finalSegments.length === 0 ? (
+        <View {...frameProps}>{content}</View>
+      ) : (
+        <PressableBubble
+          {...frameProps}
+          isLongPressEnabled={!isTyped}
           onPress={event => requestSheet('options', event)}
+          onLongPress={() => requestSheet('whoIsThis')}
         >
-          {isTurnStart && (
-            <SpeakerName
-              testID="speaker-label"
-              appearance={appearance}
-              time={
-                isAfterGap
-                  ? formatDate(
-                      Date.parse(session.startedAt) + segments[0].startMs,
-                      'time',
-                    )
-                  : undefined
-              }
-            />
-          )}
-          <AppText
-            testID="caption-paragraph"
-            sizePt={captionSizePt}
-            color={isOwn ? 'onPrimary' : 'text'}
-            // The default strategy on Android balances all lines again for each new word.
-            textBreakStrategy="simple"
-            style={isTextRightToLeft && styles.rightToLeft}
-          >
-            {segments.map((segment, index) => {
-              const runIndex = getPartialRunIndex(segment);
-              return (
-                <Fragment key={segment.id}>
-                  {index > 0 && ' '}
-                  {runIndex === null ? (
-                    <FinalSentence
-                      ref={view => {
-                        viewsBySegmentId.set(segment.id, view);
-                        return () => {
-                          viewsBySegmentId.delete(segment.id);
-                        };
-                      }}
-                      segment={segment}
-                    />
-                  ) : (
-                    <PartialSentence
-                      runIndex={runIndex}
-                      sizePt={captionSizePt}
-                      isOnPrimary={isOwn}
-                    />
-                  )}
-                </Fragment>
-              );
-            })}
-          </AppText>
-          {finalSegments
-            .filter(({ isBookmarked }) => isBookmarked)
-            .map(segment => (
-              <BookmarkLine key={segment.id} segment={segment} isOwn={isOwn} />
-            ))}
-        </Touchable>
-      </GestureDetector>
+          {content}
+        </PressableBubble>
+      )}
     </View>
   );
 }

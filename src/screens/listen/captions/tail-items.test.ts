@@ -37,7 +37,7 @@ function createTail(
   placement: PartialPlacement,
 ): TranscriptItem[] {
   const items = groupParagraphs(entries);
-  const lastItems = items.slice(findTailStartIndex(items, [placement]));
+  const lastItems = items.slice(findTailStartIndex(items, placement.startMs));
   return createTailItems(entries, lastItems, [placement], USER_ID);
 }
 

@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import {
   createSegment,
   insertEntry,
@@ -60,14 +61,29 @@ function isInterruption(item: TranscriptItem, partialStartMs: number): boolean {
 /** The index of the item that the partial result follows. */
 export function findTailStartIndex(
   items: TranscriptItem[],
-  placements: PartialPlacement[],
+  partialStartMs = Infinity,
 ): number {
-  const partialStartMs = placements[0]?.startMs ?? Infinity;
   let index = items.length - 1;
   while (index > 0 && isInterruption(items[index], partialStartMs)) {
     index -= 1;
   }
   return Math.max(0, index);
+}
+
+function hasSameContent(
+  first: TranscriptItem,
+  second: TranscriptItem,
+): boolean {
+  return (
+    first.kind === 'paragraph' &&
+    second.kind === 'paragraph' &&
+    first.isTurnStart === second.isTurnStart &&
+    shallowEqual(first.segments, second.segments)
+  );
+}
+
+export function isTurnContinuation(item: TranscriptItem | undefined): boolean {
+  return item?.kind === 'paragraph' && !item.isTurnStart;
 }
 
 /** `lastItems`, which end `entries`, with the partial runs grouped as their final results will be. */
@@ -104,7 +120,10 @@ export function createTailItems(
       }),
     );
   });
+  // An item that no partial run continues keeps its identity, so that its row is not rendered again.
   return groupParagraphs([...context, ...tailEntries], {
     startIndex: context.length,
-  });
+  }).map(
+    item => lastItems.find(lastItem => hasSameContent(lastItem, item)) ?? item,
+  );
 }

@@ -6,7 +6,7 @@ import type {
   TranscriptItem,
 } from '../../../features/transcripts/paragraphs';
 import { useAppSelector } from '../../../store/hooks';
-import { isTurnContinuation, type CaptionItems } from './use-caption-items';
+import { isTurnContinuation } from './tail-items';
 
 /** The padding above a bubble's name. */
 const NAME_INSET_PT = 8;
@@ -56,21 +56,26 @@ interface StickyParagraph {
   /** The paragraph at the top edge of the list, if its turn's name is above that edge. */
   stickyParagraph: Paragraph | null;
   handleScroll(offsetY: number): void;
+  handleTailItemsChange(items: TranscriptItem[]): void;
   handleTailRowLayout(tailIndex: number, heightPt: number): void;
 }
 
 export function useStickyParagraph(
   listRef: RefObject<List | null>,
-  { listItems, tailItems }: CaptionItems,
+  listItems: TranscriptItem[],
 ): StickyParagraph {
   const captionSizePt = useAppSelector(selectCaptionSizePt);
-  const [stickyIndex, setStickyIndex] = useState<number | null>(null);
-  const geometry = useRef({ offsetY: 0, tailHeights: [] as number[] }).current;
-  const getItem = (index: number): TranscriptItem | undefined =>
-    listItems[index] ?? tailItems[index - listItems.length];
+  const [stickyParagraph, setStickyParagraph] = useState<Paragraph | null>(
+    null,
+  );
+  const layout = useRef({
+    offsetY: 0,
+    tailItems: [] as TranscriptItem[],
+    tailHeights: [] as number[],
+  }).current;
 
-  function findStickyIndex(): number | null {
-    const { offsetY, tailHeights } = geometry;
+  function findStickyParagraph(): Paragraph | null {
+    const { offsetY, tailItems, tailHeights } = layout;
     const row =
       listRef.current && offsetY > 0
         ? findRowAt(
@@ -83,25 +88,43 @@ export function useStickyParagraph(
     if (row === null) {
       return null;
     }
+    const [item, nextItem] = [row.index, row.index + 1].map(
+      index => listItems.at(index) ?? tailItems.at(index - listItems.length),
+    );
     const isNameAbove =
-      isTurnContinuation(getItem(row.index)) ||
-      offsetY > row.topY + NAME_INSET_PT;
+      isTurnContinuation(item) || offsetY > row.topY + NAME_INSET_PT;
     const isTurnLong =
-      isTurnContinuation(getItem(row.index + 1)) ||
+      isTurnContinuation(nextItem) ||
       row.bottomY - offsetY > MIN_VISIBLE_HEIGHT_EM * captionSizePt;
-    return isNameAbove && isTurnLong ? row.index : null;
+    return item?.kind === 'paragraph' && isNameAbove && isTurnLong
+      ? item
+      : null;
   }
 
-  const stickyItem = stickyIndex === null ? undefined : getItem(stickyIndex);
+  function updateStickyParagraph(): void {
+    const paragraph = findStickyParagraph();
+    // A paragraph that only grew has the same name.
+    if (
+      paragraph?.id !== stickyParagraph?.id ||
+      paragraph?.speakerId !== stickyParagraph?.speakerId
+    ) {
+      setStickyParagraph(paragraph);
+    }
+  }
+
   return {
-    stickyParagraph: stickyItem?.kind === 'paragraph' ? stickyItem : null,
+    stickyParagraph,
     handleScroll(offsetY) {
-      geometry.offsetY = offsetY;
-      setStickyIndex(findStickyIndex());
+      layout.offsetY = offsetY;
+      updateStickyParagraph();
+    },
+    handleTailItemsChange(items) {
+      layout.tailItems = items;
+      updateStickyParagraph();
     },
     handleTailRowLayout(tailIndex, heightPt) {
-      geometry.tailHeights[tailIndex] = heightPt;
-      setStickyIndex(findStickyIndex());
+      layout.tailHeights[tailIndex] = heightPt;
+      updateStickyParagraph();
     },
   };
 }
