@@ -114,7 +114,7 @@ export function ListenScreen(): ReactElement {
       {renderHeader()}
       <View className={clsx('flex-1', isShort && 'flex-row')}>
         {shownReply && <ReplyPanel text={shownReply.text} />}
-        <View className={clsx('flex-1', isShort && 'py-1.5')}>
+        <View className="flex-1">
           {renderContent()}
           <NoticeRegion>
             {notice && !isNoticeFullScreen && <NoticeBanner notice={notice} />}

@@ -5,7 +5,8 @@ import { ScrollRegion } from '../../../components/ScrollRegion';
 export function NoticeRegion({ children }: PropsWithChildren): ReactElement {
   return (
     <ScrollRegion
-      className="max-h-[40%] shrink-0 grow-0"
+      // The margins cancel out, so that an empty region takes no height.
+      className="-mt-1 mb-1 max-h-[40%] shrink-0 grow-0"
       contentContainerClassName="w-full max-w-content gap-2 self-center px-3"
     >
       {children}

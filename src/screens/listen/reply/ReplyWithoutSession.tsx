@@ -21,7 +21,11 @@ export function ReplyWithoutSession({
   );
   return (
     <ScrollContent>
-      {reply.mode === 'composing' && <PhraseRows onSelect={reply.showReply} />}
+      {reply.mode === 'composing' && (
+        <View className="pt-2">
+          <PhraseRows onSelect={reply.showReply} />
+        </View>
+      )}
       <View className="grow items-center justify-center gap-1">
         <AppText role="heading" variant="heading" className="text-center">
           {t('reply.noSession.title')}
