@@ -6,7 +6,7 @@ import { USER_VOICE_ID, type VoiceId } from './speaker-timeline';
 import type { Voice } from './voice-set';
 
 /** The cosine of voice vectors that a long sample must reach. A wrong name is worse than none. */
-const MIN_PERSON_COSINE = 0.77;
+const MIN_PERSON_COSINE = 0.75;
 /** The sample length at which half of a mean's squared norm is noise. */
 const HALF_NOISE_BLOCK_COUNT = 10;
 const MIN_SAMPLE_BLOCK_COUNT = 15;

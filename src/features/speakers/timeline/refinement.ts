@@ -23,8 +23,8 @@ const MIN_VOICE_BLOCK_COUNT = 25;
 const PAIR_OFFSET_CHANGE = 0.03;
 /** For the stricter clustering of a cluster that resembles a remembered person. */
 const PERSON_OFFSET_CHANGE = -0.12;
-const MIN_RESEMBLANCE_MARGIN = -0.12;
-const MAX_STRANGER_MARGIN = -0.08;
+const MIN_RESEMBLANCE_MARGIN = -0.1;
+const MAX_STRANGER_MARGIN = -0.07;
 const ITERATION_COUNT = 2;
 /** The weight of a voice's previous mean in its next one, in blocks. */
 const PREVIOUS_MEAN_WEIGHT = 10;
