@@ -7,9 +7,9 @@ import type { Segment } from './blocks';
 export const USER_SIMILARITY_THRESHOLD = 0.75;
 export const SPEAKER_SIMILARITY_THRESHOLD = 0.7;
 
-const SEGMENT_OFFSET = 0.52;
+const SEGMENT_OFFSET = 0.505;
 const LOG_DURATION_OFFSET_GAIN = 0.09;
-const NOISE_OFFSET_GAIN = 0.04;
+const NOISE_OFFSET_GAIN = 0.055;
 
 const REFERENCE_BLOCK_COUNT = 30;
 const MIN_BLOCK_COUNT = 8;
