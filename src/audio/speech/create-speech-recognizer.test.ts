@@ -360,6 +360,45 @@ describe('continuity of the audio', () => {
     );
   });
 
+  it('loses and duplicates no word of a lecture in which each last result takes 1 s', async () => {
+    const { platformRecognizer, playSpeech, clock, stopAndGetTexts } =
+      await startRecognizer('ios');
+    const words = [];
+    /** A task recognizes the words whose middle follows its first sample. */
+    const getTaskText = () =>
+      words
+        .filter(
+          ({ middleMs }) =>
+            middleMs * 16 > platformRecognizer.getCurrentTask().fromSampleIndex,
+        )
+        .map(({ text }) => text)
+        .join(' ');
+    let isFinishing = false;
+    platformRecognizer.finishTask = () => {
+      const text = getTaskText();
+      isFinishing = true;
+      clock.setTimeout(() => {
+        isFinishing = false;
+        platformRecognizer.emitFinal(text);
+      }, 1_000);
+    };
+
+    while (words.length < 1_500) {
+      const middleMs = clock.getMonotonicMs() + 150;
+      playSpeech(300);
+      await clock.advanceMsAsync(0);
+      words.push({ text: `word${words.length}`, middleMs });
+      if (!isFinishing) {
+        platformRecognizer.emitPartial(getTaskText());
+      }
+    }
+
+    expect((await stopAndGetTexts()).join(' ')).toBe(
+      words.map(({ text }) => text).join(' '),
+    );
+    expect(platformRecognizer.startedTasks.length).toBeGreaterThanOrEqual(5);
+  });
+
   it('resumes after the last word when a language change gets no answer', async () => {
     const { recognizer, platformRecognizer, speakPartials, capture, clock } =
       await startRecognizer('ios');

@@ -88,7 +88,7 @@ describe('stopping', () => {
     expect(app.audioCapture.isCapturing).toBe(false);
   });
 
-  it('honours a stop that arrives during the start', async () => {
+  it('applies a stop that arrives during the start', async () => {
     const app = await startCaptioning();
     await app.store.dispatch(stopCaptions());
 
