@@ -89,8 +89,13 @@ export const correctionStates: ScreenStates = {
     openWhoIsThis,
     typeName,
   ),
-  'who-is-this-too-little-speech': createState(
+  'who-is-this-remember-failed': createState(
     'listen-dinner',
+    page =>
+      page.evaluate(() => {
+        preview.services.peopleSecretStore.writeSecret = () =>
+          Promise.reject(new Error('The keychain is locked'));
+      }),
     openOptions,
     openWhoIsThis,
     typeName,

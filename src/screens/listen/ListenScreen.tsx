@@ -119,7 +119,9 @@ export function ListenScreen(): ReactElement {
           <NoticeRegion>
             {notice && !isNoticeFullScreen && <NoticeBanner notice={notice} />}
             <SessionBanners />
-            {session && <UndoCorrectionBanner sessionId={session.id} />}
+            {session && (
+              <UndoCorrectionBanner sessionId={session.id} hasMargins={false} />
+            )}
             {!isReplying && <BoostStrip />}
           </NoticeRegion>
           {reply.mode === 'composing' && isFocused && (

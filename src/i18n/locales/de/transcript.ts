@@ -15,7 +15,6 @@ export const transcript: Translation<'transcript'> = {
   copied: 'Kopiert',
   correctText: 'Text korrigieren',
   textField: 'Was gesagt wurde',
-  renameSpeaker: 'Namen ändern',
   nameField: 'Name',
   addNote: 'Notiz hinzufügen',
   editNote: 'Notiz ändern',

@@ -13,7 +13,6 @@ export const transcript = {
   copied: 'Copied',
   correctText: 'Correct the text',
   textField: 'What was said',
-  renameSpeaker: 'Rename speaker',
   nameField: 'Name',
   addNote: 'Add a note',
   editNote: 'Edit the note',

@@ -51,11 +51,11 @@ function predictSpeakerId(
   return isUserFinal ? null : previous.speakerId;
 }
 
-/** A sound tag or a typed reply that arrived after the partial result began. */
-function isInterruption(item: TranscriptItem, partialStartMs: number): boolean {
-  return item.kind === 'paragraph'
-    ? item.isTyped && item.segments[0].startMs > partialStartMs
-    : item.startMs > partialStartMs;
+function isLaterSoundTag(
+  item: TranscriptItem,
+  partialStartMs: number,
+): boolean {
+  return item.kind === 'soundTag' && item.startMs > partialStartMs;
 }
 
 /** The index of the item that the partial result follows. */
@@ -64,7 +64,7 @@ export function findTailStartIndex(
   partialStartMs = Infinity,
 ): number {
   let index = items.length - 1;
-  while (index > 0 && isInterruption(items[index], partialStartMs)) {
+  while (index > 0 && isLaterSoundTag(items[index], partialStartMs)) {
     index -= 1;
   }
   return Math.max(0, index);
@@ -99,10 +99,8 @@ export function createTailItems(
   const tailEntries = entries.slice(entries.length - entryCount);
   // The entry before the tail decides whether its first paragraph starts a turn.
   const context = entries.slice(-entryCount - 1, entries.length - entryCount);
-  // Estimated word times can overlap, but a partial result always follows the final ones.
-  let startMs =
-    tailEntries.filter(entry => isSegment(entry) && !entry.isTyped).at(-1)
-      ?.startMs ?? 0;
+  // The newest words follow every bubble, also a later typed reply, which could push them out of view.
+  let startMs = tailEntries.filter(isSegment).at(-1)?.startMs ?? 0;
   placements.forEach(({ speakerId, startMs: runStartMs }, index) => {
     startMs = Math.max(startMs, runStartMs);
     const previous = tailEntries

@@ -10,14 +10,17 @@ import { selectRecognitionLanguage } from '../../../features/captions/languages/
 import { useAppSelector } from '../../../store/hooks';
 import { useOutline } from '../../../theme/use-outline';
 
+/** A longer name would push the chip onto a second row of the header. */
+const MAX_NAME_LENGTH = 14;
+
 interface LanguageChipProps {
-  /** Shows the language's code instead of its name. */
-  isCompact: boolean;
+  /** Without it, the chip shows the language's code. */
+  hasSpaceForName: boolean;
   onPress(): void;
 }
 
 export function LanguageChip({
-  isCompact,
+  hasSpaceForName,
   onPress,
 }: LanguageChipProps): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +28,7 @@ export function LanguageChip({
   const language = useAppSelector(selectRecognitionLanguage);
   const name = getShortLanguageName(language);
   const code = language.tag.split('-')[0].toUpperCase();
+  const isCompact = !hasSpaceForName || name.length > MAX_NAME_LENGTH;
   return (
     <Touchable
       role="button"

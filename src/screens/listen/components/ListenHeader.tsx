@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { BrandMark } from '../../../components/BrandMark';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useViewport } from '../../../components/use-viewport';
+import { useAppSelector } from '../../../store/hooks';
 import { useTheme } from '../../../theme/theme-context';
 import { FontSizeStepper } from './FontSizeStepper';
 import { LanguageChip } from './LanguageChip';
@@ -30,7 +31,7 @@ export function ReadyHeader({ onLanguagePress }: HeaderProps): ReactElement {
       status={<ListenStatus />}
       isFullWidth
     >
-      <LanguageChip isCompact={!hasFullWidth} onPress={onLanguagePress} />
+      <LanguageChip hasSpaceForName={hasFullWidth} onPress={onLanguagePress} />
     </ScreenHeader>
   );
 }
@@ -39,7 +40,9 @@ export function ReadyHeader({ onLanguagePress }: HeaderProps): ReactElement {
 export function ConversationHeader({
   onLanguagePress,
 }: HeaderProps): ReactElement {
-  const { isShort } = useViewport();
+  const { isShort, isNarrow } = useViewport();
+  // The statuses after Stop are the longest, and with large text they need a row of their own.
+  const isStopped = useAppSelector(state => state.captions.status === 'idle');
   const hasFullWidth = useHasFullWidth();
   return (
     <View
@@ -52,7 +55,7 @@ export function ConversationHeader({
       <View
         className={clsx(
           'min-h-11 flex-row items-center gap-2',
-          !isShort && 'grow basis-24',
+          !isShort && (isNarrow && isStopped ? 'w-full' : 'grow basis-24'),
         )}
       >
         {hasFullWidth && <BrandMark sizePt={40} />}
@@ -62,7 +65,7 @@ export function ConversationHeader({
       </View>
       <View className="flex-row gap-1">
         <FontSizeStepper />
-        <LanguageChip isCompact onPress={onLanguagePress} />
+        <LanguageChip hasSpaceForName={false} onPress={onLanguagePress} />
       </View>
     </View>
   );

@@ -11,6 +11,7 @@ import { formatElapsedTime } from '../../../i18n/format';
 import { selectIsPermissionDenied } from '../../../permissions/permissions-slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { RootState } from '../../../store/types';
+import { selectIsLanguageMissing } from '../notices/use-listen-notice';
 
 const STATUS_COLORS = {
   ready: 'successText',
@@ -44,7 +45,7 @@ function selectStatusName(state: RootState): StatusName {
   }
   const session = selectLiveTranscript(state)?.session;
   if (session === undefined) {
-    return 'ready';
+    return selectIsLanguageMissing(state) ? 'unavailable' : 'ready';
   }
   return session.status === 'saved' && !state.app.hasWriteFailed
     ? 'saved'

@@ -54,12 +54,14 @@ const APPEARANCES: Record<NoticeName, Pick<ListenNotice, 'tone' | 'icon'>> = {
   tooNoisy: { tone: 'warning', icon: Waves },
 };
 
-const MISSING_LANGUAGE_AVAILABILITIES = [
-  'notInstalled',
-  'downloading',
-  'unsupported',
-  'noRecognizer',
-];
+export function selectIsLanguageMissing(state: RootState): boolean {
+  return [
+    'notInstalled',
+    'downloading',
+    'unsupported',
+    'noRecognizer',
+  ].includes(selectLanguageAvailability(state));
+}
 
 function selectNoticeName(state: RootState): NoticeName | null {
   const { status, problem, speechProblem, pauseReason } = state.captions;
@@ -78,11 +80,7 @@ function selectNoticeName(state: RootState): NoticeName | null {
   if (status === 'paused') {
     return pauseReason === 'interrupted' ? 'interrupted' : 'paused';
   }
-  return MISSING_LANGUAGE_AVAILABILITIES.includes(
-    selectLanguageAvailability(state),
-  )
-    ? 'languageMissing'
-    : null;
+  return selectIsLanguageMissing(state) ? 'languageMissing' : null;
 }
 
 /** Why no captions appear, unless the user stopped them. */

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +15,10 @@ import { Button } from '../../../components/Button';
 /** Offers to undo the last move or merge. It has no timeout, so a slow reader cannot miss it. */
 export function UndoCorrectionBanner({
   sessionId,
+  hasMargins = true,
 }: {
   sessionId: string;
+  hasMargins?: boolean;
 }): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -26,7 +29,12 @@ export function UndoCorrectionBanner({
     return null;
   }
   return (
-    <View className="w-full max-w-content self-center px-4 py-2">
+    <View
+      className={clsx(
+        'w-full max-w-content self-center',
+        hasMargins && 'px-4 py-2',
+      )}
+    >
       <Banner
         tone="info"
         icon={UserCheck}
