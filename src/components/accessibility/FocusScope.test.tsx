@@ -67,7 +67,7 @@ it('returns to the heading when the last pressed control is gone', async () => {
 
   await pressControl(app, 'tab', 'Listen');
 
-  expect(getFocusedProps(app).children).toBe('Saylight');
+  expect(getFocusedProps(app).testID).toBe('listen-status');
 });
 
 it('moves to the field of the reply bar', async () => {

@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FocusScopeContext } from '../../../components/accessibility/FocusScope';
 import { BrandMark } from '../../../components/BrandMark';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useViewport } from '../../../components/use-viewport';
@@ -41,6 +42,8 @@ export function ConversationHeader({
   onLanguagePress,
 }: HeaderProps): ReactElement {
   const { isShort, isNarrow } = useViewport();
+  // The status is this header's title, where a screen reader starts.
+  const scope = useContext(FocusScopeContext);
   // The statuses after Stop are the longest, and with large text they need a row of their own.
   const isStopped = useAppSelector(state => state.captions.status === 'idle');
   const hasFullWidth = useHasFullWidth();
@@ -59,7 +62,13 @@ export function ConversationHeader({
         )}
       >
         {hasFullWidth && <BrandMark sizePt={40} />}
-        <View className="flex-1">
+        <View
+          ref={scope?.setInitialTarget}
+          testID="listen-status"
+          accessible
+          role="heading"
+          className="flex-1"
+        >
           <ListenStatus />
         </View>
       </View>
