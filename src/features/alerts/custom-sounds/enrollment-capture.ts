@@ -12,7 +12,15 @@ import { listeningStopped } from './enrollment-slice';
 export const LISTENING_TIMEOUT_MS = 180_000;
 
 function selectIsListening(state: RootState): boolean {
-  return selectIsRecording(state) || selectTrialSoundId(state) !== null;
+  return selectListeningPhase(state) !== null;
+}
+
+/** Changes with each recording that counts, which restarts the timeout. Null unless listening. */
+function selectListeningPhase(state: RootState): number | 'trial' | null {
+  if (selectIsRecording(state)) {
+    return state.alerts.enrollment?.durationsMs.length ?? 0;
+  }
+  return selectTrialSoundId(state) === null ? null : 'trial';
 }
 
 /** Holds the microphone and keeps the screen on while the user records or tries a sound. */
@@ -51,28 +59,21 @@ export function registerEnrollmentCapture(api: FeatureApi): void {
   });
   microphone.on('statusChanged', stopIfCaptureLost);
 
-  // Each recording that counts restarts the timeout.
-  listenForChange(
-    api,
-    state =>
-      selectIsListening(state)
-        ? `${state.alerts.enrollment?.step.name} ${state.alerts.enrollment?.durationsMs.length}`
-        : null,
-    progressKey => {
-      cancelTimeout?.();
-      if (progressKey !== null) {
-        cancelTimeout = clock.setTimeout(
-          () => dispatch(listeningStopped('timeout')),
-          LISTENING_TIMEOUT_MS,
-        );
-      }
-    },
-  );
+  listenForChange(api, selectListeningPhase, phase => {
+    cancelTimeout?.();
+    if (phase !== null) {
+      cancelTimeout = clock.setTimeout(
+        () => dispatch(listeningStopped('timeout')),
+        LISTENING_TIMEOUT_MS,
+      );
+    }
+  });
 
   startListening({
-    predicate: (_action, state) =>
+    predicate: (_action, state, previousState) =>
       selectIsListening(state) &&
-      (!state.app.isForeground || state.permissions.microphone !== 'granted'),
+      ((previousState.app.isForeground && !state.app.isForeground) ||
+        state.permissions.microphone !== 'granted'),
     effect: () => {
       dispatch(listeningStopped('interrupted'));
     },
