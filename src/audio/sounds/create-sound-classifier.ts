@@ -104,7 +104,12 @@ export function createSoundClassifier({
 
     function handleChunk(chunk: AudioChunk): void {
       extractor.addChunk(chunk);
-      emitScores(alarmDetector.detectAlarms(chunk));
+      emitScores(
+        alarmDetector.detectAlarms(
+          chunk,
+          extractor.scheduler.countInactiveChunks(),
+        ),
+      );
       const window = model.isAvailable() && extractor.extractDueWindow();
       if (window) {
         classifyWindow(window);

@@ -31,9 +31,13 @@ export class InferenceScheduler {
     }
   }
 
+  /** Count of chunks since the input was last loud or changing. */
+  countInactiveChunks(): number {
+    return this.chunkCount - this.lastActiveChunkCount;
+  }
+
   isInferenceDue(): boolean {
-    const isWindowActive =
-      this.chunkCount - this.lastActiveChunkCount < WINDOW_CHUNK_COUNT;
+    const isWindowActive = this.countInactiveChunks() < WINDOW_CHUNK_COUNT;
     const hopChunkCount = isWindowActive
       ? ACTIVE_HOP_CHUNK_COUNT
       : IDLE_HOP_CHUNK_COUNT;

@@ -18,8 +18,7 @@ export interface AnalysisWindow {
 /** Turns a stream of chunks into the windows that the model classifies. */
 export class WindowExtractor {
   readonly spectrogram = new Spectrogram();
-
-  private readonly scheduler = new InferenceScheduler();
+  readonly scheduler = new InferenceScheduler();
   private chunkLevelsDbfs: number[] = [];
   private endSampleIndex = 0;
 

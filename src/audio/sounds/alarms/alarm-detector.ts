@@ -17,6 +17,8 @@ const ALTERNATIVE_CONFIDENCE = 0.9;
 
 /** Longer than the time between two matches of T4. */
 const HOLD_SAMPLE_COUNT = convertMsToSamples(8_000);
+/** 20 s. A sounder that starts in faint, stationary noise is confirmed sooner, so the search can then pause. */
+const MAX_INACTIVE_CHUNK_COUNT = 200;
 /** What a sounder is reported as until it is confirmed. */
 const ALARM_LIKE_TYPES: SoundType[] = [
   'timer',
@@ -63,13 +65,19 @@ export class AlarmDetector {
   }
 
   /** Call it once after each chunk is added to the spectrogram. */
-  detectAlarms(chunk: AudioChunk): SoundScore[] {
+  detectAlarms(chunk: AudioChunk, inactiveChunkCount: number): SoundScore[] {
     const { startSampleIndex } = chunk;
     const isVibrating = this.ownNoise.isActive('motor', startSampleIndex);
     const isPlaying = this.ownNoise.isActive('loudspeaker', startSampleIndex);
     const onsets = findToneOnsets(this.spectrogram);
     const cadence = this.cadenceDetector.detectCadence(onsets, isVibrating);
-    const sounder = this.sounderDetector.detectSounder(chunk, isVibrating);
+    const isIdle =
+      inactiveChunkCount > MAX_INACTIVE_CHUNK_COUNT &&
+      !this.isAlarmSounding(startSampleIndex);
+    const sounder = this.sounderDetector.detectSounder(chunk, {
+      isVibrating,
+      isIdle,
+    });
     // A repeated notification sound is as regular as a battery chirp.
     const hasLowBattery = this.batteryDetector.detectSignal(
       isPlaying ? [] : onsets,

@@ -1,3 +1,4 @@
+import { findPeakBin } from '../feature-math';
 import { BIN_WIDTH_HZ } from '../frame-spectrum';
 import {
   computeProminenceDb,
@@ -10,7 +11,11 @@ import type { ToneOnset } from './tone-onsets';
 /** The piezo sounders of smoke and carbon monoxide alarms. */
 const MIN_PITCH_HZ = 2500;
 const MAX_PITCH_HZ = 4000;
+/** 400 Hz, above most of the power of traffic, fans and voices. */
+const FIRST_COMPARED_BIN = Math.round(400 / BIN_WIDTH_HZ);
 const MIN_PROMINENCE_DB = 12;
+/** A chirp is at most 6 dB below the strongest bin. The overtones of other sounds are fainter. */
+const MIN_POWER_RATIO = 0.25;
 /** A frame belongs to the chirp if it is tonal and within this range of the loudest one. */
 const CHIRP_RANGE_DB = 10;
 /** Includes reverberation. */
@@ -23,6 +28,9 @@ const MIN_INTERVAL_MS = 18_000;
 const MAX_INTERVAL_MS = 75_000;
 /** An alarm chirps by a timer; cutlery, birds and key presses do not. */
 const MAX_INTERVAL_RATIO = 1.2;
+
+/** Music and cutlery make chirps of many pitches, of which some three are evenly spaced by chance. */
+const MAX_OTHER_CHIRP_COUNT = 4;
 
 /** Detects the low-battery signal of a smoke alarm: three isolated chirps of one pitch at equal intervals. */
 export class BatteryChirpDetector {
@@ -68,7 +76,12 @@ export class BatteryChirpDetector {
       .map(
         (spectrum, index) =>
           levelsDb[index] >= minLevelDb &&
-          computeProminenceDb(spectrum, bin) >= MIN_PROMINENCE_DB,
+          computeProminenceDb(spectrum, bin) >= MIN_PROMINENCE_DB &&
+          spectrum[bin] >=
+            MIN_POWER_RATIO *
+              spectrum[
+                findPeakBin(spectrum, FIRST_COMPARED_BIN, spectrum.length)
+              ],
       );
     const frameCount = flags.lastIndexOf(true) - flags.indexOf(true) + 1;
     return flags.includes(true) && frameCount * FRAME_MS <= MAX_CHIRP_MS;
@@ -90,10 +103,15 @@ export class BatteryChirpDetector {
     if (agesMs.length < 2) {
       return false;
     }
+    const otherChirps = recentChirps.filter(
+      earlier =>
+        measureAgeMs(earlier) < agesMs[0] && !hasSamePitch(earlier, chirp),
+    );
     const intervalsMs = [agesMs[0] - agesMs[1], agesMs[1]];
     const shorterMs = Math.min(...intervalsMs);
     const longerMs = Math.max(...intervalsMs);
     return (
+      otherChirps.length <= MAX_OTHER_CHIRP_COUNT &&
       shorterMs >= MIN_INTERVAL_MS &&
       longerMs <= Math.min(MAX_INTERVAL_MS, MAX_INTERVAL_RATIO * shorterMs)
     );

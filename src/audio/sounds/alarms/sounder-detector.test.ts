@@ -100,6 +100,18 @@ describe('a sounder that keeps sounding', () => {
     ]);
   });
 
+  it('raises the alarm after a long time of faint noise', async () => {
+    const audio = padAudio(
+      renderPattern(TUNED_ALARMS.continuous970, -55),
+      25_000,
+      0,
+    );
+
+    expect(
+      await listAlarms(addNoiseFloor(audio, new SeededRandom(1), -60)),
+    ).toEqual(['fire_alarm']);
+  });
+
   it('raises the alarm without the model', async () => {
     expect(
       await listAlarms(renderPattern(TUNED_ALARMS.fastPiezo), {

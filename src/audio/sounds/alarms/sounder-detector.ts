@@ -26,6 +26,12 @@ const LEVEL_RANGE_DB = 12;
 /** A room amplifies some pitches and cancels others, so the level of a drifting tone varies more. */
 const DRIFTING_LEVEL_RANGE_DB = 18;
 
+interface ChunkConditions {
+  isVibrating: boolean;
+  /** The input is only background noise, which is not worth the CPU time. */
+  isIdle: boolean;
+}
+
 /** Detects a sounder without a standard cadence by its structure over 11 s. */
 export class SounderDetector {
   private readonly chunkHistory = new PeakHistory(CHUNK_MS);
@@ -43,21 +49,25 @@ export class SounderDetector {
   /** Call it once after each chunk is added to the spectrogram. While a sounder lasts, it matches about once a second. */
   detectSounder(
     chunk: AudioChunk,
-    isVibrating: boolean,
+    { isVibrating, isIdle }: ChunkConditions,
   ): SounderMatch | undefined {
-    const { endFrameIndex } = this.spectrogram;
-    const [chunkSpectrum] = this.spectrogram.getNewestChunkSpectra(1);
+    const { spectrogram } = this;
+    const { endFrameIndex } = spectrogram;
+    const hasSound = !isIdle && chunk.levelDbfs >= SILENCE_LEVEL_DBFS;
+    const [chunkSpectrum] = spectrogram.getNewestChunkSpectra(1);
     this.chunkHistory.addStep(
-      findChunkPeaks(chunk, chunkSpectrum, isVibrating),
+      hasSound ? findChunkPeaks(chunk, chunkSpectrum, isVibrating) : [],
     );
-    this.spectrogram
+    spectrogram
       .getFrameSpectra(endFrameIndex - FRAMES_PER_CHUNK, endFrameIndex)
       .forEach(spectrum =>
-        this.frameHistory.addStep(findFramePeaks(chunk, spectrum)),
+        this.frameHistory.addStep(
+          hasSound ? findFramePeaks(chunk, spectrum) : [],
+        ),
       );
 
     this.chunkCount++;
-    this.hasSoundSinceCheck ||= chunk.levelDbfs >= SILENCE_LEVEL_DBFS;
+    this.hasSoundSinceCheck ||= hasSound;
     if (
       this.chunkCount % CHECK_INTERVAL_CHUNK_COUNT !== 0 ||
       !this.hasSoundSinceCheck

@@ -4,6 +4,8 @@ import type { TrackFeatures } from './tracks';
 
 /** The pause of T3 lasts at most 1.65 s. A telephone pauses for 2 s or more. */
 const MAX_GAP_MS = 1700;
+/** Some smoke detectors pause for longer, and few telephones are as high. */
+const MAX_PIEZO_GAP_MS = 2300;
 /** In a silent room, the fainter whine of an appliance is prominent too. */
 const MIN_LEVEL_DBFS = -63;
 /** The piezo sounders of smoke detectors are above this pitch, and most notes and motors below it. */
@@ -44,7 +46,9 @@ function hasMusic({ music }: ClassContext): boolean {
 }
 
 function keepsSounding(track: TrackFeatures, minDutyCycle: number): boolean {
-  return track.dutyCycle >= minDutyCycle && track.longestGapMs <= MAX_GAP_MS;
+  const maxGapMs =
+    track.pitchHz >= MIN_PIEZO_PITCH_HZ ? MAX_PIEZO_GAP_MS : MAX_GAP_MS;
+  return track.dutyCycle >= minDutyCycle && track.longestGapMs <= maxGapMs;
 }
 
 /** Short beeps in groups, short beeps at a clock's pitch, or what YAMNet takes for an alarm clock. */
@@ -75,6 +79,7 @@ function selectMinProminenceDb(pitchHz: number, context: ClassContext): number {
     [hasMusic(context) && isHum, 28],
     [hasMusic(context) && !isPiezo, 25],
     [isHum, 25],
+    [!isPiezo, 23],
   ];
   return limits.find(([appliesNow]) => appliesNow)?.[1] ?? 20;
 }
@@ -89,6 +94,7 @@ function isSounderTone(
     track;
   // A very clear tone may be one of two that share the pulses of T3.
   const minDutyCycle = prominenceDb >= 30 && !hasMusic(context) ? 0.2 : 0.28;
+  const isFaintAndUnsteady = prominenceDb < 25 && track.levelChangeDb > 4;
   const isPartOfMusic =
     hasMusic(context) &&
     (powerShareDb < -14 || (pitchHz < MIN_PIEZO_PITCH_HZ && dutyCycle < 0.42));
@@ -96,6 +102,7 @@ function isSounderTone(
     keepsSounding(track, minDutyCycle) &&
     chunkLevelDbfs >= MIN_LEVEL_DBFS &&
     prominenceDb >= selectMinProminenceDb(pitchHz, context) &&
+    !isFaintAndUnsteady &&
     !isPartOfMusic &&
     !isAlarmClock(track, evidence)
   );
@@ -122,7 +129,7 @@ const SOUNDER_RULES = [
     track: 'steadyPitch',
     isMet: (track, evidence) =>
       (!hasMusic(evidence.context) || track.pitchHz >= 2 * MAX_HUM_PITCH_HZ) &&
-      track.prominenceDb >= 28 &&
+      track.prominenceDb >= (track.pitchHz >= MIN_PIEZO_PITCH_HZ ? 25 : 28) &&
       track.levelChangeDb <= 8 &&
       isSounderTone(track, evidence),
   },

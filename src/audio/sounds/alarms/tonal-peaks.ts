@@ -9,7 +9,6 @@ import { BIN_WIDTH_HZ } from '../frame-spectrum';
 import {
   computeProminenceDb,
   convertPowerToDb,
-  SILENCE_LEVEL_DBFS,
   type Spectrum,
 } from '../spectrogram';
 import { createMotorHarmonicTest } from './motor-harmonics';
@@ -46,9 +45,6 @@ export function findChunkPeaks(
   chunkSpectrum: Spectrum,
   isVibrating: boolean,
 ): TonalPeak[] {
-  if (levelDbfs < SILENCE_LEVEL_DBFS) {
-    return [];
-  }
   const spectrum = getBandSpectrum(samples);
   const { levelsDb, localMeansDb } = spectrum;
   const peaks: TonalPeak[] = [];
@@ -86,9 +82,6 @@ export function findFramePeaks(
   { levelDbfs }: AudioChunk,
   spectrum: Spectrum,
 ): TonalPeak[] {
-  if (levelDbfs < SILENCE_LEVEL_DBFS) {
-    return [];
-  }
   const bin = findPeakBin(spectrum, FIRST_BIN, END_BIN);
   const levelDb = convertPowerToDb(spectrum[bin]);
   const prominenceDb = computeProminenceDb(spectrum, bin);
