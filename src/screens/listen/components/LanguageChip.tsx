@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
+import { useViewport } from '../../../components/use-viewport';
 import { getShortLanguageName } from '../../../features/captions/languages/language-groups';
 import { selectRecognitionLanguage } from '../../../features/captions/languages/languages-slice';
 import { useAppSelector } from '../../../store/hooks';
@@ -24,6 +25,7 @@ export function LanguageChip({
   onPress,
 }: LanguageChipProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useViewport();
   const outline = useOutline();
   const language = useAppSelector(selectRecognitionLanguage);
   const name = getShortLanguageName(language);
@@ -42,7 +44,7 @@ export function LanguageChip({
       style={outline}
       onPress={onPress}
     >
-      <Icon icon={Languages} size={isCompact ? 20 : 24} />
+      {!isNarrow && <Icon icon={Languages} size={isCompact ? 20 : 24} />}
       {isCompact ? (
         <AppText weight="semibold" sizePt={16}>
           {code}
