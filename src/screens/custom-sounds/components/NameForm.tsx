@@ -56,14 +56,13 @@ function IconOption({
       label={label}
       aria-checked={isSelected}
       className={clsx(
-        'grow items-center gap-1 rounded-card py-3',
+        'grow items-center gap-1 rounded-card',
+        isSelected ? 'border-4 py-2.5' : 'border-2 py-3',
         textScale > 1.1 ? 'basis-40' : 'basis-28',
       )}
       style={{
         backgroundColor: isSelected ? palette.purpleTint : palette.card,
         borderColor: isSelected ? palette.purple : idleBorderColor,
-        borderWidth: isSelected ? 4 : 2,
-        paddingVertical: isSelected ? 10 : 12,
       }}
       onPress={onSelect}
     >
