@@ -75,6 +75,10 @@ function createPageStatement(
 
   const filter = [
     '(started_at, id) < (?1, ?2)',
+    // A session without the stem is rejected without a scan for each of its endings.
+    ...terms
+      .filter(({ stems, substrings }) => substrings.length > stems.length)
+      .map(({ stems }) => createCondition('search_document', stems)),
     ...createTermConditions('search_document'),
   ].join(' AND ');
   const phrases = [' ', ''].flatMap(separator => [
