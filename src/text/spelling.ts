@@ -15,6 +15,9 @@ export interface MappedSpelling {
 
 /** Unicode also counts % & @ # * _ and the backslash as punctuation, but people search for them. */
 const PUNCTUATION = /[^\P{P}%&@#*_\\]+/gu;
+/** The same for ASCII, which most folded text is. On Hermes a Unicode class is several times slower. */
+const ASCII_PUNCTUATION = /[!"'(),\-./:;?[\]{}]+/g;
+const NON_ASCII = /[^ -~]/;
 /** Separates words although no space does: "X-ray", "and/or". */
 const WORD_SEPARATOR = /[\s\p{Cc}\p{Pd}/]+/u;
 
@@ -22,7 +25,11 @@ const UMLAUT = /[äöüø]|[aou]\u0308/i;
 const UMLAUTS = new RegExp(UMLAUT, 'gi');
 
 function foldSpelling(text: string): string {
-  return foldText(text).replace(PUNCTUATION, '');
+  const folded = foldText(text);
+  return folded.replace(
+    NON_ASCII.test(folded) ? PUNCTUATION : ASCII_PUNCTUATION,
+    '',
+  );
 }
 
 function foldExpandedSpelling(text: string): string {

@@ -22,9 +22,13 @@ function groupBlocks(
 ): Map<number, TranscriptEntry[]> {
   const blocks = new Map<number, TranscriptEntry[]>();
   for (const entry of entries) {
-    const block = blocks.get(getBlockIndex(entry)) ?? [];
-    block.push(entry);
-    blocks.set(getBlockIndex(entry), block);
+    const blockIndex = getBlockIndex(entry);
+    const block = blocks.get(blockIndex);
+    if (block === undefined) {
+      blocks.set(blockIndex, [entry]);
+    } else {
+      block.push(entry);
+    }
   }
   return blocks;
 }

@@ -12,7 +12,7 @@ import {
 } from './transcript-statements';
 
 /** Serializing this many blocks takes a few milliseconds on Hermes. */
-const BLOCKS_PER_TASK = 3;
+const BLOCKS_PER_TASK = 2;
 
 /** Writes the difference, and `extraStatements`, in one transaction. */
 export async function writeTranscript(
