@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { KeyValueStore } from '../services/key-value-store';
 
 /** One JSON object in the key-value store. */
@@ -16,7 +16,10 @@ export async function readSettings<Settings>(
   const json = await keyValueStore.getItem(key);
   try {
     return schema.parse(JSON.parse(json ?? '{}'));
-  } catch {
-    return schema.parse({});
+  } catch (error) {
+    if (error instanceof SyntaxError || error instanceof z.ZodError) {
+      return schema.parse({});
+    }
+    throw error;
   }
 }

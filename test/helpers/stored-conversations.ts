@@ -11,7 +11,7 @@ const FORMAT1_SQL = fs.readFileSync(
 );
 
 /** Registers hooks that give each test a database on files of its own. */
-export function useFileDatabase(): () => FileDatabase {
+export function setUpFileDatabase(): () => FileDatabase {
   let directory: string;
   let database: FileDatabase;
   beforeEach(() => {

@@ -40,7 +40,10 @@ const selectHiddenEntryIds = createSelector(
 
 export const selectVisibleEntries = createSelector(
   [selectLiveEntries, selectHiddenEntryIds],
-  (entries, hiddenIds) => entries.filter(({ id }) => !hiddenIds.has(id)),
+  (entries, hiddenIds) =>
+    hiddenIds.size === 0
+      ? entries
+      : entries.filter(({ id }) => !hiddenIds.has(id)),
 );
 
 export function selectCanUndoClear(state: RootState): boolean {

@@ -4,7 +4,7 @@ import {
   launchOnFiles,
   limitFreeSpace,
   readFileBytes,
-  useFileDatabase,
+  setUpFileDatabase,
 } from '../../../../test/helpers/stored-conversations';
 import type { TestApp } from '../../../../test/launch-test-app';
 import { WRITE_RETRY_INTERVAL_MS } from '../../../storage/write-queue';
@@ -16,7 +16,7 @@ import {
 } from '../transcripts-slice';
 import { selectHasErasureFailed } from './pending-writes-slice';
 
-const getDatabase = useFileDatabase();
+const getDatabase = setUpFileDatabase();
 
 let app: TestApp;
 beforeEach(async () => {

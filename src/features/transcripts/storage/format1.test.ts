@@ -8,7 +8,7 @@ import {
   launchOnFiles,
   limitFreeSpace,
   readFileBytes,
-  useFileDatabase,
+  setUpFileDatabase,
 } from '../../../../test/helpers/stored-conversations';
 import type { TestApp } from '../../../../test/launch-test-app';
 import { WRITE_RETRY_INTERVAL_MS } from '../../../storage/write-queue';
@@ -19,7 +19,7 @@ import { loadTranscript } from '../transcript-thunks';
 import { bookmarkToggled, sessionDeleted } from '../transcripts-slice';
 import { selectHasErasureFailed } from './pending-writes-slice';
 
-const getDatabase = useFileDatabase();
+const getDatabase = setUpFileDatabase();
 
 beforeEach(async () => {
   await createFormat1Schema(getDatabase());
