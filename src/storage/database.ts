@@ -52,21 +52,19 @@ export async function openDatabase(database: SqlDatabase): Promise<void> {
  * this spills a large row into the log, in a transaction that always fails.
  */
 export async function hasSpareSpace(database: SqlDatabase): Promise<boolean> {
-  const insertion = `INSERT INTO space_probe VALUES (1, zeroblob(${PROBE_BYTE_COUNT}))`;
   // First the log's pages go into the file, for which the probe could leave no room.
   const error = await truncateWriteAheadLog(database)
     .then(() =>
       database.executeBatch([
         {
-          sql: 'CREATE TABLE space_probe (id INTEGER PRIMARY KEY, bytes BLOB)',
+          sql: `CREATE TABLE space_probe AS SELECT zeroblob(${PROBE_BYTE_COUNT})`,
         },
-        { sql: insertion },
-        { sql: insertion },
+        { sql: 'SELECT undefined_function()' },
       ]),
     )
     .catch(String);
   await ignoreFullDisk(truncateWriteAheadLog(database));
-  return String(error).includes('UNIQUE constraint failed');
+  return String(error).includes('no such function');
 }
 
 /** A format 1 file only reuses its free pages, and changing that takes one VACUUM. A large file is left as it is. */
