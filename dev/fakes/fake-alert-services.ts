@@ -81,6 +81,8 @@ export class FakeNotifier implements Notifier {
   /** Ignores the app's calls, as if its process had ended. Schedules still fire. */
   isProcessEnded = false;
   criticalRequestCount = 0;
+  /** As on Android, an update of a displayed notification launches no full-screen intent. */
+  fullScreenLaunchCount = 0;
   blockedChannelIds: ChannelId[] = [];
   /** The channels whose Do Not Disturb override the user has turned off. */
   bypassRefusedChannelIds: ChannelId[] = [];
@@ -176,6 +178,9 @@ export class FakeNotifier implements Notifier {
   }
 
   private displayNotification(notification: LocalNotification): void {
+    if (notification.isFullScreen && !this.displayed.has(notification.id)) {
+      this.fullScreenLaunchCount += 1;
+    }
     this.history.push(notification);
     this.displayed.set(notification.id, notification);
   }

@@ -89,6 +89,19 @@ it('raises the alarm again two minutes after the acknowledgement', async () => {
   expect(app.getActiveAlerts().alarms).toHaveLength(1);
 });
 
+it('launches the lock screen alarm although an ordinary notification of the sound is displayed', async () => {
+  const app = await launchWithAlerts();
+  app.emitSound('fire_alarm');
+  acknowledgeFirstAlarm(app);
+  app.clock.advanceMs(60_000);
+  app.emitSound('fire_alarm');
+
+  app.clock.advanceMs(60_000);
+  app.emitSound('fire_alarm');
+
+  expect(app.notifier.fullScreenLaunchCount).toBe(2);
+});
+
 it('raises a real alarm right after a test was acknowledged', async () => {
   const app = await launchWithAlerts();
   app.store.dispatch(testAlert({ type: 'fire_alarm' }));

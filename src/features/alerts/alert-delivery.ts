@@ -92,6 +92,10 @@ export function deliverAlert(
       dispatch(flashScreen());
     }
     dispatch(alertRaised(alert));
+    if (isPersistent) {
+      // Android launches a full-screen intent for a new notification, but not for an update.
+      dispatch(cancelNotifications([getNotificationId(alert)]));
+    }
     dispatch(postAlert(alert, hasVibrated && !isPersistent));
     diagnostics.recordEvent(
       `alert.delivered.${getSoundDefinition(type).urgency}`,
