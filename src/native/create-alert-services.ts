@@ -8,18 +8,22 @@ import {
   type AlertServices,
   type SystemSettings,
 } from '../services/alert-services';
+import type { Diagnostics } from '../services/diagnostics/diagnostics';
 import { PriorityHaptics } from '../services/priority-haptics';
 import { createNotifier } from './create-notifier';
 import { createVibrator } from './create-vibrator';
 import { deviceClock } from './device-clock';
 
-function createAlertDisplay(): AlertDisplay {
+function createAlertDisplay(diagnostics: Diagnostics): AlertDisplay {
   const emitter = createNanoEvents<AlertDisplayEvents>();
   AlertDevice.onUserAction(({ type }) => {
     if (type === 'lockScreenAcknowledged') {
       emitter.emit(type);
     }
   });
+  AlertDevice.onTorchFailed(({ reason }) =>
+    diagnostics.recordEvent('torch.cameraFailed', { reason }),
+  );
   return {
     on: (event, listener) => emitter.on(event, listener),
     startTorch: phaseMs => AlertDevice.startTorch(phaseMs),
@@ -55,7 +59,7 @@ function createSystemSettings(): SystemSettings {
  * Call it once, while the entry file is evaluated: it registers Notifee's
  * background event handler, which Android runs with no screen mounted.
  */
-export function createAlertServices(): AlertServices {
+export function createAlertServices(diagnostics: Diagnostics): AlertServices {
   return {
     haptics: new PriorityHaptics(createVibrator(), deviceClock),
     notifier: createNotifier(listener =>
@@ -65,7 +69,7 @@ export function createAlertServices(): AlertServices {
         }
       }),
     ),
-    alertDisplay: createAlertDisplay(),
+    alertDisplay: createAlertDisplay(diagnostics),
     systemSettings: createSystemSettings(),
   };
 }

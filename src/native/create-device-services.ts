@@ -85,6 +85,6 @@ export function createDeviceServices(): Services {
     screenReader: createScreenReader(diagnostics),
     shareSheet: createShareSheet(),
     textScale: createTextScale(),
-    ...createAlertServices(),
+    ...createAlertServices(diagnostics),
   };
 }
