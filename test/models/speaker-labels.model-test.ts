@@ -5,6 +5,15 @@ import {
   computeMeanVector,
   scaleVector,
 } from '../../src/audio/embedding/vector-math';
+import {
+  summarizeSegment,
+  type SegmentSummary,
+} from '../../src/features/speakers/timeline/similarity';
+import {
+  createVoiceSet,
+  matchesProfile,
+} from '../../src/features/speakers/timeline/voice-set';
+import { scaleToRms } from '../../tools/audio/augmentation';
 import { decodeAudio } from '../../tools/audio/decode-audio';
 import type { SpeechManifestRow } from '../../tools/audio/manifest';
 import { SeededRandom } from '../../tools/audio/seeded-random';
@@ -36,7 +45,6 @@ import {
   extractCleanEmbeddings,
 } from '../../tools/speakers/training-examples';
 import { readUtterance } from '../../tools/speakers/utterances';
-import { scaleToRms } from '../../tools/audio/augmentation';
 
 const TRIPLE_COUNT = 5;
 const TURN_COUNT = 3;
@@ -111,7 +119,7 @@ for (const condition of ['quiet', 'noisy'] as const) {
   });
 }
 
-test('maps a profile that version 1.0 stored close to a new calibration', async context => {
+test('recognizes users, and only them, by the profiles that version 1.0 stored', async () => {
   const publishedModel = createNodeModelRunner(
     convertPublishedModel(
       await fetchModelSource(
@@ -122,6 +130,16 @@ test('maps a profile that version 1.0 stored close to a new calibration', async 
     ),
   );
 
+  const segments: SegmentSummary[] = [];
+  for (const rows of users) {
+    const row = rows.find(
+      other => !selectCalibrationRows(rows).includes(other),
+    );
+    const blocks = await embedder.embedRecording(readUtterance(row!).audio);
+    segments.push(summarizeSegment(blocks));
+  }
+
+  const matches = [];
   for (const rows of users) {
     const recordings = await extractCleanEmbeddings(
       publishedModel,
@@ -131,15 +149,14 @@ test('maps a profile that version 1.0 stored close to a new calibration', async 
       recordings.map(poolWindowEmbeddings).map(projectLegacyEmbedding),
     );
     const legacyProfile = [...scaleVector(voice, Math.SQRT1_2), Math.SQRT1_2];
-    const { profile } = await calibrateVoice(embedder, readCalibration(rows));
-
-    const similarity = computeCosineSimilarity(
-      embedder.projectEmbedding(legacyProfile),
-      embedder.projectEmbedding(profile!.embedding),
-    );
-    context.diagnostic(`cosine is ${similarity}`);
-    assert.ok(similarity >= 0.85);
+    const voiceSet = createVoiceSet(embedder.projectEmbedding(legacyProfile));
+    matches.push(segments.map(segment => matchesProfile(voiceSet, segment)));
   }
+
+  assert.deepEqual(
+    matches,
+    users.map(user => users.map(speaker => speaker === user)),
+  );
 });
 
 test('gives the same profile for a voice at -52 dBFS as at -26 dBFS', async () => {

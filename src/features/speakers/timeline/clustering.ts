@@ -11,6 +11,9 @@ import {
 } from './similarity';
 import type { VoiceId } from './speaker-timeline';
 
+/** Added to the similarity of two segments of one live voice, so that labels change only for a clear reason. */
+const LIVE_VOICE_BONUS = 0.01;
+
 export interface LabelledSummary extends SegmentSummary {
   voiceId: VoiceId | null;
 }
@@ -29,17 +32,14 @@ export interface Cluster {
 function createCluster(
   members: LabelledSummary[],
   confirmedId: VoiceId | null,
-  offsetChange: number,
+  getVector: (member: LabelledSummary) => number[],
 ): Cluster {
   const blockCount = members.reduce(
     (count, item) => count + item.blockCount,
     0,
   );
   const [mean, ...others] = members.map(member =>
-    scaleVector(
-      createComparisonVector(member.sum, member.offset + offsetChange),
-      member.blockCount / blockCount,
-    ),
+    scaleVector(getVector(member), member.blockCount / blockCount),
   );
   others.forEach(vector => accumulateVector(mean, vector));
   const sum = sumVectors(members.map(member => member.sum));
@@ -88,14 +88,19 @@ export function clusterSegments(
   confirmedIds: VoiceId[],
   offsetChange: number,
 ): Cluster[] {
+  const voiceIds = [...new Set(segments.map(({ voiceId }) => voiceId))];
+  const getVector = ({ sum, offset, voiceId }: LabelledSummary) => [
+    ...createComparisonVector(sum, offset + offsetChange),
+    ...voiceIds.map(id => (id === voiceId ? Math.sqrt(LIVE_VOICE_BONUS) : 0)),
+  ];
   const open = new Set<Cluster>();
-  for (const id of new Set(segments.map(({ voiceId }) => voiceId))) {
+  for (const id of voiceIds) {
     const members = segments.filter(({ voiceId }) => voiceId === id);
     if (id !== null && confirmedIds.includes(id)) {
-      open.add(createCluster(members, id, offsetChange));
+      open.add(createCluster(members, id, getVector));
     } else {
       members.forEach(member =>
-        open.add(createCluster([member], null, offsetChange)),
+        open.add(createCluster([member], null, getVector)),
       );
     }
   }

@@ -18,13 +18,14 @@ import {
 } from './voice-set';
 
 const MIN_SEGMENT_BLOCK_COUNT = 10;
-const MIN_VOICE_BLOCK_COUNT = 25;
+const MIN_VOICE_BLOCK_COUNT = 35;
 /** Two segments agree less than a segment and a running mean. */
-const PAIR_OFFSET_CHANGE = 0.03;
+const PAIR_OFFSET_CHANGE = 0.015;
 /** For the stricter clustering of a cluster that resembles a remembered person. */
 const PERSON_OFFSET_CHANGE = -0.12;
 const MIN_RESEMBLANCE_MARGIN = -0.1;
 const MAX_STRANGER_MARGIN = -0.07;
+const MIN_STRANGER_BLOCK_COUNT = 25;
 const ITERATION_COUNT = 2;
 /** The weight of a voice's previous mean in its next one, in blocks. */
 const PREVIOUS_MEAN_WEIGHT = 10;
@@ -84,7 +85,7 @@ function separateStrangers(cluster: Cluster, people: KnownPerson[]): Cluster[] {
   const parts = clusterSegments(cluster.members, [], PERSON_OFFSET_CHANGE);
   const strangerParts = parts.filter(
     part =>
-      part.blockCount >= MIN_VOICE_BLOCK_COUNT &&
+      part.blockCount >= MIN_STRANGER_BLOCK_COUNT &&
       computeMatchMargins(part, [person])[0] < MAX_STRANGER_MARGIN,
   );
   return [parts.filter(part => !strangerParts.includes(part)), strangerParts]

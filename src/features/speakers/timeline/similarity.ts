@@ -1,8 +1,8 @@
+import type { VoiceBlock } from '../../../audio/embedding/speaker-embedder';
 import {
   computeDotProduct,
   sumVectors,
 } from '../../../audio/embedding/vector-math';
-import type { Segment } from './blocks';
 
 export const USER_SIMILARITY_THRESHOLD = 0.75;
 export const SPEAKER_SIMILARITY_THRESHOLD = 0.7;
@@ -30,7 +30,7 @@ function clampValue(value: number, minimum: number, maximum: number): number {
 }
 
 /** Short and noisy segments of one voice agree less, so their offset is higher. */
-export function summarizeSegment(segment: Segment): SegmentSummary {
+export function summarizeSegment(segment: VoiceBlock[]): SegmentSummary {
   const blockCount = segment.length;
   const snrDb =
     segment.reduce((sum, block) => sum + block.snrDb, 0) / blockCount;

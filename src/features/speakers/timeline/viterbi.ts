@@ -1,7 +1,7 @@
 import { computeDotProduct } from '../../../audio/embedding/vector-math';
 import { getPauseWeight, type Block } from './blocks';
 
-const SWITCH_COST = 1;
+const SWITCH_COST = 0.85;
 const PAUSE_DISCOUNT = 0.7;
 
 /** For each block, the index of its unit mean on the path with the highest sum of dot products. */
