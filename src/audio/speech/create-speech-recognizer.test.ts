@@ -482,6 +482,34 @@ describe('diagnostics', () => {
     });
   });
 
+  it("records the lag behind the voice's end without word times", async () => {
+    const { platformRecognizer, playSpeech, clock, diagnostics } =
+      await startRecognizer('android');
+    playSpeech(700);
+    clock.advanceMs(900);
+    platformRecognizer.emitPartial('hello');
+
+    platformRecognizer.emitUtterance('Hello');
+
+    expect(diagnostics.getContent().measurements).toMatchObject({
+      'recognizer.partialLagMs': { maximum: 900 },
+    });
+  });
+
+  it('records no lag without word times while the voice continues', async () => {
+    const { platformRecognizer, playSpeech, diagnostics } =
+      await startRecognizer('android');
+    playSpeech(700);
+    platformRecognizer.emitPartial('hello');
+    playSpeech(900);
+
+    platformRecognizer.emitUtterance('Hello');
+
+    expect(Object.keys(diagnostics.getContent().measurements)).not.toContain(
+      'recognizer.partialLagMs',
+    );
+  });
+
   it("records the platform's code for a failure", async () => {
     const { platformRecognizer, diagnostics } = await startRecognizer(
       'android',

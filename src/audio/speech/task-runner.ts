@@ -17,7 +17,7 @@ import type {
 } from './platform-recognizer';
 import type { TaskTranscriber } from './task-transcriber';
 import type { VoiceActivity } from './voice-activity';
-import { findSpeechEnd } from './word-timing';
+import { findSpeechEnd, measureArrivalLag } from './word-timing';
 
 const FINISH_TIMEOUT_MS = 1_500;
 /** Unchanged text for this long is a pause. Android usually ends its utterances itself. */
@@ -157,7 +157,6 @@ export class TaskRunner {
     }
   }
 
-  /** The lag from a word's end is known only where the platform gives times. */
   private recordLag(kind: RecognitionResult['kind']): void {
     const { diagnostics, microphone } = this.dependencies;
     const word = this.transcriber.getLastWord();
@@ -165,15 +164,16 @@ export class TaskRunner {
     if (kind === 'partial' || word === undefined) {
       return;
     }
-    const { arrivalSampleIndex, range } = word;
+    const { arrivalSampleIndex } = word;
     diagnostics.recordMeasurement(
       `recognizer.${kind}AfterPartialMs`,
       convertSamplesToMs(microphone.getEndSampleIndex() - arrivalSampleIndex),
     );
-    if (range !== undefined) {
+    const lagSampleCount = measureArrivalLag(word, this.voiceActivity);
+    if (lagSampleCount !== undefined) {
       diagnostics.recordMeasurement(
         'recognizer.partialLagMs',
-        convertSamplesToMs(arrivalSampleIndex - range.endSampleIndex),
+        convertSamplesToMs(lagSampleCount),
       );
     }
   }

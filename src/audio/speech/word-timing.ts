@@ -125,3 +125,24 @@ export function findSpeechEnd(
     arrivalSampleIndex - TYPICAL_LAG_SAMPLE_COUNT
   );
 }
+
+/**
+ * Samples from the end of an utterance's last word to its first partial. Without
+ * a word time it uses the voice's end, and is undefined if the voice continues.
+ */
+export function measureArrivalLag(
+  { arrivalSampleIndex, range }: RecognizedWord,
+  voiceActivity: VoiceActivity,
+): number | undefined {
+  if (range !== undefined) {
+    return arrivalSampleIndex - range.endSampleIndex;
+  }
+  const run = voiceActivity
+    .findVoicedRuns(arrivalSampleIndex - 2 * MAX_LAG_SAMPLE_COUNT)
+    .filter(({ startSampleIndex }) => startSampleIndex < arrivalSampleIndex)
+    .at(-1);
+  const latestEndIndex = arrivalSampleIndex + TYPICAL_LAG_SAMPLE_COUNT;
+  return run !== undefined && run.endSampleIndex < latestEndIndex
+    ? arrivalSampleIndex - run.endSampleIndex
+    : undefined;
+}
