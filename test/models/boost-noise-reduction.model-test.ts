@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import FFT from 'fft.js';
 import { SAMPLE_RATE_HZ } from '../../src/audio/audio-format';
 import {
   computeRms,
@@ -12,6 +13,9 @@ import { runBoostChain } from '../../tools/boost/run-boost-chain';
 
 const UTTERANCE_COUNT = 12;
 const MAX_WARNING_COUNT = 15;
+const FFT_SIZE = 512;
+/** 625 Hz to 4.5 kHz. */
+const PARTIAL_BINS = Array.from({ length: 125 }, (_, index) => 20 + index);
 const SPEECH_RMS = 0.03;
 const SNR_DB = 5;
 const DELAY_SAMPLE_COUNT = 79;
@@ -40,8 +44,8 @@ function reduceNoise(input: Float32Array): Float32Array {
   return input.map((_, index) => frames[2 * (index + DELAY_SAMPLE_COUNT)] ?? 0);
 }
 
-/** The gain of the part of `estimate` that is `reference`. */
-function computeProjectionGain(
+/** The scale-invariant signal-to-distortion ratio. */
+function computeSiSdrDb(
   reference: Float32Array,
   estimate: Float32Array,
 ): number {
@@ -49,15 +53,7 @@ function computeProjectionGain(
     (sum, sample, index) => sum + sample * estimate[index],
     0,
   );
-  return product / reference.length / computeRms(reference) ** 2;
-}
-
-/** The scale-invariant signal-to-distortion ratio. */
-function computeSiSdrDb(
-  reference: Float32Array,
-  estimate: Float32Array,
-): number {
-  const scale = computeProjectionGain(reference, estimate);
+  const scale = product / reference.length / computeRms(reference) ** 2;
   const error = estimate.map(
     (sample, index) => sample - scale * reference[index],
   );
@@ -102,14 +98,30 @@ test('noise reduction keeps the distortion of clean speech 25 dB down', () => {
   assert.ok(siSdrDb >= 25, `siSdrDb is ${siSdrDb}`);
 });
 
-/** A pre-emphasis filter. Some recordings consist mostly of traffic rumble, which is noise. */
-function removeRumble(samples: Float32Array): Float32Array {
-  return samples.map(
-    (sample, index) => sample - 0.9 * (samples[index - 1] ?? 0),
-  );
+/** Sums the power spectra of Hann-windowed frames, for the bins of `PARTIAL_BINS`. */
+function computePartialPowers(samples: Float32Array): number[] {
+  const fft = new FFT(FFT_SIZE);
+  const spectrum = fft.createComplexArray();
+  const powers = PARTIAL_BINS.map(() => 0);
+  for (let start = 0; start + FFT_SIZE <= samples.length; start += FFT_SIZE) {
+    const frame = samples
+      .subarray(start, start + FFT_SIZE)
+      .map(
+        (sample, index) => sample * Math.sin((Math.PI * index) / FFT_SIZE) ** 2,
+      );
+    fft.realTransform(spectrum, frame);
+    PARTIAL_BINS.forEach((bin, index) => {
+      powers[index] += spectrum[2 * bin] ** 2 + spectrum[2 * bin + 1] ** 2;
+    });
+  }
+  return powers;
 }
 
-/** Returns the attenuation of each recording, looped in street noise, after the first 3 s. */
+/**
+ * Loops each recording in street noise, and returns the attenuation of its
+ * strongest partial after the first 3 s. A broadband measure would count the
+ * traffic in a recording as part of the warning.
+ */
 function measureAttenuationsDb(split: string, label: string): number[] {
   const noise = decodeAudio(resolveAudioDataPath('speech/noise/street.flac'));
   const rows = readManifest('sounds', split).filter(row => row.label === label);
@@ -122,13 +134,16 @@ function measureAttenuationsDb(split: string, label: string): number[] {
       },
       (_, index) => recording[index % recording.length],
     );
-    const output = reduceNoise(mixNoise(warning, noise, SNR_DB));
-    const start = 3 * SAMPLE_RATE_HZ;
-    const gain = computeProjectionGain(
-      removeRumble(warning.subarray(start)),
-      removeRumble(output.subarray(start)),
+    const mixture = mixNoise(warning, noise, SNR_DB);
+    const [warningPowers, inputPowers, outputPowers] = [
+      warning,
+      mixture,
+      reduceNoise(mixture),
+    ].map(samples =>
+      computePartialPowers(samples.subarray(3 * SAMPLE_RATE_HZ)),
     );
-    return -20 * Math.log10(gain);
+    const index = warningPowers.indexOf(Math.max(...warningPowers));
+    return 10 * Math.log10(inputPowers[index] / outputPowers[index]);
   });
 }
 
@@ -141,7 +156,7 @@ for (const [label, split] of [
   ['timer', 'eval_only'],
   ['baby_cry', 'train'],
 ]) {
-  test(`noise reduction attenuates no ${label} recording by more than 6 dB`, context => {
+  test(`noise reduction keeps the strongest partial of each ${label} recording within 6 dB`, context => {
     const attenuationsDb = measureAttenuationsDb(split, label);
 
     context.diagnostic(attenuationsDb.map(value => value.toFixed(1)).join(' '));
