@@ -147,6 +147,12 @@ test('keeps following the latest words after a rotation', async ({ page }) => {
   await expect(page.getByTestId('partial-text')).toBeInViewport();
 });
 
+test('shows the time of a turn that follows a gap', async ({ page }) => {
+  await openApp(page, { scenario: 'listen-cut-off' });
+
+  await expect(page.getByTestId('turn-time').last()).toHaveText(/\d:\d\d/);
+});
+
 test('shows no time in a conversation without a gap', async ({ page }) => {
   await openApp(page, { scenario: 'listen-dinner' });
   await expect(getLiveBubble(page, 'pizza')).toBeVisible();
