@@ -25,10 +25,15 @@ const PAIR_OFFSET_CHANGE = 0.015;
 const PERSON_OFFSET_CHANGE = -0.12;
 const MIN_RESEMBLANCE_MARGIN = -0.1;
 const MAX_STRANGER_MARGIN = -0.07;
-const MIN_STRANGER_BLOCK_COUNT = 25;
+const MIN_PART_BLOCK_COUNT = 25;
 const ITERATION_COUNT = 2;
 /** The weight of a voice's previous mean in its next one, in blocks. */
 const PREVIOUS_MEAN_WEIGHT = 10;
+
+interface Candidate extends Cluster {
+  /** Split from a remembered person's cluster. Dropping it would join the two again. */
+  isSeparated?: boolean;
+}
 
 /** The live voices of a cluster's segments, by descending duration. */
 function rankLiveVoices({ members }: Cluster): VoiceId[] {
@@ -44,7 +49,7 @@ function rankLiveVoices({ members }: Cluster): VoiceId[] {
 }
 
 /** A cluster continues the live voice that it overlaps most, so that speakers keep their numbers. */
-function createVoices(clusters: Cluster[], liveSet: VoiceSet): Voice[] {
+function createVoices(clusters: Candidate[], liveSet: VoiceSet): Voice[] {
   const usedIds = new Set(liveSet.corrections.confirmedVoiceIds);
   const newIds = Array.from(
     { length: countFreeSlots(liveSet) },
@@ -57,6 +62,7 @@ function createVoices(clusters: Cluster[], liveSet: VoiceSet): Voice[] {
   )) {
     const { sum, blockCount, confirmedId, members } = cluster;
     const isReliable =
+      cluster.isSeparated ||
       blockCount >= MIN_VOICE_BLOCK_COUNT ||
       isDistinctVoice(
         { ...liveSet, voices: [...userVoices, ...voices] },
@@ -75,7 +81,10 @@ function createVoices(clusters: Cluster[], liveSet: VoiceSet): Voice[] {
 }
 
 /** Splits off the parts of a remembered person's cluster that do not match that person. */
-function separateStrangers(cluster: Cluster, people: KnownPerson[]): Cluster[] {
+function separateStrangers(
+  cluster: Cluster,
+  people: KnownPerson[],
+): Candidate[] {
   const margins = computeMatchMargins(cluster, people);
   const bestMargin = Math.max(...margins);
   if (cluster.confirmedId !== null || bestMargin < MIN_RESEMBLANCE_MARGIN) {
@@ -85,12 +94,17 @@ function separateStrangers(cluster: Cluster, people: KnownPerson[]): Cluster[] {
   const parts = clusterSegments(cluster.members, [], PERSON_OFFSET_CHANGE);
   const strangerParts = parts.filter(
     part =>
-      part.blockCount >= MIN_STRANGER_BLOCK_COUNT &&
+      part.blockCount >= MIN_PART_BLOCK_COUNT &&
       computeMatchMargins(part, [person])[0] < MAX_STRANGER_MARGIN,
   );
-  return [parts.filter(part => !strangerParts.includes(part)), strangerParts]
-    .filter(group => group.length > 0)
-    .map(group => group.reduce(mergeClusters));
+  const personParts = parts.filter(part => !strangerParts.includes(part));
+  if (strangerParts.length === 0 || personParts.length === 0) {
+    return [cluster];
+  }
+  return [personParts, strangerParts].map(group => {
+    const part = group.reduce(mergeClusters);
+    return { ...part, isSeparated: part.blockCount >= MIN_PART_BLOCK_COUNT };
+  });
 }
 
 /** Clusters the other speakers' segments again, now that all of them are known. */
