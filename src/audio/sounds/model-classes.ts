@@ -17,7 +17,7 @@ const MODEL_CLASSES: Partial<Record<SoundType, ModelClass>> = {
   // "Crying, sobbing" and "Baby cry, infant cry".
   baby_cry: { classIndexes: [19, 20], thresholdScore: 0.75 },
   // "Bark".
-  dog_bark: { classIndexes: [70], thresholdScore: 0.7 },
+  dog_bark: { classIndexes: [70], thresholdScore: 0.8 },
   // "Alarm clock".
   timer: { classIndexes: [389], thresholdScore: 0.4 },
 };

@@ -20,6 +20,19 @@ export interface WindowScores {
   sounderConfidence: number;
 }
 
+/** A chime decays, so it hardly ever scores this much as a siren or a timer. */
+const MAX_SOUNDER_CONFIDENCE_OF_CHIME = 0.3;
+
+/** The first second of a two-tone sounder has the pitches of a ding-dong. */
+function removeFalseDoorbell(scores: SoundScore[]): SoundScore[] {
+  const isSounder = scores.some(
+    ({ type, confidence }) =>
+      (type === 'siren' || type === 'timer') &&
+      confidence >= MAX_SOUNDER_CONFIDENCE_OF_CHIME,
+  );
+  return isSounder ? scores.filter(({ type }) => type !== 'doorbell') : scores;
+}
+
 /** Scores consecutive windows. */
 export class WindowScorer {
   private readonly featureTracker = new HeadFeatureTracker();
@@ -54,7 +67,7 @@ export class WindowScorer {
           },
     );
     return {
-      scores,
+      scores: removeFalseDoorbell(scores),
       sounderConfidence: confidences[head.outputs.indexOf('sounder')],
     };
   }
