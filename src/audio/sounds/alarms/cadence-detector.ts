@@ -22,6 +22,9 @@ const REVERBERATION_FRAME_COUNT = 300 / FRAME_MS;
 
 /** Syllables and knocks can have the rhythm of an alarm, but they do not hold one pitch. */
 const MIN_PROMINENCE_DB = 10;
+/** Below 750 Hz, one note of a tune can have the rhythm and the pitch, but other notes surround it. */
+const MELODY_END_BIN = 750 / BIN_WIDTH_HZ;
+const MIN_PROMINENCE_IN_MELODY_RANGE_DB = 16;
 
 /** Vibration motors run at 130 to 250 Hz. */
 const MOTOR_BIN = 3;
@@ -137,12 +140,15 @@ export class CadenceDetector {
   }
 
   private selectMinProminenceDb({
+    bin,
     cadence,
     onsetFrameIndex,
     startFrameIndex,
   }: MatchedGroup): number {
     if (this.vibrationEndFrameIndex < startFrameIndex) {
-      return MIN_PROMINENCE_DB;
+      return bin < MELODY_END_BIN
+        ? MIN_PROMINENCE_IN_MELODY_RANGE_DB
+        : MIN_PROMINENCE_DB;
     }
     const hasMotorSameCadence =
       findPulseGroup(this.spectrogram, cadence, MOTOR_BIN, onsetFrameIndex) !==

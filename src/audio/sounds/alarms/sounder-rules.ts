@@ -45,6 +45,10 @@ function hasMusic({ music }: ClassContext): boolean {
   return music >= 0.35;
 }
 
+function hasAnimal({ animal }: ClassContext): boolean {
+  return animal >= 0.2;
+}
+
 function keepsSounding(track: TrackFeatures, minDutyCycle: number): boolean {
   const maxGapMs =
     track.pitchHz >= MIN_PIEZO_PITCH_HZ ? MAX_PIEZO_GAP_MS : MAX_GAP_MS;
@@ -74,7 +78,7 @@ function selectMinProminenceDb(pitchHz: number, context: ClassContext): number {
   const isHum = pitchHz < MAX_HUM_PITCH_HZ;
   const limits: [appliesNow: boolean, prominenceDb: number][] = [
     [context.churchBell >= 0.12, 33],
-    [context.animal >= 0.2, 28],
+    [hasAnimal(context), 28],
     [context.machine >= 0.2 && !isPiezo, 28],
     [hasMusic(context) && isHum, 28],
     [hasMusic(context) && !isPiezo, 25],
@@ -97,7 +101,9 @@ function isSounderTone(
   const isFaintAndUnsteady = prominenceDb < 25 && track.levelChangeDb > 4;
   const isPartOfMusic =
     hasMusic(context) &&
-    (powerShareDb < -14 || (pitchHz < MIN_PIEZO_PITCH_HZ && dutyCycle < 0.42));
+    (powerShareDb < -14 ||
+      (pitchHz < MIN_PIEZO_PITCH_HZ &&
+        (dutyCycle < 0.42 || track.levelChangeDb > 6)));
   return (
     keepsSounding(track, minDutyCycle) &&
     chunkLevelDbfs >= MIN_LEVEL_DBFS &&
@@ -131,6 +137,7 @@ const SOUNDER_RULES = [
       (!hasMusic(evidence.context) || track.pitchHz >= 2 * MAX_HUM_PITCH_HZ) &&
       track.prominenceDb >= (track.pitchHz >= MIN_PIEZO_PITCH_HZ ? 25 : 28) &&
       track.levelChangeDb <= 8 &&
+      track.glideShare < 0.2 &&
       isSounderTone(track, evidence),
   },
   {
@@ -170,6 +177,7 @@ export function matchSounder(
   // A buzzing horn has no prominent peak, so only the head recognizes it.
   const { context, steadyPitch } = evidence;
   return context.recurringSounder >= 0.7 &&
+    !hasAnimal(context) &&
     !(steadyPitch && isAlarmClock(steadyPitch, evidence))
     ? { rule: 'recurringScore', pitchHz: steadyPitch?.pitchHz }
     : undefined;

@@ -14,7 +14,7 @@ export interface TrackFeatures {
   dutyCycle: number;
   /** The gaps at both ends count as one, so that no pause hides across them. */
   longestGapMs: number;
-  /** Level difference between the loudest and the faintest third of the track. */
+  /** Level difference between the loudest and the faintest third of the track that has a peak. */
   levelChangeDb: number;
   /** The sound's share of all the power that the microphone records. */
   powerShareDb: number;
@@ -141,7 +141,9 @@ export function describeTrack(
     prominenceDb: getMedian('prominenceDb'),
     dutyCycle,
     longestGapMs: stepMs * countLongestGap(track),
-    levelChangeDb: computeRange(thirds.map(measureUpperLevelDb)),
+    levelChangeDb: computeRange(
+      thirds.map(measureUpperLevelDb).filter(Number.isFinite),
+    ),
     powerShareDb:
       computeQuantile(
         peaks.map(peak => peak.levelDb - peak.chunkLevelDbfs),
