@@ -5,7 +5,7 @@ import { Button } from '../Button';
 import { TextField } from '../TextField';
 import { useBackHandler } from '../use-back-handler';
 import { useTypedText } from '../use-typed-text';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { DialogPanel } from './Dialog';
 import { Overlay } from './Overlay';
 
@@ -84,12 +84,8 @@ function PromptForm({
         </View>
       </DialogPanel>
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          title={t('common.discardChanges.title')}
-          body={t('common.discardChanges.body')}
-          confirmLabel={t('common.discardChanges.confirm')}
-          isDestructive
-          onConfirm={onClose}
+        <DiscardChangesDialog
+          onDiscard={onClose}
           onClose={() => setIsConfirmingDiscard(false)}
         />
       )}

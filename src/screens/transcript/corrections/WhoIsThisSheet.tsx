@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ErrorText } from '../../../components/ErrorText';
 import { useLayoutShift } from '../../../components/input-guard/InputGuardProvider';
-import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog';
+import { DiscardChangesDialog } from '../../../components/overlay/DiscardChangesDialog';
 import { Overlay } from '../../../components/overlay/Overlay';
 import { SheetPanel } from '../../../components/overlay/Sheet';
 import { Section } from '../../../components/Section';
@@ -141,12 +141,8 @@ function WhoIsThisForm({
         choices={scopeChoices}
       />
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          title={t('common.discardChanges.title')}
-          body={t('common.discardChanges.body')}
-          confirmLabel={t('common.discardChanges.confirm')}
-          isDestructive
-          onConfirm={onClose}
+        <DiscardChangesDialog
+          onDiscard={onClose}
           onClose={() => setIsConfirmingDiscard(false)}
         />
       )}
