@@ -89,6 +89,15 @@ export const correctionStates: ScreenStates = {
     openWhoIsThis,
     typeName,
   ),
+  'who-is-this-discard': createState(
+    'listen-dinner',
+    openOptions,
+    openWhoIsThis,
+    typeName,
+    page => page.keyboard.press('Escape'),
+    (page, { common }) =>
+      page.getByRole('dialog', { name: common.discardChanges.title }).waitFor(),
+  ),
   'who-is-this-remember-failed': createState(
     'listen-dinner',
     page =>
