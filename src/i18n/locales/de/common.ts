@@ -30,7 +30,7 @@ export const common: Translation<'common'> = {
     tooLong: 'Verwenden Sie höchstens {{maxLength}} Zeichen.',
   },
   discardChanges: {
-    title: 'Änderung verwerfen?',
+    title: 'Änderungen verwerfen?',
     body: 'Ihre Eingabe ist noch nicht gespeichert.',
     confirm: 'Verwerfen',
   },

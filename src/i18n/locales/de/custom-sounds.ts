@@ -1,63 +1,63 @@
 import type { Translation } from '../../translation';
 
 export const customSounds: Translation<'customSounds'> = {
-  title: 'Meine Töne',
-  add: 'Ton hinzufügen',
+  title: 'Meine Geräusche',
+  add: 'Neues Geräusch',
   addDetail: 'Ihre Klingel oder ein Gerät',
   limit: {
-    title: 'Sie haben {{limit}} Töne',
-    body: 'Mehr geht nicht. Löschen Sie einen, um Platz zu machen.',
+    title: 'Sie haben {{limit}} Geräusche',
+    body: 'Mehr geht nicht. Löschen Sie eines, um Platz zu machen.',
   },
   edit: 'Umbenennen',
   replace: 'Neu aufnehmen',
   improve: 'Verbessern',
   improveHint:
-    'Mit einer weiteren Aufnahme erkennt Saylight den Ton auch von weiter weg.',
+    'Mit einer weiteren Aufnahme erkennt Saylight das Geräusch auch von weiter weg.',
   deletion: {
     title: '„{{name}}“ löschen?',
-    body: 'Sie werden dann nicht mehr darauf hingewiesen. Bisherige Einträge bleiben erhalten.',
+    body: 'Saylight meldet das Geräusch dann nicht mehr. Bisherige Einträge bleiben erhalten.',
   },
   microphoneDenied:
-    'Erlauben Sie ihn in den Einstellungen Ihres Telefons, um einen Ton aufzunehmen.',
+    'Erlauben Sie ihn in den Einstellungen Ihres Telefons, um ein Geräusch aufzunehmen.',
   intro: {
-    title: 'Lösen Sie den Ton dreimal aus',
-    improveTitle: 'Lösen Sie den Ton noch einmal aus',
+    title: 'Lösen Sie das Geräusch dreimal aus',
+    improveTitle: 'Lösen Sie das Geräusch noch einmal aus',
     body: 'Legen Sie Ihr Telefon in die Nähe. Saylight wartet jeweils drei Minuten, damit Sie zur Tür gehen können.',
     suitable: 'Für Gongs, Pieptöne, Summer und Melodien',
     privacy: 'Die Aufnahmen werden nicht gespeichert',
-    alarms: 'Andere Hinweise pausieren, Alarme kommen weiter an',
+    alarms: 'Andere Meldungen pausieren, Alarme kommen weiter an',
     start: 'Jetzt zuhören',
   },
   recording: {
     progress: '{{number}} von {{total}}',
     titles: {
-      first: 'Lösen Sie den Ton aus',
+      first: 'Lösen Sie das Geräusch aus',
       second: 'Bitte noch einmal',
       third: 'Ein letztes Mal',
     },
     body: 'Lassen Sie Ihr Telefon in der Nähe, und sorgen Sie für Ruhe.',
-    hearing: 'Da ist etwas…',
+    hearing: 'Da ist etwas …',
     overlongTitle: 'Das genügt',
-    overlongBody: 'Stoppen Sie den Ton, oder warten Sie, bis er endet.',
+    overlongBody: 'Stoppen Sie das Geräusch oder warten Sie, bis es endet.',
     ordinals: {
       first: 'Erstes Mal',
       second: 'Zweites Mal',
       third: 'Drittes Mal',
     },
     heard: 'Gut gehört · {{seconds}} Sek.',
-    listening: 'Hört zu…',
+    listening: 'Hört zu …',
     finishEarly: 'Ohne Wiederholung speichern',
     level: 'Pegel des Mikrofons',
   },
   hints: {
     tooQuiet: 'Das war zu leise. Gehen Sie näher heran.',
     speech: 'Das war eine Stimme. Saylight hört weiter zu.',
-    noise: 'Das war nur ein Geräusch. Saylight hört weiter zu.',
-    different: 'Einer klang anders und zählt deshalb nicht.',
+    noise: 'Das war nur Lärm. Saylight hört weiter zu.',
+    different: 'Eine Aufnahme klang anders und zählt deshalb nicht.',
   },
   problems: {
     tooQuiet: {
-      title: 'Der Ton war zu leise',
+      title: 'Das Geräusch war zu leise',
       body: 'Legen Sie Ihr Telefon näher heran.',
     },
     speech: {
@@ -65,16 +65,16 @@ export const customSounds: Translation<'customSounds'> = {
       body: 'Saylight lernt Gongs, Pieptöne, Summer und Melodien, aber keine Stimmen.',
     },
     noise: {
-      title: 'Saylight hat nur Geräusche gehört',
+      title: 'Saylight hat nur Lärm gehört',
       body: 'Es braucht einen klaren Ton. Schalten Sie Lüfter und Fernseher aus, und gehen Sie näher heran.',
     },
     different: {
-      title: 'Das waren verschiedene Töne',
-      body: 'Nehmen Sie jedes Mal denselben Ton. Hat Ihre Klingel mehrere Melodien, fügen Sie jede einzeln hinzu.',
+      title: 'Das waren verschiedene Geräusche',
+      body: 'Nehmen Sie jedes Mal dasselbe Geräusch auf. Hat Ihre Klingel mehrere Melodien, fügen Sie jede einzeln hinzu.',
     },
     timeout: {
       title: 'Saylight hat nichts gehört',
-      body: 'Prüfen Sie, ob der Ton erklingt, und legen Sie Ihr Telefon näher heran.',
+      body: 'Prüfen Sie, ob das Geräusch zu hören ist, und legen Sie Ihr Telefon näher heran.',
     },
     interrupted: {
       title: 'Das Zuhören wurde unterbrochen',
@@ -86,11 +86,11 @@ export const customSounds: Translation<'customSounds'> = {
     },
   },
   duplicate: {
-    title: 'Zu ähnlich wie „{{name}}“',
+    title: 'Klingt fast wie „{{name}}“',
     body: 'Saylight könnte beide nicht unterscheiden. Wählen Sie am Gerät möglichst eine andere Melodie.',
   },
   naming: {
-    title: 'Ton benennen',
+    title: 'Geräusch benennen',
     name: 'Name',
     icon: 'Symbol',
     icons: {
@@ -106,8 +106,8 @@ export const customSounds: Translation<'customSounds'> = {
     },
   },
   discard: {
-    title: 'Diesen Ton verwerfen?',
-    body: 'Sie müssten ihn erneut aufnehmen.',
+    title: 'Dieses Geräusch verwerfen?',
+    body: 'Sie müssten es erneut aufnehmen.',
   },
   trial: {
     listening: {
@@ -116,13 +116,14 @@ export const customSounds: Translation<'customSounds'> = {
     },
     matched: {
       title: 'Es funktioniert',
-      body: 'Saylight hat „{{name}}“ erkannt. Löst auch ein ähnlicher Ton aus, senken Sie die Empfindlichkeit.',
+      body: 'Saylight hat „{{name}}“ erkannt. Meldet es auch ähnliche Geräusche, senken Sie die Sensibilität.',
     },
     stopped: {
       title: 'Noch nicht gehört',
-      body: 'Versuchen Sie „{{name}}“ erneut. Sonst erhöhen Sie die Empfindlichkeit oder nehmen den Ton neu auf.',
+      body: 'Versuchen Sie „{{name}}“ erneut. Sonst erhöhen Sie die Sensibilität oder nehmen das Geräusch neu auf.',
     },
-    listeningOff: 'Schalten Sie das Zuhören ein, um Hinweise zu erhalten.',
+    listeningOff:
+      'Schalten Sie „Geräusche erkennen“ ein, damit Saylight es meldet.',
     skip: 'Überspringen',
   },
 };

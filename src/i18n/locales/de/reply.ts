@@ -10,7 +10,7 @@ export const reply: Translation<'reply'> = {
   phraseSaved: 'Als Satz gemerkt',
   rotate: 'Drehen',
   speak: 'Vorlesen',
-  silence: 'Still',
+  silence: 'Stumm',
   speaking: 'Wird vorgelesen …',
   speakingInHeadphones: 'Wird vorgelesen, aber im verbundenen Gerät',
   type: 'Tippen',

@@ -43,8 +43,8 @@ export const transcript: Translation<'transcript'> = {
     title: 'Wer ist das?',
     remember: 'Stimme merken',
     rememberDetail: 'Fragen Sie vorher',
-    remembered: 'Gemerkt. Löschen geht in den Einstellungen.',
-    others: 'Oder jemand von hier',
+    remembered: 'Gemerkt. Unter „Optionen“ können Sie sie löschen.',
+    others: 'Oder schon im Gespräch',
     someoneNew: 'Jemand Neues',
     scope: {
       title: 'Ändern',
@@ -52,12 +52,12 @@ export const transcript: Translation<'transcript'> = {
       segment: 'Nur diesen Beitrag',
     },
     speakerLimit:
-      'Ein Gespräch hat höchstens sechs Personen. Wählen Sie jemanden von hier.',
+      'Ein Gespräch hat höchstens sechs Personen. Wählen Sie eine davon.',
     rememberError: {
       tooLittleSpeech:
         'Der Name ist gespeichert. Für die Stimme muss die Person noch etwas sprechen. Speichern Sie dann erneut.',
       limitReached:
-        'Der Name ist gespeichert, aber es sind schon {{maxCount}} Stimmen gemerkt. Löschen Sie eine in den Einstellungen.',
+        'Der Name ist gespeichert, aber es sind schon {{maxCount}} Stimmen gemerkt. Löschen Sie eine unter „Optionen“.',
       invalidName:
         'Der Name ist gespeichert. Für die Stimme muss er kürzer sein.',
       failed:
