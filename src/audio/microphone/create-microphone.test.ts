@@ -38,13 +38,26 @@ describe('consumers', () => {
     expect(microphone.getStatus()).toBe('running');
   });
 
-  it('keeps one capture while a second consumer comes and goes', async () => {
+  it('keeps one capture while a second consumer acquires and releases it', async () => {
     const { microphone, capture } = await startMicrophone();
 
     await microphone.acquireCapture('captions');
     await microphone.releaseCapture('captions');
 
     expect(capture).toMatchObject({ isCapturing: true, startCount: 1 });
+  });
+
+  it('delivers a chunk to later listeners after one throws', async () => {
+    const { microphone, clock } = await startMicrophone();
+    const laterListener = jest.fn();
+    microphone.on('chunk', () => {
+      throw new Error('The first chunk listener failed');
+    });
+    microphone.on('chunk', laterListener);
+
+    clock.advanceMs(100);
+
+    expect(laterListener).toHaveBeenCalledTimes(1);
   });
 
   it('rejects when the capture cannot start', async () => {

@@ -6,6 +6,7 @@ import { computeLevelDbfs } from '../level';
 import type { AudioCapture, CaptureNotice } from './audio-capture';
 import { CaptureMonitor } from './capture-monitor';
 import type {
+  AudioChunk,
   Microphone,
   MicrophoneConsumer,
   MicrophoneEvents,
@@ -61,6 +62,17 @@ export function createMicrophone({
 
   function reportError(error: unknown): void {
     emitter.emit('callFailed', error);
+  }
+
+  /** Unlike `emit`, continues after a listener throws, so that no consumer can stop alarm detection. */
+  function emitChunk(chunk: AudioChunk): void {
+    for (const listener of emitter.events.chunk ?? []) {
+      try {
+        listener(chunk);
+      } catch (error) {
+        emitter.emit('chunkListenerFailed', error);
+      }
+    }
   }
 
   async function startCapture(): Promise<void> {
@@ -128,7 +140,7 @@ export function createMicrophone({
     const chunk = { samples, startSampleIndex, levelDbfs };
     buffer.writeChunk(chunk);
     monitor.handleChunk(chunk);
-    emitter.emit('chunk', chunk);
+    emitChunk(chunk);
   });
 
   capture.on('captureEvent', event => {

@@ -12,6 +12,9 @@ export function recordMicrophoneDiagnostics(
   microphone.on('callFailed', error =>
     diagnostics.recordError('capture.callFailed', error),
   );
+  microphone.on('chunkListenerFailed', error =>
+    diagnostics.recordError('capture.chunkListenerFailed', error),
+  );
   microphone.on('chunk', ({ levelDbfs }) =>
     diagnostics.recordMeasurement('capture.levelDbfs', levelDbfs),
   );

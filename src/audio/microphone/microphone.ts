@@ -34,6 +34,8 @@ export interface MicrophoneEvents {
   interruptionEnded(): void;
   /** A restart or a stop was rejected, and no caller receives the error. */
   callFailed(error: unknown): void;
+  /** A `chunk` listener threw. The other listeners still receive that chunk. */
+  chunkListenerFailed(error: unknown): void;
 }
 
 /** Shares one capture among its consumers and keeps its last 60 s. */
