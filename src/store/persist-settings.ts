@@ -1,4 +1,15 @@
-import type { FeatureApi, RootState } from './types';
+import type { FeatureApi, RootState, StoreContext } from './types';
+
+/** Replaces any pending write of `key`. */
+export function enqueueSettingsWrite(
+  { keyValueStore, writeQueue }: StoreContext,
+  key: string,
+  settings: unknown,
+): void {
+  const json = JSON.stringify(settings);
+  writeQueue.cancelWrites(key);
+  writeQueue.enqueueWrite(key, () => keyValueStore.setItem(key, json));
+}
 
 /** Writes the selected settings under `key` whenever the user changes them. */
 export function persistSettings(
@@ -12,12 +23,7 @@ export function persistSettings(
       state.app.launchStatus !== 'launching' &&
       state.app.launchStatus !== 'settingsFailed' &&
       selectSettings(state) !== selectSettings(previousState),
-    effect: (_action, { getState }) => {
-      const json = JSON.stringify(selectSettings(getState()));
-      context.writeQueue.cancelWrites(key);
-      context.writeQueue.enqueueWrite(key, () =>
-        context.keyValueStore.setItem(key, json),
-      );
-    },
+    effect: (_action, { getState }) =>
+      enqueueSettingsWrite(context, key, selectSettings(getState())),
   });
 }

@@ -9,6 +9,8 @@ export interface SoundAlert extends Detection {
   isTest: boolean;
   /** Repeats until it is acknowledged. */
   isPersistent: boolean;
+  /** Monotonic time of its first delivery. Absent for an alert that a restart restored. */
+  raisedTimeMs?: number;
 }
 
 export type AlertKey = Pick<SoundAlert, 'type' | 'isTest'>;
@@ -65,8 +67,11 @@ function addBanner(state: ActiveAlertsState, banner: SoundAlert): void {
   );
 }
 
-function removeAlert(state: ActiveAlertsState, key: AlertKey): void {
+function removeAlarm(state: ActiveAlertsState, key: AlertKey): void {
   state.alarms = state.alarms.filter(alarm => !isSameAlert(alarm, key));
+}
+
+function removeBanner(state: ActiveAlertsState, key: AlertKey): void {
   state.banners = state.banners.filter(banner => !isSameAlert(banner, key));
 }
 
@@ -81,9 +86,12 @@ const activeAlertsSlice = createSlice({
         addBanner(state, alert);
       }
     },
-    /** The alert expired, or was snoozed or renamed. */
-    alertRemoved(state, { payload }: PayloadAction<AlertKey>) {
-      removeAlert(state, payload);
+    /** The alert expired, or was renamed. A real alarm ends only by its acknowledgement. */
+    alertRemoved(state, { payload: key }: PayloadAction<AlertKey>) {
+      removeBanner(state, key);
+      if (key.isTest) {
+        removeAlarm(state, key);
+      }
     },
     alertAcknowledged(
       state,
@@ -91,7 +99,11 @@ const activeAlertsSlice = createSlice({
         payload: { alert, timeMs },
       }: PayloadAction<{ alert: SoundAlert; timeMs: number }>,
     ) {
-      removeAlert(state, alert);
+      removeBanner(state, alert);
+      // A press on an ordinary card can arrive after an alarm of its type has replaced it.
+      if (alert.isPersistent) {
+        removeAlarm(state, alert);
+      }
       if (alert.isPersistent && !alert.isTest) {
         state.acknowledgementTimesMs[alert.type] = timeMs;
       }
@@ -104,7 +116,7 @@ const activeAlertsSlice = createSlice({
     ) {
       if (!isAlarmType(type)) {
         state.snoozeEndEpochsMs[type] = endEpochMs;
-        removeAlert(state, { type, isTest: false });
+        removeBanner(state, { type, isTest: false });
       }
     },
     snoozeEnded(state, { payload: type }: PayloadAction<SoundId>) {

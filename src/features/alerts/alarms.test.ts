@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { launchWithAlerts } from '../../../test/helpers/alert-harness';
 import { SOUND_TYPES } from '../../audio/sounds/sound-classifier';
-import { acknowledgeAlert } from './alert-delivery';
+import { alertRemoved } from './active-alerts-slice';
+import { acknowledgeAlert, MIN_ALARM_VISIBLE_MS } from './alert-delivery';
 import { disableAlerts, testAlert } from './alert-thunks';
 import { alertsFeature } from './alerts-feature';
 
@@ -43,6 +44,7 @@ it('ends an alarm from the notification action', async () => {
   const app = await launchWithAlerts();
   app.appLifecycle.setForeground(false);
   app.emitSound('carbon_monoxide');
+  app.clock.advanceMs(MIN_ALARM_VISIBLE_MS);
 
   app.notifier.pressAcknowledgeActions();
   app.clock.advanceMs(30_000);
@@ -50,6 +52,57 @@ it('ends an alarm from the notification action', async () => {
   expect(app.getActiveAlerts().alarms).toEqual([]);
   expect(app.notifier.displayed.size).toBe(0);
   expect(app.notifier.history).toHaveLength(1);
+});
+
+it('ignores the notification action during the first 1.5 s', async () => {
+  const app = await launchWithAlerts();
+  app.emitSound('carbon_monoxide');
+  app.clock.advanceMs(MIN_ALARM_VISIBLE_MS - 1);
+
+  app.notifier.pressAcknowledgeActions();
+
+  expect(app.getActiveAlerts().alarms).toHaveLength(1);
+});
+
+it('accepts the notification action right after a further detection', async () => {
+  const app = await launchWithAlerts();
+  app.emitSound('carbon_monoxide');
+  app.clock.advanceMs(10_000);
+  app.emitSound('carbon_monoxide');
+
+  app.notifier.pressAcknowledgeActions();
+
+  expect(app.getActiveAlerts().alarms).toEqual([]);
+});
+
+it.each([
+  ['OK', acknowledgeAlert],
+  ['expiry', alertRemoved],
+])(
+  'keeps an alarm after a late %s of the card that it replaced',
+  async (_name, createAction) => {
+    const app = await launchWithAlerts();
+    app.emitSound('fire_alarm');
+    acknowledgeFirstAlarm(app);
+    app.clock.advanceMs(110_000);
+    app.emitSound('fire_alarm');
+    const [card] = app.getActiveAlerts().banners;
+    app.clock.advanceMs(10_000);
+    app.emitSound('fire_alarm');
+
+    app.store.dispatch(createAction(card));
+
+    expect(app.getActiveAlerts().alarms).toHaveLength(1);
+  },
+);
+
+it('keeps vibrating when the type of a pending alarm is switched off', async () => {
+  const app = await launchWithAlerts();
+  app.emitSound('fire_alarm');
+
+  app.changeRule('fire_alarm', { enabled: false });
+
+  expect(app.haptics.motor.repeatingPattern).not.toBeNull();
 });
 
 it('keeps a second alarm after the first is acknowledged', async () => {
@@ -123,7 +176,25 @@ it('replaces a test alarm with a real one', async () => {
   ]);
 });
 
-it('does not cut the vibration of an alarm short for an ordinary alert', async () => {
+it('removes the notification of a test alarm when a real one starts', async () => {
+  const app = await launchWithAlerts();
+  app.store.dispatch(testAlert({ type: 'smoke_detector' }));
+
+  app.emitSound('smoke_detector');
+
+  expect([...app.notifier.displayed.keys()]).toEqual(['smoke_detector']);
+});
+
+it('posts no test notification during a real alarm', async () => {
+  const app = await launchWithAlerts();
+  app.emitSound('smoke_detector');
+
+  app.store.dispatch(testAlert({ type: 'smoke_detector' }));
+
+  expect(app.getNotificationTitles()).toEqual(['Smoke detector']);
+});
+
+it('does not interrupt the vibration of an alarm for an ordinary alert', async () => {
   const app = await launchWithAlerts();
   app.emitSound('fire_alarm');
 

@@ -30,6 +30,8 @@ import { isAlarmType } from './sound-rules';
 
 /** For this long after its acknowledgement, a persistent sound is an ordinary alert. */
 const ACKNOWLEDGEMENT_DURATION_MS = 120_000;
+/** An alarm must be visible for this long before it can be acknowledged. */
+export const MIN_ALARM_VISIBLE_MS = 1_500;
 
 interface DeliveryOptions {
   isTest?: boolean;
@@ -74,20 +76,24 @@ export function deliverAlert(
     if (!isTest && selectSnoozeEndEpochMs(state, type) !== undefined) {
       return;
     }
-    if (
-      !isTest &&
-      selectPendingAlerts(state).some(alert => alert.type === type)
-    ) {
+    // A notification titled "Test" would make the real alarm look like one.
+    if (isTest && state.alerts.active.alarms.some(alarm => !alarm.isTest)) {
+      return;
+    }
+    const pendingAlert = selectPendingAlerts(state).find(
+      alert => alert.type === type,
+    );
+    if (!isTest && pendingAlert !== undefined) {
       // It is already repeating, so only its time changes.
-      dispatch(alertRaised({ ...detection, isTest, isPersistent: true }));
+      dispatch(alertRaised({ ...pendingAlert, ...detection }));
       return;
     }
 
+    const nowMs = clock.getMonotonicMs();
     const isPersistent =
       (isAlarmType(type) || repeat) &&
-      (isTest ||
-        !selectIsRecentlyAcknowledged(state, type, clock.getMonotonicMs()));
-    const alert = { ...detection, isTest, isPersistent };
+      (isTest || !selectIsRecentlyAcknowledged(state, type, nowMs));
+    const alert = { ...detection, isTest, isPersistent, raisedTimeMs: nowMs };
     if (flash) {
       dispatch(flashScreen());
     }
@@ -95,6 +101,10 @@ export function deliverAlert(
     if (isPersistent) {
       // Android launches a full-screen intent for a new notification, but not for an update.
       dispatch(cancelNotifications([getNotificationId(alert)]));
+    }
+    if (isPersistent && isAlarmType(type) && !isTest) {
+      // The alarm has replaced any test alarm.
+      dispatch(cancelNotifications([TEST_NOTIFICATION_ID]));
     }
     dispatch(postAlert(alert, hasVibrated && !isPersistent));
     diagnostics.recordEvent(
@@ -126,6 +136,20 @@ export function withdrawAlert(key: AlertKey): AppThunk {
   };
 }
 
+/** A heads-up notification appears over the screen in use, where a tap can be meant for another control. */
+function acknowledgeNotification(alert: SoundAlert): AppThunk {
+  return (dispatch, _getState, { clock }) => {
+    const { type, isTest, raisedTimeMs = -Infinity } = alert;
+    const isUnreadAlarm =
+      isAlarmType(type) &&
+      !isTest &&
+      clock.getMonotonicMs() - raisedTimeMs < MIN_ALARM_VISIBLE_MS;
+    if (!isUnreadAlarm) {
+      dispatch(acknowledgeAlert(alert));
+    }
+  };
+}
+
 export function registerAlertDelivery(api: FeatureApi): void {
   const { dispatch, getState, startListening, context } = api;
 
@@ -140,7 +164,7 @@ export function registerAlertDelivery(api: FeatureApi): void {
   context.notifier.on('acknowledged', notificationId => {
     selectPersistentAlerts(getState())
       .filter(alert => getNotificationId(alert) === notificationId)
-      .forEach(alert => dispatch(acknowledgeAlert(alert)));
+      .forEach(alert => dispatch(acknowledgeNotification(alert)));
   });
   context.haptics.on('vibrationStarted', durationMs =>
     context.soundClassifier.reportOwnVibration(durationMs),

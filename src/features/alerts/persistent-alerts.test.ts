@@ -5,7 +5,7 @@ import {
   getPulses,
 } from '../../services/vibration-patterns';
 import { selectPersistentAlerts } from './active-alert-selectors';
-import { acknowledgeAlert } from './alert-delivery';
+import { acknowledgeAlert, MIN_ALARM_VISIBLE_MS } from './alert-delivery';
 import { disableAlerts, testAlert } from './alert-thunks';
 import { FLASH_DURATION_MS } from './screen-flash';
 import { snoozeSound } from './snooze';
@@ -173,9 +173,24 @@ describe('after a restart', () => {
   it('an acknowledged alarm does not', async () => {
     const app = await launchLocked();
     app.emitSound('smoke_detector');
+    app.clock.advanceMs(MIN_ALARM_VISIBLE_MS);
     app.notifier.pressAcknowledgeActions();
 
     expect((await relaunchApp(app)).getActiveAlerts().alarms).toEqual([]);
+  });
+
+  it('an alarm that was raised while the database opened shows again', async () => {
+    const app = await launchWithAlerts({
+      beforeLaunch: ({ database, soundClassifier }) =>
+        jest.spyOn(database, 'open').mockImplementation(async () =>
+          soundClassifier.emitDetection({
+            type: 'smoke_detector',
+            confidence: 0.9,
+          }),
+        ),
+    });
+
+    expect((await relaunchApp(app)).getActiveAlerts().alarms).toHaveLength(1);
   });
 });
 

@@ -11,8 +11,9 @@ import {
   readSettings,
   type StoredSettings,
 } from '../../storage/stored-settings';
+import { relaunchStarted } from '../../store/app-slice';
 import { listenForChange } from '../../store/listen-for-change';
-import { persistSettings } from '../../store/persist-settings';
+import { enqueueSettingsWrite } from '../../store/persist-settings';
 import type { AppThunk, FeatureApi, RootState } from '../../store/types';
 import { PALETTES } from '../../theme/palettes';
 import {
@@ -20,14 +21,16 @@ import {
   selectPersistentAlerts,
 } from './active-alert-selectors';
 import { alertRaised, type SoundAlert } from './active-alerts-slice';
-import { acknowledgeAlert, postAlert } from './alert-delivery';
+import {
+  acknowledgeAlert,
+  MIN_ALARM_VISIBLE_MS,
+  postAlert,
+} from './alert-delivery';
 import { selectRule } from './alert-selectors';
 import { getAlertAdvice, getAlertTitle } from './alert-texts';
 import { detectionSchema, type Detection } from './detection-repository';
 import { getSoundDefinition } from './sound-catalog';
 
-/** An alarm must be visible for this long before it can be acknowledged. */
-export const MIN_ALARM_VISIBLE_MS = 1_500;
 const NOTIFICATION_INTERVAL_MS = 10_000;
 const ALARM_PAUSE_MS = 300;
 /** Long enough to recognize the pattern of a Repeat sound, and to hear the room between cycles. */
@@ -116,12 +119,27 @@ function registerLockScreen(api: FeatureApi): void {
   });
 }
 
-/** Keeps the vibration, the notifications, the lock screen and the stored copy in step with the store. */
+/** Unlike `persistSettings`, also writes during a launch: monitoring starts before the database opens. */
+function persistPendingAlerts({ startListening, context }: FeatureApi): void {
+  startListening({
+    predicate: (action, state, previousState) =>
+      !relaunchStarted.match(action) &&
+      selectPendingAlerts(state) !== selectPendingAlerts(previousState),
+    effect: (_action, { getState }) =>
+      enqueueSettingsWrite(
+        context,
+        STORED_PENDING_ALERTS.key,
+        selectPendingAlerts(getState()),
+      ),
+  });
+}
+
+/** Keeps the vibration, the notifications, the lock screen and the stored copy synchronized with the store. */
 export function registerPersistentAlerts(api: FeatureApi): void {
   registerVibration(api);
   registerNotifications(api);
   registerLockScreen(api);
-  persistSettings(api, STORED_PENDING_ALERTS.key, selectPendingAlerts);
+  persistPendingAlerts(api);
 }
 
 /** Raises the alerts that were unacknowledged when the previous process ended. */

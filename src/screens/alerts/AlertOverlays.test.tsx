@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderWithAlerts } from '../../../test/helpers/alert-screen-harness';
-import { MIN_ALARM_VISIBLE_MS } from '../../features/alerts/persistent-alerts';
+import { MIN_ALARM_VISIBLE_MS } from '../../features/alerts/alert-delivery';
 import { FLASH_DURATION_MS } from '../../features/alerts/screen-flash';
 
 const HIDDEN = { includeHiddenElements: true };

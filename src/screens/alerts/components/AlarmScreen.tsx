@@ -15,7 +15,7 @@ import { Icon } from '../../../components/Icon';
 import { ScrollRegion } from '../../../components/ScrollRegion';
 import { getSoundIcon } from '../../../features/alerts/sound-icons';
 import { Touchable } from '../../../components/Touchable';
-import { MIN_ALARM_VISIBLE_MS } from '../../../features/alerts/persistent-alerts';
+import { MIN_ALARM_VISIBLE_MS } from '../../../features/alerts/alert-delivery';
 import { useAppSelector } from '../../../store/hooks';
 import { useServices } from '../../../store/services-context';
 import { useToday } from '../../../components/use-today';
