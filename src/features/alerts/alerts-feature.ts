@@ -43,14 +43,14 @@ export const alertsFeature: Feature = {
     registerCustomSounds(api);
   },
 
-  /** Monitoring resumes here, so it does not depend on the database. */
+  /** Monitoring resumes here, so it depends on neither the database nor the custom sounds. */
   async loadSettings(dispatch, _getState, { keyValueStore }) {
     // Queues the creation of the channels ahead of the first notification.
     dispatch(checkDelivery());
     const settings = await readSettings(keyValueStore, STORED_ALERT_SETTINGS);
-    await dispatch(loadCustomSounds());
     dispatch(alertSettingsLoaded(settings));
     await dispatch(restorePendingAlerts());
+    await dispatch(loadCustomSounds());
   },
 
   loadRecords: loadDetections(),

@@ -64,6 +64,20 @@ describe('launch', () => {
     expect(app.getLoggedTypes()).toEqual(['knock']);
   });
 
+  it('resumes monitoring when the custom sounds cannot be read', async () => {
+    const app = await launchWithAlerts({
+      beforeLaunch({ keyValueStore }) {
+        const getItem = keyValueStore.getItem.bind(keyValueStore);
+        keyValueStore.getItem = key =>
+          key === 'customSounds'
+            ? Promise.reject(new Error(`getItem failed for key=${key}`))
+            : getItem(key);
+      },
+    });
+
+    expect(app.getStatus()).toBe('listening');
+  });
+
   it('resumes monitoring when the database cannot open', async () => {
     const app = await launchWithAlerts({
       beforeLaunch: ({ database }) => (database.shouldFailToOpen = true),
