@@ -128,7 +128,7 @@ export function createNotifier(
   onStopRequested: (listener: () => void) => unknown,
 ): Notifier {
   const emitter = createNanoEvents<NotifierEvents>();
-  // Notifee runs calls on a thread pool, where a cancellation could overtake its notification.
+  // Notifee runs calls on a thread pool, where a cancellation could run before its notification is posted.
   const queue = new SerialQueue();
   let actionLabels: ActionLabels;
   let canPostCritical = false;

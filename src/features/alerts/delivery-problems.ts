@@ -11,7 +11,7 @@ import type {
 } from '../../services/alert-services';
 
 /** The user is warned as the level reaches each of these. */
-export const LOW_BATTERY_LEVELS = [0.2, 0.1, 0.05];
+const LOW_BATTERY_LEVELS = [0.2, 0.1, 0.05];
 
 interface ProblemDefinition {
   /** Whether it can keep an emergency from waking the user, and not only an everyday sound from being felt. */

@@ -29,7 +29,7 @@ export function reportSound(
   };
 }
 
-/** Like `reportSound`, but takes over the alerts that `replacedTypes` raised for the same audio. */
+/** Like `reportSound`, but replaces the alerts that `replacedTypes` raised for the same audio. */
 export function reportCustomSound(
   score: Sound & CustomScore,
   replacedTypes: SoundId[],

@@ -121,7 +121,7 @@ it('removes the model warning when the model loads', async () => {
   expect(app.notifier.displayed.size).toBe(0);
 });
 
-it('does not cut the vibration of an alarm short', async () => {
+it('does not interrupt the vibration of an alarm', async () => {
   const app = await launchWithAlerts();
   app.emitSound('fire_alarm');
 

@@ -27,7 +27,7 @@ export function registerWarnings(api: FeatureApi): void {
     dispatch(cancelNotifications([WARNING_NOTIFICATION_ID]));
   }
 
-  // Removes a warning that the previous process left behind.
+  // Removes a warning that the previous process posted.
   startListening({
     actionCreator: monitoringStarted,
     effect: removeNotification,

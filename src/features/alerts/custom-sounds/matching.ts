@@ -24,7 +24,7 @@ function selectIsMonitoring(state: RootState): boolean {
   return selectMonitoringMode(state) === 'on' && !selectIsRecording(state);
 }
 
-/** A sound that is switched off is left out, so it cannot win against another one. */
+/** Excludes disabled sounds, so that their scores cannot suppress the match of an enabled one. */
 const selectMatcherSounds = createSelector(
   [
     selectCustomSounds,
