@@ -6,6 +6,16 @@ import {
 const SPEECH_TIMEOUT = { domain: 'android', code: 6 };
 const PREVIOUS_TASK_ACTIVE = { domain: 'kAFAssistantErrorDomain', code: 1100 };
 
+/** Speaks until the first task is told to finish, and returns the words. */
+function speakUntilFinish({ platformRecognizer, speakPartials }) {
+  const words = [];
+  while (platformRecognizer.finishedTaskIds.length === 0) {
+    words.push(`word${words.length}`);
+    speakPartials(words.join(' '));
+  }
+  return words;
+}
+
 describe('starting', () => {
   it("uses the platform's spelling of the language", async () => {
     const { recognizer, platformRecognizer } = await setUpRecognizer('android');
@@ -127,6 +137,32 @@ describe('stopping', () => {
     await stopped;
 
     expect(finals).toMatchObject([{ text: 'Hello there.' }]);
+  });
+
+  it('waits while a task that lags behind the audio still adds words', async () => {
+    const { recognizer, platformRecognizer, clock, finals } =
+      await startRecognizer('ios');
+
+    const stopped = recognizer.stop();
+    for (const text of ['take', 'take two', 'take two tablets']) {
+      await clock.advanceMsAsync(1_000);
+      platformRecognizer.emitPartial(text);
+    }
+    platformRecognizer.emitEnded();
+    await stopped;
+
+    expect(finals).toMatchObject([{ text: 'take two tablets' }]);
+  });
+
+  it('waits only 1.5 s for a task that is being replaced', async () => {
+    const harness = await startRecognizer('ios');
+    const { taskId } = harness.platformRecognizer.getCurrentTask();
+    speakUntilFinish(harness);
+
+    harness.recognizer.stop();
+    await harness.clock.advanceMsAsync(1_500);
+
+    expect(harness.platformRecognizer.cancelledTaskIds).toContain(taskId);
   });
 
   it('reports no error that answers the stop', async () => {
@@ -314,6 +350,17 @@ describe('replacing the task', () => {
     expect(laterTasks[0].fromSampleIndex / 16_000).toBeCloseTo(1.7, 0);
   });
 
+  it('applies a last result that takes 4 s', async () => {
+    const harness = await startRecognizer('ios');
+    const { taskId } = harness.platformRecognizer.getCurrentTask();
+    const text = [...speakUntilFinish(harness).slice(0, -1), 'fifty'].join(' ');
+
+    harness.playSpeech(4_000);
+    harness.platformRecognizer.emitFinal(text, { taskId });
+
+    expect((await harness.stopAndGetTexts()).join(' ')).toBe(text);
+  });
+
   it('keeps a segmented Android task through silence', async () => {
     const { platformRecognizer, clock } = await startRecognizer('android');
     platformRecognizer.emitUtterance('Hello.');
@@ -324,16 +371,12 @@ describe('replacing the task', () => {
   });
 
   it('replaces a task whose text never stops growing, from the sample at which it finished', async () => {
-    const { platformRecognizer, speakPartials, playSpeech } =
-      await startRecognizer('ios');
-    const words = [];
-    while (platformRecognizer.finishedTaskIds.length === 0) {
-      words.push(`word${words.length}`);
-      speakPartials(words.join(' '));
-    }
+    const harness = await startRecognizer('ios');
+    const { platformRecognizer, playSpeech } = harness;
+    const words = speakUntilFinish(harness);
     const finishMs = 1_000 + words.length * 300;
 
-    playSpeech(1_500);
+    playSpeech(5_000);
 
     const resumeMs = platformRecognizer.getCurrentTask().fromSampleIndex / 16;
     expect(resumeMs).toBeGreaterThanOrEqual(finishMs - 300);
@@ -343,13 +386,9 @@ describe('replacing the task', () => {
 
 describe('continuity of the audio', () => {
   it('resumes where the audio ended when the last result takes 1 s', async () => {
-    const { platformRecognizer, speakPartials, playSpeech, clock } =
-      await startRecognizer('ios');
-    const words = [];
-    while (platformRecognizer.finishedTaskIds.length === 0) {
-      words.push(`word${words.length}`);
-      speakPartials(words.join(' '));
-    }
+    const harness = await startRecognizer('ios');
+    const { platformRecognizer, playSpeech, clock } = harness;
+    const words = speakUntilFinish(harness);
     const finishMs = clock.getMonotonicMs();
 
     playSpeech(1_000);

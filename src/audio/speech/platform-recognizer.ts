@@ -16,7 +16,7 @@ export interface RecognitionTask {
   taskId: number;
   language: string;
   biasingPhrases: string[];
-  /** First capture sample to recognize. The platform keeps the last 5 s, so no audio is lost between tasks. */
+  /** First capture sample to recognize. The platform keeps the last 20 s, so no audio is lost between tasks. */
   fromSampleIndex: number;
 }
 

@@ -50,9 +50,9 @@ export class RecognitionSession {
     this.stallDetector = new StallDetector(
       this.voiceActivity,
       {
-        onStall: () => {
+        onStall: sampleIndex => {
           diagnostics.recordMeasurement('recognizer.stallCount', 1);
-          this.task?.finishStalledAudio();
+          this.task?.finishStalledAudio(sampleIndex);
         },
         onProblemChanged: problem => emitter.emit('problemChanged', problem),
       },
@@ -87,11 +87,11 @@ export class RecognitionSession {
     if (this.state === 'running') {
       this.state = 'stopping';
       this.cancelRestart?.();
-      if (!this.task) {
-        this.recognizeRemainder();
-      } else if (!this.task.isFinishing()) {
-        this.lastTask = this.task;
+      if (this.task) {
+        this.lastTask = this.task.isFinishing() ? undefined : this.task;
         this.task.finishAudio();
+      } else {
+        this.recognizeRemainder();
       }
     }
     return this.endPromise;
@@ -133,7 +133,7 @@ export class RecognitionSession {
       voiceActivity: this.voiceActivity,
       fromSampleIndex,
       onPartial: words => {
-        this.recordText();
+        this.recordText(words);
         this.emitter.emit('partial', { text: joinWords(words), words });
       },
       onFinal: (id, words) => this.emitFinal(id, words),
@@ -191,10 +191,13 @@ export class RecognitionSession {
     }
   }
 
-  private recordText(): void {
+  private recordText(words: RecognizedWord[]): void {
     const { microphone } = this.dependencies;
     this.restartPolicy.recordRecognizedText();
-    this.stallDetector.recordText(microphone.getEndSampleIndex());
+    this.stallDetector.recordText(
+      microphone.getEndSampleIndex(),
+      words.at(-1)?.arrivalSampleIndex,
+    );
   }
 
   private emitFinal(id: number, words: RecognizedWord[]): void {
@@ -207,7 +210,7 @@ export class RecognitionSession {
       findSpeechEnd(words[words.length - 1], this.voiceActivity),
     );
     this.lastFinalEndIndex = endIndex;
-    this.recordText();
+    this.recordText(words);
     this.emitter.emit('final', {
       id,
       text: joinWords(words),

@@ -2,7 +2,7 @@
 const SHORT_TASK_MS = 1_000;
 const MAX_IMMEDIATE_RESTART_COUNT = 6;
 const THROTTLED_DELAY_MS = 1_000;
-/** Together these stay inside the 5 s of audio that the platform keeps. */
+/** Together these stay inside the 20 s of audio that the platform keeps. */
 const BUSY_DELAY_MS = 300;
 const MAX_BUSY_RETRY_COUNT = 10;
 

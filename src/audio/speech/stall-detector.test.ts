@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { createNoiseChunk } from '../../../dev/fakes/fake-audio-capture';
 import { startRecognizer } from '../../../test/helpers/recognizer-harness';
 
@@ -42,6 +43,40 @@ it('repeats the audio that a stalled task received', async () => {
   expect(platformRecognizer.getCurrentTask().fromSampleIndex / 16).toBeLessThan(
     1_600,
   );
+});
+
+it('repeats no more audio than the native history holds', async () => {
+  const header = readFileSync('modules/audio-engine/cpp/pcm_chunk.h', 'utf8');
+  const historyMs = 100 * Number(/kHistorySampleCount = (\d+)/.exec(header)[1]);
+  const { platformRecognizer, clock } = await stallRecognizer('android', 0);
+
+  while (platformRecognizer.startedTasks.length < 2) {
+    await clock.advanceMsAsync(100);
+  }
+
+  const resumeMs = platformRecognizer.getCurrentTask().fromSampleIndex / 16;
+  expect(clock.getMonotonicMs() - resumeMs).toBeLessThan(historyMs);
+});
+
+it('does not repeat the silence before a stall', async () => {
+  const { platformRecognizer, capture, clock } = await startRecognizer(
+    'android',
+  );
+  await clock.advanceMsAsync(29_000);
+
+  capture.setInput('speech');
+  await clock.advanceMsAsync(10_000);
+
+  const resumeMs = platformRecognizer.getCurrentTask().fromSampleIndex / 16;
+  expect(resumeMs).toBeGreaterThan(28_000);
+  expect(resumeMs).toBeLessThanOrEqual(30_000);
+});
+
+it('accumulates no backlog through sound without words', async () => {
+  const { platformRecognizer, clock } = await stallRecognizer('ios', 60_000);
+
+  const resumeMs = platformRecognizer.getCurrentTask().fromSampleIndex / 16;
+  expect(clock.getMonotonicMs() - resumeMs).toBeLessThan(20_000);
 });
 
 it('clears the problem at the next text', async () => {

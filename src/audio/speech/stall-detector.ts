@@ -5,6 +5,8 @@ import type { VoiceActivity } from './voice-activity';
 const CHECK_INTERVAL_SAMPLE_COUNT = convertMsToSamples(1_000);
 /** Sound must last this long without text. */
 const WINDOW_SAMPLE_COUNT = convertMsToSamples(8_000);
+/** A word can begin this long before its voice is detected, or before the text that precedes it. */
+const ONSET_MARGIN_SAMPLE_COUNT = convertMsToSamples(1_500);
 const MIN_VOICED_RATIO = 0.4;
 /** About 72 dB SPL on Android, which is louder than conversation. */
 const NOISY_FLOOR_DBFS = -40;
@@ -12,8 +14,8 @@ const NOISY_FLOOR_DBFS = -40;
 const MIN_SIGNAL_TO_NOISE_DB = 10;
 
 interface StallListener {
-  /** A voice has produced no text, so the task should be replaced. */
-  onStall(): void;
+  /** The voice after `sampleIndex` has produced no text, so the task should be replaced. */
+  onStall(sampleIndex: number): void;
   onProblemChanged(problem: SpeechProblem | null): void;
 }
 
@@ -23,6 +25,7 @@ export class StallDetector {
   /** Stalls since the last text or silence. */
   private stallCount = 0;
   private lastStallIndex = 0;
+  private lastWordIndex: number;
   private nextCheckIndex: number;
 
   constructor(
@@ -30,11 +33,13 @@ export class StallDetector {
     private readonly listener: StallListener,
     startSampleIndex: number,
   ) {
+    this.lastWordIndex = startSampleIndex;
     this.nextCheckIndex = startSampleIndex + WINDOW_SAMPLE_COUNT;
   }
 
-  /** Begins a new window at `sampleIndex`. */
-  recordText(sampleIndex: number): void {
+  /** Begins a new window at `sampleIndex`. The text's last word arrived at `lastWordIndex`. */
+  recordText(sampleIndex: number, lastWordIndex = sampleIndex): void {
+    this.lastWordIndex = lastWordIndex;
     this.nextCheckIndex = sampleIndex + WINDOW_SAMPLE_COUNT;
     this.stallCount = 0;
     this.setProblem(null);
@@ -54,8 +59,8 @@ export class StallDetector {
       this.stallCount = 0;
     } else if (windowStartIndex >= this.lastStallIndex) {
       this.stallCount++;
+      this.listener.onStall(this.findStallStart());
       this.lastStallIndex = endSampleIndex;
-      this.listener.onStall();
     }
 
     if (this.isTooNoisy(windowStartIndex)) {
@@ -64,6 +69,15 @@ export class StallDetector {
       // The first stall only replaces the task.
       this.setProblem(this.stallCount > 1 ? 'noWords' : null);
     }
+  }
+
+  /** Omits leading silence and the audio of an earlier stall, either of which would only delay the next task. */
+  private findStallStart(): number {
+    const startIndex = Math.max(this.lastWordIndex, this.lastStallIndex);
+    const firstRun = this.voiceActivity.findVoicedRuns(startIndex).at(0);
+    return (
+      (firstRun?.startSampleIndex ?? startIndex) - ONSET_MARGIN_SAMPLE_COUNT
+    );
   }
 
   private isTooNoisy(windowStartIndex: number): boolean {

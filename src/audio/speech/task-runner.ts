@@ -19,7 +19,10 @@ import type { TaskTranscriber } from './task-transcriber';
 import type { VoiceActivity } from './voice-activity';
 import { findSpeechEnd, measureArrivalLag } from './word-timing';
 
+/** For the last result when the user is waiting, or the task has stalled. */
 const FINISH_TIMEOUT_MS = 1_500;
+/** For the last result of a task that is replaced. The next task receives the audio of that time. */
+const REPLACEMENT_TIMEOUT_MS = 5_000;
 /** Unchanged text for this long is a pause. Android usually ends its utterances itself. */
 const PAUSE_MS: Record<PlatformName, number> = { ios: 1_000, android: 1_800 };
 /** While a voice continues, the recognizer may only be late, so the partial waits this long. */
@@ -56,7 +59,9 @@ export class TaskRunner {
   private state: 'starting' | 'running' | 'ended' = 'starting';
   /** The capture's end index when `finishAudio` was called. */
   private finishIndex?: number;
-  private isStalled = false;
+  private finishTimeoutMs = FINISH_TIMEOUT_MS;
+  /** The first sample of the voice that produced no text. */
+  private stallIndex?: number;
   private subscriptions: Unsubscribe[] = [];
   /** Cancels the pause, idle or finish timeout, of which one runs at a time. */
   private cancelTimeout?: CancelTimeout;
@@ -100,26 +105,35 @@ export class TaskRunner {
     }
   }
 
-  /** Ends the task's audio, and waits up to `FINISH_TIMEOUT_MS` for its last result. */
-  finishAudio(): void {
-    const { platformRecognizer, microphone, diagnostics } = this.dependencies;
-    if (this.state === 'ended' || this.isFinishing()) {
+  /** Ends the task's audio, and waits for its last result until its text has not changed for `timeoutMs`. */
+  finishAudio(timeoutMs = FINISH_TIMEOUT_MS): void {
+    const { platformRecognizer, microphone } = this.dependencies;
+    if (this.state === 'ended') {
+      return;
+    }
+    this.finishTimeoutMs = timeoutMs;
+    this.restartFinishTimeout();
+    if (this.isFinishing()) {
       return;
     }
     this.finishIndex = microphone.getEndSampleIndex();
-    this.setTimeout(FINISH_TIMEOUT_MS, () => {
-      diagnostics.recordMeasurement('recognizer.finishTimeoutCount', 1);
-      this.endTask('benign');
-    });
     if (this.state === 'running') {
       platformRecognizer.finishTask(this.taskId);
     }
   }
 
-  /** Like `finishAudio`, but the next task repeats the audio that produced no text. */
-  finishStalledAudio(): void {
-    this.isStalled = true;
+  /** Like `finishAudio`, but the next task repeats the audio after `sampleIndex` that produced no text. */
+  finishStalledAudio(sampleIndex: number): void {
+    this.stallIndex ??= sampleIndex;
     this.finishAudio();
+  }
+
+  private restartFinishTimeout(): void {
+    const { diagnostics } = this.dependencies;
+    this.setTimeout(this.finishTimeoutMs, () => {
+      diagnostics.recordMeasurement('recognizer.finishTimeoutCount', 1);
+      this.endTask('benign');
+    });
   }
 
   private subscribeToEvents(): void {
@@ -148,9 +162,13 @@ export class TaskRunner {
     this.recordLag(result.kind);
     if (result.kind === 'final') {
       this.completeTask();
+    } else if (this.isFinishing()) {
+      if (isChanged) {
+        this.restartFinishTimeout();
+      }
     } else if (this.transcriber.getOpenWordCount() > HARD_MAX_WORD_COUNT) {
-      this.finishAudio();
-    } else if (isChanged && !this.isFinishing()) {
+      this.finishAudio(REPLACEMENT_TIMEOUT_MS);
+    } else if (isChanged) {
       this.setTimeout(PAUSE_MS[this.dependencies.platform], () =>
         this.handlePause(),
       );
@@ -197,12 +215,12 @@ export class TaskRunner {
   private commitAtPause(): void {
     this.transcriber.commitPartial();
     if (this.transcriber.getOpenWordCount() > SOFT_MAX_WORD_COUNT) {
-      this.finishAudio();
+      this.finishAudio(REPLACEMENT_TIMEOUT_MS);
       return;
     }
     this.setTimeout(IDLE_REPLACEMENT_MS, () => {
       if (this.transcriber.getOpenWordCount() > 0) {
-        this.finishAudio();
+        this.finishAudio(REPLACEMENT_TIMEOUT_MS);
       }
     });
   }
@@ -231,9 +249,7 @@ export class TaskRunner {
     const endIndex = this.dependencies.microphone.getEndSampleIndex();
     this.endTask(
       'benign',
-      this.isStalled
-        ? 0
-        : this.finishIndex ?? endIndex - UNRECOGNIZED_TAIL_SAMPLE_COUNT,
+      this.finishIndex ?? endIndex - UNRECOGNIZED_TAIL_SAMPLE_COUNT,
     );
   }
 
@@ -252,7 +268,7 @@ export class TaskRunner {
 
     const lastWord = transcriber.getLastWord();
     const recognizedIndex = Math.max(
-      processedIndex,
+      this.stallIndex ?? processedIndex,
       transcriber.firstSampleIndex,
       lastWord === undefined ? 0 : findSpeechEnd(lastWord, voiceActivity),
     );
