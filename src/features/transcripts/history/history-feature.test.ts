@@ -8,6 +8,8 @@ import { launchTestApp, type TestApp } from '../../../../test/launch-test-app';
 import { HISTORY_PAGE_SIZE } from './history-repository';
 import { WRITE_RETRY_INTERVAL_MS } from '../../../storage/write-queue';
 import {
+  recognizedSegmentsChanged,
+  segmentCorrected,
   sessionRenamed,
   sessionResumed,
   speakersMerged,
@@ -73,6 +75,33 @@ it('keeps a session that resumes recording', async () => {
   await app.store.dispatch(loadHistory());
 
   expect(getListedIds()).toEqual(['a']);
+});
+
+it('finds words that were spoken after Resume', async () => {
+  await saveSession(app, 'a');
+  app.store.dispatch(sessionResumed({ sessionId: 'a' }));
+  const segments = [
+    { id: 'new', text: 'Insulin', startMs: 90_000, endMs: 91_000, voiceId: 1 },
+  ];
+  app.store.dispatch(recognizedSegmentsChanged({ sessionId: 'a', segments }));
+  await app.settlePromises();
+
+  await enterQuery('insulin');
+
+  expect(getSessions()).toMatchObject([{ id: 'a', matchId: 'new' }]);
+});
+
+it('does not find words that were removed after Resume', async () => {
+  await saveSession(app, 'a', { texts: ['The PIN is 4711'] });
+  app.store.dispatch(sessionResumed({ sessionId: 'a' }));
+  app.store.dispatch(
+    segmentCorrected({ sessionId: 'a', segmentId: 'a-0', text: 'The PIN' }),
+  );
+  await app.settlePromises();
+
+  await enterQuery('4711');
+
+  expect(getListedIds()).toEqual([]);
 });
 
 it('removes a deleted session before the database answers', async () => {

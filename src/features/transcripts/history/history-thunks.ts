@@ -31,7 +31,7 @@ function requestPage(
           sessions: [...listedSessions, ...storedPage.sessions],
         },
         request.query,
-        getState().pendingWrites,
+        getState(),
       );
       const results = { query: request.query, sessions, nextCursor };
       dispatch(historyRequestFinished({ requestId, results }));

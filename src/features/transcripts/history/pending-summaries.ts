@@ -44,26 +44,42 @@ function summarizeTranscript(
   };
 }
 
+/** The transcripts that the database cannot search: one with an unwritten change, and one that is recording. */
+function listUnindexedTranscripts({
+  transcripts,
+  pendingWrites,
+}: RootState): Transcript[] {
+  const recordingTranscripts = Object.values(transcripts).flatMap(transcript =>
+    transcript?.session.status === 'recording' &&
+    !(transcript.session.id in pendingWrites.changes)
+      ? transcript
+      : [],
+  );
+  return Object.values(pendingWrites.changes)
+    .flatMap(change => change?.current ?? [])
+    .concat(recordingTranscripts);
+}
+
 /** Corrects the sessions read so far for the deletions and changes that the database does not have yet. */
 export function applyPendingWrites(
   { sessions, nextCursor }: HistoryPage,
   queryText: string,
-  { changes, deletedIds }: RootState['pendingWrites'],
+  state: RootState,
 ): HistoryPage {
   const query = parseSearchQuery(queryText);
-  const storedSessions = sessions.filter(
-    ({ id }) => !(id in changes) && !deletedIds.includes(id),
-  );
-  const changedSessions = Object.values(changes).flatMap(change => {
-    if (change === undefined || !isListed(change.current.session)) {
-      return [];
-    }
+  const transcripts = listUnindexedTranscripts(state);
+  const outdatedIds = new Set([
+    ...transcripts.map(({ session }) => session.id),
+    ...state.pendingWrites.deletedIds,
+  ]);
+  const storedSessions = sessions.filter(({ id }) => !outdatedIds.has(id));
+  const changedSessions = transcripts.flatMap(transcript => {
+    const { session } = transcript;
     const isOnLaterPage =
-      nextCursor !== null &&
-      compareNewestFirst(change.current.session, nextCursor) > 0;
-    return isOnLaterPage
+      nextCursor !== null && compareNewestFirst(session, nextCursor) > 0;
+    return isOnLaterPage || !isListed(session)
       ? []
-      : summarizeTranscript(change.current, query) ?? [];
+      : summarizeTranscript(transcript, query) ?? [];
   });
   return {
     sessions: [...storedSessions, ...changedSessions].sort(compareNewestFirst),

@@ -159,7 +159,7 @@ const SEARCH_DOCUMENT_UPDATE = `UPDATE sessions SET search_document = CAST(?1 ||
     )
   ) AS BLOB) WHERE id = ?2`;
 
-/** Run these after the block statements. While recording, the search document waits for the pause or stop. */
+/** Run these after the block statements. While recording, History searches the transcript in memory instead of its search document. */
 export function createSessionStatements(
   stored: Transcript | undefined,
   current: Transcript,
