@@ -3,7 +3,7 @@ import { getEntrySearchLine } from './search-lines';
 import type { TranscriptEntry } from './transcript-records';
 
 /** Searching this many entries takes a few milliseconds on Hermes. */
-const ENTRIES_PER_TASK = 100;
+const ENTRIES_PER_TASK = 50;
 
 export interface TranscriptMatches {
   /** In order, the segments with every term; if none has them all, those with any. */

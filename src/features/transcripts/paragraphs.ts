@@ -1,4 +1,3 @@
-import { isSegment } from './entries';
 import type { Segment, SoundTag, TranscriptEntry } from './transcript-records';
 
 /** A paragraph ends at the first segment boundary after this many characters, which bounds the cost of rendering one. */
@@ -73,12 +72,12 @@ export function groupParagraphs(
   for (let index = startIndex; index < entries.length; index += 1) {
     const entry = entries[index];
     const previous = entries[index - 1];
-    if (!isSegment(entry)) {
+    if (entry.kind !== 'segment') {
       paragraph = null;
       items.push(entry);
     } else if (
       paragraph !== null &&
-      isSegment(previous) &&
+      previous.kind === 'segment' &&
       isSameTurn(previous, entry) &&
       !(isParagraphFull(paragraph) && canBreakBefore(entry, previous))
     ) {

@@ -1,5 +1,4 @@
 import type { VoiceIdentity } from '../speakers/people/people-slice';
-import { isSegment } from './entries';
 import {
   findSpeaker,
   getDefaultLabel,
@@ -58,7 +57,9 @@ function updateSegments(
 ): OpenTranscript {
   const ids = new Set(segmentIds);
   const entries = transcript.entries.map(entry =>
-    isSegment(entry) && ids.has(entry.id) ? { ...entry, ...fields } : entry,
+    entry.kind === 'segment' && ids.has(entry.id)
+      ? { ...entry, ...fields }
+      : entry,
   );
   return { ...transcript, entries };
 }
@@ -93,7 +94,7 @@ export function mergeSpeakers(
 ): OpenTranscript {
   const segmentIds: string[] = [];
   const entries = transcript.entries.map(entry => {
-    if (!isSegment(entry) || entry.speakerId !== source.id) {
+    if (entry.kind !== 'segment' || entry.speakerId !== source.id) {
       return entry;
     }
     segmentIds.push(entry.id);

@@ -6,7 +6,6 @@ import {
   type VoiceCorrections,
   type VoiceId,
 } from '../speakers/timeline/speaker-timeline';
-import { isSegment } from './entries';
 import type { OpenTranscript, Speaker, Transcript } from './transcript-records';
 
 const USER_COLOR_INDEX = 0;
@@ -46,7 +45,7 @@ export function listSpeakersWithSegments({
   entries,
 }: Transcript): Speaker[] {
   return speakers.filter(({ id }) =>
-    entries.some(entry => isSegment(entry) && entry.speakerId === id),
+    entries.some(entry => entry.kind === 'segment' && entry.speakerId === id),
   );
 }
 

@@ -14,7 +14,7 @@ import {
 } from './transcript-records';
 
 /** Validating this many blocks takes a few milliseconds on Hermes. */
-const BLOCKS_PER_QUERY = 4;
+const BLOCKS_PER_QUERY = 2;
 
 /** The columns of `sessions`, named as `sessionSchema` expects. */
 export const SESSION_COLUMNS = `id, title, started_at AS startedAt, ended_at AS endedAt,

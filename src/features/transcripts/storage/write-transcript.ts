@@ -11,9 +11,6 @@ import {
   findChangedBlocks,
 } from './transcript-statements';
 
-/** Serializing this many blocks takes a few milliseconds on Hermes. */
-const BLOCKS_PER_TASK = 2;
-
 /** Writes the difference, and `extraStatements`, in one transaction. */
 export async function writeTranscript(
   database: SqlDatabase,
@@ -30,10 +27,11 @@ export async function writeTranscript(
   const blocks = findChangedBlocks(stored?.entries ?? [], current.entries);
   const blockStatements: SqlStatement[] = [];
   for (const block of blocks) {
-    blockStatements.push(createBlockStatement(current.session.id, block));
-    if (blockStatements.length % BLOCKS_PER_TASK === 0) {
+    // Serializing a block takes a few milliseconds on Hermes.
+    if (blocks.length > 1) {
       await yieldToEventLoop(database);
     }
+    blockStatements.push(createBlockStatement(current.session.id, block));
   }
   await database.executeBatch([
     ...blockStatements,
