@@ -102,6 +102,14 @@ describe('after a caption is announced', () => {
     ).toEqual(['and rest']);
   });
 
+  it("keeps a person's words that interrupt the echo", async () => {
+    const app = await announceCaption(true);
+
+    expect(
+      await hearText(app, 'speaker 1 take two tablets do not drive'),
+    ).toEqual(['do not drive']);
+  });
+
   it("keeps a person's repetition", async () => {
     const app = await announceCaption(true);
 

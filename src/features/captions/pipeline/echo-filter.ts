@@ -20,17 +20,24 @@ interface ExpectedMessage {
   firstWordId?: number;
 }
 
-/** The count of leading `keys` that repeat the start of `messageKeys`. */
+/** The count of leading `keys` that repeat the start of `messageKeys`, up to the last equal one. */
 function countEchoedWords(messageKeys: string[], keys: string[]): number {
   const length = Math.min(messageKeys.length, keys.length);
-  const { equalCount } = alignKeys(
+  const { equalCount, sourceIndexes } = alignKeys(
     messageKeys.slice(0, length),
     keys.slice(0, length),
   );
   const isEcho =
     length >= Math.min(MIN_ECHO_WORD_COUNT, messageKeys.length) &&
     equalCount >= MIN_EQUAL_RATIO * length;
-  return isEcho ? length : 0;
+  // The words that follow an interrupted echo are a person's.
+  const lastEqualIndex = sourceIndexes
+    .map(
+      (sourceIndex, index) =>
+        sourceIndex !== undefined && messageKeys[sourceIndex] === keys[index],
+    )
+    .lastIndexOf(true);
+  return isEcho ? lastEqualIndex + 1 : 0;
 }
 
 /**
