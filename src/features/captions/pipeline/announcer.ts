@@ -9,13 +9,24 @@ import type { UtteranceSegment } from './split-utterance';
 /** More words than can still be revised. */
 const MAX_REMEMBERED_WORD_COUNT = 3_000;
 
+/** Ignores case and punctuation, except between digits: 1.5 is not 15. */
 function getSpelling({ text }: RecognizedWord): string {
-  return createKey(text.trim());
+  return createKey(text.trim().replace(/(\d)[.,:-](?=\d)/g, '$1_'));
 }
 
-/** Sends other people's captions to the screen reader: once, and again if a word is corrected. */
+/** By word identifier. A signature includes the neighbors, so that it changes when one is removed. */
+function createSignatures(words: RecognizedWord[]): Map<number, string> {
+  return new Map(
+    words.map((word, index) => [
+      word.id,
+      [words[index - 1]?.id, getSpelling(word), words[index + 1]?.id].join(' '),
+    ]),
+  );
+}
+
+/** Sends other people's captions to the screen reader: once, and again if a word is corrected or removed. */
 export class Announcer {
-  private readonly spellingsByWordId = new Map<number, string>();
+  private readonly signaturesByWordId = new Map<number, string | undefined>();
 
   constructor(
     private readonly screenReader: ScreenReader,
@@ -25,15 +36,16 @@ export class Announcer {
 
   /** An unlabelled segment waits for its speaker until it `isSettled`. */
   announceSegments(segments: UtteranceSegment[], isSettled: boolean): void {
+    const signatures = createSignatures(segments.flatMap(({ words }) => words));
     for (const segment of segments) {
       if (segment.voiceId === null && !isSettled) {
         return;
       }
-      const hasNewWord = segment.words.some(
-        word => this.spellingsByWordId.get(word.id) !== getSpelling(word),
+      const isChanged = segment.words.some(
+        ({ id }) => this.signaturesByWordId.get(id) !== signatures.get(id),
       );
-      if (hasNewWord) {
-        this.rememberWords(segment.words);
+      if (isChanged) {
+        this.rememberWords(segment.words, signatures);
         this.announceSegment(segment);
       }
     }
@@ -52,15 +64,18 @@ export class Announcer {
     }
   }
 
-  private rememberWords(words: RecognizedWord[]): void {
-    words.forEach(word =>
-      this.spellingsByWordId.set(word.id, getSpelling(word)),
+  private rememberWords(
+    words: RecognizedWord[],
+    signatures: Map<number, string>,
+  ): void {
+    words.forEach(({ id }) =>
+      this.signaturesByWordId.set(id, signatures.get(id)),
     );
-    for (const wordId of this.spellingsByWordId.keys()) {
-      if (this.spellingsByWordId.size <= MAX_REMEMBERED_WORD_COUNT) {
+    for (const wordId of this.signaturesByWordId.keys()) {
+      if (this.signaturesByWordId.size <= MAX_REMEMBERED_WORD_COUNT) {
         return;
       }
-      this.spellingsByWordId.delete(wordId);
+      this.signaturesByWordId.delete(wordId);
     }
   }
 }

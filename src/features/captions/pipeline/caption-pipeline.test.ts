@@ -231,6 +231,17 @@ describe('a late result', () => {
     ]);
   });
 
+  it.each([
+    ['removes a word', 'Take 15 milligrams every day.'],
+    ['adds a decimal point', 'Take 1.5 milligrams every single day.'],
+  ])('is announced when it %s', async (_name, text) => {
+    const { app } = await commitAtPause();
+
+    await app.closeUtterance(text);
+
+    expect(app.screenReader.announcements.at(-1)).toBe(`Speaker 1: ${text}`);
+  });
+
   it('is not announced when it only adds punctuation', async () => {
     const { app } = await commitAtPause();
 
