@@ -1,5 +1,6 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useTheme } from '../theme/theme-context';
 import { AppText, useTextStyle } from './AppText';
 
 /** Below this size, a word that still does not fit breaks instead. */
@@ -62,7 +63,9 @@ function MeasuredText({
 /** Text that shrinks where its widest word would otherwise break. Its parent must stretch it. */
 export function FittedText(textProps: FittedTextProps): ReactElement {
   const { fontSize } = useTextStyle(textProps);
-  return fontSize > MIN_FITTED_SIZE_PT ? (
+  const { textScale } = useTheme();
+  // At the default text size every word fits, so the measurement is skipped.
+  return textScale > 1 && fontSize > MIN_FITTED_SIZE_PT ? (
     <MeasuredText
       key={`${fontSize} ${textProps.children}`}
       {...textProps}
