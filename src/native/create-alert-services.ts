@@ -62,7 +62,7 @@ function createSystemSettings(): SystemSettings {
 export function createAlertServices(diagnostics: Diagnostics): AlertServices {
   return {
     haptics: new PriorityHaptics(createVibrator(), deviceClock),
-    notifier: createNotifier(listener =>
+    notifier: createNotifier(deviceClock, listener =>
       AlertDevice.onUserAction(({ type }) => {
         if (type === 'stopRequested') {
           listener();

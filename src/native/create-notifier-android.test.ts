@@ -1,4 +1,5 @@
 import { NativeModules, Platform } from 'react-native';
+import { FakeClock } from '../../dev/fakes/fake-clock';
 import { createDetection } from '../features/alerts/episodes';
 import { createAlertNotification } from '../features/alerts/notifications';
 import { DEFAULT_SOUND_RULES, getRule } from '../features/alerts/sound-rules';
@@ -17,7 +18,10 @@ NativeModules.NotifeeApiModule = nativeModule;
 
 /** Resolves to the notification that Notifee passes to Android. */
 async function displayAlert(sound, isPersistent) {
-  const notifier = require('./create-notifier').createNotifier(() => {});
+  const notifier = require('./create-notifier').createNotifier(
+    new FakeClock(),
+    () => {},
+  );
   await notifier.configureNotifications(createChannels(), {
     acknowledge: 'Seen',
     tenMinutes: '10 min',

@@ -1,4 +1,5 @@
 import { NativeModules } from 'react-native';
+import { FakeClock } from '../../dev/fakes/fake-clock';
 import { createDetection } from '../features/alerts/episodes';
 import { DEFAULT_SOUND_RULES } from '../features/alerts/sound-rules';
 import {
@@ -37,11 +38,14 @@ function createSoundNotification(type, isPersistent) {
   return createAlertNotification(alert, DEFAULT_SOUND_RULES[type], 0);
 }
 
-async function createConfiguredNotifier({ criticalAlert = -1 } = {}) {
+async function createConfiguredNotifier({
+  criticalAlert = -1,
+  clock = new FakeClock(),
+} = {}) {
   nativeModule.getNotificationSettings.mockResolvedValue({
     ios: { criticalAlert },
   });
-  const notifier = require('./create-notifier').createNotifier(() => {});
+  const notifier = require('./create-notifier').createNotifier(clock, () => {});
   await notifier.configureNotifications(createChannels(), {
     acknowledge: 'Seen',
     tenMinutes: '10 min',
@@ -112,4 +116,21 @@ it('schedules with an inexact alarm, which needs no permission', async () => {
       alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
     },
   );
+});
+
+it('shows an alarm behind a call that never settles', async () => {
+  const clock = new FakeClock();
+  const notifier = await createConfiguredNotifier({ clock });
+  nativeModule.displayNotification.mockReturnValueOnce(new Promise(() => {}));
+
+  const results = Promise.allSettled([
+    notifier.showNotification(createSoundNotification('doorbell', false)),
+    notifier.showNotification(createSoundNotification('fire_alarm', true)),
+  ]);
+  await clock.advanceMsAsync(3_000);
+
+  expect(await results).toMatchObject([
+    { reason: { name: 'TimeoutError' } },
+    { status: 'fulfilled' },
+  ]);
 });

@@ -24,11 +24,14 @@ import type {
   Notifier,
   NotifierEvents,
 } from '../services/alert-services';
+import { awaitWithTimeout } from '../services/await-with-timeout';
+import type { Clock } from '../services/clock';
 import { SerialQueue } from '../services/serial-queue';
 
 type ActionId = keyof ActionLabels;
 
 const ALARM_ACTIVITY = 'app.saylight.engine.AlarmActivity';
+const CALL_TIMEOUT_MS = 3_000;
 const SNOOZE_ACTION_IDS = ['tenMinutes', 'oneHour'] as const;
 /** iOS registers each combination of actions ahead, as a category. */
 const ACTION_SETS: ActionId[][] = [
@@ -125,6 +128,7 @@ function createTrigger(schedule: NotificationSchedule): TimestampTrigger {
 
 /** `onStopRequested` subscribes to the capture service's notification, which Notifee does not post. */
 export function createNotifier(
+  clock: Clock,
   onStopRequested: (listener: () => void) => unknown,
 ): Notifier {
   const emitter = createNanoEvents<NotifierEvents>();
@@ -132,6 +136,13 @@ export function createNotifier(
   const queue = new SerialQueue();
   let actionLabels: ActionLabels;
   let canPostCritical = false;
+
+  /** A call that never settles would block the queue, and with it every alarm. */
+  function queueCall<Result>(call: () => Promise<Result>): Promise<Result> {
+    return queue.runTask(() =>
+      awaitWithTimeout(clock, CALL_TIMEOUT_MS, call()),
+    );
+  }
 
   function updateCriticalSetting({ ios }: NotificationSettings): void {
     canPostCritical =
@@ -151,7 +162,7 @@ export function createNotifier(
     } else if (actionId === 'acknowledge') {
       emitter.emit('acknowledged', id);
     }
-    await queue.runTask(() => notifee.cancelNotification(id));
+    await queueCall(() => notifee.cancelNotification(id));
   }
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
@@ -161,7 +172,7 @@ export function createNotifier(
     on: (event, listener) => emitter.on(event, listener),
     configureNotifications(channels, labels) {
       actionLabels = labels;
-      return queue.runTask(async () => {
+      return queueCall(async () => {
         await notifee.createChannels(channels.map(convertChannel));
         await notifee.setNotificationCategories(
           ACTION_SETS.map(actionIds => ({
@@ -187,22 +198,22 @@ export function createNotifier(
       }
     },
     showNotification: notification =>
-      queue.runTask(async () => {
+      queueCall(async () => {
         await notifee.displayNotification(
           convertNotification(notification, actionLabels, canPostCritical),
         );
       }),
     scheduleNotification: (notification, schedule) =>
-      queue.runTask(async () => {
+      queueCall(async () => {
         await notifee.createTriggerNotification(
           convertNotification(notification, actionLabels, canPostCritical),
           createTrigger(schedule),
         );
       }),
     cancelNotifications: ids =>
-      queue.runTask(() => notifee.cancelAllNotifications(ids)),
+      queueCall(() => notifee.cancelAllNotifications(ids)),
     async getChannelStatuses() {
-      const channels = await queue.runTask(() => notifee.getChannels());
+      const channels = await queueCall(() => notifee.getChannels());
       return channels.map(({ id, blocked, bypassDnd }) => ({
         id,
         isBlocked: blocked,

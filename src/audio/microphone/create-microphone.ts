@@ -1,4 +1,5 @@
 import { createNanoEvents } from 'nanoevents';
+import { awaitWithTimeout } from '../../services/await-with-timeout';
 import type { CancelTimeout, Clock } from '../../services/clock';
 import { SerialQueue } from '../../services/serial-queue';
 import { convertMsToSamples } from '../audio-format';
@@ -46,18 +47,7 @@ export function createMicrophone({
 
   /** A call that never settles would block the queue, and with it every restart and warning. */
   function awaitPlatformCall(call: Promise<void>): Promise<void> {
-    return new Promise((resolve, reject) => {
-      const cancelTimeout = clock.setTimeout(
-        () =>
-          reject(
-            new Error(
-              `The capture call did not settle within ${PLATFORM_CALL_TIMEOUT_MS} ms`,
-            ),
-          ),
-        PLATFORM_CALL_TIMEOUT_MS,
-      );
-      call.then(resolve, reject).finally(cancelTimeout);
-    });
+    return awaitWithTimeout(clock, PLATFORM_CALL_TIMEOUT_MS, call);
   }
 
   function reportError(error: unknown): void {
