@@ -47,12 +47,12 @@ export async function openDatabase(database: SqlDatabase): Promise<void> {
 }
 
 /**
- * Whether optional work has room. A commit that fits only in the log would fill
+ * Whether optional work has free space. A commit that fits only in the log would fill
  * the disk and block every later write. SQLite cannot report free space, so
  * this spills a large row into the log, in a transaction that always fails.
  */
 export async function hasSpareSpace(database: SqlDatabase): Promise<boolean> {
-  // First the log's pages go into the file, for which the probe could leave no room.
+  // First the log's pages go into the file, for which the probe could leave no space.
   const error = await truncateWriteAheadLog(database)
     .then(() =>
       database.executeBatch([

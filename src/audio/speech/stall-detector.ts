@@ -5,7 +5,7 @@ import type { VoiceActivity } from './voice-activity';
 const CHECK_INTERVAL_SAMPLE_COUNT = convertMsToSamples(1_000);
 /** Sound must last this long without text. */
 const WINDOW_SAMPLE_COUNT = convertMsToSamples(8_000);
-/** A word can begin this long before its voice is detected, or before the text that precedes it. */
+/** A word can begin this long before its voice is detected. */
 const ONSET_MARGIN_SAMPLE_COUNT = convertMsToSamples(1_500);
 const MIN_VOICED_RATIO = 0.4;
 /** About 72 dB SPL on Android, which is louder than conversation. */

@@ -73,7 +73,7 @@ describe('after a caption is announced', () => {
     return app;
   }
 
-  async function hearText(app, text: string) {
+  async function recognizeText(app, text: string) {
     await app.speakWords(text);
     await app.closeUtterance();
     await app.stopAndReadCaptions();
@@ -87,7 +87,7 @@ describe('after a caption is announced', () => {
     const app = await announceCaption(true);
 
     expect(
-      await hearText(app, 'speaker one take two tablets after every meal'),
+      await recognizeText(app, 'speaker one take two tablets after every meal'),
     ).toEqual([]);
   });
 
@@ -95,7 +95,7 @@ describe('after a caption is announced', () => {
     const app = await announceCaption(true);
 
     expect(
-      await hearText(
+      await recognizeText(
         app,
         'and speaker 1 take two tablets after every meal rest',
       ),
@@ -106,22 +106,22 @@ describe('after a caption is announced', () => {
     const app = await announceCaption(true);
 
     expect(
-      await hearText(app, 'speaker 1 take two tablets do not drive'),
+      await recognizeText(app, 'speaker 1 take two tablets do not drive'),
     ).toEqual(['do not drive']);
   });
 
   it("keeps a person's repetition", async () => {
     const app = await announceCaption(true);
 
-    expect(await hearText(app, 'take two tablets after every meal')).toEqual([
-      'take two tablets after every meal',
-    ]);
+    expect(
+      await recognizeText(app, 'take two tablets after every meal'),
+    ).toEqual(['take two tablets after every meal']);
   });
 
   it('removes nothing without a screen reader', async () => {
     const app = await announceCaption(false);
 
-    expect(await hearText(app, 'speaker 1 take two tablets')).toEqual([
+    expect(await recognizeText(app, 'speaker 1 take two tablets')).toEqual([
       'speaker 1 take two tablets',
     ]);
   });

@@ -20,7 +20,7 @@ export interface Paragraph {
 
 export type TranscriptItem = Paragraph | SoundTag;
 
-export function isSameTurn(
+function isSameTurn(
   previous: Segment,
   next: Pick<Segment, 'speakerId' | 'isTyped' | 'startMs'>,
 ): boolean {

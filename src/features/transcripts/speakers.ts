@@ -11,7 +11,7 @@ import type { OpenTranscript, Speaker, Transcript } from './transcript-records';
 const USER_COLOR_INDEX = 0;
 
 /** With a voice profile the user is number 1. Without one, the sixth speaker gets the user's unused color. */
-export function deriveColorIndex(
+function deriveColorIndex(
   { isUser, number }: Pick<Speaker, 'isUser' | 'number'>,
   hasVoiceProfile: boolean,
 ): number {

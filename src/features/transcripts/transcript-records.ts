@@ -60,7 +60,7 @@ export const segmentSchema = z.object({
   isSpeakerCorrected: z.boolean().default(false),
 });
 
-export const soundTagSchema = soundSchema.extend({
+const soundTagSchema = soundSchema.extend({
   kind: z.literal('soundTag'),
   id: z.string(),
   startMs: storedOffsetMs,

@@ -12,7 +12,7 @@ function findPhraseIndex({ phrases }: ReplySettings, phraseId: string): number {
   return phrases.findIndex(phrase => getPhraseId(phrase) === phraseId);
 }
 
-/** The built-in phrases that the user has removed, as far as the list has room for them. */
+/** The built-in phrases that the user has removed, up to the list's capacity. */
 export function listRestorablePhrases(settings: ReplySettings): StoredPhrase[] {
   return BUILT_IN_PHRASE_KEYS.map(key => ({ key }))
     .filter(phrase => findPhraseIndex(settings, getPhraseId(phrase)) === -1)

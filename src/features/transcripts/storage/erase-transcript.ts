@@ -42,7 +42,7 @@ async function eraseAllRows(
     if (!isDiskFullError(error)) {
       throw error;
     }
-    // A long session's row is larger than a block, so erasing the blocks makes room for it.
+    // A long session's row is larger than a block, so erasing the blocks frees the space for it.
     await eraseRecords(database, sessionId);
     await eraseSessionRow(database, sessionId);
   }
