@@ -65,10 +65,7 @@ export async function createPreview(
       : { connection: new sqlite3.oo1.DB(':memory:'), items: {} },
   );
   await configureDevice(services, parameters);
-  const { onboardingDone } = await readSettings(
-    services.keyValueStore,
-    STORED_PREFERENCES,
-  );
+  const { onboardingDone } = await readSettings(services, STORED_PREFERENCES);
   if (scenario !== null) {
     await seedPreferences(services, { onboardingDone: true });
   } else if (!onboardingDone) {

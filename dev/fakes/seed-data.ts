@@ -8,11 +8,11 @@ import { createVoiceEmbedding, USER_VOICE } from './fake-speaker-embedder';
 
 /** Merges `changes` into the stored preferences. Call it before the launch. */
 export async function seedPreferences(
-  { keyValueStore }: FakeServices,
+  services: FakeServices,
   changes: Partial<Preferences>,
 ): Promise<void> {
-  const stored = await readSettings(keyValueStore, STORED_PREFERENCES);
-  await keyValueStore.setItem(
+  const stored = await readSettings(services, STORED_PREFERENCES);
+  await services.keyValueStore.setItem(
     STORED_PREFERENCES.key,
     JSON.stringify({ ...stored, ...changes }),
   );

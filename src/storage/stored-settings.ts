@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Diagnostics } from '../services/diagnostics/diagnostics';
 import type { KeyValueStore } from '../services/key-value-store';
 
 /** One JSON object in the key-value store. */
@@ -8,9 +9,14 @@ export interface StoredSettings<Settings> {
   schema: z.ZodType<Settings>;
 }
 
-/** Resolves to the defaults for absent or invalid JSON. Rejects if the store cannot be read. */
+interface SettingsServices {
+  keyValueStore: KeyValueStore;
+  diagnostics: Diagnostics;
+}
+
+/** Resolves to the defaults for absent or invalid JSON, and records the latter. Rejects if the store cannot be read. */
 export async function readSettings<Settings>(
-  keyValueStore: KeyValueStore,
+  { keyValueStore, diagnostics }: SettingsServices,
   { key, schema }: StoredSettings<Settings>,
 ): Promise<Settings> {
   const json = await keyValueStore.getItem(key);
@@ -18,6 +24,7 @@ export async function readSettings<Settings>(
     return schema.parse(JSON.parse(json ?? '{}'));
   } catch (error) {
     if (error instanceof SyntaxError || error instanceof z.ZodError) {
+      diagnostics.recordError('settings.invalidJson', error);
       return schema.parse({});
     }
     throw error;

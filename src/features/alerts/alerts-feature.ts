@@ -44,10 +44,10 @@ export const alertsFeature: Feature = {
   },
 
   /** Monitoring resumes here, so it depends on neither the database nor the custom sounds. */
-  async loadSettings(dispatch, _getState, { keyValueStore }) {
+  async loadSettings(dispatch, _getState, context) {
     // Queues the creation of the channels ahead of the first notification.
     dispatch(checkDelivery());
-    const settings = await readSettings(keyValueStore, STORED_ALERT_SETTINGS);
+    const settings = await readSettings(context, STORED_ALERT_SETTINGS);
     dispatch(alertSettingsLoaded(settings));
     await dispatch(restorePendingAlerts());
     await dispatch(loadCustomSounds());

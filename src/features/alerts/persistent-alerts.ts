@@ -144,8 +144,8 @@ export function registerPersistentAlerts(api: FeatureApi): void {
 
 /** Raises the alerts that were unacknowledged when the previous process ended. */
 export function restorePendingAlerts(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { keyValueStore }) => {
-    const detections = await readSettings(keyValueStore, STORED_PENDING_ALERTS);
+  return async (dispatch, _getState, context) => {
+    const detections = await readSettings(context, STORED_PENDING_ALERTS);
     detections.forEach(detection =>
       dispatch(
         alertRaised({ ...detection, isTest: false, isPersistent: true }),

@@ -65,8 +65,8 @@ export const boostFeature: Feature = {
     });
   },
 
-  async loadSettings(dispatch, _getState, { keyValueStore }) {
-    const settings = await readSettings(keyValueStore, STORED_BOOST_SETTINGS);
+  async loadSettings(dispatch, _getState, context) {
+    const settings = await readSettings(context, STORED_BOOST_SETTINGS);
     dispatch(boostSettingsLoaded(settings));
   },
 

@@ -9,8 +9,8 @@ export const preferencesFeature: Feature = {
     persistSettings(api, STORED_PREFERENCES.key, state => state.preferences);
   },
 
-  async loadSettings(dispatch, _getState, { keyValueStore }) {
-    const preferences = await readSettings(keyValueStore, STORED_PREFERENCES);
+  async loadSettings(dispatch, _getState, context) {
+    const preferences = await readSettings(context, STORED_PREFERENCES);
     dispatch(preferencesChanged(preferences));
   },
 };

@@ -19,11 +19,9 @@ export function registerCustomSounds(api: FeatureApi): void {
 }
 
 export function loadCustomSounds(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { keyValueStore }) => {
+  return async (dispatch, _getState, context) => {
     dispatch(
-      customSoundsLoaded(
-        await readSettings(keyValueStore, STORED_CUSTOM_SOUNDS),
-      ),
+      customSoundsLoaded(await readSettings(context, STORED_CUSTOM_SOUNDS)),
     );
   };
 }

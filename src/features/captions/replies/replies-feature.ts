@@ -29,8 +29,8 @@ export const repliesFeature: Feature = {
     reportSpeechAsOwnNoise(api.context);
   },
 
-  async loadSettings(dispatch, _getState, { keyValueStore }) {
-    const settings = await readSettings(keyValueStore, STORED_REPLY_SETTINGS);
+  async loadSettings(dispatch, _getState, context) {
+    const settings = await readSettings(context, STORED_REPLY_SETTINGS);
     dispatch(replySettingsLoaded(settings));
   },
 
