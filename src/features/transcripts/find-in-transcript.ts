@@ -1,9 +1,6 @@
 import { scoreSearchLine, type SearchQuery } from '../../text/search-query';
-import { getEntrySearchLine } from './search-lines';
+import { ENTRIES_PER_TASK, getEntrySearchLine } from './search-lines';
 import type { TranscriptEntry } from './transcript-records';
-
-/** Searching this many entries takes a few milliseconds on Hermes. */
-const ENTRIES_PER_TASK = 50;
 
 export interface TranscriptMatches {
   /** In order, the segments with every term; if none has them all, those with any. */

@@ -5,9 +5,14 @@ import {
   readHistoryPage,
   type HistoryRequest,
 } from './history-repository';
-import { applyPendingWrites } from './pending-summaries';
+import {
+  applyPendingWrites,
+  listUnindexedTranscripts,
+} from './pending-summaries';
 import type { SessionSummary } from './session-summary';
 import type { AppThunk } from '../../../store/types';
+import { yieldToEventLoop } from '../../../storage/database';
+import { cacheSearchLines } from '../search-lines';
 import { sessionDeleted } from '../transcripts-slice';
 import {
   historyRequested,
@@ -24,6 +29,15 @@ function requestPage(
     const requestId = uuid.v4();
     dispatch(historyRequested(requestId));
     try {
+      if (request.query !== '') {
+        // A join replaces thousands of entries, whose lines would be computed in one task.
+        await cacheSearchLines(
+          listUnindexedTranscripts(getState()).flatMap(
+            ({ entries }) => entries,
+          ),
+          () => yieldToEventLoop(database),
+        );
+      }
       const storedPage = await readHistoryPage(database, request);
       const { sessions, nextCursor } = applyPendingWrites(
         {

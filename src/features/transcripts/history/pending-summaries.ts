@@ -45,7 +45,7 @@ function summarizeTranscript(
 }
 
 /** The transcripts that the database cannot search: one with an unwritten change, and one that is recording. */
-function listUnindexedTranscripts({
+export function listUnindexedTranscripts({
   transcripts,
   pendingWrites,
 }: RootState): Transcript[] {
