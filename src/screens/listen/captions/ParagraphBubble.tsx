@@ -28,8 +28,6 @@ export interface SheetRequest {
 }
 
 const styles = StyleSheet.create({
-  openTop: { borderTopWidth: 0 },
-  openBottom: { borderBottomWidth: 0 },
   rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
 });
 
@@ -107,11 +105,13 @@ export function ParagraphBubble({
           ? 'rounded-bl-bubble rounded-br'
           : 'rounded-bl rounded-br-bubble'),
     ),
-    style: [
-      { backgroundColor, borderColor, borderWidth },
-      !isTurnStart && styles.openTop,
-      isContinued && styles.openBottom,
-    ],
+    style: {
+      backgroundColor,
+      borderColor,
+      borderWidth,
+      borderTopWidth: isTurnStart ? borderWidth : 0,
+      borderBottomWidth: isContinued ? 0 : borderWidth,
+    },
   };
   const content = (
     <>
