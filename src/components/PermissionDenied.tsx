@@ -21,7 +21,7 @@ export function PermissionDenied({
   return (
     <StateMessage
       icon={MicOff}
-      iconColor="dangerText"
+      accent="red"
       title={title ?? t('common.microphoneDenied')}
       body={body}
     >

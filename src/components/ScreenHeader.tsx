@@ -11,6 +11,9 @@ import { BrandMark } from './BrandMark';
 import { Button } from './Button';
 import { useViewport } from './use-viewport';
 
+/** Below this width, `progress` does not fit beside Back and a German title. */
+const INLINE_PROGRESS_MIN_WIDTH_PT = 390;
+
 interface StatusLineProps {
   text: string;
   color: ColorToken;
@@ -35,6 +38,10 @@ interface ScreenHeaderProps {
   title: string;
   /** A `StatusLine` under the title. */
   status?: ReactElement;
+  /** The position in a guided flow, such as "2 of 3". */
+  progress?: string;
+  /** A `HeaderShortcut`, which stays at the right while `status` wraps. */
+  shortcut?: ReactElement;
   /** Shows a Back button instead of the brand mark, on screens above the tabs. */
   onBack?(): void;
   /** Spans a wide window, instead of aligning with `ScrollContent`. */
@@ -45,12 +52,21 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   status,
+  progress,
+  shortcut,
   onBack,
   isFullWidth = false,
   children,
 }: PropsWithChildren<ScreenHeaderProps>): ReactElement {
   const { t } = useTranslation();
-  const { isNarrow } = useViewport();
+  const { width, isNarrow } = useViewport();
+  const { textScale } = useTheme();
+  const isProgressInline = width / textScale >= INLINE_PROGRESS_MIN_WIDTH_PT;
+  const progressText = progress !== undefined && (
+    <AppText variant="status" color="textMuted">
+      {progress}
+    </AppText>
+  );
   return (
     <View
       className={clsx(
@@ -67,15 +83,24 @@ export function ScreenHeader({
           onPress={onBack}
         />
       )}
-      <View className="max-w-full grow flex-row items-center gap-3">
+      <View
+        className={clsx(
+          'flex-row items-center gap-3',
+          shortcut ? 'flex-1' : 'max-w-full grow',
+          onBack && !isNarrow && 'basis-36',
+        )}
+      >
         {!onBack && !isNarrow && <BrandMark sizePt={40} />}
         <View className="shrink">
           <ScopeHeading variant={onBack ? 'heading' : 'title'}>
             {title}
           </ScopeHeading>
           {status}
+          {!isProgressInline && progressText}
         </View>
       </View>
+      {isProgressInline && progressText}
+      {shortcut}
       {children}
     </View>
   );

@@ -6,7 +6,7 @@ export function ScrollContent({ children }: PropsWithChildren): ReactElement {
   return (
     <ScrollRegion
       className="flex-1"
-      contentContainerClassName="w-full max-w-content grow gap-5 self-center px-4 pb-4"
+      contentContainerClassName="w-full max-w-content grow gap-5 self-center px-4 pb-4 pt-2"
     >
       {children}
     </ScrollRegion>

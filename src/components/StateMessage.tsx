@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import type { ColorToken } from '../theme/palettes';
+import { getTintToken, type Accent } from '../theme/palettes';
 import { useTheme } from '../theme/theme-context';
 import { useOutline } from '../theme/use-outline';
 import { useAnnouncement } from './accessibility/use-announcement';
@@ -13,7 +13,7 @@ import { useViewport } from './use-viewport';
 
 interface StateMessageProps {
   icon: IconComponent;
-  iconColor?: ColorToken;
+  accent?: Accent;
   title: string;
   body?: string;
 }
@@ -21,11 +21,12 @@ interface StateMessageProps {
 /** A full-screen empty, error or denied state. `children` are its buttons. */
 export function StateMessage({
   icon,
-  iconColor = 'primaryText',
+  accent = 'blue',
   title,
   body,
   children,
 }: PropsWithChildren<StateMessageProps>): ReactElement {
+  const { palette } = useTheme();
   const outline = useOutline();
   const { isShort, isNarrow } = useViewport();
   useAnnouncement(title, body);
@@ -34,10 +35,13 @@ export function StateMessage({
       <View className="w-full max-w-md grow justify-center gap-3 self-center py-4">
         {!isShort && !isNarrow && (
           <View
-            className="mb-3 h-28 w-28 items-center justify-center self-center rounded-full bg-control"
-            style={outline}
+            className="mb-3 h-28 w-28 items-center justify-center self-center rounded-full"
+            style={[
+              outline,
+              { backgroundColor: palette[getTintToken(accent)] },
+            ]}
           >
-            <Icon icon={icon} color={iconColor} size={52} />
+            <Icon icon={icon} color={accent} size={52} />
           </View>
         )}
         <FittedText role="heading" variant="headline" className="text-center">

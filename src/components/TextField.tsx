@@ -31,9 +31,15 @@ export function TextField({
   // A line height misplaces the text of a single-line input on iOS.
   const { color, fontFamily, fontSize } = useTextStyle({});
   return (
-    <View className="gap-1">
+    <View className="gap-1.5">
       {!isLabelHidden && (
-        <AppText aria-hidden variant="secondary" color="textMuted">
+        <AppText
+          aria-hidden
+          variant="secondary"
+          weight="semibold"
+          color="textMuted"
+          className="px-1"
+        >
           {label}
         </AppText>
       )}

@@ -87,9 +87,11 @@ export function BoostScreen(): ReactElement {
   );
   return (
     <View className="flex-1">
-      <ScreenHeader title={t('boost.title')} status={status}>
-        <DevicesButton />
-      </ScreenHeader>
+      <ScreenHeader
+        title={t('boost.title')}
+        status={status}
+        shortcut={<DevicesButton />}
+      />
       {isDenied ? (
         <PermissionDenied body={t('boost.microphoneDenied')} />
       ) : (

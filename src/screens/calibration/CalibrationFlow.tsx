@@ -6,7 +6,6 @@ import {
   calibrationClosed,
   calibrationOpened,
 } from '../../features/speakers/calibration/calibration-slice';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { PermissionDenied } from '../../components/PermissionDenied';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -31,7 +30,7 @@ function WeakResult({ onCancel }: { onCancel(): void }): ReactElement {
   return (
     <StateMessage
       icon={AudioLines}
-      iconColor="warningText"
+      accent="orange"
       title={t('calibration.weak.title')}
       body={t(`calibration.weak.${hasProfile ? 'bodyWithProfile' : 'body'}`)}
     >
@@ -75,7 +74,7 @@ export function CalibrationFlow({
     return (
       <StateMessage
         icon={CircleCheck}
-        iconColor="successText"
+        accent="green"
         title={t('calibration.completed.title')}
         body={t('calibration.completed.body')}
       >
@@ -100,14 +99,10 @@ export function CalibrationFlow({
       <ScreenHeader
         title={t('calibration.title')}
         onBack={onCancel}
-        status={
-          <AppText variant="status" color="textMuted">
-            {t('calibration.progress', {
-              number: sentenceIndex + 1,
-              total: CALIBRATION_SAMPLE_COUNT,
-            })}
-          </AppText>
-        }
+        progress={t('calibration.progress', {
+          number: sentenceIndex + 1,
+          total: CALIBRATION_SAMPLE_COUNT,
+        })}
       />
       <SentenceRecorder onCancel={onCancel} />
     </>

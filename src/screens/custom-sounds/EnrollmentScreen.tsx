@@ -2,7 +2,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { REQUIRED_RECORDING_COUNT } from '../../audio/custom-sounds/enrollment';
-import { AppText } from '../../components/AppText';
 import { PermissionDenied } from '../../components/PermissionDenied';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { selectCustomSound } from '../../features/alerts/custom-sounds/custom-sound-selectors';
@@ -88,16 +87,15 @@ export function EnrollmentScreen({
             : `customSounds.${purpose}`,
         )}
         onBack={() => navigation.goBack()}
-      >
-        {stepName === 'recording' && purpose !== 'improve' && (
-          <AppText variant="status" color="textMuted">
-            {t('customSounds.recording.progress', {
-              number: recordingCount + 1,
-              total: REQUIRED_RECORDING_COUNT,
-            })}
-          </AppText>
-        )}
-      </ScreenHeader>
+        progress={
+          stepName === 'recording' && purpose !== 'improve'
+            ? t('customSounds.recording.progress', {
+                number: recordingCount + 1,
+                total: REQUIRED_RECORDING_COUNT,
+              })
+            : undefined
+        }
+      />
       {enrollment && <CurrentStep {...enrollment} />}
       <DiscardGuard
         isActive={recordingCount > 0}

@@ -54,7 +54,7 @@ function HistoryContent(): ReactElement | null {
     return (
       <StateMessage
         icon={TriangleAlert}
-        iconColor="warningText"
+        accent="orange"
         title={t('history.loadFailed.title')}
         body={t('history.loadFailed.body')}
       >

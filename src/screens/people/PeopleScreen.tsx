@@ -31,7 +31,7 @@ function PeopleContent(): ReactElement {
     return (
       <StateMessage
         icon={Lock}
-        iconColor="dangerText"
+        accent="red"
         title={t('people.unreadable.title')}
         body={t('people.unreadable.body')}
       >

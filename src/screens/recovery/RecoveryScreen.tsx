@@ -46,7 +46,7 @@ export function RecoveryScreen(): ReactElement {
     <BottomInset>
       <StateMessage
         icon={HardDrive}
-        iconColor="warningText"
+        accent="orange"
         title={t(`settings.recovery.${scope}.title`)}
         body={t(`settings.recovery.${scope}.body`)}
       >

@@ -25,7 +25,7 @@ function RenderErrorScreen({ onRetry }: { onRetry(): void }): ReactElement {
     <BottomInset>
       <StateMessage
         icon={TriangleAlert}
-        iconColor="warningText"
+        accent="orange"
         title={t('settings.recovery.renderError.title')}
         body={t('settings.recovery.renderError.body')}
       >

@@ -42,7 +42,7 @@ export function SessionDetailScreen({
       {status === 'failed' && (
         <StateMessage
           icon={TriangleAlert}
-          iconColor="warningText"
+          accent="orange"
           title={t('history.detail.loadFailed')}
           body={t('history.loadFailed.body')}
         >

@@ -25,8 +25,8 @@ export const boost: Translation<'boost'> = {
       'Lauter Ton kann Ihrem Gehör schaden. Verstärken Sie nur so viel wie nötig.',
   },
   volume: {
-    mutedTitle: 'Ihr Telefon ist ganz leise gestellt',
-    mutedBody: 'Stellen Sie es mit den Seitentasten langsam lauter.',
+    mutedTitle: 'Die Lautstärke steht auf null',
+    mutedBody: 'Stellen Sie Ihr Telefon mit den Seitentasten langsam lauter.',
     raise:
       'Noch zu leise? Stellen Sie Ihr Telefon mit den Seitentasten lauter.',
   },
@@ -98,7 +98,7 @@ export const boost: Translation<'boost'> = {
       start: 'Boost einschalten',
     },
     loudness: {
-      title: 'Stellen Sie die Stimme angenehm ein',
+      title: 'Wie laut ist es angenehm?',
       body: 'Bitten Sie jemanden zu sprechen, oder schalten Sie den Fernseher ein.',
     },
     ears: { left: 'Linkes Ohr', right: 'Rechtes Ohr' },

@@ -38,7 +38,7 @@ export const settings = {
     allData: {
       label: 'Delete all data',
       title: 'Delete all data?',
-      body: 'This deletes every conversation, the sound log, saved voices, your own sounds and your settings. Captions, boost and sound alerts stop. You can’t undo this.',
+      body: 'This deletes every conversation, the sound log, saved voices, your own sounds and your settings. Captions, Boost and sound alerts stop. You can’t undo this.',
       confirm: 'Delete everything',
       incomplete:
         'The last attempt didn’t finish. Some data may still be on this phone.',

@@ -10,6 +10,7 @@ import {
 import { forgetDevice } from '../../../features/boost/boost-thunks';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { HeaderShortcut } from '../../../components/HeaderShortcut';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { ROW_CLASS_NAME, RowContent } from '../../../components/RowContent';
 import { Section } from '../../../components/Section';
@@ -60,10 +61,9 @@ function DeviceList({ devices }: { devices: KnownDevice[] }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button
+      <HeaderShortcut
+        icon={Headphones}
         label={t('boost.devices.title')}
-        variant="card"
-        isCompact
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FlowStep } from '../../../components/FlowStep';
@@ -137,16 +136,18 @@ export function TuningScreen(): ReactElement {
 
   return (
     <>
-      <ScreenHeader title={t('boost.tuning.title')} onBack={goBack}>
-        {isOn && tuning?.step === 'comparison' && (
-          <AppText variant="status" color="textMuted">
-            {t('boost.tuning.progress', {
-              number: tuning.winners.length + 1,
-              total: COMPARISON_COUNT,
-            })}
-          </AppText>
-        )}
-      </ScreenHeader>
+      <ScreenHeader
+        title={t('boost.tuning.title')}
+        onBack={goBack}
+        progress={
+          isOn && tuning?.step === 'comparison'
+            ? t('boost.tuning.progress', {
+                number: tuning.winners.length + 1,
+                total: COMPARISON_COUNT,
+              })
+            : undefined
+        }
+      />
       {isOn ? tuning && <CurrentStep tuning={tuning} /> : <BoostOffStep />}
     </>
   );

@@ -66,7 +66,7 @@ export function ProfileOverview({
     return (
       <StateMessage
         icon={TriangleAlert}
-        iconColor="warningText"
+        accent="orange"
         title={t('calibration.unreadable.title')}
         body={t('calibration.unreadable.body')}
       >
@@ -99,7 +99,7 @@ export function ProfileOverview({
   return (
     <StateMessage
       icon={UserRoundCheck}
-      iconColor="successText"
+      accent="green"
       title={t('calibration.profile.title')}
       body={t('calibration.profile.body', {
         date: formatDate(Date.parse(voiceProfile.createdAt), 'fullDate'),

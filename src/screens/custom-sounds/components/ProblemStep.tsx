@@ -59,7 +59,7 @@ export function ProblemStep({
   }
 
   return (
-    <StateMessage iconColor="warningText" {...describeProblem()}>
+    <StateMessage accent="orange" {...describeProblem()}>
       <Button
         label={t('common.tryAgain')}
         onPress={() => dispatch(startEnrollmentListening())}

@@ -22,7 +22,7 @@ export function NoticeMessage({
   const dispatch = useAppDispatch();
   const { icon, title, body, remedy, canRetry } = notice;
   return (
-    <StateMessage icon={icon} iconColor="dangerText" title={title} body={body}>
+    <StateMessage icon={icon} accent="red" title={title} body={body}>
       {remedy && <Button {...remedy} />}
       {canRetry && (
         <Button
