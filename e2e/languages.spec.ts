@@ -9,10 +9,11 @@ test('installs a missing language on Android and then captions in it', async ({
     page.getByText("This language isn't available offline on this device"),
   ).toBeVisible();
 
-  await getButton(page, 'Install or change').click();
-  await page.getByRole('button', { name: /^French/ }).click();
-  await expect(page.getByText('Downloading…')).toBeVisible();
-  await page.getByRole('radio', { name: /^French/ }).click();
+  await getButton(page, 'Download').click();
+  await page.getByText('Downloading French (France)').waitFor();
+  await page
+    .getByText('Downloading French (France)')
+    .waitFor({ state: 'detached' });
   await startListening(page);
 
   expect(

@@ -46,8 +46,8 @@ function tapControl(label: string, pageY?: number) {
   fireEvent.press(screen.getByLabelText(label));
 }
 
-const stopButton = <Touchable label="Stop" onPress={onPress} />;
-const startButton = <Touchable label="Start" onPress={onPress} />;
+const stopButton = <Touchable role="button" label="Stop" onPress={onPress} />;
+const startButton = <Touchable role="button" label="Start" onPress={onPress} />;
 
 it('accepts a tap on a control that has been in view', async () => {
   await renderControls(stopButton);
@@ -167,7 +167,7 @@ it.each([
 
 it('acts on every tap on a stepper', async () => {
   await renderControls(
-    <Touchable label="Louder" isRepeatable onPress={onPress} />,
+    <Touchable role="button" label="Louder" isRepeatable onPress={onPress} />,
   );
 
   tapControl('Louder');
