@@ -6,6 +6,7 @@ const port = Number(process.env.PREVIEW_PORT ?? 8091);
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: process.env.CI !== undefined,
   reporter: 'line',
   timeout: 180_000,

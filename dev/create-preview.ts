@@ -5,7 +5,7 @@ import {
   STORED_PREFERENCES,
   THEME_NAMES,
 } from '../src/features/preferences/preferences';
-import { systemClock } from '../src/services/clock';
+import type { Clock } from '../src/services/clock';
 import { readSettings } from '../src/storage/stored-settings';
 import { createStore } from '../src/app/create-store';
 import { startCalibrationReader } from './conversation/calibration-reader';
@@ -52,11 +52,12 @@ async function configureDevice(
 /** Without a scenario, this is a first launch whose data survives a reload. */
 export async function createPreview(
   sqlite3: Sqlite3Static,
+  clock: Clock,
   parameters: URLSearchParams,
 ): Promise<Preview> {
   const scenario = findScenario(parameters.get('scenario'));
   const services = createFakeServices(
-    systemClock,
+    clock,
     scenario === null
       ? {
           connection: new sqlite3.oo1.JsStorageDb('local'),

@@ -11,4 +11,6 @@ export interface Preview {
 declare global {
   /** Lets the browser console and the end-to-end tests script the fakes. */
   var preview: Preview;
+  /** Launches the URL's scenario again, which is much faster than a reload. */
+  var restartPreview: () => Promise<void>;
 }

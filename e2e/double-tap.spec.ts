@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { en } from '../src/i18n/locales/en';
-import { openState, SCREEN_STATES } from './states';
+import { openState, reopenState, SCREEN_STATES } from './states';
 import type { ScreenState } from './states/screen-state';
 import { doubleTap, listTapTargets } from './support/double-tap';
 import { expect, scenarioTest as test } from './support/fixtures';
@@ -31,7 +31,7 @@ async function findSecondActions(
   const secondActions: string[] = [];
   for (const [index, target] of targets.entries()) {
     if (index > 0) {
-      await openState(page, state, PHONE);
+      await reopenState(page, state, PHONE);
     }
     const name = await doubleTap(page, target);
     if (

@@ -32,6 +32,10 @@ test('Dark High Contrast persists across a restart', async ({ page }) => {
   ]) {
     await getButton(page, name).click();
   }
+  await page
+    .getByRole('heading', { name: en.onboarding.steps.voice.title })
+    .waitFor();
+  await getButton(page, 'Skip for now').click();
   await openTab(page, 'Settings');
   await getOption(page, 'Dark High Contrast').click();
 

@@ -46,14 +46,35 @@ export const VARIANTS: Record<string, Variant> = {
   tablet: { width: 1180, height: 820, theme: 'light' },
 };
 
-export async function openState(
+async function navigateToState(
   page: Page,
-  { scenario, platform = 'android', navigate }: ScreenState,
-  { width, height, ...parameters }: Variant,
+  { navigate }: ScreenState,
+  { locale }: Variant,
 ): Promise<void> {
-  await page.setViewportSize({ width, height });
-  await openApp(page, { ...parameters, scenario, platform });
-  await navigate?.(page, parameters.locale === 'de-DE' ? (de as Texts) : en);
+  await navigate?.(page, locale === 'de-DE' ? (de as Texts) : en);
   await page.getByTestId('screen-flash').waitFor({ state: 'detached' });
   await waitForStableLayout(page);
+}
+
+export async function openState(
+  page: Page,
+  state: ScreenState,
+  variant: Variant,
+): Promise<void> {
+  const { scenario, platform = 'android' } = state;
+  const { width, height, ...parameters } = variant;
+  await page.setViewportSize({ width, height });
+  await openApp(page, { ...parameters, scenario, platform });
+  await navigateToState(page, state, variant);
+}
+
+/** Returns to the state that `openState` opened, without loading the page again. */
+export async function reopenState(
+  page: Page,
+  state: ScreenState,
+  variant: Variant,
+): Promise<void> {
+  await page.evaluate(() => restartPreview());
+  await page.locator('#app [role]').first().waitFor();
+  await navigateToState(page, state, variant);
 }
