@@ -83,7 +83,7 @@ export const customSounds = {
     },
   },
   duplicate: {
-    title: 'Too like “{{name}}”',
+    title: 'Too similar to “{{name}}”',
     body: 'Saylight couldn’t tell the two apart. If you can, choose another tune on this device.',
   },
   naming: {
