@@ -20,10 +20,6 @@ export function getTintToken(accent: Accent): `${Accent}Tint` {
   return `${accent}Tint`;
 }
 
-export function getSpeakerColors(palette: Palette): string[] {
-  return SPEAKER_ACCENTS.map(accent => palette[accent]);
-}
-
 export const COLOR_TOKENS = [
   'background',
   'card',

@@ -136,18 +136,18 @@ describe.each<[string, string, (app: TestApp) => void]>([
   ],
 ])(
   'after %s during the second sentence',
-  (_name, expectedProblem, disturbRecording) => {
-    async function disturbSecondSentence() {
+  (_name, expectedProblem, interruptRecording) => {
+    async function interruptSecondRecording() {
       const app = await openCalibration();
       await readSentence(app);
       await startReading(app, 2_000);
-      disturbRecording(app);
+      interruptRecording(app);
       await app.settlePromises();
       return app;
     }
 
     it('asks for that sentence again', async () => {
-      const calibration = getCalibration(await disturbSecondSentence());
+      const calibration = getCalibration(await interruptSecondRecording());
 
       expect(calibration).toMatchObject({
         status: 'ready',
@@ -157,7 +157,7 @@ describe.each<[string, string, (app: TestApp) => void]>([
     });
 
     it('releases the microphone', async () => {
-      const { microphone } = await disturbSecondSentence();
+      const { microphone } = await interruptSecondRecording();
 
       expect(microphone.getStatus()).toBe('stopped');
     });

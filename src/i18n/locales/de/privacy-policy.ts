@@ -18,7 +18,7 @@ export const privacyPolicy: Translation<'privacyPolicy'> = {
     },
     voices: {
       title: 'Stimmen',
-      body: 'Um Personen zu unterscheiden, beschreibt Saylight jede Stimme mit einer Liste von Zahlen. Am Ende des Gesprächs wird sie verworfen.\nIhre eigene Stimme wird gespeichert, wenn Sie sie einrichten, eine andere nur, wenn Saylight sie sich merken soll. Bitte fragen Sie die Person vorher. Der Schlüssel zu gespeicherten Stimmen verlässt dieses Telefon nie.',
+      body: 'Um Personen zu unterscheiden, beschreibt Saylight jede Stimme mit einer Liste von Zahlen. Sie bleibt im Speicher, bis das nächste Gespräch beginnt oder die App endet.\nIhre eigene Stimme wird gespeichert, wenn Sie sie einrichten, eine andere nur, wenn Saylight sie sich merken soll. Bitte fragen Sie die Person vorher. Der Schlüssel zu gespeicherten Stimmen verlässt dieses Telefon nie.',
     },
     others: {
       title: 'Was andere sehen',

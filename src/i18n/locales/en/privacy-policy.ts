@@ -16,7 +16,7 @@ export const privacyPolicy = {
     },
     voices: {
       title: 'Voices',
-      body: 'To tell speakers apart, Saylight describes each voice as a list of numbers. These are forgotten when the conversation ends.\nYour own voice is saved if you set it up, and another person’s only if you choose “Remember this voice”. Please ask them first. Saved voices are encrypted with a key that never leaves this phone.',
+      body: 'To tell speakers apart, Saylight describes each voice as a list of numbers. These stay in memory until the next conversation starts or the app is closed.\nYour own voice is saved if you set it up, and another person’s only if you choose “Remember this voice”. Please ask them first. Saved voices are encrypted with a key that never leaves this phone.',
     },
     others: {
       title: 'What others can see',

@@ -17,7 +17,7 @@ import {
   findSearchMatches,
   parseSearchQuery,
 } from '../../../text/search-query';
-import { getSpeakerColors } from '../../../theme/palettes';
+import { SPEAKER_ACCENTS } from '../../../theme/palettes';
 import { useTheme } from '../../../theme/theme-context';
 
 function SpeakerDots({
@@ -32,7 +32,7 @@ function SpeakerDots({
         <View
           key={index}
           className="h-2.5 w-2.5 rounded-full"
-          style={{ backgroundColor: getSpeakerColors(palette)[colorIndex] }}
+          style={{ backgroundColor: palette[SPEAKER_ACCENTS[colorIndex]] }}
         />
       ))}
     </View>
