@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { clusterSegments } from './clustering';
 
-function createSegment(direction: number[], voiceId: number) {
+function createSegment(direction: number[], voiceId: number, blockCount = 30) {
   const sum = Float32Array.from(direction);
-  return { sum, blockCount: 30, offset: 0.52, voiceId };
+  return { sum, blockCount, noisyBlockCount: 0, offset: 0.52, voiceId };
 }
 
 function getVoiceIds(clusters: ReturnType<typeof clusterSegments>) {
@@ -22,6 +22,24 @@ it('separates dissimilar segments of one live voice', () => {
   const segments = [createSegment([1, 0], 1), createSegment([0, 1], 1)];
 
   expect(getVoiceIds(clusterSegments(segments, [], 0))).toEqual([[1], [1]]);
+});
+
+describe('segments with a cosine of 0.5', () => {
+  function clusterPair(blockCount: number) {
+    const segments = [
+      createSegment([1, 1, 0], 1, blockCount),
+      createSegment([1, 0, 1], 2, blockCount),
+    ];
+    return getVoiceIds(clusterSegments(segments, [], 0));
+  }
+
+  it('merge if each has 3 s of speech', () => {
+    expect(clusterPair(30)).toEqual([[1, 2]]);
+  });
+
+  it('stay separate if each has 20 s of speech', () => {
+    expect(clusterPair(200)).toEqual([[1], [2]]);
+  });
 });
 
 it('never merges two confirmed voices', () => {

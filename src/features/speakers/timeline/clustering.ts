@@ -1,28 +1,31 @@
 import {
   accumulateVector,
+  computeCosineSimilarity,
   computeDotProduct,
   scaleVector,
-  sumVectors,
 } from '../../../audio/embedding/vector-math';
 import {
+  combineSummaries,
+  computeAttenuation,
   createComparisonVector,
   SPEAKER_SIMILARITY_THRESHOLD,
   type SegmentSummary,
+  type SpeechSummary,
 } from './similarity';
 import type { VoiceId } from './speaker-timeline';
 
 /** Added to the similarity of two segments of one live voice, so that labels change only for a clear reason. */
 const LIVE_VOICE_BONUS = 0.01;
+/** The cosine that the means of two long clusters must reach to merge. */
+const MIN_MEAN_COSINE = 0.75;
+const HALF_NOISE_BLOCK_COUNT = 40;
 
 export interface LabelledSummary extends SegmentSummary {
   voiceId: VoiceId | null;
 }
 
-export interface Cluster {
+export interface Cluster extends SpeechSummary {
   members: LabelledSummary[];
-  /** Of the members' voice vectors. */
-  sum: Float32Array;
-  blockCount: number;
   /** The members' comparison vectors, weighted by duration. The dot product of two means is the average over all pairs. */
   mean: Float32Array;
   /** The voice that the user has confirmed, if the cluster holds one. */
@@ -34,16 +37,12 @@ function createCluster(
   confirmedId: VoiceId | null,
   getVector: (member: LabelledSummary) => number[],
 ): Cluster {
-  const blockCount = members.reduce(
-    (count, item) => count + item.blockCount,
-    0,
-  );
+  const summary = combineSummaries(members);
   const [mean, ...others] = members.map(member =>
-    scaleVector(getVector(member), member.blockCount / blockCount),
+    scaleVector(getVector(member), member.blockCount / summary.blockCount),
   );
   others.forEach(vector => accumulateVector(mean, vector));
-  const sum = sumVectors(members.map(member => member.sum));
-  return { members, sum, blockCount, mean, confirmedId };
+  return { ...summary, members, mean, confirmedId };
 }
 
 export function mergeClusters(first: Cluster, second: Cluster): Cluster {
@@ -51,12 +50,24 @@ export function mergeClusters(first: Cluster, second: Cluster): Cluster {
   const mean = scaleVector(first.mean, first.blockCount / blockCount);
   accumulateVector(mean, second.mean, second.blockCount / blockCount);
   return {
+    ...combineSummaries([first, second]),
     members: [...first.members, ...second.members],
-    sum: sumVectors([first.sum, second.sum]),
-    blockCount,
     mean,
     confirmedId: first.confirmedId ?? second.confirmedId,
   };
+}
+
+/**
+ * Average linkage ignores that a mean's variance falls with duration. The means of
+ * long clusters separate two voices whose single segments reach the threshold.
+ */
+function hasDistinctMeans(first: Cluster, second: Cluster): boolean {
+  return (
+    computeCosineSimilarity(first.sum, second.sum) <
+    MIN_MEAN_COSINE *
+      computeAttenuation(first.blockCount, HALF_NOISE_BLOCK_COUNT) *
+      computeAttenuation(second.blockCount, HALF_NOISE_BLOCK_COUNT)
+  );
 }
 
 /** The most similar of `candidates` that reaches the threshold. Two confirmed voices never merge. */
@@ -69,7 +80,7 @@ function findNeighbor(cluster: Cluster, candidates: Set<Cluster>) {
       (cluster.confirmedId === null || other.confirmedId === null)
     ) {
       const similarity = computeDotProduct(cluster.mean, other.mean);
-      if (similarity > bestSimilarity) {
+      if (similarity > bestSimilarity && !hasDistinctMeans(cluster, other)) {
         bestSimilarity = similarity;
         neighbor = other;
       }

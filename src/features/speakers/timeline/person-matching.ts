@@ -2,12 +2,14 @@ import {
   computeDotProduct,
   normalizeVector,
 } from '../../../audio/embedding/vector-math';
+import { computeAttenuation, type SpeechSummary } from './similarity';
 import { USER_VOICE_ID, type VoiceId } from './speaker-timeline';
 import type { Voice } from './voice-set';
 
-/** The cosine of voice vectors that a long sample must reach. A wrong name is worse than none. */
-const MIN_PERSON_COSINE = 0.75;
-/** The sample length at which half of a mean's squared norm is noise. */
+/** The cosine of voice vectors that a long, quiet sample must reach. A wrong name is worse than none. */
+const MIN_PERSON_COSINE = 0.79;
+/** Subtracted from `MIN_PERSON_COSINE` in noise, which lowers a person's own cosine. */
+const NOISE_DISCOUNT = 0.06;
 const HALF_NOISE_BLOCK_COUNT = 10;
 const MIN_SAMPLE_BLOCK_COUNT = 15;
 /** A name that is already shown stays down to this much below the threshold. */
@@ -25,15 +27,15 @@ export function createKnownPerson(
   return { id, unitVector: normalizeVector(voiceVector) };
 }
 
-/** For each of `people`, how far a sample exceeds the threshold for its length. */
+/** For each of `people`, how far a sample exceeds the threshold for its length and noise. */
 export function computeMatchMargins(
-  { sum, blockCount }: Omit<Voice, 'id'>,
+  { sum, blockCount, noisyBlockCount }: SpeechSummary,
   people: KnownPerson[],
 ): number[] {
   const unitVector = normalizeVector(sum);
   const threshold =
-    MIN_PERSON_COSINE *
-    Math.sqrt(blockCount / (blockCount + HALF_NOISE_BLOCK_COUNT));
+    (MIN_PERSON_COSINE - (NOISE_DISCOUNT * noisyBlockCount) / blockCount) *
+    computeAttenuation(blockCount, HALF_NOISE_BLOCK_COUNT);
   return people.map(
     person => computeDotProduct(unitVector, person.unitVector) - threshold,
   );

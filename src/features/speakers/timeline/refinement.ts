@@ -23,8 +23,8 @@ const MIN_VOICE_BLOCK_COUNT = 35;
 const PAIR_OFFSET_CHANGE = 0.015;
 /** For the stricter clustering of a cluster that resembles a remembered person. */
 const PERSON_OFFSET_CHANGE = -0.12;
-const MIN_RESEMBLANCE_MARGIN = -0.1;
-const MAX_STRANGER_MARGIN = -0.07;
+/** Speech with a lower match margin is not the person's. */
+const MIN_RESEMBLANCE_MARGIN = -0.11;
 const MIN_PART_BLOCK_COUNT = 25;
 const ITERATION_COUNT = 2;
 /** The weight of a voice's previous mean in its next one, in blocks. */
@@ -60,7 +60,7 @@ function createVoices(clusters: Candidate[], liveSet: VoiceSet): Voice[] {
   for (const cluster of clusters.sort(
     (first, second) => second.blockCount - first.blockCount,
   )) {
-    const { sum, blockCount, confirmedId, members } = cluster;
+    const { sum, blockCount, noisyBlockCount, confirmedId, members } = cluster;
     const isReliable =
       cluster.isSeparated ||
       blockCount >= MIN_VOICE_BLOCK_COUNT ||
@@ -74,7 +74,7 @@ function createVoices(clusters: Candidate[], liveSet: VoiceSet): Voice[] {
     const id = confirmedId ?? candidateIds.find(other => !usedIds.has(other));
     if (id !== undefined) {
       usedIds.add(id);
-      voices.push({ id, sum, blockCount });
+      voices.push({ id, sum, blockCount, noisyBlockCount });
     }
   }
   return voices;
@@ -95,7 +95,7 @@ function separateStrangers(
   const strangerParts = parts.filter(
     part =>
       part.blockCount >= MIN_PART_BLOCK_COUNT &&
-      computeMatchMargins(part, [person])[0] < MAX_STRANGER_MARGIN,
+      computeMatchMargins(part, [person])[0] < MIN_RESEMBLANCE_MARGIN,
   );
   const personParts = parts.filter(part => !strangerParts.includes(part));
   if (strangerParts.length === 0 || personParts.length === 0) {
@@ -148,13 +148,10 @@ function reclusterVoices(
   return [...keptVoices, ...voices];
 }
 
-function reestimateVoice(
-  { id, sum, blockCount }: Voice,
-  blocks: Block[],
-): Voice {
+function reestimateVoice(voice: Voice, blocks: Block[]): Voice {
+  const { id, sum } = voice;
   return {
-    id,
-    blockCount,
+    ...voice,
     sum: sumVectors([
       scaleVector(normalizeVector(sum), PREVIOUS_MEAN_WEIGHT),
       ...blocks

@@ -17,10 +17,16 @@ const MAX_BLOCK_COUNT = 100;
 const NOISY_SNR_DB = 14;
 const QUIET_SNR_DB = 24;
 
-export interface SegmentSummary {
-  /** Of the blocks' voice vectors. */
+/** Any amount of speech. Each field is a sum over its blocks. */
+export interface SpeechSummary {
+  /** Of the voice vectors. Cosine similarity ignores scale, so it is equivalent to the mean. */
   sum: Float32Array;
   blockCount: number;
+  /** A block counts from 0 at `QUIET_SNR_DB` to 1 at `NOISY_SNR_DB`. */
+  noisyBlockCount: number;
+}
+
+export interface SegmentSummary extends SpeechSummary {
   /** For `createComparisonVector`. */
   offset: number;
 }
@@ -45,11 +51,35 @@ export function summarizeSegment(segment: VoiceBlock[]): SegmentSummary {
   return {
     sum: sumVectors(segment.map(block => block.voiceVector)),
     blockCount,
+    noisyBlockCount: noiseWeight * blockCount,
     offset:
       SEGMENT_OFFSET +
       NOISE_OFFSET_GAIN * noiseWeight -
       LOG_DURATION_OFFSET_GAIN * Math.log(relativeDuration),
   };
+}
+
+/** `summaries` must not be empty. */
+export function combineSummaries(summaries: SpeechSummary[]): SpeechSummary {
+  return {
+    sum: sumVectors(summaries.map(({ sum }) => sum)),
+    blockCount: summaries.reduce((count, item) => count + item.blockCount, 0),
+    noisyBlockCount: summaries.reduce(
+      (count, item) => count + item.noisyBlockCount,
+      0,
+    ),
+  };
+}
+
+/**
+ * The factor by which noise in a mean of `blockCount` blocks lowers its cosines. At
+ * `halfNoiseBlockCount`, half of the mean's squared norm is noise.
+ */
+export function computeAttenuation(
+  blockCount: number,
+  halfNoiseBlockCount: number,
+): number {
+  return Math.sqrt(blockCount / (blockCount + halfNoiseBlockCount));
 }
 
 /**

@@ -2,15 +2,16 @@ import {
   computeDotProduct,
   normalizeVector,
   scaleVector,
-  sumVectors,
 } from '../../../audio/embedding/vector-math';
 import { splitIntoRuns, type Block, type Segment } from './blocks';
 import {
+  combineSummaries,
   createComparisonVector,
   SPEAKER_SIMILARITY_THRESHOLD,
   summarizeSegment,
   USER_SIMILARITY_THRESHOLD,
   type SegmentSummary,
+  type SpeechSummary,
 } from './similarity';
 import {
   MAX_SPEAKER_COUNT,
@@ -30,11 +31,8 @@ const MIN_UPDATE_BLOCK_COUNT = 8;
 /** The profile's weight in the user's running mean, in blocks. */
 const PROFILE_WEIGHT = 10;
 
-export interface Voice {
+export interface Voice extends SpeechSummary {
   id: VoiceId;
-  /** Cosine similarity ignores scale, so the sum is equivalent to the running mean. */
-  sum: Float32Array;
-  blockCount: number;
 }
 
 /** The voices of a session. It is immutable, so a provisional assignment needs no undo. */
@@ -57,6 +55,7 @@ export function createVoiceSet(profileVector: Float32Array | null): VoiceSet {
             id: USER_VOICE_ID,
             sum: scaleVector(normalizeVector(profileVector), PROFILE_WEIGHT),
             blockCount: 0,
+            noisyBlockCount: 0,
           },
         ]
       : [],
@@ -139,8 +138,7 @@ function updateVoice(
     voice.id === voiceId
       ? {
           id: voiceId,
-          sum: sumVectors([voice.sum, summary.sum]),
-          blockCount: voice.blockCount + summary.blockCount,
+          ...combineSummaries([voice, summary]),
         }
       : voice,
   );
@@ -149,12 +147,12 @@ function updateVoice(
 
 function addVoice(
   voiceSet: VoiceSet,
-  { sum, blockCount }: SegmentSummary,
+  { sum, blockCount, noisyBlockCount }: SegmentSummary,
 ): VoiceSet {
   const { voices, nextVoiceId: id } = voiceSet;
   return {
     ...voiceSet,
-    voices: [...voices, { id, sum, blockCount }],
+    voices: [...voices, { id, sum, blockCount, noisyBlockCount }],
     nextVoiceId: id + 1,
   };
 }
