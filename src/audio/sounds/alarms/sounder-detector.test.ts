@@ -100,6 +100,20 @@ describe('a sounder that keeps sounding', () => {
     ]);
   });
 
+  it('raises the alarm under music in which a faint pitch is more prominent', async () => {
+    const sounder = synthesizeTone({
+      durationMs: SCENE_MS,
+      pitchHz: 1000,
+      gate: createGate([600, 400]),
+    });
+    const faintTone = synthesizeTone({ durationMs: SCENE_MS, pitchHz: 3000 });
+    const audio = addAudio(addRoom(sounder, -40), scaleToLevel(faintTone, -60));
+
+    expect(await listAlarms(audio, { classScores: MUSIC_SCORES })).toEqual([
+      'fire_alarm',
+    ]);
+  });
+
   it('raises the alarm after a long time of faint noise', async () => {
     const audio = padAudio(
       renderPattern(TUNED_ALARMS.continuous970, -55),

@@ -11,11 +11,17 @@ import { ClassHistory, type ClassifiedWindow } from './class-history';
 import { PeakHistory } from './peak-history';
 import {
   matchSounder,
+  PITCH_RANGES,
   type SounderEvidence,
   type SounderMatch,
 } from './sounder-rules';
 import { findChunkPeaks, findFramePeaks } from './tonal-peaks';
-import { describeTrack, followLoudestPeak, followMainPitch } from './tracks';
+import {
+  describeTrack,
+  filterPeaksByPitch,
+  followLoudestPeak,
+  followMainPitch,
+} from './tracks';
 
 const CHUNK_MS = convertSamplesToMs(CHUNK_SAMPLE_COUNT);
 const CHECK_INTERVAL_CHUNK_COUNT = 10;
@@ -95,6 +101,14 @@ export class SounderDetector {
         CHUNK_MS,
         LEVEL_RANGE_DB,
       ),
+      describeRepeatedPitchByRange: () =>
+        PITCH_RANGES.map(range =>
+          describeTrack(
+            followMainPitch(filterPeaksByPitch(repeatedPeaks, range)),
+            CHUNK_MS,
+            LEVEL_RANGE_DB,
+          ),
+        ),
       repeatedPattern: describeTrack(
         followLoudestPeak(repeatedPeaks),
         CHUNK_MS,

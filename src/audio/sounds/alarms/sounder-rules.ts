@@ -14,6 +14,15 @@ export const MIN_PIEZO_PITCH_HZ = 2400;
 const MAX_HUM_PITCH_HZ = 750;
 /** A clock divides its 32,768 Hz crystal by 16 to drive its buzzer. */
 const CLOCK_PITCH_HZ = 2048;
+/** A note of a melody, or its harmonic, recurs for a smaller share of the time. */
+const MIN_MUSIC_DUTY_CYCLE = 0.42;
+
+/** The pitch ranges that have their own thresholds. Under music, each is searched separately. */
+export const PITCH_RANGES = [
+  { minHz: 0, maxHz: MAX_HUM_PITCH_HZ },
+  { minHz: MAX_HUM_PITCH_HZ, maxHz: MIN_PIEZO_PITCH_HZ },
+  { minHz: MIN_PIEZO_PITCH_HZ, maxHz: Infinity },
+];
 
 /** What the last 11 s hold. A track is undefined if it has hardly any peak. */
 export interface SounderEvidence {
@@ -21,6 +30,8 @@ export interface SounderEvidence {
   steadyPitch?: TrackFeatures;
   /** One pitch, where it repeats at a fixed period. */
   repeatedPitch?: TrackFeatures;
+  /** The same for each of `PITCH_RANGES`. */
+  describeRepeatedPitchByRange(): (TrackFeatures | undefined)[];
   /** The loudest peaks that repeat at a fixed period, whatever their pitch. */
   repeatedPattern?: TrackFeatures;
   /** The same in 20 ms frames, which resolve a fast sweep. */
@@ -29,15 +40,9 @@ export interface SounderEvidence {
   measureRhythm(pitchHz: number): BeepRhythm;
 }
 
-type TrackName =
-  | 'steadyPitch'
-  | 'repeatedPitch'
-  | 'repeatedPattern'
-  | 'repeatedFramePattern';
-
 interface SounderRule {
   name: string;
-  track: TrackName;
+  listTracks(evidence: SounderEvidence): (TrackFeatures | undefined)[];
   isMet(track: TrackFeatures, evidence: SounderEvidence): boolean;
 }
 
@@ -88,6 +93,17 @@ function selectMinProminenceDb(pitchHz: number, context: ClassContext): number {
   return limits.find(([appliesNow]) => appliesNow)?.[1] ?? 20;
 }
 
+/** Music lowers a detector's prominence, and `isSounderTone` then requires a share of the power too. */
+function selectMinDriftingProminenceDb(
+  pitchHz: number,
+  context: ClassContext,
+): number {
+  if (pitchHz < MIN_PIEZO_PITCH_HZ) {
+    return 28;
+  }
+  return hasMusic(context) ? 22 : 25;
+}
+
 /** A tone that lasts, and that neither an alarm clock nor the sounds in the context explain. */
 function isSounderTone(
   track: TrackFeatures,
@@ -99,11 +115,13 @@ function isSounderTone(
   // A very clear tone may be one of two that share the pulses of T3.
   const minDutyCycle = prominenceDb >= 30 && !hasMusic(context) ? 0.2 : 0.28;
   const isFaintAndUnsteady = prominenceDb < 25 && track.levelChangeDb > 4;
+  // The duty cycle of T3 is 0.375. Notes that recur as often are less prominent.
+  const minMusicDutyCycle = prominenceDb >= 35 ? 0.35 : MIN_MUSIC_DUTY_CYCLE;
   const isPartOfMusic =
     hasMusic(context) &&
     (powerShareDb < -14 ||
       (pitchHz < MIN_PIEZO_PITCH_HZ &&
-        (dutyCycle < 0.42 || track.levelChangeDb > 6)));
+        (dutyCycle < minMusicDutyCycle || track.levelChangeDb > 6)));
   return (
     keepsSounding(track, minDutyCycle) &&
     chunkLevelDbfs >= MIN_LEVEL_DBFS &&
@@ -118,13 +136,21 @@ function isSounderTone(
 const SOUNDER_RULES = [
   {
     name: 'repeatedTone',
-    track: 'repeatedPitch',
+    listTracks: ({ repeatedPitch }) => [repeatedPitch],
     isMet: isSounderTone,
+  },
+  {
+    // Under music, the most prominent pitch can be a note, or a harmonic with too little power.
+    name: 'maskedTone',
+    listTracks: ({ context, describeRepeatedPitchByRange }) =>
+      hasMusic(context) ? describeRepeatedPitchByRange() : [],
+    isMet: (track, evidence) =>
+      track.dutyCycle >= MIN_MUSIC_DUTY_CYCLE && isSounderTone(track, evidence),
   },
   {
     // Two or more tones, or the partials of a bell. A melody repeats like that too.
     name: 'repeatedTones',
-    track: 'repeatedPattern',
+    listTracks: ({ repeatedPattern }) => [repeatedPattern],
     isMet: (track, evidence) =>
       (!hasMusic(evidence.context) || track.pitchHz >= MIN_PIEZO_PITCH_HZ) &&
       isSounderTone(track, evidence),
@@ -132,23 +158,24 @@ const SOUNDER_RULES = [
   {
     // A detector whose pitch or timing drifts. It need not repeat, so it must be clearer.
     name: 'driftingTone',
-    track: 'steadyPitch',
+    listTracks: ({ steadyPitch }) => [steadyPitch],
     isMet: (track, evidence) =>
       (!hasMusic(evidence.context) || track.pitchHz >= 2 * MAX_HUM_PITCH_HZ) &&
-      track.prominenceDb >= (track.pitchHz >= MIN_PIEZO_PITCH_HZ ? 25 : 28) &&
+      track.prominenceDb >=
+        selectMinDriftingProminenceDb(track.pitchHz, evidence.context) &&
       track.levelChangeDb <= 8 &&
       track.glideShare < 0.2 &&
       isSounderTone(track, evidence),
   },
   {
     name: 'slowSweep',
-    track: 'repeatedPattern',
+    listTracks: ({ repeatedPattern }) => [repeatedPattern],
     isMet: track => keepsSounding(track, 0.5) && track.glideShare >= 0.4,
   },
   {
     // The fastest sweeps change pitch in every frame without a visible glide.
     name: 'fastSweep',
-    track: 'repeatedFramePattern',
+    listTracks: ({ repeatedFramePattern }) => [repeatedFramePattern],
     isMet: (track, { context }) =>
       keepsSounding(track, 0.13) &&
       (track.glideShare >= 0.2 ||
@@ -168,9 +195,11 @@ export interface SounderMatch {
 export function matchSounder(
   evidence: SounderEvidence,
 ): SounderMatch | undefined {
-  for (const { name, track: trackName, isMet } of SOUNDER_RULES) {
-    const track = evidence[trackName];
-    if (track && isMet(track, evidence)) {
+  for (const { name, listTracks, isMet } of SOUNDER_RULES) {
+    const track = listTracks(evidence).find(
+      candidate => candidate && isMet(candidate, evidence),
+    );
+    if (track) {
       return { rule: name, pitchHz: track.pitchHz };
     }
   }

@@ -32,6 +32,16 @@ const MIN_PEAK_SHARE = 0.12;
 const GLIDE_STRIDES_MS = [20, 40, 100];
 const MAX_GLIDE_CURVATURE_BANDS = 2;
 
+/** Keeps the peaks from `minHz`, inclusive, to `maxHz`, exclusive. */
+export function filterPeaksByPitch(
+  sequence: PeakSequence,
+  { minHz, maxHz }: { minHz: number; maxHz: number },
+): PeakSequence {
+  return sequence.map(peaks =>
+    peaks.filter(({ pitchHz }) => pitchHz >= minHz && pitchHz < maxHz),
+  );
+}
+
 /** The loudest peak of each step, whatever its pitch. */
 export function followLoudestPeak(sequence: PeakSequence): Track {
   return sequence.map(peaks => peaks[0]);
