@@ -10,12 +10,8 @@ const MODULE_NAMES = [
   'DeviceSupport',
   'SpeechSynthesis',
 ];
-/** iOS has no segmented recognition session, background torch, lock-screen activity or service notification. */
-const ANDROID_EMITTERS = [
-  'emitOnRecognitionEnded',
-  'emitOnTorchFailed',
-  'emitOnUserAction',
-];
+/** iOS has no segmented recognition session, lock-screen activity or service notification. */
+const ANDROID_EMITTERS = ['emitOnRecognitionEnded', 'emitOnUserAction'];
 const KOTLIN_DIRECTORY =
   'modules/audio-engine/android/src/main/java/app/saylight/engine';
 const IOS_DIRECTORY = 'modules/audio-engine/ios';
