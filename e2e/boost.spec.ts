@@ -96,15 +96,18 @@ test('forgetting the device in use stops boost', async ({ page }) => {
 test('a double tap on the right end of "Yes, turn on" leaves the sliders unchanged', async ({
   page,
 }) => {
-  await openApp(page, { scenario: 'boost-new-device', screenReader: 'off' });
+  await openApp(page, { scenario: 'boost-new-device' });
   await openTab(page, 'Boost');
-  await page.waitForTimeout(GUARD_INTERVAL_MS);
   await page.getByRole('switch', { name: 'Boost' }).click();
-  await page.waitForTimeout(GUARD_INTERVAL_MS);
   const { x, y, width, height } = (await getButton(
     page,
     'Yes, turn on',
   ).boundingBox())!;
+  await page.evaluate(() => {
+    preview.services.screenReader.isRunning = false;
+  });
+  // Twice the interval, so that the dialog's layout has settled too.
+  await page.waitForTimeout(2 * GUARD_INTERVAL_MS);
 
   for (let tapIndex = 0; tapIndex < 2; tapIndex++) {
     await page.mouse.click(x + 0.8 * width, y + height / 2, { delay: 80 });
